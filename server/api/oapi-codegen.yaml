@@ -1,0 +1,12 @@
+package: api
+output: api/api.gen.go
+generate:
+  gin-server: true
+  strict-server: true
+  models: true
+output-options:
+  nullable-type: true
+  name-normalizer: ToCamelCaseWithInitialisms
+  exclude-tags: [pages]
+compatibility:
+  always-prefix-enum-values: true

@@ -1,0 +1,28 @@
+create table schedule_feeds (
+    id uuid primary key,
+    circle_id uuid not null references circles on delete cascade,
+    created_by_user_id uuid not null,
+    name text not null,
+    url text, -- Null for an uploaded file.
+    host text,
+    kid_ids uuid[] not null,
+    color text not null,
+    is_syncing boolean not null default false,
+    last_sync_at timestamptz,
+    last_error text,
+    failing_since timestamptz,
+    game_count integer not null default 0,
+    practice_count integer not null default 0,
+    other_count integer not null default 0,
+    skipped_count integer not null default 0,
+    etag text not null default '',
+    last_modified text not null default '',
+    applied_fetch_started_at timestamptz,
+    next_fetch_at timestamptz
+);
+
+create index schedule_feeds_circle_id_index on schedule_feeds (circle_id);
+create index schedule_feeds_next_fetch_at_index on schedule_feeds (next_fetch_at);
+
+create trigger record_sync_change after insert or update or delete on schedule_feeds
+for each row execute function record_sync_change('scheduleFeeds', 'circle_id');

@@ -1,0 +1,42 @@
+create type notification_kind as enum (
+    'drive_reminder', 'duty_reminder', 'needs_driver', 'coverage_requested', 'coverage_accepted',
+    'driver_changed', 'schedule_changed', 'member_joined', 'weekly_overview'
+);
+
+create type notification_target as enum ('hub', 'event', 'sheet', 'circle', 'week_recap');
+
+create table notifications (
+    id uuid primary key,
+    user_id uuid not null references users on delete cascade,
+    kind notification_kind not null,
+    ref_id uuid not null,
+    version integer not null default 1,
+    title text not null,
+    body text not null,
+    target_type notification_target not null,
+    target_id uuid,
+    send_at timestamptz not null,
+    expires_at timestamptz not null, -- After this instant the message is no longer true.
+    sent_at timestamptz,
+    read_at timestamptz
+);
+
+create index notifications_user_id_index on notifications (user_id, kind, expires_at);
+create index notifications_due_index on notifications (send_at) where sent_at is null;
+
+create trigger record_sync_change after insert or update or delete on notifications
+for each row execute function record_sync_change('notifications', 'user_id');
+
+create table devices (
+    auth_token_id uuid primary key references auth_tokens on delete cascade,
+    platform text not null,
+    push_token text not null
+);
+
+create table reminder_acknowledgments (
+    auth_token_id uuid not null references auth_tokens on delete cascade,
+    notification_id uuid not null,
+    version integer not null,
+    acknowledged_at timestamptz not null,
+    primary key (auth_token_id, notification_id)
+);

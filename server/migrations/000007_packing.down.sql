@@ -1,0 +1,1 @@
+drop table forecasts, forecast_locations, packing_items, packing_lists;
