@@ -1,0 +1,13 @@
+// Workers inherit the variable. The zone has daylight saving and is not UTC, so date mistakes show.
+process.env.TZ = 'America/Chicago';
+
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
+  testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['<rootDir>/tests/e2e/'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mock-native-modules.ts'],
+});
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
