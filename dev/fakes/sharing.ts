@@ -6,7 +6,6 @@ import type {
   SmsComposer,
   SmsDraft,
 } from '../../src/services/device/sharing';
-import { createEmitter } from './emitter';
 
 export class FakeClipboard implements Clipboard {
   text = '';
@@ -18,25 +17,21 @@ export class FakeClipboard implements Clipboard {
 
 export class FakeShareSheet implements ShareSheet {
   readonly sharedTexts: string[] = [];
-  readonly shareEvents = createEmitter<string>();
 
   shareText = async (text: string): Promise<void> => {
     this.sharedTexts.push(text);
-    this.shareEvents.emit(text);
   };
 }
 
 export class FakeSmsComposer implements SmsComposer {
   canCompose = true;
   readonly drafts: SmsDraft[] = [];
-  readonly draftEvents = createEmitter<SmsDraft>();
 
   isAvailable = async (): Promise<boolean> => this.canCompose;
 
   composeMessage = async (draft: SmsDraft): Promise<void> => {
     if (!this.canCompose) throw new Error('composeMessage: canCompose=false');
     this.drafts.push(draft);
-    this.draftEvents.emit(draft);
   };
 }
 

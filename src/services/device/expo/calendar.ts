@@ -13,10 +13,14 @@ async function getWritableCalendar(): Promise<Calendar.ExpoCalendar> {
 
   const calendars = await Calendar.getCalendars(Calendar.EntityTypes.EVENT);
   // Android fires no alarm for an event in a hidden calendar.
-  const candidates = calendars.filter(({ allowsModifications, isVisible }) => allowsModifications && isVisible);
+  const candidates = calendars.filter(
+    ({ allowsModifications, isVisible }) => allowsModifications && isVisible,
+  );
   const writableCalendar = candidates.find(({ isPrimary }) => isPrimary) ?? candidates[0];
   if (!writableCalendar) {
-    throw new Error(`get writable calendar: none of calendarCount=${calendars.length} is writable and visible`);
+    throw new Error(
+      `get writable calendar: none of calendarCount=${calendars.length} is writable and visible`,
+    );
   }
   return writableCalendar;
 }

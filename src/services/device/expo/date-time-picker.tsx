@@ -16,7 +16,14 @@ function InlinePicker({ onChange, onClose: _onClose, ...pickerProps }: DateTimeP
 }
 
 /** Opens once, on mount. The library's component reopens on each new callback, which resets the selection. */
-function DialogPicker({ mode, value, minimumDate, maximumDate, onChange, onClose }: DateTimePickerProps): null {
+function DialogPicker({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  onClose,
+}: DateTimePickerProps): null {
   const openDialog = useEffectEvent(() => {
     const { uses24HourClock, weekStartsOn } = locale.getSettings();
     DateTimePickerAndroid.open({

@@ -91,7 +91,8 @@ export function createLocalNotifications(): LocalNotifications {
       await Notifications.dismissAllNotificationsAsync();
     },
 
-    isDeliveryKnownExact: () => Platform.OS !== 'android' || Platform.Version < EXACT_ALARM_PERMISSION_API_LEVEL,
+    isDeliveryKnownExact: () =>
+      Platform.OS !== 'android' || Platform.Version < EXACT_ALARM_PERMISSION_API_LEVEL,
 
     async openExactAlarmSettings() {
       await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {

@@ -14,11 +14,8 @@ export const secureStorage: SecureStorage = {
 
 export const keyValueStorage: KeyValueStorage = {
   ...AsyncStorage,
-  // AsyncStorage throws on an empty array in these two methods.
+  // AsyncStorage throws on an empty array.
   async multiSet(entries) {
     if (entries.length > 0) await AsyncStorage.multiSet(entries);
-  },
-  async multiRemove(keys) {
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   },
 };
