@@ -243,3 +243,12 @@ export const buildPackingItem = createBuilder<Api.PackingItem>({
   checked: false,
   position: 0,
 });
+
+export const buildSyncScope = createBuilder<Api.SyncScope>({
+  id: 'circle-1',
+  isSnapshot: false,
+  changes: {},
+  deletions: [],
+});
+
+export const buildSyncPage = createBuilder<Api.SyncPage>({ cursor: 'cursor-1', hasMore: false, scopes: [] });

@@ -75,6 +75,7 @@ export type ReminderAcknowledgment = Schemas['ReminderAcknowledgment'];
 export type ReplaceReminderAcknowledgmentsInput = Schemas['ReplaceReminderAcknowledgmentsInput'];
 export type MarkNotificationsReadInput = Schemas['MarkNotificationsReadInput'];
 export type CreateFeedInput = Schemas['CreateFeedInput'];
+export type UploadFeedInput = Schemas['UploadFeedInput'];
 export type UpdateFeedInput = Schemas['UpdateFeedInput'];
 export type FeedResult = Schemas['FeedResult'];
 export type CreateTeamInput = Schemas['CreateTeamInput'];

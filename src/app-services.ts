@@ -1,0 +1,94 @@
+import type { AxiosInstance } from 'axios';
+import type { RowView } from './domain/row-view';
+import { createConnectionError } from './services/api/api-error';
+import { createRequestSender, type SendRequest } from './services/api/client';
+import type { DeviceAdapters } from './services/device/adapters';
+import type { Unsubscribe } from './services/device/common';
+import { createAppStores, type AppStores } from './stores/app-stores';
+import type { RejectedMutation } from './stores/mutation-queue-store';
+import type { Subscribe } from './sync/emitter';
+import { createMutationQueue, type Mutate } from './sync/mutation-queue';
+import { createPersistence } from './sync/persistence/persistence';
+import { createPoller, type Poller } from './sync/poller';
+import { createQueueRunner } from './sync/queue-runner';
+import { startScheduler } from './sync/scheduler';
+import { createSession, type Session } from './sync/session';
+
+export interface AppDependencies {
+  adapters: DeviceAdapters;
+  httpClient: AxiosInstance;
+}
+
+/** The app's state and what acts on it. It does not depend on React. */
+export interface AppServices extends Session, Poller {
+  adapters: DeviceAdapters;
+  stores: AppStores;
+  getRows(): RowView;
+  /** Hydrates, then polls and retries on schedule until the returned function is called. */
+  start(): Unsubscribe;
+  /** Hydrates, sends the queue and polls, once and without timers. */
+  synchronize(): Promise<void>;
+  mutate: Mutate;
+  discardMutation(mutationId: string): void;
+  onMutationRejected: Subscribe<RejectedMutation>;
+  /** Runs a write that cannot be queued: after the queued ones, on which it may depend, and before a poll. */
+  runOnline<Result>(write: (send: SendRequest) => Promise<Result>): Promise<Result>;
+}
+
+export function createAppServices({ adapters, httpClient }: AppDependencies): AppServices {
+  const stores = createAppStores();
+  const persistence = createPersistence(adapters);
+  const session = createSession({
+    adapters,
+    stores,
+    persistence,
+    sendAnonymously: createRequestSender(httpClient),
+  });
+  const queue = createMutationQueue(stores, persistence, adapters.idGenerator);
+  const poller = createPoller({ stores, persistence, queue, send: session.send });
+  const queueRunner = createQueueRunner({ stores, queue, poller, send: session.send });
+
+  return {
+    ...session,
+    ...poller,
+    adapters,
+    stores,
+    getRows: () => stores.rowView.getState().rows,
+    start() {
+      void session.hydrate();
+      return startScheduler({ adapters, stores, poller, queueRunner });
+    },
+    async synchronize() {
+      await session.hydrate();
+      await queueRunner.drain();
+      await poller.poll();
+    },
+    mutate(name, params) {
+      queue.enqueue(name, params);
+      void queueRunner.drain();
+    },
+    discardMutation: (mutationId) => queue.remove([mutationId]),
+    onMutationRejected: queueRunner.onRejected,
+    async runOnline(write) {
+      if (!stores.syncStatus.getState().isOnline) throw createConnectionError('isOnline=false');
+      await queueRunner.drain();
+      const queuedCount = queue.listByState('queued').length;
+      if (queuedCount > 0) throw createConnectionError(`queuedCount=${queuedCount} after draining`);
+      const result = await write(session.send);
+      await poller.poll();
+      return result;
+    },
+  };
+}
+
+const servicesByHttpClient = new WeakMap<AxiosInstance, AppServices>();
+
+/**
+ * Returns one instance for each `httpClient`. The background task can run in the process of a mounted
+ * app, and two instances would overwrite each other's cache and queue.
+ */
+export function getAppServices(dependencies: AppDependencies): AppServices {
+  const services = servicesByHttpClient.get(dependencies.httpClient) ?? createAppServices(dependencies);
+  servicesByHttpClient.set(dependencies.httpClient, services);
+  return services;
+}

@@ -1,0 +1,110 @@
+import * as api from '../../services/api/events';
+import type { ApplyTo, Event, UpdateEventInput } from '../../services/api/types';
+import type { RowDraft } from '../rows/row-overlay';
+import { defineMutation } from './definition';
+import { deleteDrive, describeEvent } from './drive-helpers';
+
+const MINUTE_MS = 60_000;
+
+const EVENT_DEFAULTS = {
+  sport: null,
+  setting: 'unknown',
+  allDay: false,
+  isTimeTbd: false,
+  isEndEstimated: false,
+  locationText: '',
+  lat: null,
+  lng: null,
+  arrivalOffsetMinutes: 0,
+  travelDurationMinutes: null,
+  noRideDirections: [],
+  notRidingKidIds: { to: [], from: [] },
+  cancelled: false,
+  seriesId: null,
+  feedId: null,
+  externalUid: null,
+  teamId: null,
+} satisfies Partial<Event>;
+
+function getDeviceUtcOffsetMinutes(instant: string): number {
+  return -new Date(instant).getTimezoneOffset();
+}
+
+function mergeEventInput(event: Event, { recurrenceRule, ...fields }: UpdateEventInput): Event {
+  const merged = { ...event, ...fields };
+  if (fields.end) merged.isEndEstimated = false;
+  if (Date.parse(merged.start) === Date.parse(event.start)) return merged;
+
+  const isInDeviceZone = event.utcOffsetMinutes === getDeviceUtcOffsetMinutes(event.start);
+  if (isInDeviceZone) merged.utcOffsetMinutes = getDeviceUtcOffsetMinutes(merged.start);
+  return { ...merged, allDay: false, isTimeTbd: false };
+}
+
+/** Moves each `departAt` with the event, so that an old leave-by time never shows beside a new start. */
+function shiftDepartures(draft: RowDraft, previous: Event, next: Event): void {
+  const getArrivalMs = (event: Event): number =>
+    Date.parse(event.start) - event.arrivalOffsetMinutes * MINUTE_MS;
+  const shiftsMs = {
+    to: getArrivalMs(next) - getArrivalMs(previous),
+    from: Date.parse(next.end) - Date.parse(previous.end),
+  };
+  for (const slot of draft.listRowsBy('driveSlots', 'eventId', next.id)) {
+    const shiftMs = shiftsMs[slot.direction];
+    if (shiftMs === 0) continue;
+    draft.updateRow('driveSlots', slot.id, {
+      departAt: new Date(Date.parse(slot.departAt) + shiftMs).toISOString(),
+    });
+  }
+}
+
+function listAffectedEvents(draft: RowDraft, event: Event, applyTo: ApplyTo | undefined): Event[] {
+  if (applyTo !== 'future' || !event.seriesId) return [event];
+  return draft
+    .listRowsBy('events', 'seriesId', event.seriesId)
+    .filter((occurrence) => Date.parse(occurrence.start) >= Date.parse(event.start));
+}
+
+// The server derives an event's drives and a series' other dates. They appear once the write has synced.
+export const eventMutations = {
+  createEvent: defineMutation({
+    send: api.createEvent,
+    reduce(draft, { circleId, input: { recurrenceRule, ...fields } }, { userId }) {
+      draft.insertRow('events', {
+        ...EVENT_DEFAULTS,
+        ...fields,
+        circleId,
+        createdByUserId: userId,
+        utcOffsetMinutes: getDeviceUtcOffsetMinutes(fields.start),
+      });
+    },
+    getItemIds: ({ input }) => [input.id],
+    describe: ({ input }) => `Add ${input.title}`,
+  }),
+
+  updateEvent: defineMutation({
+    send: api.updateEvent,
+    reduce(draft, { eventId, input }) {
+      const event = draft.getRow('events', eventId);
+      if (!event) return;
+      const updatedEvent = mergeEventInput(event, input);
+      draft.updateRow('events', eventId, updatedEvent);
+      shiftDepartures(draft, event, updatedEvent);
+    },
+    getItemIds: ({ eventId }) => [eventId],
+    describe: ({ eventId }, rows) => `Edit ${describeEvent(rows, eventId)}`,
+  }),
+
+  deleteEvent: defineMutation({
+    send: api.deleteEvent,
+    reduce(draft, { eventId, applyTo }) {
+      const event = draft.getRow('events', eventId);
+      if (!event) return;
+      for (const { id } of listAffectedEvents(draft, event, applyTo)) {
+        for (const slot of draft.listRowsBy('driveSlots', 'eventId', id)) deleteDrive(draft, slot.id);
+        draft.deleteRow('events', id);
+      }
+    },
+    getItemIds: ({ eventId }) => [eventId],
+    describe: ({ eventId }, rows) => `Delete ${describeEvent(rows, eventId)}`,
+  }),
+};

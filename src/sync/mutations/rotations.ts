@@ -1,0 +1,27 @@
+import * as api from '../../services/api/rotations';
+import { defineMutation } from './definition';
+import { getDriverId, selectDrivesAfter } from './drive-helpers';
+
+export const rotationMutations = {
+  confirmRotationDrives: defineMutation({
+    send: api.confirmRotationDrives,
+    reduce(draft, { rotationId, input }, { userId, createdAt }) {
+      const driverId = input.standInDriverId ?? userId;
+      for (const slot of selectDrivesAfter(
+        draft.listRowsBy('driveSlots', 'rotationId', rotationId),
+        createdAt,
+      )) {
+        if (getDriverId(slot) === driverId) draft.updateRow('driveSlots', slot.id, { isConfirmed: true });
+      }
+    },
+    getItemIds: ({ rotationId }) => [rotationId],
+    describe: () => 'Confirm the drives of a rotation',
+  }),
+
+  deleteRotation: defineMutation({
+    send: api.deleteRotation,
+    reduce: (draft, { rotationId }) => draft.deleteRow('rotations', rotationId),
+    getItemIds: ({ rotationId }) => [rotationId],
+    describe: () => 'Stop a rotation',
+  }),
+};
