@@ -108,6 +108,16 @@ test('drops a cache whose rows were written without their cursor', async () => {
   expect(restartedServices.stores.confirmedRows.getState().cursor).toBeUndefined();
 });
 
+test('starts when a corrupt cache cannot be removed', async () => {
+  const { storage, launchServices } = await createCacheFixture();
+  storage.values.set('cache/chunk/1', 'null');
+  jest.spyOn(storage, 'multiRemove').mockRejectedValue(new Error('database or disk is full'));
+
+  const restartedServices = await launchServices();
+
+  expect(restartedServices.stores.auth.getState().status).toBe('signedIn');
+});
+
 test('shows new rows when storage is full', async () => {
   const { services, transport, fillStorage } = await createCacheFixture();
   fillStorage();

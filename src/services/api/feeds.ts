@@ -22,13 +22,10 @@ export function uploadFeed(
   form.append('color', input.color);
   for (const kidId of input.kidIds) form.append('kidIds', kidId);
   form.append('file', input.file);
-  // Without this header, axios sends a React Native FormData as application/x-www-form-urlencoded.
-  const headers = { 'Content-Type': 'multipart/form-data' };
   return send({
     method: 'POST',
     url: `/circles/${circleId}/feed-uploads`,
     data: form,
-    headers,
     timeout: UPLOAD_TIMEOUT_MS,
   });
 }

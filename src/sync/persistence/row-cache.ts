@@ -71,6 +71,11 @@ export class RowCache {
   async evict(): Promise<void> {
     this.isEvicted = true;
     this.layout = new ChunkLayout();
+    // Keys that cannot be removed must not stop the app: `load` checks their user and generation.
+    await this.removeKeys().catch(() => undefined);
+  }
+
+  private async removeKeys(): Promise<void> {
     const keys = await this.storage.getAllKeys();
     const cacheKeys = keys.filter((key) => key.startsWith(KEY_PREFIX));
     if (cacheKeys.length > 0) await this.storage.multiRemove(cacheKeys);
