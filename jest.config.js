@@ -7,6 +7,8 @@ const createProject = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
   testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['<rootDir>/tests/e2e/'],
+  // Under React Native's export conditions, yaml resolves to an ES module build that Jest cannot load.
+  moduleNameMapper: { '^yaml$': require.resolve('yaml') },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mock-native-modules.ts'],
 });
 
