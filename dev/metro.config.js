@@ -1,0 +1,8 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// Without this, Metro ignores edits in src/.
+config.watchFolders.push(path.dirname(__dirname));
+
+module.exports = config;
