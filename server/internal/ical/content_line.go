@@ -3,6 +3,7 @@ package ical
 import (
 	"bytes"
 	"strings"
+	"unicode/utf8"
 )
 
 // unfoldLines joins folded lines (RFC 5545 section 3.1) and drops blank ones.
@@ -23,7 +24,11 @@ func unfoldLines(body []byte) string {
 			}
 		}
 	}
-	return strings.ToValidUTF8(strings.ReplaceAll(unfolded.String(), "\x00", ""), "\uFFFD")
+	text := strings.ReplaceAll(unfolded.String(), "\x00", "")
+	if utf8.ValidString(text) { // Much faster than the same check in ToValidUTF8.
+		return text
+	}
+	return strings.ToValidUTF8(text, "\uFFFD")
 }
 
 // parseContentLine splits "NAME;PARAMETERS:VALUE". It reports false for the

@@ -16,7 +16,7 @@ const maxRuleCount = 4
 
 // cancelledTitlePattern matches "[CANCELED] Game" and "Cancelled - Game", but
 // not "Cancelled games makeup day".
-var cancelledTitlePattern = regexp.MustCompile(`(?i)^(?:[\[(*]+\s*cancell?ed\s*[\])*]|cancell?ed\s*(?:[-–—:!]|$))`)
+var cancelledTitlePattern = regexp.MustCompile(`(?i)^(?:[\[(*]+\pZ*cancell?ed\pZ*[\])*]|cancell?ed\pZ*(?:[-–—:!]|$))`)
 
 // event is one VEVENT: a master, which can recur, or an override of one of its occurrences.
 type event struct {

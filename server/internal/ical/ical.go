@@ -22,6 +22,7 @@ var (
 	ErrHTMLPage           = errors.New("body is an HTML page, not a calendar")
 	ErrNotCalendar        = errors.New("body is neither iCalendar nor xCal")
 	ErrTruncated          = errors.New("calendar is truncated")
+	ErrTooLarge           = errors.New("calendar is too large")
 	ErrTooManyOccurrences = fmt.Errorf("calendar has over %d occurrences in the window", maxOccurrenceCount)
 	ErrDeadlineExceeded   = errors.New("parsing exceeded its deadline")
 )
@@ -50,9 +51,10 @@ type Occurrence struct {
 	// OriginalStart is the start in UTC before any override moved it. It is zero
 	// unless the event recurs.
 	OriginalStart time.Time
-	Title         string
-	Description   string
-	Location      string
+	// Title, Description and Location can be empty, and have no length limit.
+	Title       string
+	Description string
+	Location    string
 	// Coordinates is nil if the feed gives no valid position.
 	Coordinates *Coordinates
 	// Start and the exclusive End are in TimeZone, at midnight if IsAllDay.

@@ -30,6 +30,9 @@ func readDateLists(source *component, name string, zones *zoneResolver, addValue
 
 // includeDate adds an RDATE value: "START", "START/END" or "START/DURATION".
 func (e *event) includeDate(text string, localZone zone) error {
+	if len(e.additions) == maxOccurrenceCount {
+		return fmt.Errorf("over %d values", maxOccurrenceCount)
+	}
 	startText, endText, _ := strings.Cut(text, "/")
 	start, err := parseDateTime(startText, localZone)
 	if err != nil {

@@ -31,15 +31,17 @@ func listIncludedPeriods(master *event, futureOverrides []override, options Opti
 	for _, addition := range master.additions {
 		periods = append(periods, period{start: addition.start, length: cmp.Or(addition.length, master.length)})
 	}
-	periods = append(periods, master.period)
+	if len(master.rules) == 0 {
+		return append(periods, master.period), nil
+	}
+	marginDays := calculateMarginDays(master, futureOverrides)
+	from, to := options.WindowStart.AddDate(0, 0, -marginDays), options.WindowEnd.AddDate(0, 0, marginDays)
 	for _, rule := range master.rules {
-		marginDays := calculateMarginDays(master, futureOverrides)
-		from, to := options.WindowStart.AddDate(0, 0, -marginDays), options.WindowEnd.AddDate(0, 0, marginDays)
-		repetitions, err := expandRule(rule, master.start, from, to)
+		starts, err := expandRule(rule, master.start, from, to)
 		if err != nil {
 			return nil, err
 		}
-		for _, start := range repetitions {
+		for _, start := range starts {
 			periods = append(periods, period{start: start, length: master.length})
 		}
 	}

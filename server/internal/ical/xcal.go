@@ -12,6 +12,9 @@ import (
 	"golang.org/x/net/html/charset"
 )
 
+// maxXMLTagCount bounds the memory of the element tree.
+const maxXMLTagCount = 500_000
+
 type xmlElement struct {
 	XMLName  xml.Name
 	Text     string       `xml:",chardata"`
@@ -20,6 +23,9 @@ type xmlElement struct {
 
 // decodeXCal converts xCal as RFC 6321 section 4 describes, and merges its calendars into one.
 func decodeXCal(body []byte) (*component, error) {
+	if bytes.Count(body, []byte("<")) > maxXMLTagCount {
+		return nil, fmt.Errorf("%w: over %d XML tags", ErrTooLarge, maxXMLTagCount)
+	}
 	decoder := xml.NewDecoder(bytes.NewReader(body))
 	decoder.CharsetReader = charset.NewReaderLabel
 	var document xmlElement
