@@ -6,6 +6,7 @@ generate:
   models: true
 output-options:
   nullable-type: true
+  prefer-skip-optional-pointer-on-container-types: true
   name-normalizer: ToCamelCaseWithInitialisms
   exclude-tags: [pages]
 compatibility:

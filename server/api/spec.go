@@ -3,7 +3,7 @@ package api
 
 import (
 	_ "embed"
-	"fmt"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 )
@@ -11,11 +11,7 @@ import (
 //go:embed openapi.yaml
 var specYAML []byte
 
-// LoadSpec parses the embedded OpenAPI file.
-func LoadSpec() (*openapi3.T, error) {
-	spec, err := openapi3.NewLoader().LoadFromData(specYAML)
-	if err != nil {
-		return nil, fmt.Errorf("load openapi.yaml: %w", err)
-	}
-	return spec, nil
-}
+// LoadSpec parses the embedded OpenAPI file once. Callers must not change the result.
+var LoadSpec = sync.OnceValues(func() (*openapi3.T, error) {
+	return openapi3.NewLoader().LoadFromData(specYAML)
+})

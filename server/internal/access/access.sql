@@ -1,0 +1,11 @@
+-- name: CountMembersAmong :one
+select count(*) from members where circle_id = @circle_id and user_id = any(@user_ids::uuid[]);
+
+-- name: CountKidsAmong :one
+select count(*) from kids where circle_id = @circle_id and id = any(@ids::uuid[]);
+
+-- name: CountStandInDriversAmong :one
+select count(*) from stand_in_drivers where circle_id = @circle_id and id = any(@ids::uuid[]);
+
+-- name: IsGuardianOfAnyKid :one
+select exists (select from kids where id = any(@kid_ids::uuid[]) and @user_id::uuid = any(guardian_user_ids));

@@ -1,0 +1,71 @@
+package app
+
+import (
+	"thirdrow/server/internal/accounts"
+	"thirdrow/server/internal/auth"
+	"thirdrow/server/internal/circles"
+	"thirdrow/server/internal/config"
+	"thirdrow/server/internal/coverage"
+	"thirdrow/server/internal/datasync"
+	"thirdrow/server/internal/drives"
+	"thirdrow/server/internal/events"
+	"thirdrow/server/internal/jobs"
+	"thirdrow/server/internal/kids"
+	"thirdrow/server/internal/pruning"
+	"thirdrow/server/internal/ratelimit"
+	"thirdrow/server/internal/standins"
+	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/writes"
+)
+
+type modules struct {
+	adapters Adapters
+	queries  *store.Queries
+
+	accounts *accounts.Service
+	auth     *auth.Service
+	circles  *circles.Service
+	coverage *coverage.Service
+	datasync *datasync.Service
+	drives   *drives.Service
+	events   *events.Service
+	kids     *kids.Service
+	standIns *standins.Service
+}
+
+func newModules(settings config.Config, adapters Adapters) (*modules, error) {
+	runner, err := writes.NewRunner(adapters.Pool, adapters.Now)
+	if err != nil {
+		return nil, err
+	}
+	queries := store.New(adapters.Pool)
+	limiter := ratelimit.NewLimiter(queries, adapters.Now)
+	tokens := auth.NewTokens(queries, settings.JWTSecret, adapters.Now)
+
+	m := &modules{
+		adapters: adapters,
+		queries:  queries,
+
+		accounts: &accounts.Service{Writes: runner},
+		auth:     &auth.Service{Queries: queries, Writes: runner, Tokens: tokens, Limiter: limiter, Mailer: adapters.Mailer, Now: adapters.Now},
+		circles:  &circles.Service{Writes: runner, Limiter: limiter},
+		coverage: &coverage.Service{Writes: runner},
+		datasync: &datasync.Service{Pool: adapters.Pool, PublicURL: settings.PublicURL},
+		drives:   &drives.Service{Writes: runner},
+		events:   &events.Service{Writes: runner},
+		kids:     &kids.Service{Writes: runner},
+		standIns: &standins.Service{Writes: runner},
+	}
+
+	// A listener sees the changes of those before it, so those that change plans come first.
+	runner.AddListeners(
+		writes.ForEachFormerMember(coverage.WithdrawRequestsOfMember),
+		writes.ForEachFormerMember(drives.ReopenFutureDrives),
+		writes.ForEachFormerMember(kids.RemoveGuardian),
+	)
+	return m, nil
+}
+
+func (m *modules) registerJobs(registry *jobs.Registry) {
+	pruning.RegisterJobs(registry, m.queries, m.adapters.Now)
+}

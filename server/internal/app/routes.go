@@ -1,0 +1,65 @@
+package app
+
+import (
+	"github.com/gin-gonic/gin"
+
+	"thirdrow/server/api"
+	"thirdrow/server/internal/accounts"
+	"thirdrow/server/internal/auth"
+	"thirdrow/server/internal/circles"
+	"thirdrow/server/internal/coverage"
+	"thirdrow/server/internal/datasync"
+	"thirdrow/server/internal/drives"
+	"thirdrow/server/internal/events"
+	"thirdrow/server/internal/health"
+	"thirdrow/server/internal/httpserver"
+	"thirdrow/server/internal/kids"
+	"thirdrow/server/internal/standins"
+)
+
+// The aliases give the embedded handlers distinct field names.
+type (
+	accountsHandler = accounts.Handler
+	authHandler     = auth.Handler
+	circlesHandler  = circles.Handler
+	coverageHandler = coverage.Handler
+	datasyncHandler = datasync.Handler
+	drivesHandler   = drives.Handler
+	eventsHandler   = events.Handler
+	healthHandler   = health.Handler
+	kidsHandler     = kids.Handler
+	standInsHandler = standins.Handler
+)
+
+// unimplementedHandler fails the contract's operations that no module implements.
+type unimplementedHandler struct{ api.StrictServerInterface }
+
+// apiHandlers implements api.StrictServerInterface with the methods of every module's handler.
+type apiHandlers struct {
+	unimplementedHandler
+	accountsHandler
+	authHandler
+	circlesHandler
+	coverageHandler
+	datasyncHandler
+	drivesHandler
+	eventsHandler
+	healthHandler
+	kidsHandler
+	standInsHandler
+}
+
+func (m *modules) registerRoutes(router *gin.Engine) error {
+	return httpserver.RegisterAPI(router, apiHandlers{
+		accountsHandler: accounts.Handler{Service: m.accounts},
+		authHandler:     auth.Handler{Service: m.auth},
+		circlesHandler:  circles.Handler{Service: m.circles},
+		coverageHandler: coverage.Handler{Service: m.coverage},
+		datasyncHandler: datasync.Handler{Service: m.datasync},
+		drivesHandler:   drives.Handler{Service: m.drives},
+		eventsHandler:   events.Handler{Service: m.events},
+		healthHandler:   health.Handler{Pool: m.adapters.Pool},
+		kidsHandler:     kids.Handler{Service: m.kids},
+		standInsHandler: standins.Handler{Service: m.standIns},
+	}, m.auth.Tokens)
+}

@@ -1,0 +1,54 @@
+package coverage
+
+import (
+	"context"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"thirdrow/server/internal/apperror"
+	"thirdrow/server/internal/carpool"
+	"thirdrow/server/internal/drives"
+	"thirdrow/server/internal/ids"
+	"thirdrow/server/internal/schedule"
+	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/writes"
+)
+
+var (
+	errRequestWithdrawn = apperror.New(apperror.Conflict, "coverage_withdrawn", "Cover is no longer needed for this drive.")
+	errNotAsked         = apperror.NewForbidden("This request for cover wasn’t sent to you.")
+)
+
+// AcceptCoverageRequest makes the first acceptor the driver. The winner's retry succeeds.
+func (s *Service) AcceptCoverageRequest(ctx context.Context, requestID uuid.UUID) error {
+	return s.editRequest(ctx, requestID, func(tx *writes.Tx, request store.CoverageRequest) error {
+		switch {
+		case ids.IsEqual(request.AcceptedBy, tx.ActorID):
+			return nil
+		case request.State == store.CoverageStateCovered:
+			return drives.ErrAlreadyCovered
+		case request.State == store.CoverageStateWithdrawn:
+			return errRequestWithdrawn
+		case !slices.Contains(request.TargetUserIds, tx.ActorID):
+			return errNotAsked
+		}
+		// Saving a new driver ends the request.
+		return schedule.UpdateSlot(ctx, tx, request.DriveSlotID, func(_ *carpool.Plan, slot *store.DriveSlot) error {
+			carpool.AssignDriver(slot, carpool.Driver{UserID: &tx.ActorID}, tx.ActorID)
+			return nil
+		})
+	})
+}
+
+// DeclineCoverageRequest records that the caller cannot drive. The caller can still accept later.
+func (s *Service) DeclineCoverageRequest(ctx context.Context, requestID uuid.UUID) error {
+	return s.editRequest(ctx, requestID, func(tx *writes.Tx, request store.CoverageRequest) error {
+		if !slices.Contains(request.TargetUserIds, tx.ActorID) {
+			return errNotAsked
+		}
+		return tx.SetCoverageRequestRecipients(ctx, store.SetCoverageRequestRecipientsParams{
+			ID: request.ID, TargetUserIds: request.TargetUserIds, DeclinedUserIds: ids.Merge(request.DeclinedUserIds, tx.ActorID),
+		})
+	})
+}

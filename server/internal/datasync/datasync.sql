@@ -1,0 +1,21 @@
+-- name: ListReadableScopes :many
+-- Returns no row for a revoked token. The epoch changes when PostgreSQL restarts or is restored.
+select
+    scopes.id,
+    scopes.revision,
+    (extract(epoch from pg_postmaster_start_time()) || '-' || 'sync_changes'::regclass::oid)::text as epoch
+from scopes
+where scopes.id = any(array(
+    select auth_tokens.user_id from auth_tokens where auth_tokens.id = @token_id
+    union all
+    select members.circle_id from members join auth_tokens using (user_id) where auth_tokens.id = @token_id
+))
+order by scopes.id;
+
+-- name: ListSyncChanges :many
+select revision, entity_type, entity_id, is_deleted
+from sync_changes
+where scope_id = @scope_id
+    and (revision, entity_type, entity_id) > (@revision::bigint, @entity_type::text, @entity_id::uuid)
+order by revision, entity_type, entity_id
+limit @row_limit::integer;

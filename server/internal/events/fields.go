@@ -1,0 +1,95 @@
+package events
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+
+	"thirdrow/server/api"
+	"thirdrow/server/internal/access"
+	"thirdrow/server/internal/apperror"
+	"thirdrow/server/internal/patch"
+	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/timezone"
+	"thirdrow/server/internal/writes"
+)
+
+var (
+	errEndNotAfterStart      = apperror.New(apperror.Invalid, "end_not_after_start", "The end must be after the start.")
+	errIncompleteCoordinates = apperror.NewInvalidInput("We couldn’t save that location. Please enter it again.")
+)
+
+func convertToUpdateInput(input api.CreateEventInput) api.UpdateEventInput {
+	return api.UpdateEventInput{
+		Title: &input.Title, Type: &input.Type, KidIds: input.KidIds, Sport: input.Sport, Setting: input.Setting,
+		Start: &input.Start, End: &input.End, TimeZone: &input.TimeZone,
+		LocationText: input.LocationText, Lat: input.Lat, Lng: input.Lng,
+		ArrivalOffsetMinutes: input.ArrivalOffsetMinutes, TravelDurationMinutes: input.TravelDurationMinutes,
+	}
+}
+
+// buildEditedEvent returns event with input applied and validated.
+func buildEditedEvent(ctx context.Context, tx *writes.Tx, event store.Event, input api.UpdateEventInput) (store.Event, error) {
+	applyDetails(&event, input)
+	if err := applyTimes(&event, input); err != nil {
+		return event, err
+	}
+	if err := applyVenue(ctx, tx, &event, input); err != nil {
+		return event, err
+	}
+	return event, access.CheckKids(ctx, tx, event.CircleID, event.KidIds...)
+}
+
+func applyDetails(event *store.Event, input api.UpdateEventInput) {
+	patch.Apply(&event.Title, input.Title)
+	patch.Apply(&event.Type, (*store.EventType)(input.Type))
+	patch.Apply(&event.Setting, (*store.EventSetting)(input.Setting))
+	patch.Apply(&event.ArrivalOffsetMinutes, input.ArrivalOffsetMinutes)
+	patch.Apply(&event.Cancelled, input.Cancelled)
+	patch.ApplyNullableText(&event.Sport, input.Sport)
+	patch.ApplyNullable(&event.TravelDurationMinutes, input.TravelDurationMinutes)
+	if input.KidIds != nil {
+		event.KidIds = input.KidIds
+	}
+}
+
+func applyTimes(event *store.Event, input api.UpdateEventInput) error {
+	if input.Start != nil && !input.Start.Equal(event.StartAt) {
+		event.StartAt, event.AllDay, event.IsTimeTBD = *input.Start, false, false
+	}
+	if input.End != nil && !input.End.Equal(event.EndAt) {
+		event.EndAt, event.IsEndEstimated = *input.End, false
+	}
+	if event.EndAt.Sub(event.StartAt) < time.Second {
+		return fmt.Errorf("start=%s end=%s: %w", event.StartAt.Format(time.RFC3339), event.EndAt.Format(time.RFC3339), errEndNotAfterStart)
+	}
+	patch.Apply(&event.TimeZone, input.TimeZone)
+	return timezone.Validate(event.TimeZone)
+}
+
+// applyVenue drops the coordinates of a venue that changed. If input gives none, it takes those of
+// another event of the circle with the same location text.
+func applyVenue(ctx context.Context, tx *writes.Tx, event *store.Event, input api.UpdateEventInput) error {
+	hasNewText := input.LocationText != nil && *input.LocationText != event.LocationText
+	if hasNewText {
+		event.LocationText, event.Lat, event.Lng = *input.LocationText, nil, nil
+	}
+	patch.ApplyNullable(&event.Lat, input.Lat)
+	patch.ApplyNullable(&event.Lng, input.Lng)
+	if (event.Lat == nil) != (event.Lng == nil) {
+		return fmt.Errorf("lat and lng must be set or cleared together: %w", errIncompleteCoordinates)
+	}
+	if !hasNewText || event.LocationText == "" || event.Lat != nil {
+		return nil
+	}
+
+	venue, err := tx.FindVenueCoordinates(ctx, store.FindVenueCoordinatesParams{CircleID: event.CircleID, LocationText: event.LocationText})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil
+	}
+	event.Lat, event.Lng = venue.Lat, venue.Lng
+	return err
+}

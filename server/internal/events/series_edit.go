@@ -1,0 +1,119 @@
+package events
+
+import (
+	"context"
+	"slices"
+	"time"
+
+	"thirdrow/server/api"
+	"thirdrow/server/internal/carpool"
+	"thirdrow/server/internal/schedule"
+	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/timezone"
+	"thirdrow/server/internal/writes"
+)
+
+// seriesEdit is an "all future" edit, made on one occurrence.
+type seriesEdit struct {
+	input api.UpdateEventInput
+	// template is that occurrence with input applied.
+	template store.Event
+	// oldDate and newDate are its occurrence date before and after the edit.
+	oldDate time.Time
+	newDate time.Time
+}
+
+// updateFutureEvents keeps the ids, drivers and riders of the occurrences that remain, and leaves
+// those edited or deleted one by one as they are.
+func updateFutureEvents(ctx context.Context, tx *writes.Tx, oldEvent, newEvent store.Event, input api.UpdateEventInput) error {
+	edit := seriesEdit{input: input, template: newEvent, oldDate: *oldEvent.OccurrenceDate, newDate: *oldEvent.OccurrenceDate}
+	if date := carpool.GetLocalDate(newEvent); !date.Equal(carpool.GetLocalDate(oldEvent)) {
+		edit.newDate = date
+	}
+	series, events, err := loadSeries(ctx, tx, *oldEvent.SeriesID)
+	if err != nil {
+		return err
+	}
+	if err := edit.applyToSeries(&series); err != nil {
+		return err
+	}
+
+	allocation := allocateDates(edit, series, events)
+	series.DeletedDates = allocation.deletedDates
+	if err := tx.UpsertSeries(ctx, store.UpsertSeriesParams(series)); err != nil {
+		return err
+	}
+	err = schedule.UpdatePlans(ctx, tx, allocation.keptEvents, func(plan *carpool.Plan) error {
+		edit.applyToOccurrence(&plan.Event, series, allocation.datesByEventID[plan.Event.ID])
+		return nil
+	})
+	if err != nil {
+		return err
+	}
+	if err := schedule.DeleteEvents(ctx, tx, allocation.droppedEvents); err != nil {
+		return err
+	}
+	if err := schedule.CreateEvents(ctx, tx, buildOccurrences(newEvent, series, allocation.freeDates)); err != nil {
+		return err
+	}
+	return tx.DeleteSeriesIfEmpty(ctx, series.ID)
+}
+
+func (edit seriesEdit) hasNewTimes() bool {
+	return edit.input.Start != nil || edit.input.End != nil || edit.input.TimeZone != nil
+}
+
+func (edit seriesEdit) hasNewDates() bool {
+	return edit.input.RecurrenceRule.IsSpecified() || !edit.newDate.Equal(edit.oldDate)
+}
+
+func (edit seriesEdit) applyToSeries(series *store.Series) error {
+	if edit.hasNewTimes() {
+		setSeriesTimes(series, edit.template)
+	}
+	if !edit.hasNewDates() {
+		return nil
+	}
+
+	switch rule := edit.input.RecurrenceRule; {
+	case rule.IsNull():
+		series.Rule.Weekdays = replaceWeekday(series.Rule.Weekdays, edit.oldDate, edit.newDate)
+		series.Rule.Until.Time = edit.newDate
+	case rule.IsSpecified():
+		series.Rule = rule.MustGet()
+	default:
+		series.Rule.Weekdays = replaceWeekday(series.Rule.Weekdays, edit.oldDate, edit.newDate)
+	}
+	series.StartDate = edit.newDate
+	return validateRule(series.Rule, edit.newDate)
+}
+
+func replaceWeekday(weekdays []int, oldDate, newDate time.Time) []int {
+	weekdays = slices.DeleteFunc(weekdays, func(weekday int) bool { return weekday == timezone.GetISOWeekday(oldDate) })
+	weekdays = append(weekdays, timezone.GetISOWeekday(newDate))
+	slices.Sort(weekdays)
+	return slices.Compact(weekdays)
+}
+
+func (edit seriesEdit) applyToOccurrence(event *store.Event, series store.Series, date time.Time) {
+	isTemplate := event.ID == edit.template.ID
+	if isTemplate {
+		*event = edit.template
+	}
+	event.OccurrenceDate = &date
+	if isTemplate || isEditedAlone(*event) {
+		return
+	}
+
+	applyDetails(event, edit.input)
+	if edit.input.LocationText != nil || edit.input.Lat.IsSpecified() {
+		event.LocationText, event.Lat, event.Lng = edit.template.LocationText, edit.template.Lat, edit.template.Lng
+	}
+	if edit.hasNewTimes() {
+		setOccurrenceTimes(event, series)
+	}
+}
+
+func isEditedAlone(event store.Event) bool {
+	return len(event.EditedFields) > 0
+}

@@ -1,0 +1,28 @@
+-- name: GetKid :one
+select * from kids where id = $1;
+
+-- name: ListKidsOfCircle :many
+select * from kids where circle_id = $1 order by name, id;
+
+-- name: InsertKid :exec
+insert into kids (id, circle_id, profile_id, name, color, guardian_user_ids, driver_notes) values ($1, $2, $3, $4, $5, $6, $7);
+
+-- name: UpdateKid :exec
+update kids set name = $2, color = $3, guardian_user_ids = $4, driver_notes = $5 where id = $1;
+
+-- name: DeleteKid :exec
+delete from kids where id = $1;
+
+-- name: ListEventsOfKid :many
+select * from events
+where events.circle_id = @circle_id and (
+    @kid_id::uuid = any(kid_ids)
+    or exists (select from drive_slots where event_id = events.id and @kid_id::uuid = any(rider_kid_ids))
+);
+
+-- name: DeleteFeedsOfOnlyKid :exec
+delete from schedule_feeds where circle_id = @circle_id and kid_ids = array[@kid_id::uuid];
+
+-- name: RemoveKidFromFeeds :exec
+update schedule_feeds set kid_ids = array_remove(kid_ids, @kid_id::uuid)
+where circle_id = @circle_id and @kid_id::uuid = any(kid_ids);

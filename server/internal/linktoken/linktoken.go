@@ -1,0 +1,16 @@
+// Package linktoken generates the secret part of a link that needs no sign-in.
+package linktoken
+
+import (
+	"crypto/rand"
+	"encoding/hex"
+)
+
+const entropyBytes = 16
+
+// Generate returns 32 hexadecimal characters. Messaging apps can cut a link at "-" or "_".
+func Generate() string {
+	entropy := make([]byte, entropyBytes)
+	rand.Read(entropy)
+	return hex.EncodeToString(entropy)
+}

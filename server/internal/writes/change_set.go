@@ -1,0 +1,62 @@
+package writes
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"thirdrow/server/internal/carpool"
+	"thirdrow/server/internal/store"
+)
+
+// ChangeSet tells the listeners what a write did, so that a module can react to another without
+// being imported by it.
+type ChangeSet struct {
+	// Plans has one entry for each event whose row or drives changed. RecordPlan fills it.
+	Plans []carpool.Change
+	// CoverageRequests holds the requests that were created or ended, in their new state.
+	CoverageRequests []store.CoverageRequest
+	JoinedMembers    []store.Member
+	// FormerMembers omits the last member of a circle, whose exit deletes the circle.
+	FormerMembers   []FormerMember
+	DeletedStandIns []store.StandInDriver
+	// ReminderUserIDs names users whose reminders are affected by something other than Plans.
+	ReminderUserIDs []uuid.UUID
+
+	planIndexByEventID map[uuid.UUID]int
+}
+
+// FormerMember is a member who left, was removed or deleted their account.
+type FormerMember struct {
+	store.Member
+	// DisplayName is copied here because account deletion erases the user before the listeners run.
+	DisplayName string
+	// OrganizerID is the user who organizes the circle now, and inherits what needs an owner.
+	OrganizerID uuid.UUID
+}
+
+// RecordPlan adds a change. A second change of one event is merged into the first.
+func (set *ChangeSet) RecordPlan(change carpool.Change) {
+	eventID := change.GetEvent().ID
+	if index, isRecorded := set.planIndexByEventID[eventID]; isRecorded {
+		set.Plans[index].New = change.New
+		return
+	}
+	if set.planIndexByEventID == nil {
+		set.planIndexByEventID = map[uuid.UUID]int{}
+	}
+	set.planIndexByEventID[eventID] = len(set.Plans)
+	set.Plans = append(set.Plans, change)
+}
+
+// ForEachFormerMember returns a Listener that calls release for each member whom the write removed.
+func ForEachFormerMember(release func(ctx context.Context, tx *Tx, member FormerMember) error) Listener {
+	return func(ctx context.Context, tx *Tx) error {
+		for _, member := range tx.Changes.FormerMembers {
+			if err := release(ctx, tx, member); err != nil {
+				return err
+			}
+		}
+		return nil
+	}
+}
