@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { BottomSheet, type BottomSheetProps } from './bottom-sheet';
+import type { IconName } from './icon';
+import { ListRow } from './list-row';
+import { RowGroup } from './row-group';
+import { IconTile } from './tiles';
+
+export interface MenuAction {
+  label: string;
+  description?: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+/** Closes itself before it runs the chosen action. */
+export function ActionMenuSheet({ actions, ...sheetProps }: BottomSheetProps & { actions: readonly MenuAction[] }): ReactElement {
+  return (
+    <BottomSheet {...sheetProps}>
+      <RowGroup>
+        {actions.map(({ label, description, icon, isDestructive, onPress }) => (
+          <ListRow key={label} aria-label={label} title={label} subtitle={description} titleColor={isDestructive ? 'danger' : 'textPrimary'} leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />} onPress={() => { sheetProps.onClose(); onPress(); }} />
+        ))}
+      </RowGroup>
+    </BottomSheet>
+  );
+}

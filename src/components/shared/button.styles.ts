@@ -1,0 +1,15 @@
+import { createThemedStyles } from '../../theme';
+
+export const useStyles = createThemedStyles(({ colors, radius, sizes, spacing }) => ({
+button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingVertical: spacing.xs, borderRadius: radius.pill },
+medium: { minHeight: sizes.touchTarget, paddingHorizontal: 14 },
+large: { minHeight: sizes.largeButton, paddingHorizontal: spacing.lg },
+primary: { backgroundColor: colors.primary },
+tonal: { backgroundColor: colors.primaryContainer },
+outline: { borderWidth: 1, borderColor: colors.inputBorder },
+text: { paddingHorizontal: spacing.sm },
+danger: { backgroundColor: colors.dangerContainer },
+label: { flexShrink: 1 },
+row: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', gap: spacing.sm },
+rowItem: { flexGrow: 1, maxWidth: '100%' },
+}));

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TONE_COLORS, useTheme, type Tone } from '../../theme';
+import { Button } from './button';
+import { ButtonRow } from './button-row';
+import { useStyles } from './empty-state.styles';
+import { Column } from './flex';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  /** The buttons that add what is missing. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, tone = 'primary', children }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { foreground, background } = TONE_COLORS[tone];
+  return (
+    <View style={styles.container}>
+      <View style={[styles.iconCircle, { backgroundColor: colors[background] }]}><Icon name={icon} size={30} color={foreground} /></View>
+      <Column gap="xs">
+        <Text role="heading" variant="title" align="center">{title}</Text>
+        <Text color="textSecondary" align="center">{message}</Text>
+      </Column>
+      {children && <ButtonRow>{children}</ButtonRow>}
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  title?: string;
+  message: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({ title = 'That didn’t load', message, onRetry }: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState icon="cloud-offline-outline" tone="danger" title={title} message={message}>
+      <Button label="Retry" icon="refresh" size="large" onPress={onRetry} />
+    </EmptyState>
+  );
+}

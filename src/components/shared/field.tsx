@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { Column, Row } from './flex';
+import { Icon } from './icon';
+import { Text } from './text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <Row gap="xs" align="flex-start">
+      <Icon name="alert-circle" size={16} color="danger" />
+      <Column flex={1}>
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">{message}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+/** A label above any control, and its hint or error below. */
+export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>): ReactElement {
+  return (
+    <Column gap="xs">
+      <Text variant="label" color="textSecondary">{label}</Text>
+      {children}
+      <FieldError message={error} />
+      {hint && !error ? <Text variant="caption" color="textSecondary">{hint}</Text> : null}
+    </Column>
+  );
+}

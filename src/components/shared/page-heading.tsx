@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Column, Row } from './flex';
+import { Text } from './text';
+
+interface PageHeadingProps {
+  title: string;
+  subtitle?: string;
+  isStruckThrough?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The large title that opens a screen's or a sheet's content. */
+export function PageHeading({ title, subtitle, isStruckThrough, leading, trailing }: PageHeadingProps): ReactElement {
+  return (
+    <Row>
+      {leading}
+      <Column flex={1} gap="none">
+        <Text role="heading" variant="title" isStruckThrough={isStruckThrough}>{title}</Text>
+        {subtitle ? <Text variant="caption" color="textSecondary">{subtitle}</Text> : null}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}

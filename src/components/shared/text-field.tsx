@@ -1,0 +1,35 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { useTheme } from '../../theme';
+import { Field, type FieldProps } from './field';
+import { Icon, type IconName } from './icon';
+import { useStyles } from './text-field.styles';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  icon?: IconName;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hint, error, icon, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        {icon && <Icon name={icon} size={18} />}
+        <TextInput
+          aria-label={label}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.placeholder}
+          selectionColor={colors.primary}
+          onFocus={(event) => { setIsFocused(true); onFocus?.(event); }}
+          onBlur={(event) => { setIsFocused(false); onBlur?.(event); }}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+          {...inputProps}
+        />
+      </View>
+    </Field>
+  );
+}

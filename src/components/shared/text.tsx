@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTheme, type ColorName, type TextVariant } from '../../theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  isStruckThrough?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'textPrimary', align, isStruckThrough, style, ...textProps }: TextProps): ReactElement {
+  const { colors, typography } = useTheme();
+  const textDecorationLine = isStruckThrough ? 'line-through' : 'none';
+  return <NativeText maxFontSizeMultiplier={2} style={[typography[variant], { color: colors[color], textAlign: align, textDecorationLine }, style]} {...textProps} />;
+}

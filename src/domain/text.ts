@@ -1,0 +1,9 @@
+/** "1 rider", "2 riders". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
