@@ -1,9 +1,11 @@
+export const FORMER_MEMBER_NAME = 'Former member';
+
 function splitWords(name: string): string[] {
   return name.trim().split(/\s+/);
 }
 
 export function getFirstName(name: string): string {
-  return splitWords(name)[0] ?? '';
+  return name === FORMER_MEMBER_NAME ? name : (splitWords(name)[0] ?? '');
 }
 
 export function getInitials(name: string, maxLength: number): string {

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { KID_COLORS } from '../../theme';
+import { useStyles } from './color-field.styles';
+import { Field } from './field';
+import { Icon } from './icon';
+import { Pressable } from './pressable';
+
+interface ColorFieldProps {
+  /** A hex color, in either case. */
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function ColorField({ value, onChange }: ColorFieldProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Field label="Color">
+      <View role="radiogroup" aria-label="Color" style={styles.grid}>
+        {KID_COLORS.map((color) => {
+          const isSelected = color.value === value.toUpperCase();
+          return (
+            <Pressable key={color.value} role="radio" aria-label={color.name} aria-checked={isSelected} onPress={() => onChange(color.value)} style={styles.cell}>
+              <View style={[styles.ring, isSelected && { borderColor: color.value }]}>
+                <View style={[styles.swatch, { backgroundColor: color.value }]}>{isSelected && <Icon name="checkmark" color="onAccent" />}</View>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,27 @@
+import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ErrorState } from './empty-state';
+import { useStyles } from './error-boundary.styles';
+
+function ErrorFallback({ onRetry }: { onRetry: () => void }): ReactElement {
+  return (
+    <View style={useStyles().screen}>
+      <ErrorState title="Something went wrong" message="Thirdrow couldn’t show that screen. What you saved is still here." onRetry={onRetry} />
+    </View>
+  );
+}
+
+/** Replaces a tree that failed to render with a message. Retry mounts the tree again. */
+export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <ErrorFallback onRetry={() => this.setState({ hasError: false })} />;
+  }
+}

@@ -1,0 +1,39 @@
+import { differenceInCalendarDays, format, isSameDay, isSameYear } from 'date-fns';
+
+import type { LocaleSettings } from '../services/device/runtime';
+
+/** A Date or an RFC 3339 instant. Parse a `YYYY-MM-DD` date with `parseISO` first, which reads it as local. */
+export type Instant = Date | string;
+
+export type ClockFormat = Pick<LocaleSettings, 'uses24HourClock'>;
+
+const RELATIVE_DAY_LABELS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** "5:00 PM" or "17:00", in device time. */
+export function formatTime(instant: Instant, { uses24HourClock }: ClockFormat): string {
+  return format(instant, uses24HourClock ? 'HH:mm' : 'h:mm a');
+}
+
+/** "5:00–6:30 PM". An end on another day is preceded by its date. */
+export function formatTimeRange(start: Instant, end: Instant, clock: ClockFormat): string {
+  const endTime = formatTime(end, clock);
+  if (!isSameDay(start, end)) return `${formatTime(start, clock)} – ${formatShortDate(end)}, ${endTime}`;
+  const sharesDayPeriod = !clock.uses24HourClock && format(start, 'a') === format(end, 'a');
+  return `${sharesDayPeriod ? format(start, 'h:mm') : formatTime(start, clock)}–${endTime}`;
+}
+
+/** "Tue, Mar 9". */
+export function formatShortDate(instant: Instant): string {
+  return format(instant, 'EEE, MMM d');
+}
+
+/** "Tuesday, March 9". */
+export function formatLongDate(instant: Instant): string {
+  return format(instant, 'EEEE, MMMM d');
+}
+
+/** "Yesterday", "Today", "Tomorrow", or the short date, with the year when it is not that of `now`. */
+export function formatRelativeDay(instant: Instant, now: Date): string {
+  const yearSuffix = isSameYear(instant, now) ? '' : format(instant, ', yyyy');
+  return RELATIVE_DAY_LABELS[differenceInCalendarDays(instant, now)] ?? formatShortDate(instant) + yearSuffix;
+}

@@ -1,0 +1,20 @@
+import type { Event } from '../services/api/types';
+import { listEventDriveSlots } from './drives';
+import type { RowView } from './row-view';
+
+export function isGuardianOfAny(rows: RowView, kidIds: readonly string[], userId: string): boolean {
+  return kidIds.some((kidId) => rows.getRow('kids', kidId)?.guardianUserIds.includes(userId));
+}
+
+export function isDrivingForEvent(rows: RowView, event: Event, userId: string): boolean {
+  return listEventDriveSlots(rows, event).some((slot) => slot.driverUserId === userId);
+}
+
+export function hasClaimForEvent(rows: RowView, event: Event, userId: string): boolean {
+  return rows.listRowsBy('signupSlots', 'eventId', event.id).flatMap((slot) => rows.listRowsBy('claims', 'slotId', slot.id)).some((claim) => claim.claimantUserId === userId);
+}
+
+/** An event that is not "mine" is look-ahead: it is shown, and causes no notification. */
+export function isMyEvent(rows: RowView, event: Event, userId: string): boolean {
+  return isGuardianOfAny(rows, event.kidIds, userId) || isDrivingForEvent(rows, event, userId) || hasClaimForEvent(rows, event, userId);
+}
