@@ -38,13 +38,17 @@ export function formatArrivalTime(drive: Drive, clock: ClockFormat): string {
 
 /** "Leave by 4:25 PM", labeled as a guess when it rests on a fallback. */
 export function formatLeaveBy(drive: Drive, clock: ClockFormat): string {
-  return labelGuess(`Leave by ${formatTime(drive.slot.departAt, clock)}`, drive.slot.isTravelFallback || isArrivalGuess(drive));
+  return labelGuess(
+    `Leave by ${formatTime(drive.slot.departAt, clock)}`,
+    drive.slot.isTravelFallback || isArrivalGuess(drive),
+  );
 }
 
 /** Returns a sentence for each fallback behind the times on a drive's card. An open drive shows no departure. */
 export function listGuessNotes(drive: Drive): string[] {
   const notes = [];
-  if (drive.status !== 'open' && drive.slot.isTravelFallback) notes.push(`The ${drive.slot.travelMinutes} min of travel is a guess.`);
+  if (drive.status !== 'open' && drive.slot.isTravelFallback)
+    notes.push(`The ${drive.slot.travelMinutes} min of travel is a guess.`);
   if (isArrivalGuess(drive)) notes.push('The end time is a guess.');
   return notes;
 }

@@ -54,8 +54,12 @@ export function buildDrive(rows: RowView, event: Event, slot: DriveSlot, userId:
 /** Returns the slots of the directions that need a ride: "to" before "from", then by position. */
 export function listEventDriveSlots(rows: RowView, event: Event): DriveSlot[] {
   if (!isTimedEvent(event)) return [];
-  const slots = rows.listRowsBy('driveSlots', 'eventId', event.id).sort((first, second) => first.position - second.position);
-  return DIRECTIONS.filter((direction) => !event.noRideDirections.includes(direction)).flatMap((direction) => slots.filter((slot) => slot.direction === direction));
+  const slots = rows
+    .listRowsBy('driveSlots', 'eventId', event.id)
+    .sort((first, second) => first.position - second.position);
+  return DIRECTIONS.filter((direction) => !event.noRideDirections.includes(direction)).flatMap((direction) =>
+    slots.filter((slot) => slot.direction === direction),
+  );
 }
 
 export function listEventDrives(rows: RowView, event: Event, userId: string): Drive[] {

@@ -4,7 +4,12 @@ import type { Event, EventType } from '../services/api/types';
 import { formatTime, formatTimeRange, type ClockFormat } from './dates';
 import { joinDetails } from './text';
 
-export const EVENT_TYPE_LABELS: Record<EventType, string> = { practice: 'Practice', game: 'Game', school: 'School', other: 'Other' };
+export const EVENT_TYPE_LABELS: Record<EventType, string> = {
+  practice: 'Practice',
+  game: 'Game',
+  school: 'School',
+  other: 'Other',
+};
 
 export function isTimedEvent(event: Event): boolean {
   return !event.allDay && !event.isTimeTbd;

@@ -20,6 +20,9 @@ export function createOptionalPhoneSchema(regionCode: string): z.ZodType<string 
   return z
     .string()
     .trim()
-    .refine((text) => text === '' || parsePhone(text, regionCode), 'Enter the full number, with its area code.')
+    .refine(
+      (text) => text === '' || parsePhone(text, regionCode),
+      'Enter the full number, with its area code.',
+    )
     .transform((text) => parsePhone(text, regionCode) ?? null);
 }

@@ -10,7 +10,11 @@ export function getFirstName(name: string): string {
 
 export function getInitials(name: string, maxLength: number): string {
   // Destructuring reads a whole code point, so an emoji is not split.
-  return splitWords(name).slice(0, maxLength).map(([initial]) => initial).join('').toUpperCase();
+  return splitWords(name)
+    .slice(0, maxLength)
+    .map(([initial]) => initial)
+    .join('')
+    .toUpperCase();
 }
 
 /** "Maya", "Maya and Leo", "Maya, Leo and Zoe". */

@@ -11,10 +11,17 @@ export function isDrivingForEvent(rows: RowView, event: Event, userId: string): 
 }
 
 export function hasClaimForEvent(rows: RowView, event: Event, userId: string): boolean {
-  return rows.listRowsBy('signupSlots', 'eventId', event.id).flatMap((slot) => rows.listRowsBy('claims', 'slotId', slot.id)).some((claim) => claim.claimantUserId === userId);
+  return rows
+    .listRowsBy('signupSlots', 'eventId', event.id)
+    .flatMap((slot) => rows.listRowsBy('claims', 'slotId', slot.id))
+    .some((claim) => claim.claimantUserId === userId);
 }
 
 /** An event that is not "mine" is look-ahead: it is shown, and causes no notification. */
 export function isMyEvent(rows: RowView, event: Event, userId: string): boolean {
-  return isGuardianOfAny(rows, event.kidIds, userId) || isDrivingForEvent(rows, event, userId) || hasClaimForEvent(rows, event, userId);
+  return (
+    isGuardianOfAny(rows, event.kidIds, userId) ||
+    isDrivingForEvent(rows, event, userId) ||
+    hasClaimForEvent(rows, event, userId)
+  );
 }

@@ -12,7 +12,9 @@ export function listCircles(rows: RowView): Circle[] {
 
 /** Returns the members in the order in which they joined. */
 export function listMembers(rows: RowView, circleId: string): Member[] {
-  return rows.listRowsBy('members', 'circleId', circleId).sort((first, second) => Date.parse(first.joinedAt) - Date.parse(second.joinedAt));
+  return rows
+    .listRowsBy('members', 'circleId', circleId)
+    .sort((first, second) => Date.parse(first.joinedAt) - Date.parse(second.joinedAt));
 }
 
 export function findMember(rows: RowView, circleId: string, userId: string): Member | undefined {

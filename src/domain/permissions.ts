@@ -8,11 +8,20 @@ export function isOrganizer(rows: RowView, circleId: string, userId: string): bo
 }
 
 export function canEditEventOrFeed(rows: RowView, row: Event | ScheduleFeed, userId: string): boolean {
-  return row.createdByUserId === userId || isGuardianOfAny(rows, row.kidIds, userId) || isOrganizer(rows, row.circleId, userId);
+  return (
+    row.createdByUserId === userId ||
+    isGuardianOfAny(rows, row.kidIds, userId) ||
+    isOrganizer(rows, row.circleId, userId)
+  );
 }
 
 export function canReplaceDriver(rows: RowView, slot: DriveSlot, userId: string): boolean {
-  return slot.driverUserId === userId || slot.assignedByUserId === userId || isGuardianOfAny(rows, slot.riderKidIds, userId) || isOrganizer(rows, slot.circleId, userId);
+  return (
+    slot.driverUserId === userId ||
+    slot.assignedByUserId === userId ||
+    isGuardianOfAny(rows, slot.riderKidIds, userId) ||
+    isOrganizer(rows, slot.circleId, userId)
+  );
 }
 
 export function canEditKid(kid: Kid, userId: string): boolean {

@@ -2,7 +2,10 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
 
 /** Returns `text` as E.164, or undefined when it cannot be a phone number. `regionCode` applies without a "+". */
 export function parsePhone(text: string, regionCode: string): string | undefined {
-  const phoneNumber = parsePhoneNumberFromString(text, isSupportedCountry(regionCode) ? regionCode : undefined);
+  const phoneNumber = parsePhoneNumberFromString(
+    text,
+    isSupportedCountry(regionCode) ? regionCode : undefined,
+  );
   return phoneNumber?.isPossible() ? phoneNumber.number : undefined;
 }
 
@@ -10,5 +13,7 @@ export function parsePhone(text: string, regionCode: string): string | undefined
 export function formatPhone(phone: string, regionCode: string): string {
   const phoneNumber = parsePhoneNumberFromString(phone);
   if (!phoneNumber) return phone;
-  return phoneNumber.country === regionCode ? phoneNumber.formatNational() : phoneNumber.formatInternational();
+  return phoneNumber.country === regionCode
+    ? phoneNumber.formatNational()
+    : phoneNumber.formatInternational();
 }

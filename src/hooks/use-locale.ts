@@ -5,6 +5,10 @@ import { useDevice } from './use-device';
 
 /** Reads the device's settings on each render. The result keeps its identity until one of them changes. */
 export function useLocale(): LocaleSettings {
-  const { timeZone, uses24HourClock, weekStartsOn, temperatureUnit, regionCode } = useDevice().locale.getSettings();
-  return useMemo(() => ({ timeZone, uses24HourClock, weekStartsOn, temperatureUnit, regionCode }), [timeZone, uses24HourClock, weekStartsOn, temperatureUnit, regionCode]);
+  const { timeZone, uses24HourClock, weekStartsOn, temperatureUnit, regionCode } =
+    useDevice().locale.getSettings();
+  return useMemo(
+    () => ({ timeZone, uses24HourClock, weekStartsOn, temperatureUnit, regionCode }),
+    [timeZone, uses24HourClock, weekStartsOn, temperatureUnit, regionCode],
+  );
 }

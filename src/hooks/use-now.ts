@@ -9,11 +9,20 @@ export function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
 
   useEffect(() => {
-    const timer = setTimeout(() => setNow(new Date()), millisecondsInMinute - (now.getTime() % millisecondsInMinute));
+    const timer = setTimeout(
+      () => setNow(new Date()),
+      millisecondsInMinute - (now.getTime() % millisecondsInMinute),
+    );
     return () => clearTimeout(timer);
   }, [now]);
 
-  useEffect(() => appLifecycle.subscribe((isForeground) => { if (isForeground) setNow(new Date()); }), [appLifecycle]);
+  useEffect(
+    () =>
+      appLifecycle.subscribe((isForeground) => {
+        if (isForeground) setNow(new Date());
+      }),
+    [appLifecycle],
+  );
 
   return now;
 }

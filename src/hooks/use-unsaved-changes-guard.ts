@@ -3,7 +3,12 @@ import { useRef } from 'react';
 
 import { useConfirm } from './use-confirm';
 
-const DISCARD_DIALOG = { title: 'Discard your changes?', message: 'What you entered here isn’t saved yet.', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
+const DISCARD_DIALOG = {
+  title: 'Discard your changes?',
+  message: 'What you entered here isn’t saved yet.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
 
 /** Asks before the screen closes with unsaved changes. Call `allowLeaving` after saving, before navigating. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { allowLeaving: () => void } {
@@ -17,5 +22,9 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { allowLeavi
     else void confirm(DISCARD_DIALOG, leaveScreen);
   });
 
-  return { allowLeaving: () => { isLeavingAllowedRef.current = true; } };
+  return {
+    allowLeaving: () => {
+      isLeavingAllowedRef.current = true;
+    },
+  };
 }

@@ -15,12 +15,26 @@ export interface MenuAction {
 }
 
 /** Closes itself before it runs the chosen action. */
-export function ActionMenuSheet({ actions, ...sheetProps }: BottomSheetProps & { actions: readonly MenuAction[] }): ReactElement {
+export function ActionMenuSheet({
+  actions,
+  ...sheetProps
+}: BottomSheetProps & { actions: readonly MenuAction[] }): ReactElement {
   return (
     <BottomSheet {...sheetProps}>
       <RowGroup>
         {actions.map(({ label, description, icon, isDestructive, onPress }) => (
-          <ListRow key={label} aria-label={label} title={label} subtitle={description} titleColor={isDestructive ? 'danger' : 'textPrimary'} leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />} onPress={() => { sheetProps.onClose(); onPress(); }} />
+          <ListRow
+            key={label}
+            aria-label={label}
+            title={label}
+            subtitle={description}
+            titleColor={isDestructive ? 'danger' : 'textPrimary'}
+            leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
+            onPress={() => {
+              sheetProps.onClose();
+              onPress();
+            }}
+          />
         ))}
       </RowGroup>
     </BottomSheet>

@@ -20,8 +20,17 @@ export function Avatar({ name, color, size = 'medium' }: AvatarProps): ReactElem
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={[styles.avatar, styles[size], { backgroundColor: color ?? colors.primaryContainer }]}>
-      <Text variant={TEXT_VARIANTS[size]} color={color ? 'onAccent' : 'onPrimaryContainer'} allowFontScaling={false}>{getInitials(name, color ? 1 : 2)}</Text>
+    <View
+      aria-hidden
+      style={[styles.avatar, styles[size], { backgroundColor: color ?? colors.primaryContainer }]}
+    >
+      <Text
+        variant={TEXT_VARIANTS[size]}
+        color={color ? 'onAccent' : 'onPrimaryContainer'}
+        allowFontScaling={false}
+      >
+        {getInitials(name, color ? 1 : 2)}
+      </Text>
     </View>
   );
 }
@@ -39,12 +48,16 @@ export function KidAvatarStack({ kids, size = 'small' }: KidAvatarStackProps): R
   return (
     <View accessible role="img" aria-label={formatNameList(kids.map((kid) => kid.name))} style={styles.stack}>
       {visibleKids.map((kid) => (
-        <View key={kid.id} style={styles.stackItem}><Avatar name={kid.name} color={kid.color} size={size} /></View>
+        <View key={kid.id} style={styles.stackItem}>
+          <Avatar name={kid.name} color={kid.color} size={size} />
+        </View>
       ))}
       {hiddenCount > 0 && (
         <View style={styles.stackItem}>
           <View style={[styles.avatar, styles[size], styles.overflow]}>
-            <Text variant={TEXT_VARIANTS[size]} color="onPrimaryContainer" allowFontScaling={false}>+{hiddenCount}</Text>
+            <Text variant={TEXT_VARIANTS[size]} color="onPrimaryContainer" allowFontScaling={false}>
+              +{hiddenCount}
+            </Text>
           </View>
         </View>
       )}

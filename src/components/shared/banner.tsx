@@ -18,7 +18,14 @@ interface BannerProps {
   children?: ReactNode;
 }
 
-export function Banner({ message, detail, icon, tone = 'primary', onPress, children }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  detail,
+  icon,
+  tone = 'primary',
+  onPress,
+  children,
+}: BannerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
@@ -26,15 +33,34 @@ export function Banner({ message, detail, icon, tone = 'primary', onPress, child
     <>
       <Icon name={icon} color={foreground} />
       <View style={styles.texts}>
-        <Text variant="captionStrong" color={foreground}>{message}</Text>
-        {detail ? <Text variant="caption" color={foreground}>{detail}</Text> : null}
+        <Text variant="captionStrong" color={foreground}>
+          {message}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color={foreground}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {onPress && <Icon name="chevron-forward" size={18} color={foreground} />}
     </>
   );
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      {onPress ? <Pressable onPress={onPress} style={styles.content}>{content}</Pressable> : <View accessible role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.content}>{content}</View>}
+      {onPress ? (
+        <Pressable onPress={onPress} style={styles.content}>
+          {content}
+        </Pressable>
+      ) : (
+        <View
+          accessible
+          role={tone === 'danger' ? 'alert' : 'status'}
+          aria-live="polite"
+          style={styles.content}
+        >
+          {content}
+        </View>
+      )}
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );

@@ -1,4 +1,10 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { BackHandler, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +23,16 @@ export interface BottomSheetProps {
 }
 
 function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...backdropProps} style={[style, useStyles().backdrop]} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} accessibilityLabel="Dismiss" />;
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      style={[style, useStyles().backdrop]}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel="Dismiss"
+    />
+  );
 }
 
 // The library's own background and handle announce themselves as sliders without a value.
@@ -30,7 +45,13 @@ function Handle(): ReactElement {
 }
 
 /** As tall as its content, which scrolls when it must. Text inputs belong on a screen, not here. */
-export function BottomSheet({ isOpen, onClose, title, subtitle, children }: PropsWithChildren<BottomSheetProps>): ReactElement {
+export function BottomSheet({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  children,
+}: PropsWithChildren<BottomSheetProps>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -58,10 +79,30 @@ export function BottomSheet({ isOpen, onClose, title, subtitle, children }: Prop
   }
 
   return (
-    <BottomSheetModal ref={modalRef} accessible={false} accessibilityRole={null} accessibilityLabel={null} maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO} backdropComponent={Backdrop} backgroundComponent={Background} handleComponent={Handle} onDismiss={handleDismiss}>
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={handleDismiss}
+    >
       <BottomSheetScrollView>
-        <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={[styles.content, { marginBottom: insets.bottom }]}>
-          <PageHeading title={title} subtitle={subtitle} trailing={<IconButton icon="close" label="Close" onPress={onClose} />} />
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { marginBottom: insets.bottom }]}
+        >
+          <PageHeading
+            title={title}
+            subtitle={subtitle}
+            trailing={<IconButton icon="close" label="Close" onPress={onClose} />}
+          />
           {children}
         </View>
       </BottomSheetScrollView>

@@ -6,5 +6,9 @@ import { useStyles } from './button.styles';
 /** Buttons share the width, and wrap when their labels do not fit. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
-  return <View style={styles.row}>{Children.map(children, (child) => child && <View style={styles.rowItem}>{child}</View>)}</View>;
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.rowItem}>{child}</View>)}
+    </View>
+  );
 }

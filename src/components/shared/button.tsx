@@ -13,6 +13,7 @@ const LABEL_COLORS = {
   outline: 'textPrimary',
   text: 'primary',
   danger: 'danger',
+  dangerText: 'danger',
 } satisfies Record<string, ColorName>;
 
 interface ButtonProps {
@@ -27,15 +28,37 @@ interface ButtonProps {
   'aria-label'?: string;
 }
 
-export function Button({ label, onPress, variant = 'primary', size = 'medium', icon, isDisabled, isLoading, 'aria-label': ariaLabel = label }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'medium',
+  icon,
+  isDisabled,
+  isLoading,
+  'aria-label': ariaLabel = label,
+}: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const labelColor = LABEL_COLORS[variant];
   return (
-    <Pressable aria-label={ariaLabel} aria-busy={isLoading} disabled={isDisabled || isLoading} onPress={onPress} style={[styles.button, styles[size], styles[variant]]}>
+    <Pressable
+      aria-label={ariaLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={[styles.button, styles[size], styles[variant]]}
+    >
       {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={labelColor} />}
-      <Text variant={size === 'large' ? 'bodyStrong' : 'captionStrong'} color={labelColor} align="center" style={styles.label}>{label}</Text>
+      <Text
+        variant={size === 'large' ? 'bodyStrong' : 'captionStrong'}
+        color={labelColor}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
     </Pressable>
   );
 }

@@ -17,14 +17,36 @@ interface CheckboxProps {
 }
 
 /** A box and its label. The whole row is the touch target. */
-export function Checkbox({ label, subtitle, isChecked, onChange, isStruckThrough, trailing }: CheckboxProps): ReactElement {
+export function Checkbox({
+  label,
+  subtitle,
+  isChecked,
+  onChange,
+  isStruckThrough,
+  trailing,
+}: CheckboxProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable role="checkbox" aria-label={label} aria-checked={isChecked} accessibilityHint={subtitle} onPress={() => onChange(!isChecked)} style={styles.row}>
-      <View style={[styles.box, isChecked && styles.checkedBox]}>{isChecked && <Icon name="checkmark" size={18} color="onPrimary" />}</View>
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      accessibilityHint={subtitle}
+      onPress={() => onChange(!isChecked)}
+      style={styles.row}
+    >
+      <View style={[styles.box, isChecked && styles.checkedBox]}>
+        {isChecked && <Icon name="checkmark" size={18} color="onPrimary" />}
+      </View>
       <View style={styles.texts}>
-        <Text color={isStruckThrough ? 'textSecondary' : 'textPrimary'} isStruckThrough={isStruckThrough}>{label}</Text>
-        {subtitle ? <Text variant="caption" color="textSecondary">{subtitle}</Text> : null}
+        <Text color={isStruckThrough ? 'textSecondary' : 'textPrimary'} isStruckThrough={isStruckThrough}>
+          {label}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {trailing}
     </Pressable>

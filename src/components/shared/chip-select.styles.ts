@@ -1,5 +1,5 @@
 import { createThemedStyles } from '../../theme';
 
 export const useStyles = createThemedStyles(({ spacing }) => ({
-chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
 }));

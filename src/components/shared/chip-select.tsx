@@ -16,12 +16,24 @@ interface ChipSelectProps<Value> extends ChipOptionsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function ChipSelect<Value extends string | number>({ options, value: selectedValue, onChange, children, ...fieldProps }: ChipSelectProps<Value>): ReactElement {
+export function ChipSelect<Value extends string | number>({
+  options,
+  value: selectedValue,
+  onChange,
+  children,
+  ...fieldProps
+}: ChipSelectProps<Value>): ReactElement {
   return (
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} style={useStyles().chips}>
         {options.map(({ value, ...chipProps }) => (
-          <Chip key={value} role="radio" isSelected={value === selectedValue} onPress={() => onChange(value)} {...chipProps} />
+          <Chip
+            key={value}
+            role="radio"
+            isSelected={value === selectedValue}
+            onPress={() => onChange(value)}
+            {...chipProps}
+          />
         ))}
         {children}
       </View>
@@ -34,7 +46,13 @@ interface ChipMultiSelectProps<Value> extends ChipOptionsProps<Value> {
   onChange: (values: Value[]) => void;
 }
 
-export function ChipMultiSelect<Value extends string | number>({ options, values, onChange, children, ...fieldProps }: ChipMultiSelectProps<Value>): ReactElement {
+export function ChipMultiSelect<Value extends string | number>({
+  options,
+  values,
+  onChange,
+  children,
+  ...fieldProps
+}: ChipMultiSelectProps<Value>): ReactElement {
   function toggleValue(value: Value): void {
     onChange(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
   }
@@ -42,7 +60,12 @@ export function ChipMultiSelect<Value extends string | number>({ options, values
     <Field {...fieldProps}>
       <View role="group" aria-label={fieldProps.label} style={useStyles().chips}>
         {options.map(({ value, ...chipProps }) => (
-          <Chip key={value} isSelected={values.includes(value)} onPress={() => toggleValue(value)} {...chipProps} />
+          <Chip
+            key={value}
+            isSelected={values.includes(value)}
+            onPress={() => toggleValue(value)}
+            {...chipProps}
+          />
         ))}
         {children}
       </View>

@@ -20,15 +20,37 @@ interface ChipProps {
   'aria-label'?: string;
 }
 
-export function Chip({ label, onPress, role = 'checkbox', isSelected = false, dotColor, icon, shape = 'pill', 'aria-label': ariaLabel = label }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  role = 'checkbox',
+  isSelected = false,
+  dotColor,
+  icon,
+  shape = 'pill',
+  'aria-label': ariaLabel = label,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const iconName = isSelected && role === 'checkbox' && shape === 'pill' ? 'checkmark' : icon;
   return (
-    <Pressable role={role} aria-label={ariaLabel} aria-checked={role === 'button' ? undefined : isSelected} onPress={onPress} style={styles.touchTarget}>
+    <Pressable
+      role={role}
+      aria-label={ariaLabel}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={onPress}
+      style={styles.touchTarget}
+    >
       <View style={[styles.chip, styles[shape], isSelected && styles.selected]}>
         {iconName && <Icon name={iconName} size={16} color={isSelected ? 'onPrimary' : 'primary'} />}
         {dotColor && !isSelected ? <View style={[styles.dot, { backgroundColor: dotColor }]} /> : null}
-        <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'textPrimary'} numberOfLines={1} style={styles.label}>{label}</Text>
+        <Text
+          variant="captionStrong"
+          color={isSelected ? 'onPrimary' : 'textPrimary'}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
       </View>
     </Pressable>
   );

@@ -21,9 +21,18 @@ export function ColorField({ value, onChange }: ColorFieldProps): ReactElement {
         {KID_COLORS.map((color) => {
           const isSelected = color.value === value.toUpperCase();
           return (
-            <Pressable key={color.value} role="radio" aria-label={color.name} aria-checked={isSelected} onPress={() => onChange(color.value)} style={styles.cell}>
+            <Pressable
+              key={color.value}
+              role="radio"
+              aria-label={color.name}
+              aria-checked={isSelected}
+              onPress={() => onChange(color.value)}
+              style={styles.cell}
+            >
               <View style={[styles.ring, isSelected && { borderColor: color.value }]}>
-                <View style={[styles.swatch, { backgroundColor: color.value }]}>{isSelected && <Icon name="checkmark" color="onAccent" />}</View>
+                <View style={[styles.swatch, { backgroundColor: color.value }]}>
+                  {isSelected && <Icon name="checkmark" color="onAccent" />}
+                </View>
               </View>
             </Pressable>
           );

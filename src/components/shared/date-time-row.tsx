@@ -16,7 +16,10 @@ import { IconTile } from './tiles';
 
 type PickerMode = DateTimePickerProps['mode'];
 
-interface DateTimeRowProps extends Pick<DateTimePickerProps, 'value' | 'onChange' | 'minimumDate' | 'maximumDate'> {
+interface DateTimeRowProps extends Pick<
+  DateTimePickerProps,
+  'value' | 'onChange' | 'minimumDate' | 'maximumDate'
+> {
   label: string;
   icon?: IconName;
   modes?: readonly PickerMode[];
@@ -24,13 +27,22 @@ interface DateTimeRowProps extends Pick<DateTimePickerProps, 'value' | 'onChange
 }
 
 /** A row for a RowGroup, with one pill per mode. A pill opens the device's picker. */
-export function DateTimeRow({ label, icon, modes = ['date', 'time'], error, ...pickerProps }: DateTimeRowProps): ReactElement {
+export function DateTimeRow({
+  label,
+  icon,
+  modes = ['date', 'time'],
+  error,
+  ...pickerProps
+}: DateTimeRowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { DateTimePicker } = useDevice();
   const locale = useLocale();
   const [openMode, setOpenMode] = useState<PickerMode>();
-  const valueTexts = { date: formatShortDate(pickerProps.value), time: formatTime(pickerProps.value, locale) };
+  const valueTexts = {
+    date: formatShortDate(pickerProps.value),
+    time: formatTime(pickerProps.value, locale),
+  };
 
   function togglePicker(mode: PickerMode): void {
     Keyboard.dismiss();
@@ -46,15 +58,32 @@ export function DateTimeRow({ label, icon, modes = ['date', 'time'], error, ...p
         </Row>
         <View style={styles.pills}>
           {modes.map((mode) => (
-            <Pressable key={mode} aria-label={`${label} ${mode}, ${valueTexts[mode]}`} aria-expanded={mode === openMode} onPress={() => togglePicker(mode)} style={styles.touchTarget}>
+            <Pressable
+              key={mode}
+              aria-label={`${label} ${mode}, ${valueTexts[mode]}`}
+              aria-expanded={mode === openMode}
+              onPress={() => togglePicker(mode)}
+              style={styles.touchTarget}
+            >
               <View style={[styles.pill, mode === openMode && styles.openPill]}>
-                <Text variant="captionStrong" color={mode === openMode ? 'onPrimary' : 'onPrimaryContainer'}>{valueTexts[mode]}</Text>
+                <Text variant="captionStrong" color={mode === openMode ? 'onPrimary' : 'onPrimaryContainer'}>
+                  {valueTexts[mode]}
+                </Text>
               </View>
             </Pressable>
           ))}
         </View>
       </View>
-      {openMode && <DateTimePicker key={openMode} mode={openMode} accessibilityLabel={`${label} ${openMode}`} accentColor={colors.primary} onClose={() => setOpenMode(undefined)} {...pickerProps} />}
+      {openMode && (
+        <DateTimePicker
+          key={openMode}
+          mode={openMode}
+          accessibilityLabel={`${label} ${openMode}`}
+          accentColor={colors.primary}
+          onClose={() => setOpenMode(undefined)}
+          {...pickerProps}
+        />
+      )}
       <FieldError message={error} />
     </Column>
   );

@@ -18,16 +18,28 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, tone = 'primary', children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'primary',
+  children,
+}: EmptyStateProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={styles.container}>
-      <View style={[styles.iconCircle, { backgroundColor: colors[background] }]}><Icon name={icon} size={30} color={foreground} /></View>
+      <View style={[styles.iconCircle, { backgroundColor: colors[background] }]}>
+        <Icon name={icon} size={30} color={foreground} />
+      </View>
       <Column gap="xs">
-        <Text role="heading" variant="title" align="center">{title}</Text>
-        <Text color="textSecondary" align="center">{message}</Text>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
       </Column>
       {children && <ButtonRow>{children}</ButtonRow>}
     </View>

@@ -16,7 +16,9 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
     <Row gap="xs" align="flex-start">
       <Icon name="alert-circle" size={16} color="danger" />
       <Column flex={1}>
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">{message}</Text>
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+          {message}
+        </Text>
       </Column>
     </Row>
   );
@@ -26,10 +28,16 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>): ReactElement {
   return (
     <Column gap="xs">
-      <Text variant="label" color="textSecondary">{label}</Text>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
       {children}
       <FieldError message={error} />
-      {hint && !error ? <Text variant="caption" color="textSecondary">{hint}</Text> : null}
+      {hint && !error ? (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      ) : null}
     </Column>
   );
 }

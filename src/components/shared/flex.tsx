@@ -16,6 +16,17 @@ export function Column({ gap = 'md', align, justify, flex, style, ...viewProps }
   return <View style={[layout, style]} {...viewProps} />;
 }
 
-export function Row({ align = 'center', canWrap, style, ...flexProps }: FlexProps & { canWrap?: boolean }): ReactElement {
-  return <Column align={align} style={[{ flexDirection: 'row', flexWrap: canWrap ? 'wrap' : 'nowrap' }, style]} {...flexProps} />;
+export function Row({
+  align = 'center',
+  canWrap,
+  style,
+  ...flexProps
+}: FlexProps & { canWrap?: boolean }): ReactElement {
+  return (
+    <Column
+      align={align}
+      style={[{ flexDirection: 'row', flexWrap: canWrap ? 'wrap' : 'nowrap' }, style]}
+      {...flexProps}
+    />
+  );
 }

@@ -1,11 +1,21 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { applyPhoneMask } from '../../domain/input-masks';
 import { useLocale } from '../../hooks/use-locale';
 import { FormTextField, type FormTextFieldProps } from './form-text-field';
-import { applyPhoneMask } from './input-masks';
 
-export function FormPhoneField<Values extends FieldValues, Output>(fieldProps: FormTextFieldProps<Values, Output>): ReactElement {
+export function FormPhoneField<Values extends FieldValues, Output>(
+  fieldProps: FormTextFieldProps<Values, Output>,
+): ReactElement {
   const { regionCode } = useLocale();
-  return <FormTextField icon="call-outline" inputMode="tel" autoComplete="tel" applyMask={(text) => applyPhoneMask(text, regionCode)} {...fieldProps} />;
+  return (
+    <FormTextField
+      icon="call-outline"
+      inputMode="tel"
+      autoComplete="tel"
+      applyMask={(text) => applyPhoneMask(text, regionCode)}
+      {...fieldProps}
+    />
+  );
 }

@@ -29,8 +29,14 @@ export function Hero({ size, children }: PropsWithChildren<{ size: HeroSize }>):
   const { landscapeHeight, croppedHeight } = LAYOUTS[size];
   return (
     <View>
-      <View style={[styles.sky, { paddingTop: insets.top, paddingBottom: Math.round(landscapeHeight * scale) }]}>
-        <Image aria-hidden source={heroImage} style={[styles.artwork, { width, height: ARTWORK_HEIGHT * scale, bottom: -croppedHeight * scale }]} />
+      <View
+        style={[styles.sky, { paddingTop: insets.top, paddingBottom: Math.round(landscapeHeight * scale) }]}
+      >
+        <Image
+          aria-hidden
+          source={heroImage}
+          style={[styles.artwork, { width, height: ARTWORK_HEIGHT * scale, bottom: -croppedHeight * scale }]}
+        />
         <View style={styles.content}>{children}</View>
       </View>
       <View style={styles.sheetEdge} />
@@ -52,8 +58,17 @@ export function HeroTitle({ overline, title, actions }: HeroTitleProps): ReactEl
   return (
     <Row gap="sm">
       <Column flex={1} gap="none">
-        <Text variant="captionStrong" numberOfLines={1}>{overline}</Text>
-        <Text role="heading" variant={isLongTitle ? 'title' : 'display'} numberOfLines={2} maxFontSizeMultiplier={1.4}>{title}</Text>
+        <Text variant="captionStrong" numberOfLines={1}>
+          {overline}
+        </Text>
+        <Text
+          role="heading"
+          variant={isLongTitle ? 'title' : 'display'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
       </Column>
       {actions}
     </Row>

@@ -18,15 +18,29 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'outline', badgeCount = 0, isDisabled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'outline',
+  badgeCount = 0,
+  isDisabled,
+}: IconButtonProps): ReactElement {
   const styles = useStyles();
   const hasOutline = variant === 'outline';
   return (
-    <Pressable aria-label={label} disabled={isDisabled} onPress={onPress} style={[styles.button, hasOutline && styles.outline]}>
+    <Pressable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, hasOutline && styles.outline]}
+    >
       <Icon name={icon} size={22} color={hasOutline ? 'textPrimary' : 'primary'} />
       {badgeCount > 0 && (
         <View style={styles.badge}>
-          <Text variant="label" color="onAccent" allowFontScaling={false}>{badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}</Text>
+          <Text variant="label" color="onAccent" allowFontScaling={false}>
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+          </Text>
         </View>
       )}
     </Pressable>

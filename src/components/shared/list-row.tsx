@@ -24,15 +24,32 @@ interface ListRowProps {
 }
 
 /** Has no padding of its own: put it in a Card, a RowGroup or a GroupedRow. */
-export function ListRow({ title, subtitle, titleColor, isStruckThrough, leading, trailing, action, children, onPress, 'aria-label': ariaLabel }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  isStruckThrough,
+  leading,
+  trailing,
+  action,
+  children,
+  onPress,
+  'aria-label': ariaLabel,
+}: ListRowProps): ReactElement {
   const styles = useStyles();
   const content = (
     <>
       {leading}
       <View style={styles.body}>
         <View style={styles.texts}>
-          <Text variant="bodyStrong" color={titleColor} isStruckThrough={isStruckThrough} numberOfLines={3}>{title}</Text>
-          {subtitle ? <Text variant="caption" color="textSecondary">{subtitle}</Text> : null}
+          <Text variant="bodyStrong" color={titleColor} isStruckThrough={isStruckThrough} numberOfLines={3}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
           {children}
         </View>
         {trailing}
@@ -42,7 +59,13 @@ export function ListRow({ title, subtitle, titleColor, isStruckThrough, leading,
   );
   return (
     <View style={styles.row}>
-      {onPress ? <Pressable aria-label={ariaLabel} onPress={onPress} style={styles.content}>{content}</Pressable> : <View style={styles.content}>{content}</View>}
+      {onPress ? (
+        <Pressable aria-label={ariaLabel} onPress={onPress} style={styles.content}>
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
       {action}
     </View>
   );

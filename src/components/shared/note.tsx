@@ -17,7 +17,9 @@ export function Note({ text, icon = 'information-circle-outline', isCentered }: 
   return (
     <View style={[styles.note, isCentered && styles.centered]}>
       <Icon name={icon} size={16} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" style={styles.text}>{text}</Text>
+      <Text variant="caption" color="textSecondary" style={styles.text}>
+        {text}
+      </Text>
     </View>
   );
 }

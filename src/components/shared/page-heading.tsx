@@ -12,13 +12,25 @@ interface PageHeadingProps {
 }
 
 /** The large title that opens a screen's or a sheet's content. */
-export function PageHeading({ title, subtitle, isStruckThrough, leading, trailing }: PageHeadingProps): ReactElement {
+export function PageHeading({
+  title,
+  subtitle,
+  isStruckThrough,
+  leading,
+  trailing,
+}: PageHeadingProps): ReactElement {
   return (
     <Row>
       {leading}
       <Column flex={1} gap="none">
-        <Text role="heading" variant="title" isStruckThrough={isStruckThrough}>{title}</Text>
-        {subtitle ? <Text variant="caption" color="textSecondary">{subtitle}</Text> : null}
+        <Text role="heading" variant="title" isStruckThrough={isStruckThrough}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
       {trailing}
     </Row>

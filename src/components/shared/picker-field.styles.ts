@@ -1,7 +1,20 @@
 import { createThemedStyles } from '../../theme';
 
 export const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, typography }) => ({
-frame: { overflow: 'hidden', paddingHorizontal: spacing.sm, borderWidth: 1, borderRadius: radius.input, borderColor: colors.inputBorder, backgroundColor: colors.surface },
-picker: { ...typography.body, minHeight: sizes.input, borderWidth: 0, color: colors.textPrimary, backgroundColor: colors.surface },
-wheel: { ...typography.body, height: 120, color: colors.textPrimary },
+  frame: {
+    overflow: 'hidden',
+    paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radius.input,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+  picker: {
+    ...typography.body,
+    minHeight: sizes.input,
+    borderWidth: 0,
+    color: colors.textPrimary,
+    backgroundColor: colors.surface,
+  },
+  wheel: { ...typography.body, height: 120, color: colors.textPrimary },
 }));

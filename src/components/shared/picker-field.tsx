@@ -13,7 +13,12 @@ interface PickerFieldProps<Value> extends FieldProps {
 }
 
 /** The platform's picker: a wheel on iOS, a dropdown on Android. */
-export function PickerField<Value extends string | number>({ options, value, onChange, ...fieldProps }: PickerFieldProps<Value>): ReactElement {
+export function PickerField<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: PickerFieldProps<Value>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   function selectOption(index: number): void {
@@ -23,8 +28,19 @@ export function PickerField<Value extends string | number>({ options, value, onC
   return (
     <Field {...fieldProps}>
       <View style={styles.frame}>
-        <Picker aria-label={fieldProps.label} accessibilityLabel={fieldProps.label} mode="dropdown" selectedValue={value} onValueChange={(_value, index) => selectOption(index)} dropdownIconColor={colors.textSecondary} style={styles.picker} itemStyle={styles.wheel}>
-          {options.map((option) => <Picker.Item key={option.value} label={option.label} value={option.value} />)}
+        <Picker
+          aria-label={fieldProps.label}
+          accessibilityLabel={fieldProps.label}
+          mode="dropdown"
+          selectedValue={value}
+          onValueChange={(_value, index) => selectOption(index)}
+          dropdownIconColor={colors.textSecondary}
+          style={styles.picker}
+          itemStyle={styles.wheel}
+        >
+          {options.map((option) => (
+            <Picker.Item key={option.value} label={option.label} value={option.value} />
+          ))}
         </Picker>
       </View>
     </Field>

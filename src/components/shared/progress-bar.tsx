@@ -14,7 +14,15 @@ export function ProgressBar({ label, value, max }: ProgressBarProps): ReactEleme
   const styles = useStyles();
   const percent = max > 0 ? (100 * value) / max : 0;
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={max} aria-valuenow={value} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );

@@ -26,7 +26,9 @@ export function RowGroup({ children }: PropsWithChildren): ReactElement {
   return (
     <View>
       {rows.map((row, index) => (
-        <GroupedRow key={row.key} index={index} rowCount={rows.length}>{row}</GroupedRow>
+        <GroupedRow key={row.key} index={index} rowCount={rows.length}>
+          {row}
+        </GroupedRow>
       ))}
     </View>
   );

@@ -14,10 +14,14 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="heading" style={styles.title}>{title}</Text>
+      <Text role="heading" variant="heading" style={styles.title}>
+        {title}
+      </Text>
       {action && (
         <Pressable aria-label={action['aria-label']} onPress={action.onPress} style={styles.action}>
-          <Text variant="captionStrong" color="primary">{action.label}</Text>
+          <Text variant="captionStrong" color="primary">
+            {action.label}
+          </Text>
         </Pressable>
       )}
     </View>

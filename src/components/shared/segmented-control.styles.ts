@@ -1,8 +1,24 @@
 import { createThemedStyles } from '../../theme';
 
 export const useStyles = createThemedStyles(({ colors, isDark, radius, spacing }) => ({
-track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.input, backgroundColor: colors.primaryContainer },
-touchTarget: { flexGrow: 1, padding: spacing.xs },
-segment: { minHeight: 36, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs, borderWidth: 1, borderRadius: 9, borderColor: colors.primaryContainer },
-selectedSegment: { borderColor: isDark ? colors.inputBorder : colors.border, backgroundColor: colors.surface },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.input,
+    backgroundColor: colors.primaryContainer,
+  },
+  touchTarget: { flexGrow: 1, padding: spacing.xs },
+  segment: {
+    minHeight: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderRadius: 9,
+    borderColor: colors.primaryContainer,
+  },
+  selectedSegment: {
+    borderColor: isDark ? colors.inputBorder : colors.border,
+    backgroundColor: colors.surface,
+  },
 }));

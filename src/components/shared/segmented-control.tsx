@@ -13,16 +13,30 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string | number>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable key={option.value} role="radio" aria-label={option.label} aria-checked={isSelected} onPress={() => onChange(option.value)} style={styles.touchTarget}>
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant="captionStrong" color={isSelected ? 'textPrimary' : 'onPrimaryContainer'}>{option.label}</Text>
+              <Text variant="captionStrong" color={isSelected ? 'textPrimary' : 'onPrimaryContainer'}>
+                {option.label}
+              </Text>
             </View>
           </Pressable>
         );

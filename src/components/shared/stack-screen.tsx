@@ -27,10 +27,23 @@ function StackFrame({ title, action, footer, children }: StackScreenProps): Reac
   const navigation = useNavigation();
   return (
     // The keyboard covers the bottom inset, which the footer has already added.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={footer ? -insets.bottom : 0} style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       <View style={styles.header}>
         <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
-        <Text role="heading" variant="heading" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.title}>{title}</Text>
+        <Text
+          role="heading"
+          variant="heading"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </Text>
         <View style={styles.action}>{action}</View>
       </View>
       {children}
@@ -55,7 +68,10 @@ function StackContent({ children }: PropsWithChildren): ReactElement {
 function useScrollPadding(hasFooter: boolean): ViewStyle {
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
-  return { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.lg + (hasFooter ? 0 : insets.bottom) };
+  return {
+    paddingHorizontal: spacing.screenMargin,
+    paddingBottom: spacing.lg + (hasFooter ? 0 : insets.bottom),
+  };
 }
 
 /** A pushed screen's layout: the header, the sync banner, `children` in a scrolling column, and the footer. */
@@ -63,7 +79,11 @@ export function StackScreen({ isRefreshable, children, ...frameProps }: StackScr
   const padding = useScrollPadding(Boolean(frameProps.footer));
   return (
     <StackFrame {...frameProps}>
-      <ScrollView keyboardShouldPersistTaps="handled" refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined} contentContainerStyle={padding}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
+        contentContainerStyle={padding}
+      >
         <StackContent>{children}</StackContent>
       </ScrollView>
     </StackFrame>
@@ -71,11 +91,23 @@ export function StackScreen({ isRefreshable, children, ...frameProps }: StackScr
 }
 
 /** A StackScreen whose `children` are followed by virtualized rows. */
-export function StackListScreen<Item>({ title, action, footer, isRefreshable, children, ...listProps }: StackScreenProps & ScreenListProps<Item>): ReactElement {
+export function StackListScreen<Item>({
+  title,
+  action,
+  footer,
+  isRefreshable,
+  children,
+  ...listProps
+}: StackScreenProps & ScreenListProps<Item>): ReactElement {
   const padding = useScrollPadding(Boolean(footer));
   return (
     <StackFrame title={title} action={action} footer={footer}>
-      <ScreenList ListHeaderComponent={<StackContent>{children}</StackContent>} refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined} contentContainerStyle={padding} {...listProps} />
+      <ScreenList
+        ListHeaderComponent={<StackContent>{children}</StackContent>}
+        refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
+        contentContainerStyle={padding}
+        {...listProps}
+      />
     </StackFrame>
   );
 }

@@ -18,9 +18,18 @@ export function StatusPill({ label, tone = 'primary', icon, size = 'small' }: St
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
-    <View style={[styles.pill, tone === 'neutral' && styles.outline, { backgroundColor: colors[background] }]}>
+    <View
+      style={[styles.pill, tone === 'neutral' && styles.outline, { backgroundColor: colors[background] }]}
+    >
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant={size === 'large' ? 'heading' : 'label'} color={foreground} numberOfLines={1} style={styles.label}>{label}</Text>
+      <Text
+        variant={size === 'large' ? 'heading' : 'label'}
+        color={foreground}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
     </View>
   );
 }

@@ -17,8 +17,20 @@ interface SwitchRowProps {
 export function SwitchRow({ title, subtitle, icon, value, onChange }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <ListRow title={title} subtitle={subtitle} leading={icon && <IconTile icon={icon} />}
-      action={<Switch aria-label={title} value={value} onValueChange={onChange} trackColor={{ false: colors.inputBorder, true: colors.primary }} thumbColor={colors.onAccent} ios_backgroundColor={colors.inputBorder} />}
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={icon && <IconTile icon={icon} />}
+      action={
+        <Switch
+          aria-label={title}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: colors.inputBorder, true: colors.primary }}
+          thumbColor={colors.onAccent}
+          ios_backgroundColor={colors.inputBorder}
+        />
+      }
     />
   );
 }

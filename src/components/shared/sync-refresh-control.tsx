@@ -16,5 +16,14 @@ export function SyncRefreshControl(controlProps: Partial<RefreshControlProps>): 
     setIsRefreshing(false);
   }
 
-  return <RefreshControl {...controlProps} refreshing={isRefreshing} onRefresh={handleRefresh} tintColor={colors.primary} colors={[colors.primary]} progressBackgroundColor={colors.surface} />;
+  return (
+    <RefreshControl
+      {...controlProps}
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
 }

@@ -13,14 +13,23 @@ import { useStyles } from './tab-screen.styles';
 const STATUS_BAR_FADE_DISTANCE = 24;
 
 type TabScreenProps = PropsWithChildren<HeroTitleProps & { heroSize?: HeroSize }>;
-type ScrollProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle' | 'refreshControl' | 'contentContainerStyle'>;
+type ScrollProps = Pick<
+  ScrollViewProps,
+  'onScroll' | 'scrollEventThrottle' | 'refreshControl' | 'contentContainerStyle'
+>;
 
 /** Covers the status bar once the hero scrolls, so that content never shows under the clock. */
-function TabFrame({ renderScrollView }: { renderScrollView: (scrollProps: ScrollProps) => ReactElement }): ReactElement {
+function TabFrame({
+  renderScrollView,
+}: {
+  renderScrollView: (scrollProps: ScrollProps) => ReactElement;
+}): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollOffset = useSharedValue(0);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(Math.max(scrollOffset.get() / STATUS_BAR_FADE_DISTANCE, 0), 1) }));
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(Math.max(scrollOffset.get() / STATUS_BAR_FADE_DISTANCE, 0), 1),
+  }));
   return (
     <View style={styles.screen}>
       {renderScrollView({
@@ -39,7 +48,9 @@ function TabContent({ heroSize = 'compact', children, ...titleProps }: TabScreen
   return (
     <>
       <View style={styles.hero}>
-        <Hero size={heroSize}><HeroTitle {...titleProps} /></Hero>
+        <Hero size={heroSize}>
+          <HeroTitle {...titleProps} />
+        </Hero>
       </View>
       <Entrance style={styles.content}>
         <SyncBanner />
@@ -51,11 +62,36 @@ function TabContent({ heroSize = 'compact', children, ...titleProps }: TabScreen
 
 /** A tab's layout: the hero, the sync banner, `children` in a column, and pull to refresh. */
 export function TabScreen(props: TabScreenProps): ReactElement {
-  return <TabFrame renderScrollView={(scrollProps) => <ScrollView {...scrollProps}><TabContent {...props} /></ScrollView>} />;
+  return (
+    <TabFrame
+      renderScrollView={(scrollProps) => (
+        <ScrollView {...scrollProps}>
+          <TabContent {...props} />
+        </ScrollView>
+      )}
+    />
+  );
 }
 
 /** A TabScreen whose `children` are followed by virtualized rows. */
-export function TabListScreen<Item>({ overline, title, actions, heroSize, children, ...listProps }: TabScreenProps & ScreenListProps<Item>): ReactElement {
-  const header = <TabContent overline={overline} title={title} actions={actions} heroSize={heroSize}>{children}</TabContent>;
-  return <TabFrame renderScrollView={(scrollProps) => <ScreenList ListHeaderComponent={header} {...scrollProps} {...listProps} />} />;
+export function TabListScreen<Item>({
+  overline,
+  title,
+  actions,
+  heroSize,
+  children,
+  ...listProps
+}: TabScreenProps & ScreenListProps<Item>): ReactElement {
+  const header = (
+    <TabContent overline={overline} title={title} actions={actions} heroSize={heroSize}>
+      {children}
+    </TabContent>
+  );
+  return (
+    <TabFrame
+      renderScrollView={(scrollProps) => (
+        <ScreenList ListHeaderComponent={header} {...scrollProps} {...listProps} />
+      )}
+    />
+  );
 }

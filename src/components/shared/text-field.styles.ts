@@ -1,10 +1,29 @@
 import { createThemedStyles } from '../../theme';
 
 export const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, typography }) => ({
-frame: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 14, borderWidth: 1, borderRadius: radius.input, borderColor: colors.inputBorder, backgroundColor: colors.surface },
-focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
-// No lineHeight: iOS misaligns the text of a single-line input that has one. The frame shows the focus.
-input: { flex: 1, minWidth: 0, minHeight: sizes.input, padding: 0, fontFamily: typography.body.fontFamily, fontSize: typography.body.fontSize, color: colors.textPrimary, outlineStyle: 'solid', outlineWidth: 0 },
-multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderRadius: radius.input,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  // No lineHeight: iOS misaligns the text of a single-line input that has one. The frame shows the focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.input,
+    padding: 0,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.textPrimary,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

@@ -11,7 +11,15 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, icon, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  icon,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -24,8 +32,14 @@ export function TextField({ label, hint, error, icon, onFocus, onBlur, ...inputP
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.placeholder}
           selectionColor={colors.primary}
-          onFocus={(event) => { setIsFocused(true); onFocus?.(event); }}
-          onBlur={(event) => { setIsFocused(false); onBlur?.(event); }}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           {...inputProps}
         />

@@ -10,8 +10,21 @@ interface TextProps extends NativeTextProps {
   isStruckThrough?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'textPrimary', align, isStruckThrough, style, ...textProps }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  isStruckThrough,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
   const { colors, typography } = useTheme();
   const textDecorationLine = isStruckThrough ? 'line-through' : 'none';
-  return <NativeText maxFontSizeMultiplier={2} style={[typography[variant], { color: colors[color], textAlign: align, textDecorationLine }, style]} {...textProps} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[typography[variant], { color: colors[color], textAlign: align, textDecorationLine }, style]}
+      {...textProps}
+    />
+  );
 }

@@ -36,8 +36,12 @@ export function DateTile({ date, caption = 'weekday', tone = 'primary' }: DateTi
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={[styles.tile, styles.dateTile, { backgroundColor: colors[background] }]}>
-      <Text variant="label" color={foreground} style={styles.caption}>{format(date, caption === 'weekday' ? 'EEE' : 'MMM')}</Text>
-      <Text variant="heading" color={foreground} style={styles.day}>{date.getDate()}</Text>
+      <Text variant="label" color={foreground} style={styles.caption}>
+        {format(date, caption === 'weekday' ? 'EEE' : 'MMM')}
+      </Text>
+      <Text variant="heading" color={foreground} style={styles.day}>
+        {date.getDate()}
+      </Text>
     </View>
   );
 }

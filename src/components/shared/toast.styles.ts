@@ -1,8 +1,17 @@
 import { createThemedStyles } from '../../theme';
 
 export const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-toast: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '90%', paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radius.sheet, boxShadow: `0 6px 16px ${colors.shadow}` },
-success: { backgroundColor: colors.inverseSurface },
-error: { backgroundColor: colors.badge },
-message: { flexShrink: 1 },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '90%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.sheet,
+    boxShadow: `0 6px 16px ${colors.shadow}`,
+  },
+  success: { backgroundColor: colors.inverseSurface },
+  error: { backgroundColor: colors.badge },
+  message: { flexShrink: 1 },
 }));

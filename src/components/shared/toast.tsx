@@ -21,7 +21,9 @@ function ToastMessage({ type, message }: { type: ToastType; message?: string }):
   return (
     <View style={[styles.toast, styles[type]]}>
       <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="onAccent" />
-      <Text variant="captionStrong" color="onAccent" style={styles.message}>{message}</Text>
+      <Text variant="captionStrong" color="onAccent" style={styles.message}>
+        {message}
+      </Text>
     </View>
   );
 }

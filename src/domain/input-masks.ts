@@ -1,6 +1,6 @@
 import { formatWithMask, Masks } from 'react-native-mask-input';
 
-import { findLinkedInviteCode, INVITE_CODE_LENGTH } from '../../domain/invites';
+import { findLinkedInviteCode, INVITE_CODE_LENGTH } from './invites';
 
 const NORTH_AMERICAN_REGION_CODES = ['US', 'CA'];
 const NORTH_AMERICAN_NUMBER_PREFIX = /^([2-9]\d{0,9})?$/;
@@ -10,7 +10,8 @@ const INVITE_CODE_MASK = [...INVITE_CODE_GROUP, ' ', ...INVITE_CODE_GROUP];
 /** Masks a North American national number. Any other text stays as typed, so that no digit is dropped. */
 export function applyPhoneMask(text: string, regionCode: string): string {
   const digits = text.replace(/[\s().-]/g, '');
-  const fitsMask = NORTH_AMERICAN_REGION_CODES.includes(regionCode) && NORTH_AMERICAN_NUMBER_PREFIX.test(digits);
+  const fitsMask =
+    NORTH_AMERICAN_REGION_CODES.includes(regionCode) && NORTH_AMERICAN_NUMBER_PREFIX.test(digits);
   return fitsMask ? formatWithMask({ text: digits, mask: Masks.USA_PHONE }).masked : text;
 }
 

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { listGuessNotes } from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
+import { Card, Divider, Note, RejectionList } from '../shared';
+import { DriveActions } from './drive-actions';
+import { DriveRoute } from './drive-route';
+import { DriverRow } from './driver-row';
+
+export function DriveCard({ drive }: { drive: Drive }): ReactElement {
+  return (
+    <Card variant={drive.status === 'confirmed' ? undefined : 'warning'}>
+      <DriveRoute drive={drive} />
+      {listGuessNotes(drive).map((note) => (
+        <Note key={note} text={note} />
+      ))}
+      <Divider />
+      <DriverRow drive={drive} />
+      <RejectionList itemId={drive.slot.id} />
+      <DriveActions drive={drive} />
+    </Card>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { formatDriveTitle } from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
+import { useTakeDrive } from '../../hooks/use-take-drive';
+import { Button } from '../shared';
+
+export function TakeDriveButton({ drive }: { drive: Drive }): ReactElement {
+  const takeDrive = useTakeDrive();
+  return (
+    <Button
+      label="Take it"
+      aria-label={`Take it: ${formatDriveTitle(drive)}`}
+      onPress={() => takeDrive(drive.slot.id)}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { formatRelativeDay } from '../../domain/dates';
+import { formatArrivalTime, formatDriveStatus, formatDriveTitle } from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
+import { joinDetails } from '../../domain/text';
+import { useLocale } from '../../hooks/use-locale';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { DriveActions } from '../drives/drive-actions';
+import { Card, IconTile, KidAvatarStack, ListRow } from '../shared';
+
+export function OpenDriveCard({ drive, now }: { drive: Drive; now: Date }): ReactElement {
+  const navigation = useAppNavigation();
+  const arrivalText = `${formatRelativeDay(drive.arriveAt, now)} ${formatArrivalTime(drive, useLocale())}`;
+  return (
+    <Card variant="warning">
+      <ListRow
+        leading={<IconTile icon="car" tone="warning" />}
+        title={formatDriveTitle(drive)}
+        subtitle={joinDetails(formatDriveStatus(drive), arrivalText)}
+        trailing={<KidAvatarStack kids={drive.riders} />}
+        onPress={() => navigation.navigate('EventDetail', { eventId: drive.event.id })}
+      />
+      <DriveActions drive={drive} />
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+
+import type { KidFormValues } from '../../domain/kid-form';
+import { listMembers } from '../../domain/people';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { useRows } from '../../hooks/use-rows';
+import { CircleSelect } from '../circle/circle-select';
+import { ChipMultiSelect, ColorField, FormTextField } from '../shared';
+
+interface KidFieldsProps {
+  control: Control<KidFormValues>;
+  isNewKid: boolean;
+}
+
+export function KidFields({ control, isNewKid }: KidFieldsProps): ReactElement {
+  const user = useCurrentUser();
+  const { field: circleField } = useController({ control, name: 'circleId' });
+  const { field: colorField } = useController({ control, name: 'color' });
+  const { field: guardiansField, fieldState: guardiansState } = useController({
+    control,
+    name: 'guardianUserIds',
+  });
+  const guardianOptions = listMembers(useRows(), circleField.value)
+    // Whoever adds a kid is always a guardian, so a new kid's form offers only the others.
+    .filter(({ userId }) => !isNewKid || userId !== user.id)
+    .map(({ userId, displayName }) => ({ value: userId, label: userId === user.id ? 'You' : displayName }));
+
+  function selectCircle(circleId: string): void {
+    circleField.onChange(circleId);
+    guardiansField.onChange([user.id]);
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        icon="happy-outline"
+        placeholder="First name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {isNewKid && <CircleSelect circleId={circleField.value} onChange={selectCircle} />}
+      <FormTextField
+        control={control}
+        name="driverNotes"
+        label="Notes for drivers"
+        placeholder="Pick-up address, booster seat, allergies"
+        hint="Optional. Everyone in the circle can read this."
+        multiline
+      />
+      <ColorField value={colorField.value} onChange={colorField.onChange} />
+      {guardianOptions.length > 0 && (
+        <ChipMultiSelect
+          label={isNewKid ? 'Parents besides you' : 'Parents'}
+          hint="Parents get this kid’s alerts and can edit their plans."
+          error={guardiansState.error?.message}
+          options={guardianOptions}
+          values={guardiansField.value}
+          onChange={guardiansField.onChange}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { useCreateCircleForm } from '../../hooks/use-circle-setup-forms';
+import { Button, FormTextField } from '../shared';
+
+export function CreateCircleForm(): ReactElement {
+  const { control, submitForm } = useCreateCircleForm();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Circle name"
+        icon="people-outline"
+        placeholder="Your street, school or team"
+        hint="Next you’ll get a code to invite family and friends."
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <Button label="Create circle" size="large" onPress={submitForm} />
+    </>
+  );
+}

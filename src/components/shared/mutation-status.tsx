@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+
+import { useMutationStatus } from '../../hooks/use-mutation-status';
+import { useRejections, type Rejection } from '../../hooks/use-rejections';
+import { openRoute } from '../../navigation/navigation-ref';
+import { getEditRoute } from '../../navigation/rejection-routes';
+import { Banner } from './banner';
+import { Button } from './button';
+import { ButtonRow } from './button-row';
+import { PendingPill } from './status-pill';
+
+/** Shows the Pending pill while a write to the row `itemId` has not synced, and `children` otherwise. */
+export function ItemPendingPill({ itemId, children }: PropsWithChildren<{ itemId: string }>): ReactNode {
+  return useMutationStatus(itemId).isPending ? <PendingPill /> : children;
+}
+
+function RejectionBanner({ rejection }: { rejection: Rejection }): ReactElement {
+  const editRoute = getEditRoute(rejection.mutation);
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      message={rejection.message}
+      detail={`Not saved: ${rejection.description}`}
+    >
+      <ButtonRow>
+        {editRoute ? (
+          <Button label="Edit" variant="outline" onPress={() => openRoute(editRoute)} />
+        ) : (
+          <Button label="Retry" variant="outline" onPress={rejection.retry} />
+        )}
+        <Button label="Discard" variant="outline" onPress={rejection.discard} />
+      </ButtonRow>
+    </Banner>
+  );
+}
+
+/** Shows the refused writes to the row `itemId`. Without an id it shows all of them, as the Hub does. */
+export function RejectionList({ itemId }: { itemId?: string }): ReactNode {
+  return useRejections(itemId).map((rejection) => (
+    <RejectionBanner key={rejection.id} rejection={rejection} />
+  ));
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { formatCount } from '../../domain/text';
+import { useAuth } from '../../hooks/use-auth';
+import { usePendingCount, useSyncStatus } from '../../hooks/use-sync-status';
+import { Banner } from './banner';
+import { Button } from './button';
+
+/** Says when the rows on screen may be outdated, or when changes have not reached the server. */
+export function SyncBanner(): ReactElement | null {
+  const { status } = useAuth();
+  const { isOffline, error, isStorageFull, refresh } = useSyncStatus();
+  const pendingCount = usePendingCount();
+
+  if (status !== 'signedIn') return null;
+  if (isStorageFull && pendingCount > 0) {
+    return (
+      <Banner
+        tone="danger"
+        icon="warning-outline"
+        message="Your phone’s storage is full."
+        detail="Keep Thirdrow open until your changes sync."
+      />
+    );
+  }
+  if (isOffline) {
+    const consequence =
+      pendingCount > 0 ? `${formatCount(pendingCount, 'change')} will sync.` : 'Plans may have changed.';
+    return <Banner tone="warning" icon="cloud-offline-outline" message={`You’re offline. ${consequence}`} />;
+  }
+  if (!error) return null;
+  return (
+    <Banner tone="danger" icon="alert-circle-outline" message="We couldn’t check for updates." detail={error}>
+      <Button label="Retry" variant="outline" onPress={refresh} />
+    </Banner>
+  );
+}

@@ -1,0 +1,57 @@
+import { formatRelativeDay } from '../domain/dates';
+import { listEventDrives, type Drive } from '../domain/drives';
+import { formatEventTime, getEventDate } from '../domain/events';
+import { listKidsByIds } from '../domain/people';
+import { canEditEventOrFeed } from '../domain/permissions';
+import { joinDetails } from '../domain/text';
+import { useAppNavigation } from '../navigation/use-app-navigation';
+import type { Event, Kid } from '../services/api/types';
+import { useConfirm } from './use-confirm';
+import { useCurrentUser } from './use-current-user';
+import { useLocale } from './use-locale';
+import { useMutate } from './use-mutate';
+import { useNow } from './use-now';
+import { useRows } from './use-rows';
+
+interface EventDetail {
+  event: Event;
+  kids: Kid[];
+  drives: Drive[];
+  scheduleText: string;
+  canEdit: boolean;
+  editEvent: () => void;
+  deleteEvent: () => void;
+}
+
+/** Returns undefined when the device has no event with the id `eventId`. */
+export function useEventDetail(eventId: string): EventDetail | undefined {
+  const navigation = useAppNavigation();
+  const rows = useRows();
+  const user = useCurrentUser();
+  const locale = useLocale();
+  const now = useNow();
+  const mutate = useMutate();
+  const confirm = useConfirm();
+  const event = rows.getRow('events', eventId);
+  if (!event) return undefined;
+
+  const deleteDialog = {
+    title: `Delete ${event.title}?`,
+    message: 'Its drives are removed for everyone in the circle.',
+    confirmLabel: 'Delete',
+  };
+
+  return {
+    event,
+    kids: listKidsByIds(rows, event.kidIds),
+    drives: listEventDrives(rows, event, user.id),
+    scheduleText: joinDetails(formatRelativeDay(getEventDate(event), now), formatEventTime(event, locale)),
+    canEdit: canEditEventOrFeed(rows, event, user.id),
+    editEvent: () => navigation.navigate('EventEditor', { eventId }),
+    deleteEvent: () =>
+      confirm(deleteDialog, () => {
+        mutate('deleteEvent', { eventId });
+        navigation.goBack();
+      }),
+  };
+}

@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+
+import { formatLongDate } from '../domain/dates';
+import { buildHubSummary, type HubSummary } from '../domain/hub';
+import { getFirstName } from '../domain/names';
+import { listCircles, listMembers } from '../domain/people';
+import { formatCount } from '../domain/text';
+import type { Circle } from '../services/api/types';
+import { useCurrentUser } from './use-current-user';
+import { useNow } from './use-now';
+import { useRows } from './use-rows';
+
+interface Hub extends HubSummary {
+  now: Date;
+  overline: string;
+  title: string;
+  isEmpty: boolean;
+  /** Every circle while the Hub is empty. Otherwise, those in which the user is still alone. */
+  circlesToInviteTo: Circle[];
+}
+
+export function useHub(): Hub {
+  const rows = useRows();
+  const user = useCurrentUser();
+  const now = useNow();
+  const summary = useMemo(() => buildHubSummary(rows, user.id, now), [rows, user.id, now]);
+  const actionCount = summary.openDrives.length;
+  const isEmpty = summary.weekDrives.length === 0 && summary.commitments.length === 0;
+  const greeting = `${isEmpty ? 'Welcome' : 'Hi'}, ${getFirstName(user.displayName)}`;
+  return {
+    ...summary,
+    now,
+    isEmpty,
+    overline: formatLongDate(now),
+    title: actionCount > 0 ? `${formatCount(actionCount, 'thing needs', 'things need')} you` : greeting,
+    circlesToInviteTo: listCircles(rows).filter(
+      (circle) => isEmpty || listMembers(rows, circle.id).length === 1,
+    ),
+  };
+}

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+
+import { pickChangedFields } from '../domain/changed-fields';
+import { kidFormSchema, type KidFormValues } from '../domain/kid-form';
+import { listCircleKids, listCircles } from '../domain/people';
+import type { RowView } from '../domain/row-view';
+import type { RootStackParamList } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/use-app-navigation';
+import type { Kid, UpdateKidInput } from '../services/api/types';
+import { KID_COLORS } from '../theme';
+import { useConfirm } from './use-confirm';
+import { useCurrentUser } from './use-current-user';
+import { useDevice } from './use-device';
+import { useMutate } from './use-mutate';
+import { useOnce } from './use-once';
+import { useRejections, type Rejection } from './use-rejections';
+import { useRows } from './use-rows';
+import { useUnsavedChangesGuard } from './use-unsaved-changes-guard';
+
+interface KidForm {
+  /** Undefined for a new kid. */
+  kid: Kid | undefined;
+  control: Control<KidFormValues>;
+  submitForm: () => void;
+  removeKid: (kid: Kid) => void;
+}
+
+function buildNewKidValues(
+  rows: RowView,
+  userId: string,
+  requestedCircleId: string | undefined,
+): KidFormValues {
+  const circleId = (rows.getRow('circles', requestedCircleId) ?? listCircles(rows)[0])?.id ?? '';
+  const usedColors = listCircleKids(rows, circleId).map((kid) => kid.color.toUpperCase());
+  const color = KID_COLORS.find(({ value }) => !usedColors.includes(value)) ?? KID_COLORS[0];
+  return { circleId, name: '', color: color.value, driverNotes: '', guardianUserIds: [userId] };
+}
+
+function getRejectedInput(rejection: Rejection | undefined): UpdateKidInput {
+  const mutation = rejection?.mutation;
+  return mutation?.name === 'createKid' || mutation?.name === 'updateKid' ? mutation.params.input : {};
+}
+
+export function useKidForm(params: RootStackParamList['KidEditor']): KidForm {
+  const navigation = useAppNavigation();
+  const rows = useRows();
+  const user = useCurrentUser();
+  const mutate = useMutate();
+  const confirm = useConfirm();
+  const { idGenerator } = useDevice();
+  const kid = rows.getRow('kids', params.kidId);
+  const rejection = useRejections().find(({ id }) => id === params.rejectionId);
+  const [savedValues] = useState<KidFormValues>(
+    () => kid ?? buildNewKidValues(rows, user.id, params.circleId),
+  );
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(kidFormSchema),
+    defaultValues: { ...savedValues, ...getRejectedInput(rejection) },
+  });
+  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+
+  function closeEditor(): void {
+    rejection?.discard();
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const saveKid = useOnce(({ circleId, ...fields }: KidFormValues) => {
+    const input = pickChangedFields<UpdateKidInput>(savedValues, fields);
+    if (!kid) mutate('createKid', { circleId, input: { id: idGenerator.generateId(), ...fields } });
+    else if (Object.keys(input).length > 0) mutate('updateKid', { kidId: kid.id, input });
+    closeEditor();
+  });
+
+  function removeKid({ id, name }: Kid): void {
+    const message = 'Their rides and schedule feeds in this circle are removed too.';
+    void confirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove' }, () => {
+      mutate('deleteKid', { kidId: id });
+      closeEditor();
+    });
+  }
+
+  return { kid, control, submitForm: handleSubmit(saveKid), removeKid };
+}

@@ -1,0 +1,43 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useMemo, type ReactElement } from 'react';
+
+import { useTheme } from '../theme';
+import { subscribeToDeepLinks } from './deep-links';
+import { navigationRef, openPendingRoute } from './navigation-ref';
+import { RootStack } from './root-stack';
+import { useAppStage } from './use-app-stage';
+
+function handleReady(): void {
+  SplashScreen.hide();
+  openPendingRoute();
+}
+
+export function AppNavigator(): ReactElement | null {
+  const stage = useAppStage();
+  const { isDark, colors } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [isDark, colors],
+  );
+  useEffect(() => subscribeToDeepLinks(), []);
+
+  if (stage === 'launching') return null;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={handleReady}
+      onStateChange={openPendingRoute}
+    >
+      <BottomSheetModalProvider>
+        <RootStack stage={stage} />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,43 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { CircleSetupScreen } from '../screens/circle-setup-screen';
+import { EventDetailScreen } from '../screens/event-detail-screen';
+import { EventEditorScreen } from '../screens/event-editor-screen';
+import { FirstSyncScreen } from '../screens/first-sync-screen';
+import { KidEditorScreen } from '../screens/kid-editor-screen';
+import { ProfileSetupScreen } from '../screens/profile-setup-screen';
+import { SignInCodeScreen } from '../screens/sign-in-code-screen';
+import { SignInScreen } from '../screens/sign-in-screen';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './tab-navigator';
+import type { AppStage } from './use-app-stage';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootStack({ stage }: { stage: AppStage }): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {stage === 'signedOut' && (
+        <>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        </>
+      )}
+      {stage === 'needsProfile' && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+      {stage === 'needsFirstSync' && <Stack.Screen name="FirstSync" component={FirstSyncScreen} />}
+      {stage === 'ready' && (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
+          <Stack.Screen name="KidEditor" component={KidEditorScreen} />
+          <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+          <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+        </>
+      )}
+      {/* The navigationKey closes this screen when the first circle changes the stage. */}
+      {(stage === 'needsCircle' || stage === 'ready') && (
+        <Stack.Screen name="CircleSetup" component={CircleSetupScreen} navigationKey={stage} />
+      )}
+    </Stack.Navigator>
+  );
+}

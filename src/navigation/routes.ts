@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Hub: undefined;
+  Circle: { circleId?: string } | undefined;
+};
+
+/** An editor's `rejectionId` refills its form with the input of that rejected mutation. */
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignInCode: { email: string };
+  ProfileSetup: undefined;
+  FirstSync: undefined;
+  CircleSetup: { inviteCode?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  KidEditor: { kidId?: string; circleId?: string; rejectionId?: string };
+  EventEditor: { eventId?: string; rejectionId?: string };
+  EventDetail: { eventId: string };
+};
+
+type RouteName = keyof RootStackParamList;
+
+export type AppRoute = { [Name in RouteName]: { name: Name; params: RootStackParamList[Name] } }[RouteName];
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;

@@ -1,0 +1,44 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Pressable, Text } from '../components/shared';
+import { useTheme } from '../theme';
+import { useStyles } from './tab-bar.styles';
+
+const ICON_SIZE = 22;
+
+/** Replaces the library's bar, whose fixed height clips enlarged text. */
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name, params }, index) => {
+        const isFocused = index === state.index;
+        const color = isFocused ? 'primary' : 'textSecondary';
+        return (
+          <Pressable
+            key={key}
+            role="tab"
+            aria-label={name}
+            aria-selected={isFocused}
+            onPress={() => navigation.navigate(name, params)}
+            style={styles.tab}
+          >
+            <View style={[styles.indicator, isFocused && styles.focusedIndicator]}>
+              {descriptors[key]?.options.tabBarIcon?.({
+                focused: isFocused,
+                color: colors[color],
+                size: ICON_SIZE,
+              })}
+            </View>
+            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              {name}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { Icon, type IconName } from '../components/shared';
+import { CircleScreen } from '../screens/circle-screen';
+import { HubScreen } from '../screens/hub-screen';
+import type { TabParamList } from './routes';
+import { TabBar } from './tab-bar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function buildOptions(focusedIcon: IconName, icon: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused, size }) => (
+      <Icon name={focused ? focusedIcon : icon} size={size} color={focused ? 'primary' : 'textSecondary'} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Hub" component={HubScreen} options={buildOptions('home', 'home-outline')} />
+      <Tab.Screen name="Circle" component={CircleScreen} options={buildOptions('people', 'people-outline')} />
+    </Tab.Navigator>
+  );
+}

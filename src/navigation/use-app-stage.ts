@@ -1,0 +1,23 @@
+import { useStore } from 'zustand';
+
+import { useAppServices } from '../hooks/use-app-services';
+import { useAuth } from '../hooks/use-auth';
+import { useSyncStatus } from '../hooks/use-sync-status';
+
+/** Only `ready` has the tabs, so their screens can rely on a named user, loaded rows and a circle. */
+export type AppStage =
+  'launching' | 'signedOut' | 'needsProfile' | 'needsFirstSync' | 'needsCircle' | 'ready';
+
+export function useAppStage(): AppStage {
+  const { status, user } = useAuth();
+  const { hasLoaded } = useSyncStatus();
+  const hasCircle = useStore(
+    useAppServices().stores.rowView,
+    ({ rows }) => rows.listRows('circles').length > 0,
+  );
+  if (status === 'loading') return 'launching';
+  if (status !== 'signedIn') return 'signedOut';
+  if (!user?.displayName) return 'needsProfile';
+  if (!hasLoaded) return 'needsFirstSync';
+  return hasCircle ? 'ready' : 'needsCircle';
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { KidFields } from '../components/kid-editor/kid-fields';
+import { Button, IconButton, MissingItemScreen, StackScreen } from '../components/shared';
+import { useKidForm } from '../hooks/use-kid-form';
+import type { ScreenProps } from '../navigation/routes';
+
+export function KidEditorScreen({ route }: ScreenProps<'KidEditor'>): ReactElement {
+  const { kid, control, submitForm, removeKid } = useKidForm(route.params);
+  if (route.params.kidId && !kid) return <MissingItemScreen itemName="profile" />;
+  return (
+    <StackScreen
+      title={kid ? 'Edit kid' : 'New kid'}
+      action={
+        kid && <IconButton icon="trash-outline" label={`Remove ${kid.name}`} onPress={() => removeKid(kid)} />
+      }
+      footer={<Button label="Save kid" size="large" onPress={submitForm} />}
+    >
+      <KidFields control={control} isNewKid={!kid} />
+    </StackScreen>
+  );
+}
