@@ -65,7 +65,8 @@ export function useEventForm({ eventId, rejectionId }: RootStackParamList['Event
   function createEvent(values: EventFormValues): void {
     const id = idGenerator.generateId();
     mutate('createEvent', { circleId: values.circleId, input: { id, timeZone, ...toEventFields(values) } });
-    navigation.replace('EventDetail', { eventId: id });
+    // This replaces the editor, or returns to the detail screen of the rejected attempt.
+    navigation.popTo('EventDetail', { eventId: id });
   }
 
   function updateEvent({ id }: Event, values: EventFormValues): void {

@@ -34,8 +34,8 @@ function buildNewKidValues(
 ): KidFormValues {
   const circleId = (rows.getRow('circles', requestedCircleId) ?? listCircles(rows)[0])?.id ?? '';
   const usedColors = listCircleKids(rows, circleId).map((kid) => kid.color.toUpperCase());
-  const color = KID_COLORS.find(({ value }) => !usedColors.includes(value)) ?? KID_COLORS[0];
-  return { circleId, name: '', color: color.value, driverNotes: '', guardianUserIds: [userId] };
+  const color = KID_COLORS.find(({ hex }) => !usedColors.includes(hex)) ?? KID_COLORS[0];
+  return { circleId, name: '', color: color.hex, driverNotes: '', guardianUserIds: [userId] };
 }
 
 function getRejectedInput(rejection: Rejection | undefined): UpdateKidInput {

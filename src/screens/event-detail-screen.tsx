@@ -10,7 +10,7 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
   const detail = useEventDetail(route.params.eventId);
-  if (!detail) return <MissingItemScreen itemName="event" />;
+  if (!detail) return <MissingItemScreen itemId={route.params.eventId} itemName="event" />;
   const { event, kids, drives, scheduleText, canEdit, editEvent, deleteEvent } = detail;
   return (
     <StackScreen

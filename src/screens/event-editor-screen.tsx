@@ -10,7 +10,8 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactElement {
   const { event, form, submitForm } = useEventForm(route.params);
-  if (route.params.eventId && !event) return <MissingItemScreen itemName="event" />;
+  if (route.params.eventId && !event)
+    return <MissingItemScreen itemId={route.params.eventId} itemName="event" />;
   return (
     <StackScreen
       title={event ? 'Edit event' : 'New event'}

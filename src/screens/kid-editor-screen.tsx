@@ -7,7 +7,7 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function KidEditorScreen({ route }: ScreenProps<'KidEditor'>): ReactElement {
   const { kid, control, submitForm, removeKid } = useKidForm(route.params);
-  if (route.params.kidId && !kid) return <MissingItemScreen itemName="profile" />;
+  if (route.params.kidId && !kid) return <MissingItemScreen itemId={route.params.kidId} itemName="profile" />;
   return (
     <StackScreen
       title={kid ? 'Edit kid' : 'New kid'}

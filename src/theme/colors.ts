@@ -55,14 +55,14 @@ export const darkColors: Colors = {
 
 /** Each has a contrast of 4.5:1 or more with onAccent. */
 export const KID_COLORS = [
-  { name: 'Blue', value: '#2F6FDE' },
-  { name: 'Pink', value: '#C9377E' },
-  { name: 'Purple', value: '#8257DE' },
-  { name: 'Orange', value: '#C2540A' },
-  { name: 'Green', value: '#2B8140' },
-  { name: 'Ocean', value: '#0E7C9B' },
-  { name: 'Gold', value: '#946F00' },
-  { name: 'Red', value: '#CF3B33' },
+  { name: 'Blue', hex: '#2F6FDE' },
+  { name: 'Pink', hex: '#C9377E' },
+  { name: 'Purple', hex: '#8257DE' },
+  { name: 'Orange', hex: '#C2540A' },
+  { name: 'Green', hex: '#2B8140' },
+  { name: 'Ocean', hex: '#0E7C9B' },
+  { name: 'Gold', hex: '#946F00' },
+  { name: 'Red', hex: '#CF3B33' },
 ] as const;
 
 /** primary: settled. warning: needs someone, or pending. danger: conflict or error. */

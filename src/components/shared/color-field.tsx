@@ -19,18 +19,18 @@ export function ColorField({ value, onChange }: ColorFieldProps): ReactElement {
     <Field label="Color">
       <View role="radiogroup" aria-label="Color" style={styles.grid}>
         {KID_COLORS.map((color) => {
-          const isSelected = color.value === value.toUpperCase();
+          const isSelected = color.hex === value.toUpperCase();
           return (
             <Pressable
-              key={color.value}
+              key={color.hex}
               role="radio"
               aria-label={color.name}
               aria-checked={isSelected}
-              onPress={() => onChange(color.value)}
+              onPress={() => onChange(color.hex)}
               style={styles.cell}
             >
-              <View style={[styles.ring, isSelected && { borderColor: color.value }]}>
-                <View style={[styles.swatch, { backgroundColor: color.value }]}>
+              <View style={[styles.ring, isSelected && { borderColor: color.hex }]}>
+                <View style={[styles.swatch, { backgroundColor: color.hex }]}>
                   {isSelected && <Icon name="checkmark" color="onAccent" />}
                 </View>
               </View>

@@ -3,13 +3,21 @@ import type { ReactElement } from 'react';
 
 import { Button } from './button';
 import { EmptyState } from './empty-state';
+import { RejectionList } from './mutation-status';
 import { StackScreen } from './stack-screen';
 
-/** Replaces a screen whose row is not on the device. `itemName` is a lower-case noun, such as "event". */
-export function MissingItemScreen({ itemName }: { itemName: string }): ReactElement {
+interface MissingItemScreenProps {
+  itemId: string;
+  /** A lower-case noun, such as "event". */
+  itemName: string;
+}
+
+/** Replaces a screen whose row is not on the device. If its creation was refused, it shows the rejection. */
+export function MissingItemScreen({ itemId, itemName }: MissingItemScreenProps): ReactElement {
   const navigation = useNavigation();
   return (
     <StackScreen title="Not found" isRefreshable>
+      <RejectionList itemId={itemId} />
       <EmptyState
         icon="search-outline"
         title={`This ${itemName} isn’t here`}

@@ -1,0 +1,76 @@
+import { formatRelativeDay, formatTimeRange } from '../../src/domain/dates';
+import { formatEventTime, getEventDate } from '../../src/domain/events';
+import { applyInviteCodeMask, applyPhoneMask } from '../../src/domain/input-masks';
+import { formatNameList, getInitials } from '../../src/domain/names';
+import { formatPhone } from '../../src/domain/phone';
+import { buildEvent } from '../support/builders';
+
+test.each([
+  ['2027-01-12T17:00', '2027-01-12T18:30', false, '5:00–6:30 PM'],
+  ['2027-01-12T11:00', '2027-01-12T13:00', false, '11:00 AM–1:00 PM'],
+  ['2027-01-12T17:00', '2027-01-12T18:30', true, '17:00–18:30'],
+  ['2027-01-12T19:00', '2027-01-13T09:00', false, '7:00 PM – Wed, Jan 13, 9:00 AM'],
+])('formats %s to %s with uses24HourClock=%s', (start, end, uses24HourClock, expected) => {
+  expect(formatTimeRange(start, end, { uses24HourClock })).toBe(expected);
+});
+
+test.each([
+  ['2027-01-12T00:00', 'Today'],
+  ['2027-01-13T00:05', 'Tomorrow'],
+  ['2027-01-14T09:00', 'Thu, Jan 14'],
+  ['2028-01-14T09:00', 'Fri, Jan 14, 2028'],
+])('formats the day of %s as %s', (instant, expected) => {
+  expect(formatRelativeDay(instant, new Date('2027-01-12T23:55'))).toBe(expected);
+});
+
+test.each([
+  [{ utcOffsetMinutes: -300 }, '5:00–6:30 PM · 6:00 PM at the venue'],
+  [{ isEndEstimated: true }, '5:00–6:30 PM (end is a guess)'],
+  [{ allDay: true }, 'All day'],
+  [{ isTimeTbd: true }, 'Time TBD'],
+])('formats the time of an event with %j', (overrides, expected) => {
+  expect(formatEventTime(buildEvent(overrides), { uses24HourClock: false })).toBe(expected);
+});
+
+test('keeps the date of an all-day event from a zone east of the device', () => {
+  const event = buildEvent({ allDay: true, start: '2027-01-12T00:00:00-05:00', utcOffsetMinutes: -300 });
+
+  expect(getEventDate(event)).toEqual(new Date('2027-01-12T00:00'));
+});
+
+test.each([
+  ['3125', 'US', '(312) 5'],
+  ['312.555.0142', 'US', '(312) 555-0142'],
+  ['1 312 555 0142', 'US', '1 312 555 0142'],
+  ['+44 7911 123456', 'US', '+44 7911 123456'],
+  ['612 34 56 78', 'ES', '612 34 56 78'],
+])('masks the phone %s in region %s', (text, regionCode, expected) => {
+  expect(applyPhoneMask(text, regionCode)).toBe(expected);
+});
+
+test.each([
+  ['+13125550142', '(312) 555-0142'],
+  ['+34612345678', '+34 612 34 56 78'],
+])('formats %s for a device in the US', (phone, expected) => {
+  expect(formatPhone(phone, 'US')).toBe(expected);
+});
+
+test.each([
+  [' k7mq-4xwp\n', 'K7MQ 4XWP'],
+  ['Join us! https://thirdrow.example/join/K7MQ4XWP', 'K7MQ 4XWP'],
+  ['Our code is K7MQ4XWP', 'Our code is K7MQ4XWP'],
+])('masks the invite text %j', (text, expected) => {
+  expect(applyInviteCodeMask(text)).toBe(expected);
+});
+
+test.each([
+  [' dana  rivera ', 'DR'],
+  ['🙂 Jo', '🙂J'],
+  ['', ''],
+])('takes the initials of "%s"', (name, expected) => {
+  expect(getInitials(name, 2)).toBe(expected);
+});
+
+test('joins the last of several names with "and"', () => {
+  expect(formatNameList(['Maya', 'Leo', 'Zoe'])).toBe('Maya, Leo and Zoe');
+});
