@@ -9,6 +9,12 @@ const createProject = (platform) => ({
   testPathIgnorePatterns: ['<rootDir>/tests/e2e/'],
   // Under React Native's export conditions, yaml resolves to an ES module build that Jest cannot load.
   moduleNameMapper: { '^yaml$': require.resolve('yaml') },
+  // The preset's list, plus @gorhom, whose scroll handlers Babel must compile to worklets.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mock-native-modules.ts'],
 });
 

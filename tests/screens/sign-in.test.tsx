@@ -11,7 +11,8 @@ async function submitEmail(email = 'dana@example.com', isOnline = true) {
 }
 
 // userEvent would go on to blur an input that a correct code has already unmounted.
-const enterCode = (text) => act(async () => fireEvent.changeText(screen.getByLabelText('Sign-in code'), text));
+const enterCode = (text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText('Sign-in code'), text));
 
 test('requests a code for the trimmed, lower-case address', async () => {
   const { transport } = await submitEmail(' Dana@Example.com ');
