@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright requires a destructuring pattern as the first parameter. */
 import { expect, test as baseTest, type BrowserContextOptions, type Page } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
 

@@ -1,0 +1,32 @@
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import type { AppDependencies } from '../src/app-services';
+import { registerApp } from '../src/register-app';
+import { createHttpClient } from '../src/services/api/client';
+import { createExpoAdapters } from '../src/services/device/expo';
+import { createBrowserAdapters } from './browser/adapters';
+import { FakeDeviceCalendar } from './fakes/calendar';
+
+const DEV_SERVER_PORT = 8080;
+
+/** By default the dev server runs on `bundleHostname`, the computer that serves the bundle. */
+function getApiUrl(bundleHostname = 'localhost'): string {
+  return process.env.EXPO_PUBLIC_API_URL ?? `http://${bundleHostname}:${DEV_SERVER_PORT}`;
+}
+
+function createBrowserDependencies(): AppDependencies {
+  const apiUrl = window.testSettings?.apiUrl ?? getApiUrl(window.location.hostname);
+  return { adapters: createBrowserAdapters(), httpClient: createHttpClient(apiUrl) };
+}
+
+function createPhoneDependencies(): AppDependencies {
+  const apiUrl = getApiUrl(Constants.expoConfig?.hostUri?.split(':')[0]);
+  const adapters = createExpoAdapters(apiUrl);
+  // Expo Go has no calendar module.
+  if (isRunningInExpoGo()) adapters.calendar = new FakeDeviceCalendar();
+  return { adapters, httpClient: createHttpClient(apiUrl) };
+}
+
+registerApp(Platform.OS === 'web' ? createBrowserDependencies() : createPhoneDependencies());
