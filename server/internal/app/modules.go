@@ -13,6 +13,7 @@ import (
 	"thirdrow/server/internal/kids"
 	"thirdrow/server/internal/pruning"
 	"thirdrow/server/internal/ratelimit"
+	"thirdrow/server/internal/signups"
 	"thirdrow/server/internal/standins"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/writes"
@@ -30,6 +31,7 @@ type modules struct {
 	drives   *drives.Service
 	events   *events.Service
 	kids     *kids.Service
+	signups  *signups.Service
 	standIns *standins.Service
 }
 
@@ -54,6 +56,7 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		drives:   &drives.Service{Writes: runner},
 		events:   &events.Service{Writes: runner},
 		kids:     &kids.Service{Writes: runner},
+		signups:  &signups.Service{Writes: runner, PublicURL: settings.PublicURL},
 		standIns: &standins.Service{Writes: runner},
 	}
 
@@ -62,6 +65,8 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		writes.ForEachFormerMember(coverage.WithdrawRequestsOfMember),
 		writes.ForEachFormerMember(drives.ReopenFutureDrives),
 		writes.ForEachFormerMember(kids.RemoveGuardian),
+		writes.ForEachFormerMember(signups.ReleaseTeamsAndClaims),
+		signups.ReconcileGameSlots,
 	)
 	return m, nil
 }

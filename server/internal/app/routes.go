@@ -14,6 +14,7 @@ import (
 	"thirdrow/server/internal/health"
 	"thirdrow/server/internal/httpserver"
 	"thirdrow/server/internal/kids"
+	"thirdrow/server/internal/signups"
 	"thirdrow/server/internal/standins"
 )
 
@@ -28,6 +29,7 @@ type (
 	eventsHandler   = events.Handler
 	healthHandler   = health.Handler
 	kidsHandler     = kids.Handler
+	signupsHandler  = signups.Handler
 	standInsHandler = standins.Handler
 )
 
@@ -46,6 +48,7 @@ type apiHandlers struct {
 	eventsHandler
 	healthHandler
 	kidsHandler
+	signupsHandler
 	standInsHandler
 }
 
@@ -60,6 +63,7 @@ func (m *modules) registerRoutes(router *gin.Engine) error {
 		eventsHandler:   events.Handler{Service: m.events},
 		healthHandler:   health.Handler{Pool: m.adapters.Pool},
 		kidsHandler:     kids.Handler{Service: m.kids},
+		signupsHandler:  signups.Handler{Service: m.signups},
 		standInsHandler: standins.Handler{Service: m.standIns},
 	}, m.auth.Tokens)
 }

@@ -1,0 +1,90 @@
+package signups
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"thirdrow/server/api"
+	"thirdrow/server/internal/apperror"
+	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/writes"
+)
+
+const maxSlotsPerSheet = 500
+
+var errTooManySlots = apperror.NewLimitExceeded("A sheet can have up to 500 slots.")
+
+// slotEditor collects changes to the slots of one sheet.
+type slotEditor struct {
+	sheet        store.SignupSheet
+	rowsByID     map[uuid.UUID]store.ListSignupSlotsOfSheetRow
+	nextPosition int
+	batch        slotBatch
+}
+
+func loadSlotEditor(ctx context.Context, tx *writes.Tx, sheet store.SignupSheet) (*slotEditor, error) {
+	rows, err := tx.ListSignupSlotsOfSheet(ctx, sheet.ID)
+	if err != nil {
+		return nil, fmt.Errorf("list slots of sheet %s: %w", sheet.ID, err)
+	}
+	editor := &slotEditor{sheet: sheet, rowsByID: map[uuid.UUID]store.ListSignupSlotsOfSheetRow{}}
+	for _, row := range rows {
+		editor.rowsByID[row.SignupSlot.ID] = row
+		editor.nextPosition = max(editor.nextPosition, row.SignupSlot.Position+1)
+	}
+	return editor, nil
+}
+
+// editSlots adds or replaces slots by id. It ignores a deleted id that is not on the sheet.
+func editSlots(ctx context.Context, tx *writes.Tx, sheet store.SignupSheet, inputs []api.SignupSlotInput, deletedIDs []uuid.UUID) error {
+	editor, err := loadSlotEditor(ctx, tx, sheet)
+	if err != nil {
+		return err
+	}
+	for _, input := range inputs {
+		row, isStored := editor.rowsByID[input.ID]
+		if !isStored {
+			editor.addSlot(store.SignupSlot{ID: input.ID, Date: input.Date.Time, Label: input.Label, Needed: input.Needed})
+		} else if err := editor.replaceSlot(row, input); err != nil {
+			return err
+		}
+	}
+	for _, slotID := range deletedIDs {
+		if _, isStored := editor.rowsByID[slotID]; isStored {
+			editor.batch.deletedIDs = append(editor.batch.deletedIDs, slotID)
+		}
+	}
+	return editor.saveSlots(ctx, tx)
+}
+
+func (editor *slotEditor) addSlot(slot store.SignupSlot) {
+	slot.CircleID, slot.SheetID, slot.Position = editor.sheet.CircleID, editor.sheet.ID, editor.nextPosition
+	editor.nextPosition++
+	editor.batch.inserts = append(editor.batch.inserts, store.InsertSignupSlotParams(slot))
+}
+
+// replaceSlot detaches a slot from its game when it gets another date.
+func (editor *slotEditor) replaceSlot(row store.ListSignupSlotsOfSheetRow, input api.SignupSlotInput) error {
+	slot := row.SignupSlot
+	if input.Needed < int(row.ClaimCount) {
+		message := fmt.Sprintf("%d people have claimed “%s” on %s. Remove a claim first.", row.ClaimCount, slot.Label, slot.Date.Format("January 2"))
+		cause := apperror.New(apperror.Conflict, "needed_below_claims", message)
+		return fmt.Errorf("update slot %s: needed=%d is below claimCount=%d: %w", slot.ID, input.Needed, row.ClaimCount, cause)
+	}
+	if !slot.Date.Equal(input.Date.Time) {
+		slot.Date, slot.EventID, slot.Cancelled = input.Date.Time, nil, false
+	}
+	slot.Label, slot.Needed = input.Label, input.Needed
+	editor.batch.addUpdate(row.SignupSlot, slot)
+	return nil
+}
+
+func (editor *slotEditor) saveSlots(ctx context.Context, tx *writes.Tx) error {
+	slotCount := len(editor.rowsByID) + len(editor.batch.inserts) - len(editor.batch.deletedIDs)
+	if slotCount > maxSlotsPerSheet {
+		return fmt.Errorf("save sheet %s: slotCount=%d: %w", editor.sheet.ID, slotCount, errTooManySlots)
+	}
+	return editor.batch.writeRows(ctx, tx)
+}
