@@ -10,7 +10,7 @@ import (
 	"syscall"
 )
 
-var errUsage = errors.New("usage: thirdrow serve")
+var errUsage = errors.New("usage: thirdrow serve, or " + parseFeedSynopsis)
 
 func main() {
 	if err := runCommand(os.Args[1:]); err != nil {
@@ -28,6 +28,8 @@ func runCommand(args []string) error {
 		ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 		defer stop()
 		return runServe(ctx, os.Environ())
+	case "parse-feed":
+		return runParseFeed(args[1:], os.Stdout)
 	default:
 		return errUsage
 	}
