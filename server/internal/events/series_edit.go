@@ -75,24 +75,27 @@ func (edit seriesEdit) applyToSeries(series *store.Series) error {
 		return nil
 	}
 
-	switch rule := edit.input.RecurrenceRule; {
-	case rule.IsNull():
-		series.Rule.Weekdays = replaceWeekday(series.Rule.Weekdays, edit.oldDate, edit.newDate)
+	moveWeekday(&series.Rule, edit.oldDate, edit.newDate)
+	if edit.input.RecurrenceRule.IsNull() {
 		series.Rule.Until.Time = edit.newDate
-	case rule.IsSpecified():
-		series.Rule = rule.MustGet()
-	default:
-		series.Rule.Weekdays = replaceWeekday(series.Rule.Weekdays, edit.oldDate, edit.newDate)
+	} else if edit.input.RecurrenceRule.IsSpecified() {
+		series.Rule = edit.input.RecurrenceRule.MustGet()
 	}
 	series.StartDate = edit.newDate
 	return validateRule(series.Rule, edit.newDate)
 }
 
-func replaceWeekday(weekdays []int, oldDate, newDate time.Time) []int {
-	weekdays = slices.DeleteFunc(weekdays, func(weekday int) bool { return weekday == timezone.GetISOWeekday(oldDate) })
+// moveWeekday replaces the weekday of oldDate with that of newDate. It extends the rule where the
+// last occurrence of that weekday would move past its end.
+func moveWeekday(rule *api.RecurrenceRule, oldDate, newDate time.Time) {
+	weekdays := slices.DeleteFunc(rule.Weekdays, func(weekday int) bool { return weekday == timezone.GetISOWeekday(oldDate) })
 	weekdays = append(weekdays, timezone.GetISOWeekday(newDate))
 	slices.Sort(weekdays)
-	return slices.Compact(weekdays)
+	rule.Weekdays = slices.Compact(weekdays)
+
+	if lastDate := newDate.Add(rule.Until.Sub(oldDate).Truncate(week)); lastDate.After(rule.Until.Time) {
+		rule.Until.Time = lastDate
+	}
 }
 
 func (edit seriesEdit) applyToOccurrence(event *store.Event, series store.Series, date time.Time) {
