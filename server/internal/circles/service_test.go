@@ -1,0 +1,113 @@
+package circles_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"thirdrow/server/api"
+	"thirdrow/server/test/testserver"
+)
+
+func joinCircle(client *testserver.Client, inviteText string) testserver.Response {
+	return client.Post("/circles/join", testserver.JSON{"inviteCode": inviteText})
+}
+
+func getInviteCode(f testserver.Circle) string {
+	return f.Organizer.SyncRows().GetCircle(f.CircleID).InviteCode
+}
+
+func TestCreatorIsTheOrganizer(t *testing.T) {
+	t.Parallel()
+	dana := testserver.Start(t).SignUp("Dana")
+
+	dana.CreateCircle("Northside")
+
+	require.Equal(t, api.MemberRoleOrganizer, dana.SyncRows().GetMember(dana.UserID).Role)
+}
+
+func TestCircleCannotTakeTheIDOfAnotherScope(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+
+	for _, id := range []uuid.UUID{f.CircleID, f.Guardian.UserID} {
+		f.Member.Post("/circles", testserver.JSON{"id": id, "name": "Mine", "timeZone": "UTC"}).RequireError(http.StatusConflict, "id_in_use")
+	}
+}
+
+func TestTwentyFirstCircleIsRefused(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	priya := f.SignUp("Priya")
+	for range 20 {
+		priya.CreateCircle("Team")
+	}
+
+	joinCircle(priya, getInviteCode(f)).RequireError(http.StatusConflict, "limit_exceeded")
+}
+
+func TestJoinAcceptsPastedInvitationText(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+
+	var result api.JoinCircleResult
+	joinCircle(f.SignUp("Priya"), "Join us! The code is "+strings.ToLower(getInviteCode(f))).RequireSuccess().DecodeJSON(&result)
+
+	require.Equal(t, f.CircleID, result.CircleID)
+}
+
+func TestJoiningTwiceKeepsOneMembership(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+
+	joinCircle(f.Member, getInviteCode(f)).RequireSuccess()
+
+	require.Len(t, f.Member.SyncRows().Members, 3)
+}
+
+func TestJoinIsRefusedAfterTenWrongCodes(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	priya := f.SignUp("Priya")
+	for range 10 {
+		joinCircle(priya, "AAAA2222").RequireError(http.StatusNotFound, "unknown_invite_code")
+	}
+
+	joinCircle(priya, getInviteCode(f)).RequireError(http.StatusTooManyRequests, "rate_limited")
+}
+
+func TestOrganizerRenamesTheCircle(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+
+	f.Organizer.Patch("/circles/"+f.CircleID.String(), testserver.JSON{"name": "Lakeside"}).RequireSuccess()
+
+	require.Equal(t, "Lakeside", f.Member.SyncRows().GetCircle(f.CircleID).Name)
+}
+
+func TestMemberCannotRenameTheCircle(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+
+	f.Member.Patch("/circles/"+f.CircleID.String(), testserver.JSON{"name": "Lakeside"}).RequireError(http.StatusForbidden, "forbidden")
+}
+
+func TestRotatedCodeStopsWorking(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	oldCode := getInviteCode(f)
+
+	f.Organizer.Post("/circles/"+f.CircleID.String()+"/invite-code", nil).RequireSuccess()
+
+	joinCircle(f.SignUp("Priya"), oldCode).RequireError(http.StatusNotFound, "unknown_invite_code")
+}
+
+func TestMemberCannotRotateTheCode(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+
+	f.Member.Post("/circles/"+f.CircleID.String()+"/invite-code", nil).RequireError(http.StatusForbidden, "forbidden")
+}

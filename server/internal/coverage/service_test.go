@@ -1,0 +1,135 @@
+package coverage_test
+
+import (
+	"fmt"
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"thirdrow/server/api"
+	"thirdrow/server/test/testserver"
+)
+
+// coverageFixture is a Circle in which Guardian drives the drop-off and has asked for cover.
+type coverageFixture struct {
+	testserver.Circle
+	requestID uuid.UUID
+}
+
+func requestCoverage(f testserver.Circle, fields testserver.JSON) coverageFixture {
+	f.Guardian.TakeSlot(f.ToSlotID).RequireSuccess()
+	return coverageFixture{f, f.Guardian.CreateRow(getCoveragePath(f), fields)}
+}
+
+func startWithRequest(t *testing.T) coverageFixture {
+	return requestCoverage(testserver.StartWithCircle(t), nil)
+}
+
+func getCoveragePath(f testserver.Circle) string {
+	return "/drive-slots/" + f.ToSlotID.String() + "/coverage"
+}
+
+func (f coverageFixture) postAction(client *testserver.Client, action string) testserver.Response {
+	return client.Post(fmt.Sprintf("/coverage/%s/%s", f.requestID, action), testserver.JSON{})
+}
+
+func (f coverageFixture) getRequest() api.CoverageRequest {
+	return f.Organizer.SyncRows().CoverageRequests[0]
+}
+
+func (f coverageFixture) getSlot() api.DriveSlot {
+	return f.Organizer.SyncRows().GetSlot(f.ToSlotID)
+}
+
+func TestRequestGoesToEveryOtherMemberByDefault(t *testing.T) {
+	t.Parallel()
+	f := startWithRequest(t)
+
+	require.ElementsMatch(t, []uuid.UUID{f.Organizer.UserID, f.Member.UserID}, f.getRequest().TargetUserIds)
+}
+
+func TestDriverStaysWhileTheRequestIsPending(t *testing.T) {
+	t.Parallel()
+	f := startWithRequest(t)
+
+	slot := f.getSlot()
+
+	require.Equal(t, api.DriveStateCovering, slot.State)
+	require.Equal(t, f.Guardian.UserID, slot.DriverUserID.MustGet())
+}
+
+func TestSecondPendingRequestIsRefused(t *testing.T) {
+	t.Parallel()
+	f := startWithRequest(t)
+
+	f.Guardian.Post(getCoveragePath(f.Circle), testserver.JSON{"id": uuid.New()}).RequireError(http.StatusConflict, "coverage_already_requested")
+}
+
+func TestAnyMemberAsksForCoverOnAnOpenDrive(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+
+	f.Member.Post(getCoveragePath(f), testserver.JSON{"id": uuid.New()}).RequireSuccess()
+}
+
+func TestMemberWithNoRoleCannotOfferTheDriveOfAnother(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	f.Guardian.TakeSlot(f.ToSlotID).RequireSuccess()
+
+	f.Member.Post(getCoveragePath(f), testserver.JSON{"id": uuid.New()}).RequireError(http.StatusForbidden, "forbidden")
+}
+
+func TestWithdrawalRestoresTheAssignedState(t *testing.T) {
+	t.Parallel()
+	f := startWithRequest(t)
+
+	f.postAction(f.Guardian, "withdraw").RequireSuccess()
+
+	require.Equal(t, api.DriveStateAssigned, f.getSlot().State)
+}
+
+func TestOnlyTheRequesterWithdraws(t *testing.T) {
+	t.Parallel()
+	f := startWithRequest(t)
+
+	f.postAction(f.Member, "withdraw").RequireError(http.StatusForbidden, "forbidden")
+}
+
+func TestRequestEndsWhenTheDriveIsAssignedAnotherWay(t *testing.T) {
+	t.Parallel()
+	f := startWithRequest(t)
+
+	f.Guardian.AssignSlot(f.ToSlotID, testserver.JSON{"userId": f.Member.UserID, "expectedDriverId": f.Guardian.UserID}).RequireSuccess()
+
+	require.Equal(t, api.CoverageStateCovered, f.getRequest().State)
+}
+
+func TestRequestEndsWhenTheEventIsCancelled(t *testing.T) {
+	t.Parallel()
+	f := startWithRequest(t)
+
+	f.Guardian.Patch("/events/"+f.EventID.String(), testserver.JSON{"cancelled": true}).RequireSuccess()
+
+	require.Equal(t, api.CoverageStateWithdrawn, f.getRequest().State)
+}
+
+func TestRequestOfAFormerMemberIsWithdrawn(t *testing.T) {
+	t.Parallel()
+	f := startWithRequest(t)
+
+	f.Guardian.RemoveMember(f.CircleID, f.Guardian).RequireSuccess()
+
+	require.Equal(t, api.CoverageStateWithdrawn, f.getRequest().State)
+}
+
+func TestFormerMemberIsNoLongerAsked(t *testing.T) {
+	t.Parallel()
+	f := startWithRequest(t)
+
+	f.Member.Delete("/me").RequireSuccess()
+
+	require.Equal(t, []uuid.UUID{f.Organizer.UserID}, f.getRequest().TargetUserIds)
+}

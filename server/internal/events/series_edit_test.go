@@ -1,0 +1,130 @@
+package events_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"thirdrow/server/api"
+	"thirdrow/server/test/testserver"
+)
+
+func (f seriesFixture) updateFuture(index int, fields testserver.JSON) {
+	f.Patch(f.getEventPath(index)+"?applyTo=future", fields).RequireSuccess()
+}
+
+func (f seriesFixture) takeDropOff(index int) api.DriveSlot {
+	rows := f.SyncRows()
+	slot := rows.ListSlots(rows.Events[index].ID, api.DirectionTo)[0]
+	f.TakeSlot(slot.ID).RequireSuccess()
+	return slot
+}
+
+func TestAllFutureMovesThisAndLaterEvents(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+
+	f.updateFuture(1, buildTimes("2027-03-16 18:00", "2027-03-16 19:00"))
+
+	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-16 18:00", "2027-03-23 18:00", "2027-03-30 18:00"}, f.SyncRows().ListEventStarts())
+}
+
+func TestAllFutureKeepsDriversAndRiders(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+	oldSlot := f.takeDropOff(3)
+
+	f.updateFuture(0, buildTimes("2027-03-09 18:00", "2027-03-09 19:00"))
+
+	slot := f.SyncRows().GetSlot(oldSlot.ID)
+	require.Equal(t, f.UserID, slot.DriverUserID.MustGet())
+	require.Equal(t, oldSlot.RiderKidIds, slot.RiderKidIds)
+}
+
+func TestAllFutureCopiesTheNewVenue(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+
+	f.updateFuture(1, testserver.JSON{"locationText": "Lakeview Gym"})
+
+	require.Equal(t, "Lakeview Gym", f.SyncRows().Events[3].LocationText)
+}
+
+func TestAllFutureKeepsAnOccurrenceEditedAlone(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+	f.Patch(f.getEventPath(2), buildTimes("2027-03-24 15:00", "2027-03-24 16:00")).RequireSuccess()
+
+	f.updateFuture(0, buildTimes("2027-03-09 18:00", "2027-03-09 19:00"))
+
+	require.Equal(t, []string{"2027-03-09 18:00", "2027-03-16 18:00", "2027-03-24 15:00", "2027-03-30 18:00"}, f.SyncRows().ListEventStarts())
+}
+
+func TestAllFutureMovesACancelledOccurrence(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+	f.Patch(f.getEventPath(3), testserver.JSON{"cancelled": true}).RequireSuccess()
+
+	f.updateFuture(0, buildTimes("2027-03-09 18:00", "2027-03-09 19:00"))
+
+	event := f.SyncRows().Events[3]
+	require.True(t, event.Cancelled)
+	require.Equal(t, "2027-03-30 18:00", testserver.FormatLocalTime(event.Start))
+}
+
+func TestNewRuleDoesNotRestoreADeletedOccurrence(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+	f.Delete(f.getEventPath(2)).RequireSuccess()
+
+	f.updateFuture(0, testserver.JSON{"recurrenceRule": buildRule("2027-04-06", 2)})
+
+	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-16 17:00", "2027-03-30 17:00", "2027-04-06 17:00"}, f.SyncRows().ListEventStarts())
+}
+
+func TestNewRuleAddsAndDropsDates(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+
+	f.updateFuture(1, testserver.JSON{"recurrenceRule": buildRule("2027-03-25", 4)})
+
+	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-18 17:00", "2027-03-25 17:00"}, f.SyncRows().ListEventStarts())
+}
+
+func TestNewWeekdayMovesOnlyTheEventsOfTheOldWeekday(t *testing.T) {
+	t.Parallel()
+	f := startWithSeries(t, buildRule("2027-03-18", 2, 4))
+
+	f.updateFuture(0, buildTimes("2027-03-10 17:00", "2027-03-10 18:30"))
+
+	require.Equal(t, []string{"2027-03-10 17:00", "2027-03-11 17:00", "2027-03-17 17:00", "2027-03-18 17:00"}, f.SyncRows().ListEventStarts())
+}
+
+func TestLaterWeekdayKeepsTheLastOccurrenceAndItsDriver(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+	slotID := f.takeDropOff(3).ID
+
+	f.updateFuture(0, buildTimes("2027-03-10 17:00", "2027-03-10 18:30"))
+
+	slot := f.SyncRows().GetSlot(slotID)
+	require.Equal(t, f.UserID, slot.DriverUserID.MustGet())
+	require.Equal(t, "2027-03-31 16:25", testserver.FormatLocalTime(slot.DepartAt))
+}
+
+func TestNullRuleEndsTheSeriesAtThisEvent(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+
+	f.updateFuture(1, testserver.JSON{"recurrenceRule": nil})
+
+	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-16 17:00"}, f.SyncRows().ListEventStarts())
+}
+
+func TestNewRuleForThisOneIsRefused(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+
+	f.Patch(f.getEventPath(1), testserver.JSON{"recurrenceRule": buildRule("2027-04-06", 2)}).RequireError(http.StatusBadRequest, "invalid_input")
+}

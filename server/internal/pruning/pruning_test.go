@@ -1,0 +1,39 @@
+package pruning_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"thirdrow/server/internal/pruning"
+	"thirdrow/server/internal/store"
+	"thirdrow/server/test/testserver"
+)
+
+func countRowsAfterPruning(t *testing.T, age time.Duration) map[string]int {
+	server := testserver.Start(t)
+	server.SignUp("Dana")
+	server.NewClient().Post("/auth/code", testserver.JSON{"email": "dana@example.com"}).RequireSuccess()
+	require.NoError(t, pruning.DeleteExpiredRows(t.Context(), store.New(server.Pool), server.Clock.Now().Add(age)))
+
+	rowCounts := map[string]int{}
+	for _, tableName := range []string{"sign_in_codes", "auth_tokens", "rate_limits", "idempotency_keys"} {
+		rowCounts[tableName] = server.CountRows(tableName)
+	}
+	return rowCounts
+}
+
+func TestCurrentRowsStay(t *testing.T) {
+	t.Parallel()
+	expected := map[string]int{"sign_in_codes": 1, "auth_tokens": 1, "rate_limits": 4, "idempotency_keys": 1}
+
+	require.Equal(t, expected, countRowsAfterPruning(t, time.Minute))
+}
+
+func TestExpiredRowsAreDeleted(t *testing.T) {
+	t.Parallel()
+	expected := map[string]int{"sign_in_codes": 0, "auth_tokens": 0, "rate_limits": 0, "idempotency_keys": 0}
+
+	require.Equal(t, expected, countRowsAfterPruning(t, 366*24*time.Hour))
+}
