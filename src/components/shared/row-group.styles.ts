@@ -15,4 +15,5 @@ export const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderBottomRightRadius: radius.card,
   },
   content: { gap: spacing.sm, paddingVertical: 10 },
+  compactContent: { paddingVertical: 2 },
 }));
