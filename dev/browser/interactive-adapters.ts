@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import type { DeviceAdapters } from '../../src/services/device/adapters';
+import { FakeLocationService } from '../fakes/location';
 
 /** For a person in the preview: each adapter shows what a phone would open, where a fake only records it. */
 export const interactiveAdapters: Partial<DeviceAdapters> = {
@@ -22,6 +23,11 @@ export const interactiveAdapters: Partial<DeviceAdapters> = {
     openMaps: async ({ locationText }) => window.alert(`Maps: ${locationText}`),
     openUrl: async (url) => void window.open(url),
     openSystemSettings: async () => window.alert('System settings'),
+  },
+  location: {
+    // A browser has no geocoder. Every address is this one venue, so estimates and forecasts can be tried.
+    geocodeAddress: async () => ({ status: 'found', coordinates: { lat: 41.9214, lng: -87.6336 } }),
+    getCurrentLocation: new FakeLocationService().getCurrentLocation,
   },
   documentPicker: {
     async pickDocument() {
