@@ -10,12 +10,15 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"thirdrow/server/dev/fakes"
+	"thirdrow/server/internal/notifications"
 )
 
 // devControls lets end-to-end tests on this machine read the fakes and set the clock.
 type devControls struct {
-	mailer      *fakes.Mailer
-	clockOffset atomic.Int64
+	mailer        *fakes.Mailer
+	pushGateway   *fakes.PushGateway
+	notifications *notifications.Service
+	clockOffset   atomic.Int64
 }
 
 func (controls *devControls) getTime() time.Time {
@@ -36,6 +39,7 @@ func (controls *devControls) wrapHandler(apiHandler http.Handler) http.Handler {
 	routes := router.Group("/dev", requireLoopback)
 	routes.GET("/mail", func(c *gin.Context) { c.JSON(http.StatusOK, controls.mailer.ListMessages(c.Query("to"))) })
 	routes.PUT("/clock", controls.setClock)
+	controls.registerPushRoutes(routes)
 	return router
 }
 

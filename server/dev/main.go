@@ -56,12 +56,13 @@ func runDevServer(shouldSeed bool) error {
 		return fmt.Errorf("HTTP_ADDR=%q: %w", settings.HTTPAddr, err)
 	}
 
-	controls := &devControls{mailer: &fakes.Mailer{}}
+	controls := &devControls{mailer: &fakes.Mailer{}, pushGateway: &fakes.PushGateway{}}
 	server, err := app.New(settings, app.Adapters{
-		Pool:   pool,
-		Mailer: controls.mailer,
-		Now:    controls.getTime,
-		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Pool:        pool,
+		Mailer:      controls.mailer,
+		PushGateway: controls.pushGateway,
+		Now:         controls.getTime,
+		Logger:      slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 	})
 	if err != nil {
 		return err
@@ -73,6 +74,7 @@ func runDevServer(shouldSeed bool) error {
 		fmt.Println("Test logins:", strings.Join(seed.ListEmails(), ", "))
 	}
 
+	controls.notifications = server.Notifications
 	controls.mailer.SetOutput(os.Stdout)
 	server.Handler = controls.wrapHandler(server.Handler)
 	fmt.Printf("The API listens on %s. Sign-in codes are printed here.\n", listener.Addr())

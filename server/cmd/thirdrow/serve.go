@@ -12,6 +12,8 @@ import (
 	"thirdrow/server/internal/config"
 	"thirdrow/server/internal/database"
 	"thirdrow/server/internal/mailer"
+	"thirdrow/server/internal/push"
+	"thirdrow/server/internal/store"
 )
 
 // runServe migrates the database, then serves HTTP and runs jobs until ctx is cancelled.
@@ -34,7 +36,8 @@ func runServe(ctx context.Context, environment []string) error {
 	}
 
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
-	server, err := app.New(settings, app.Adapters{Pool: pool, Mailer: smtpMailer, Now: time.Now, Logger: logger})
+	pushGateway := &push.Sender{Queries: store.New(pool), Mailer: smtpMailer, RelayURL: settings.PushRelayURL, Logger: logger}
+	server, err := app.New(settings, app.Adapters{Pool: pool, Mailer: smtpMailer, PushGateway: pushGateway, Now: time.Now, Logger: logger})
 	if err != nil {
 		return err
 	}

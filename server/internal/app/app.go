@@ -19,22 +19,26 @@ import (
 	"thirdrow/server/internal/httpserver"
 	"thirdrow/server/internal/jobs"
 	"thirdrow/server/internal/mailer"
+	"thirdrow/server/internal/notifications"
+	"thirdrow/server/internal/push"
 )
 
 const jobShutdownTimeout = 15 * time.Second
 
 // Adapters are the outside services that an entry point passes in.
 type Adapters struct {
-	Pool   *pgxpool.Pool
-	Mailer mailer.Mailer
-	Now    func() time.Time
-	Logger *slog.Logger
+	Pool        *pgxpool.Pool
+	Mailer      mailer.Mailer
+	PushGateway push.Gateway
+	Now         func() time.Time
+	Logger      *slog.Logger
 }
 
 // App is the HTTP handler and the job workers of one server process.
 type App struct {
-	Handler   http.Handler
-	JobClient *river.Client[pgx.Tx]
+	Handler       http.Handler
+	JobClient     *river.Client[pgx.Tx]
+	Notifications *notifications.Service
 }
 
 // New wires an App on a migrated database.
@@ -56,7 +60,7 @@ func New(settings config.Config, adapters Adapters) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &App{Handler: gzhttp.GzipHandler(router), JobClient: jobClient}, nil
+	return &App{Handler: gzhttp.GzipHandler(router), JobClient: jobClient, Notifications: modules.notifications}, nil
 }
 
 // Run serves HTTP and works jobs until ctx is cancelled, then lets both finish what they started.

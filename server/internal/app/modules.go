@@ -11,6 +11,7 @@ import (
 	"thirdrow/server/internal/events"
 	"thirdrow/server/internal/jobs"
 	"thirdrow/server/internal/kids"
+	"thirdrow/server/internal/notifications"
 	"thirdrow/server/internal/pruning"
 	"thirdrow/server/internal/ratelimit"
 	"thirdrow/server/internal/signups"
@@ -23,16 +24,17 @@ type modules struct {
 	adapters Adapters
 	queries  *store.Queries
 
-	accounts *accounts.Service
-	auth     *auth.Service
-	circles  *circles.Service
-	coverage *coverage.Service
-	datasync *datasync.Service
-	drives   *drives.Service
-	events   *events.Service
-	kids     *kids.Service
-	signups  *signups.Service
-	standIns *standins.Service
+	accounts      *accounts.Service
+	auth          *auth.Service
+	circles       *circles.Service
+	coverage      *coverage.Service
+	datasync      *datasync.Service
+	drives        *drives.Service
+	events        *events.Service
+	kids          *kids.Service
+	notifications *notifications.Service
+	signups       *signups.Service
+	standIns      *standins.Service
 }
 
 func newModules(settings config.Config, adapters Adapters) (*modules, error) {
@@ -48,16 +50,17 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		adapters: adapters,
 		queries:  queries,
 
-		accounts: &accounts.Service{Writes: runner},
-		auth:     &auth.Service{Queries: queries, Writes: runner, Tokens: tokens, Limiter: limiter, Mailer: adapters.Mailer, Now: adapters.Now},
-		circles:  &circles.Service{Writes: runner, Limiter: limiter},
-		coverage: &coverage.Service{Writes: runner},
-		datasync: &datasync.Service{Pool: adapters.Pool, PublicURL: settings.PublicURL},
-		drives:   &drives.Service{Writes: runner},
-		events:   &events.Service{Writes: runner},
-		kids:     &kids.Service{Writes: runner},
-		signups:  &signups.Service{Writes: runner, PublicURL: settings.PublicURL},
-		standIns: &standins.Service{Writes: runner},
+		accounts:      &accounts.Service{Writes: runner},
+		auth:          &auth.Service{Queries: queries, Writes: runner, Tokens: tokens, Limiter: limiter, Mailer: adapters.Mailer, Now: adapters.Now},
+		circles:       &circles.Service{Writes: runner, Limiter: limiter},
+		coverage:      &coverage.Service{Writes: runner},
+		datasync:      &datasync.Service{Pool: adapters.Pool, PublicURL: settings.PublicURL},
+		drives:        &drives.Service{Writes: runner},
+		events:        &events.Service{Writes: runner},
+		kids:          &kids.Service{Writes: runner},
+		notifications: &notifications.Service{Queries: queries, Writes: runner, Gateway: adapters.PushGateway, Now: adapters.Now, Logger: adapters.Logger},
+		signups:       &signups.Service{Writes: runner, PublicURL: settings.PublicURL},
+		standIns:      &standins.Service{Writes: runner},
 	}
 
 	// A listener sees the changes of those before it, so those that change plans come first.
@@ -66,11 +69,14 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		writes.ForEachFormerMember(drives.ReopenFutureDrives),
 		writes.ForEachFormerMember(kids.RemoveGuardian),
 		writes.ForEachFormerMember(signups.ReleaseTeamsAndClaims),
+		notifications.RecordClaimants,
 		signups.ReconcileGameSlots,
+		notifications.EnqueueNotices,
 	)
 	return m, nil
 }
 
 func (m *modules) registerJobs(registry *jobs.Registry) {
+	m.notifications.RegisterJobs(registry)
 	pruning.RegisterJobs(registry, m.queries, m.adapters.Now)
 }

@@ -14,23 +14,25 @@ import (
 	"thirdrow/server/internal/health"
 	"thirdrow/server/internal/httpserver"
 	"thirdrow/server/internal/kids"
+	"thirdrow/server/internal/notifications"
 	"thirdrow/server/internal/signups"
 	"thirdrow/server/internal/standins"
 )
 
 // The aliases give the embedded handlers distinct field names.
 type (
-	accountsHandler = accounts.Handler
-	authHandler     = auth.Handler
-	circlesHandler  = circles.Handler
-	coverageHandler = coverage.Handler
-	datasyncHandler = datasync.Handler
-	drivesHandler   = drives.Handler
-	eventsHandler   = events.Handler
-	healthHandler   = health.Handler
-	kidsHandler     = kids.Handler
-	signupsHandler  = signups.Handler
-	standInsHandler = standins.Handler
+	accountsHandler      = accounts.Handler
+	authHandler          = auth.Handler
+	circlesHandler       = circles.Handler
+	coverageHandler      = coverage.Handler
+	datasyncHandler      = datasync.Handler
+	drivesHandler        = drives.Handler
+	eventsHandler        = events.Handler
+	healthHandler        = health.Handler
+	kidsHandler          = kids.Handler
+	notificationsHandler = notifications.Handler
+	signupsHandler       = signups.Handler
+	standInsHandler      = standins.Handler
 )
 
 // unimplementedHandler fails the contract's operations that no module implements.
@@ -48,22 +50,24 @@ type apiHandlers struct {
 	eventsHandler
 	healthHandler
 	kidsHandler
+	notificationsHandler
 	signupsHandler
 	standInsHandler
 }
 
 func (m *modules) registerRoutes(router *gin.Engine) error {
 	return httpserver.RegisterAPI(router, apiHandlers{
-		accountsHandler: accounts.Handler{Service: m.accounts},
-		authHandler:     auth.Handler{Service: m.auth},
-		circlesHandler:  circles.Handler{Service: m.circles},
-		coverageHandler: coverage.Handler{Service: m.coverage},
-		datasyncHandler: datasync.Handler{Service: m.datasync},
-		drivesHandler:   drives.Handler{Service: m.drives},
-		eventsHandler:   events.Handler{Service: m.events},
-		healthHandler:   health.Handler{Pool: m.adapters.Pool},
-		kidsHandler:     kids.Handler{Service: m.kids},
-		signupsHandler:  signups.Handler{Service: m.signups},
-		standInsHandler: standins.Handler{Service: m.standIns},
+		accountsHandler:      accounts.Handler{Service: m.accounts},
+		authHandler:          auth.Handler{Service: m.auth},
+		circlesHandler:       circles.Handler{Service: m.circles},
+		coverageHandler:      coverage.Handler{Service: m.coverage},
+		datasyncHandler:      datasync.Handler{Service: m.datasync},
+		drivesHandler:        drives.Handler{Service: m.drives},
+		eventsHandler:        events.Handler{Service: m.events},
+		healthHandler:        health.Handler{Pool: m.adapters.Pool},
+		kidsHandler:          kids.Handler{Service: m.kids},
+		notificationsHandler: notifications.Handler{Service: m.notifications},
+		signupsHandler:       signups.Handler{Service: m.signups},
+		standInsHandler:      standins.Handler{Service: m.standIns},
 	}, m.auth.Tokens)
 }

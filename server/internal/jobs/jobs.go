@@ -15,8 +15,9 @@ import (
 
 // Slow work has its own queues, so that it never delays river.QueueDefault.
 const (
-	QueueFeeds = "feeds"
-	QueueBulk  = "bulk"
+	QueueDelivery = "delivery"
+	QueueFeeds    = "feeds"
+	QueueBulk     = "bulk"
 )
 
 const (
@@ -24,6 +25,8 @@ const (
 	// rescueAfter is how long the job of a killed server waits. River's hour is too late for a reminder.
 	rescueAfter        = jobTimeout + 15*time.Second
 	completedRetention = time.Hour
+	// fetchCooldown replaces River's 100 ms, which limits each worker to ten jobs a second.
+	fetchCooldown = 20 * time.Millisecond
 )
 
 // Registry collects the modules' workers and schedules.
@@ -57,7 +60,8 @@ func (registry *Registry) NewClient(pool *pgxpool.Pool, logger *slog.Logger) (*r
 		Workers:      registry.workers,
 		PeriodicJobs: registry.periodicJobs,
 		Queues: map[string]river.QueueConfig{
-			river.QueueDefault: {MaxWorkers: 8},
+			river.QueueDefault: {MaxWorkers: 8, FetchCooldown: fetchCooldown},
+			QueueDelivery:      {MaxWorkers: 4, FetchCooldown: fetchCooldown},
 			QueueFeeds:         {MaxWorkers: 4},
 			QueueBulk:          {MaxWorkers: 1},
 		},

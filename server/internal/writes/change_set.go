@@ -22,6 +22,8 @@ type ChangeSet struct {
 	DeletedStandIns []store.StandInDriver
 	// ReminderUserIDs names users whose reminders are affected by something other than Plans.
 	ReminderUserIDs []uuid.UUID
+	// ClaimantIDsByEventID names the members who held a claim on an event when it changed.
+	ClaimantIDsByEventID map[uuid.UUID][]uuid.UUID
 
 	planIndexByEventID map[uuid.UUID]int
 }

@@ -28,13 +28,14 @@ const (
 
 // Server is one running server.
 type Server struct {
-	T        testing.TB
-	URL      string
-	Settings config.Config
-	App      *app.App
-	Pool     *pgxpool.Pool
-	Clock    *Clock
-	Mailer   *fakes.Mailer
+	T           testing.TB
+	URL         string
+	Settings    config.Config
+	App         *app.App
+	Pool        *pgxpool.Pool
+	Clock       *Clock
+	Mailer      *fakes.Mailer
+	PushGateway *fakes.PushGateway
 
 	queryCounter queryCounter
 }
@@ -45,7 +46,7 @@ type Option func(settings *config.Config, adapters *app.Adapters)
 // Start serves HTTP until the test ends. Jobs wait in the queue until StartJobs.
 func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	server := &Server{T: t, Clock: newClock(), Mailer: &fakes.Mailer{}}
+	server := &Server{T: t, Clock: newClock(), Mailer: &fakes.Mailer{}, PushGateway: &fakes.PushGateway{}}
 	server.serveDatabase(testdb.CreateDatabase(t), options)
 	return server
 }
@@ -53,7 +54,7 @@ func Start(t testing.TB, options ...Option) *Server {
 // StartReplica starts another server on the same database, clock and fakes.
 func (s *Server) StartReplica(options ...Option) *Server {
 	s.T.Helper()
-	replica := &Server{T: s.T, Clock: s.Clock, Mailer: s.Mailer}
+	replica := &Server{T: s.T, Clock: s.Clock, Mailer: s.Mailer, PushGateway: s.PushGateway}
 	replica.serveDatabase(s.Settings.DatabaseURL, options)
 	return replica
 }
@@ -72,7 +73,7 @@ func (s *Server) serveDatabase(databaseURL string, options []Option) {
 	s.URL = "http://" + httpServer.Listener.Addr().String()
 	s.Settings = config.Config{DatabaseURL: databaseURL, PublicURL: s.URL, JWTSecret: "test-secret-0123456789abcdefghijklmn"}
 	logger := slog.New(slog.NewTextHandler(s.T.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
-	adapters := app.Adapters{Pool: s.Pool, Mailer: s.Mailer, Now: s.Clock.Now, Logger: logger}
+	adapters := app.Adapters{Pool: s.Pool, Mailer: s.Mailer, PushGateway: s.PushGateway, Now: s.Clock.Now, Logger: logger}
 	for _, option := range options {
 		option(&s.Settings, &adapters)
 	}

@@ -1,0 +1,90 @@
+package compose
+
+import (
+	"fmt"
+	"time"
+
+	"thirdrow/server/internal/carpool"
+	"thirdrow/server/internal/store"
+)
+
+const (
+	// alertWindow is how long before a ride its guardians hear about its driver.
+	alertWindow = 48 * time.Hour
+	// AlertHorizon bounds the start of every event that can enter alertWindow before the next daily scan.
+	AlertHorizon = 2 * alertWindow
+
+	firstAlertHour = 7
+	lastAlertHour  = 21
+	maxAlertLines  = 10
+)
+
+// ListOwnUnsettledRides returns the unsettled rides of the recipient's kids, soonest first.
+func (r Recipient) ListOwnUnsettledRides(plans []*carpool.Plan, now time.Time) []Ride {
+	var rides []Ride
+	for _, ride := range r.listUnsettledRides(plans, now) {
+		if ride.kidIDs = r.filterOwnKids(ride.kidIDs); len(ride.kidIDs) > 0 {
+			rides = append(rides, ride)
+		}
+	}
+	return rides
+}
+
+// getAlertStart returns when the ride enters alertWindow. A pick-up enters it with the same day's
+// drop-off, so that one event gives one alert.
+func (ride Ride) getAlertStart() time.Time {
+	arrival := carpool.GetVenueTime(store.DirectionTo, ride.event)
+	if ride.direction == store.DirectionFrom && ride.event.EndAt.Sub(arrival) > 12*time.Hour {
+		return ride.event.EndAt.Add(-alertWindow)
+	}
+	return arrival.Add(-alertWindow)
+}
+
+// GetNextAlertTime returns when one of rides next enters alertWindow, or the next morning if that is sooner.
+func (r Recipient) GetNextAlertTime(rides []Ride, now time.Time) time.Time {
+	today := GetLocalDate(r.User, now)
+	nextTime := ResolveLocalHour(r.User, today, firstAlertHour)
+	if !nextTime.After(now) {
+		nextTime = ResolveLocalHour(r.User, today.AddDate(0, 0, 1), firstAlertHour)
+	}
+	for _, ride := range rides {
+		if start := ride.getAlertStart(); start.After(now) {
+			nextTime = getEarliest(nextTime, start)
+		}
+	}
+	return nextTime
+}
+
+// ComposeAlert returns the alert for those of rides that are within alertWindow. It returns nil if
+// there is none, and at night.
+func (r Recipient) ComposeAlert(rides []Ride, now time.Time) *Message {
+	var dueRides []Ride
+	var rideKeys []string
+	for _, ride := range rides {
+		if !ride.getAlertStart().After(now) {
+			dueRides, rideKeys = append(dueRides, ride), append(rideKeys, ride.GetKey())
+		}
+	}
+	today := GetLocalDate(r.User, now)
+	dayStart, dayEnd := ResolveLocalHour(r.User, today, firstAlertHour), ResolveLocalHour(r.User, today, lastAlertHour)
+	if len(dueRides) == 0 || now.Before(dayStart) || !now.Before(dayEnd) {
+		return nil
+	}
+
+	firstRide, lastRide := dueRides[0], dueRides[len(dueRides)-1]
+	alert := &Message{
+		Kind:       store.NotificationKindNeedsDriver,
+		RefID:      firstRide.event.ID,
+		Title:      fmt.Sprintf("%d rides aren’t settled yet", len(dueRides)),
+		Body:       formatList(dueRides, maxAlertLines, r.formatUnsettledRide),
+		TargetType: store.NotificationTargetHub,
+		SendAt:     now,
+		ExpiresAt:  getEarliest(lastRide.getDeadline(), dayEnd),
+		RideKeys:   rideKeys,
+	}
+	if len(dueRides) == 1 {
+		alert.Title, alert.Body = formatRideName(firstRide)+" isn’t settled yet", r.formatUnsettledRide(firstRide)
+		alert.TargetType, alert.TargetID = store.NotificationTargetEvent, &firstRide.event.ID
+	}
+	return alert
+}

@@ -1,0 +1,173 @@
+package compose
+
+import (
+	"cmp"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"thirdrow/server/internal/carpool"
+	"thirdrow/server/internal/ids"
+	"thirdrow/server/internal/store"
+)
+
+// lateDriveGrace is how long after a drive's time a request for cover still goes out: a kid can be waiting.
+const lateDriveGrace = time.Hour
+
+// driveChange is one car before and after a write. A car that did not exist, or no longer does, is
+// an open slot with no riders.
+type driveChange struct {
+	oldSlot, newSlot *store.DriveSlot
+	// ride is the car's latest state.
+	ride      Ride
+	isRemoved bool
+}
+
+func listDriveChanges(change carpool.Change) []driveChange {
+	absentSlot := &store.DriveSlot{State: store.DriveStateOpen}
+	var drives []driveChange
+	for _, slot := range change.New.ListSlots(carpool.Directions...) {
+		oldSlot := cmp.Or(change.Old.FindSlot(slot.ID), absentSlot)
+		drives = append(drives, driveChange{oldSlot: oldSlot, newSlot: slot, ride: newRide(change.New.Event, slot)})
+	}
+	oldPlan := cmp.Or(change.Old, &carpool.Plan{})
+	for _, slot := range oldPlan.ListSlots(carpool.Directions...) {
+		if change.New.FindSlot(slot.ID) == nil {
+			drives = append(drives, driveChange{oldSlot: slot, newSlot: absentSlot, ride: newRide(oldPlan.Event, slot), isRemoved: true})
+		}
+	}
+	return drives
+}
+
+// listDriveFacts returns the changes of driver and riders that concern the recipient.
+func (r Recipient) listDriveFacts(write Write, change carpool.Change) []fact {
+	if !isActive(change.New) {
+		return nil
+	}
+	var facts []fact
+	for _, drive := range listDriveChanges(change) {
+		hasNewDriver := carpool.GetDriverID(drive.oldSlot) != carpool.GetDriverID(drive.newSlot)
+		hasInheritedStandIn := r.isResponsibleFor(drive.newSlot) && !r.isResponsibleFor(drive.oldSlot)
+		if hasNewDriver || hasInheritedStandIn {
+			if kind, isConcerned := r.classifyDriverChange(write, drive); isConcerned {
+				facts = append(facts, r.describeDriverChange(kind, drive))
+			}
+		} else if kind, isConcerned := r.classifyRiderChange(write, drive); isConcerned {
+			facts = append(facts, r.describeRiderChange(kind, drive))
+		}
+	}
+	return facts
+}
+
+func (r Recipient) classifyDriverChange(write Write, drive driveChange) (kind store.NotificationKind, isConcerned bool) {
+	isGuardian := r.isGuardianOfAny(drive.ride.kidIDs)
+	for _, request := range write.CoverageRequests {
+		isCovered := request.DriveSlotID == drive.ride.slot.ID && request.State == store.CoverageStateCovered
+		if isCovered && request.AcceptedBy != nil && (isGuardian || request.FromUserID == r.User.ID) {
+			return store.NotificationKindCoverageAccepted, true
+		}
+		if isCovered && request.FromUserID == r.User.ID {
+			return store.NotificationKindDriverChanged, true
+		}
+	}
+	isResponsible := r.isResponsibleFor(drive.oldSlot) || r.isResponsibleFor(drive.newSlot)
+	return store.NotificationKindDriverChanged, isResponsible || (isGuardian && (isAbandoned(write, drive) || isImminent(drive.ride, write.Now)))
+}
+
+// isAbandoned reports whether the driver left the circle, or is a stand-in who declined on their own page.
+func isAbandoned(write Write, drive driveChange) bool {
+	hasStandInDeclined := write.ActorID == uuid.Nil && drive.oldSlot.StandInDriverID != nil && drive.newSlot.State == store.DriveStateOpen
+	return hasStandInDeclined || slices.Contains(write.FormerMemberIDs, carpool.GetDriverID(drive.oldSlot))
+}
+
+func isImminent(ride Ride, now time.Time) bool {
+	return ride.getDeadline().Sub(now) <= alertWindow
+}
+
+func (r Recipient) describeDriverChange(kind store.NotificationKind, drive driveChange) fact {
+	ride, rideName := drive.ride, formatRideName(drive.ride)
+	f := fact{
+		kind: kind, event: ride.event, expiresAt: ride.getDeadline(),
+		outdatesReminder:  r.isResponsibleFor(drive.oldSlot),
+		needsConfirmation: r.isResponsibleFor(drive.newSlot) && !drive.newSlot.IsConfirmed,
+	}
+	switch {
+	case r.isDriverOf(drive.newSlot):
+		f.topic, f.title = topicAssigned, "Can you drive "+rideName+"?"
+	case kind == store.NotificationKindCoverageAccepted:
+		f.topic, f.title = topicDriver, r.getDriverName(drive.newSlot)+" is covering "+rideName
+	case r.isDriverOf(drive.oldSlot):
+		f.topic, f.title = topicUnassigned, "You’re no longer driving "+rideName
+	case drive.isRemoved:
+		f.topic, f.title = topicDriver, r.getDriverName(drive.oldSlot)+" is no longer driving "+rideName
+	case drive.newSlot.State == store.DriveStateOpen:
+		f.topic, f.title = topicReopened, rideName+" needs a driver"
+	default:
+		f.topic, f.title = topicDriver, r.formatNewDriver(drive.newSlot)+" "+rideName
+	}
+	f.text = r.formatRide(ride) + " " + r.formatHandover(drive)
+	if r.isResponsibleFor(drive.newSlot) {
+		f.text += " " + r.formatLeaveBy(ride) + "."
+	}
+	return f
+}
+
+// formatNewDriver never says "is driving" of someone who has not agreed to.
+func (r Recipient) formatNewDriver(slot *store.DriveSlot) string {
+	switch {
+	case r.isDriverOf(slot):
+		return "You’ve been asked to drive"
+	case slot.IsConfirmed:
+		return r.getDriverName(slot) + " is driving"
+	default:
+		return r.getDriverName(slot) + " has been asked to drive"
+	}
+}
+
+func (r Recipient) formatHandover(drive driveChange) string {
+	oldDriver, oldDriverClause := r.getDriverName(drive.oldSlot), r.getDriverName(drive.oldSlot)+" was"
+	if r.isDriverOf(drive.oldSlot) {
+		oldDriver, oldDriverClause = "you", "You were"
+	}
+	switch {
+	case drive.isRemoved:
+		return oldDriverClause + " driving, but that car was removed."
+	case drive.newSlot.State == store.DriveStateOpen:
+		return oldDriverClause + " driving, and now nobody is."
+	case drive.oldSlot.State == store.DriveStateOpen:
+		return r.formatNewDriver(drive.newSlot) + "."
+	case carpool.GetDriverID(drive.oldSlot) == carpool.GetDriverID(drive.newSlot):
+		return r.formatNewDriver(drive.newSlot) + ", and the reminder now comes to you."
+	default:
+		return r.formatNewDriver(drive.newSlot) + " instead of " + oldDriver + "."
+	}
+}
+
+// classifyRiderChange treats a kid who enters or leaves a car as a change of that kid's driver.
+func (r Recipient) classifyRiderChange(write Write, drive driveChange) (kind store.NotificationKind, isConcerned bool) {
+	oldIDs, newIDs := drive.oldSlot.RiderKidIds, drive.newSlot.RiderKidIds
+	movedKidIDs := slices.Concat(ids.Subtract(oldIDs, newIDs...), ids.Subtract(newIDs, oldIDs...))
+	if r.isResponsibleFor(drive.newSlot) {
+		return store.NotificationKindScheduleChanged, len(movedKidIDs) > 0
+	}
+	hasDriver := carpool.GetDriverID(drive.newSlot) != uuid.Nil
+	return store.NotificationKindDriverChanged, hasDriver && r.isGuardianOfAny(movedKidIDs) && isImminent(drive.ride, write.Now)
+}
+
+func (r Recipient) describeRiderChange(kind store.NotificationKind, drive driveChange) fact {
+	ride := drive.ride
+	ride.kidIDs = nil
+	car := r.getDriverName(drive.newSlot) + "’s car"
+	if r.isDriverOf(drive.newSlot) {
+		car = "Your car"
+	}
+	riders := cmp.Or(r.formatKidNames(drive.newSlot.RiderKidIds), "no riders")
+	oldRiders := cmp.Or(r.formatKidNames(drive.oldSlot.RiderKidIds), "no riders")
+	return fact{
+		kind: kind, topic: topicRiders, event: ride.event, expiresAt: ride.getDeadline(),
+		title: "Riders changed for " + formatRideName(ride),
+		text:  fmt.Sprintf("%s %s now has %s. Before, it had %s.", r.formatRide(ride), car, riders, oldRiders),
+	}
+}

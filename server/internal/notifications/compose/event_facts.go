@@ -1,0 +1,142 @@
+package compose
+
+import (
+	"cmp"
+	"fmt"
+	"slices"
+	"strings"
+
+	"thirdrow/server/internal/carpool"
+	"thirdrow/server/internal/ids"
+	"thirdrow/server/internal/store"
+)
+
+func isActive(plan *carpool.Plan) bool {
+	return plan != nil && !plan.Event.Cancelled
+}
+
+// listEventFacts returns the schedule_changed fact of an event that is the recipient's, if it has one.
+func (r Recipient) listEventFacts(write Write, change carpool.Change) []fact {
+	event := change.GetEvent()
+	oldPlan, newPlan := cmp.Or(change.Old, change.New), cmp.Or(change.New, change.Old)
+	hadReminder := change.Old != nil && (r.HasDriveIn(oldPlan) || slices.Contains(write.ClaimantIDsByEventID[event.ID], r.User.ID))
+	if !hadReminder && !r.HasKidIn(oldPlan) && !r.HasKidIn(newPlan) {
+		return nil
+	}
+
+	f := fact{kind: store.NotificationKindScheduleChanged, event: event, expiresAt: getLatest(oldPlan.Event.EndAt, event.EndAt)}
+	switch {
+	case !isActive(change.Old) && !isActive(change.New):
+		return nil
+	case change.Old == nil:
+		f.topic, f.title, f.text = topicAdded, "New event: "+event.Title, r.formatEvent(event)
+	case change.New == nil:
+		f.topic, f.title, f.outdatesReminder = topicCancelled, event.Title+" was removed", hadReminder
+		f.text = fmt.Sprintf("%s on %s was removed from the calendar.", event.Title, r.formatStart(event))
+	case event.Cancelled:
+		f.topic, f.title, f.outdatesReminder = topicCancelled, oldPlan.Event.Title+" is cancelled", hadReminder
+		f.text = fmt.Sprintf("%s on %s is cancelled.", oldPlan.Event.Title, r.formatStart(oldPlan.Event))
+	case oldPlan.Event.Cancelled:
+		f.topic, f.title = topicRestored, event.Title+" is back on"
+		f.text = r.formatEvent(event) + " It’s no longer cancelled."
+	default:
+		f.topic, f.title, f.text = topicChanged, event.Title+" has changed", r.formatEdit(change)
+		f.outdatesReminder = hadReminder && hasMoved(change)
+		f.needsConfirmation = r.hasUnconfirmedDriveIn(newPlan)
+	}
+	if f.text == "" {
+		return nil
+	}
+	return []fact{f}
+}
+
+// hasMoved reports whether the start, the venue or a departure time changed.
+func hasMoved(change carpool.Change) bool {
+	oldEvent, event := change.Old.Event, change.New.Event
+	return !oldEvent.StartAt.Equal(event.StartAt) || hasNewVenue(oldEvent, event) ||
+		!slices.EqualFunc(change.Old.Slots, change.New.Slots, func(a, b store.DriveSlot) bool { return a.DepartAt.Equal(b.DepartAt) })
+}
+
+func hasNewVenue(oldEvent, event store.Event) bool {
+	return !strings.EqualFold(oldEvent.LocationText, event.LocationText)
+}
+
+func (r Recipient) hasUnconfirmedDriveIn(plan *carpool.Plan) bool {
+	return slices.ContainsFunc(plan.Slots, func(slot store.DriveSlot) bool { return r.isResponsibleFor(&slot) && !slot.IsConfirmed })
+}
+
+// formatEdit gives the old and the new value of what changed, or "" if none of it affects the recipient.
+func (r Recipient) formatEdit(change carpool.Change) string {
+	oldEvent, event := change.Old.Event, change.New.Event
+	details := slices.Concat(r.listFieldEdits(oldEvent, event), r.listKidEdits(oldEvent, event), r.listDepartureEdits(change))
+	oldStart, start := r.formatStart(oldEvent), r.formatStart(event)
+	switch {
+	case oldStart != start:
+		return joinNonEmpty(" ", fmt.Sprintf("%s moved from %s to %s.", event.Title, oldStart, start), strings.Join(details, " "))
+	case len(details) > 0:
+		return fmt.Sprintf("%s is still on %s. %s", event.Title, start, strings.Join(details, " "))
+	default:
+		return ""
+	}
+}
+
+func (r Recipient) listFieldEdits(oldEvent, event store.Event) []string {
+	var sentences []string
+	hasNewDuration := oldEvent.EndAt.Sub(oldEvent.StartAt) != event.EndAt.Sub(event.StartAt)
+	oldEnd, end := r.formatEnd(oldEvent), r.formatEnd(event)
+	if hasNewDuration && oldEnd != end && carpool.IsTimed(oldEvent) == carpool.IsTimed(event) {
+		sentences = append(sentences, fmt.Sprintf("It now ends %s, not %s.", end, oldEnd))
+	}
+	if hasNewVenue(oldEvent, event) {
+		sentences = append(sentences, formatVenueEdit(oldEvent.LocationText, event.LocationText))
+	}
+	if oldEvent.ArrivalOffsetMinutes != event.ArrivalOffsetMinutes {
+		sentences = append(sentences, fmt.Sprintf("Arrive by %s, not %s.", r.formatArrival(event), r.formatArrival(oldEvent)))
+	}
+	if !strings.EqualFold(oldEvent.Title, event.Title) {
+		sentences = append(sentences, fmt.Sprintf("It used to be called “%s”.", oldEvent.Title))
+	}
+	return sentences
+}
+
+func (r Recipient) formatArrival(event store.Event) string {
+	return r.formatTime(carpool.GetVenueTime(store.DirectionTo, event), event, false)
+}
+
+func formatVenueEdit(oldVenue, venue string) string {
+	switch {
+	case oldVenue == "":
+		return fmt.Sprintf("It will be at %s.", venue)
+	case venue == "":
+		return fmt.Sprintf("It’s no longer at %s, and has no location yet.", oldVenue)
+	default:
+		return fmt.Sprintf("It’s now at %s, not %s.", venue, oldVenue)
+	}
+}
+
+func (r Recipient) listKidEdits(oldEvent, event store.Event) []string {
+	var sentences []string
+	if addedIDs := r.filterOwnKids(ids.Subtract(event.KidIds, oldEvent.KidIds...)); len(addedIDs) > 0 {
+		sentences = append(sentences, fmt.Sprintf("It now includes %s.", r.formatKidNames(addedIDs)))
+	}
+	if removedIDs := r.filterOwnKids(ids.Subtract(oldEvent.KidIds, event.KidIds...)); len(removedIDs) > 0 {
+		sentences = append(sentences, fmt.Sprintf("It no longer includes %s.", r.formatKidNames(removedIDs)))
+	}
+	return sentences
+}
+
+func (r Recipient) listDepartureEdits(change carpool.Change) []string {
+	var sentences []string
+	for _, slot := range change.New.ListSlots(carpool.Directions...) {
+		oldSlot := change.Old.FindSlot(slot.ID)
+		hasSameDriver := oldSlot != nil && carpool.GetDriverID(oldSlot) == carpool.GetDriverID(slot)
+		if hasSameDriver && r.isResponsibleFor(slot) && !oldSlot.DepartAt.Equal(slot.DepartAt) {
+			sentence := r.formatLeaveBy(newRide(change.New.Event, slot)) + " for the " + directionLabels[slot.Direction]
+			if oldDeparture := r.formatDeparture(oldSlot, change.Old.Event); oldDeparture != r.formatDeparture(slot, change.New.Event) {
+				sentence += ", not " + oldDeparture
+			}
+			sentences = append(sentences, sentence+".")
+		}
+	}
+	return sentences
+}

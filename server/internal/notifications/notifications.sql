@@ -1,0 +1,28 @@
+-- name: InsertNotification :batchexec
+-- Also queues the delivery. A repeated id changes nothing.
+with inserted as (
+    insert into notifications (id, user_id, kind, ref_id, title, body, target_type, target_id, send_at, expires_at, ride_keys)
+    values (@id, @user_id, @kind, @ref_id, @title, @body, @target_type, @target_id, @send_at, @expires_at, @ride_keys)
+    on conflict do nothing
+    returning id, user_id, ref_id, send_at
+)
+insert into notification_deliveries (notification_id, user_id, ref_id, priority, next_attempt_at)
+select inserted.id, inserted.user_id, inserted.ref_id, sqlc.arg(priority)::integer, inserted.send_at from inserted;
+
+-- name: DeleteNotification :exec
+delete from notifications where id = $1;
+
+-- name: DeleteOldNotifications :exec
+delete from notifications where user_id = @user_id and send_at < @sent_before;
+
+-- name: MarkNotificationsRead :exec
+update notifications set read_at = sqlc.arg(now)::timestamptz
+where user_id = @user_id and id = any(@ids::uuid[]) and read_at is null;
+
+-- name: ListStandInDriverNames :many
+select id, name from stand_in_drivers where id = any(@ids::uuid[]);
+
+-- name: ListEventClaimants :many
+select distinct signup_slots.event_id::uuid as event_id, claims.claimant_user_id::uuid as user_id
+from signup_slots join claims on claims.slot_id = signup_slots.id
+where signup_slots.event_id = any(@event_ids::uuid[]) and claims.claimant_user_id is not null;
