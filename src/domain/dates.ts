@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, format, isSameDay, isSameYear } from 'date-fns';
+import { addDays, differenceInCalendarDays, format, isSameDay, isSameYear, startOfWeek } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 
 import type { LocaleSettings } from '../services/device/runtime';
 
@@ -36,4 +37,13 @@ export function formatLongDate(instant: Instant): string {
 export function formatRelativeDay(instant: Instant, now: Date): string {
   const yearSuffix = isSameYear(instant, now) ? '' : format(instant, ', yyyy');
   return RELATIVE_DAY_LABELS[differenceInCalendarDays(instant, now)] ?? formatShortDate(instant) + yearSuffix;
+}
+
+/** Returns local midnight of each day in the week of `instant`, from the device's first weekday. */
+export function listWeekDates(
+  instant: Instant,
+  { weekStartsOn }: Pick<LocaleSettings, 'weekStartsOn'>,
+): Date[] {
+  const firstDate = startOfWeek(instant, { weekStartsOn });
+  return Array.from({ length: daysInWeek }, (_, index) => addDays(firstDate, index));
 }

@@ -17,7 +17,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
       <EmptyState
         icon="mail-unread-outline"
         title="Check your email"
-        message={`We sent a 6-digit code to ${email}.`}
+        message={`We sent a 6-digit code to\n${email}`}
       />
       <CodeInput code={code} onChangeText={changeCode} error={error} />
       {resendDelaySeconds > 0 ? (

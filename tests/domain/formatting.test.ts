@@ -1,4 +1,4 @@
-import { formatRelativeDay, formatTimeRange } from '../../src/domain/dates';
+import { formatRelativeDay, formatTimeRange, listWeekDates } from '../../src/domain/dates';
 import { formatEventTime, getEventDate } from '../../src/domain/events';
 import { applyInviteCodeMask, applyPhoneMask } from '../../src/domain/input-masks';
 import { formatNameList, getInitials } from '../../src/domain/names';
@@ -73,4 +73,11 @@ test.each([
 
 test('joins the last of several names with "and"', () => {
   expect(formatNameList(['Maya', 'Leo', 'Zoe'])).toBe('Maya, Leo and Zoe');
+});
+
+test.each([
+  [0, [10, 11, 12, 13, 14, 15, 16]],
+  [1, [4, 5, 6, 7, 8, 9, 10]],
+] as const)('lists the week of a Sunday with weekStartsOn=%d', (weekStartsOn, expected) => {
+  expect(listWeekDates('2027-01-10T12:00', { weekStartsOn }).map((date) => date.getDate())).toEqual(expected);
 });

@@ -81,3 +81,13 @@ test('updates the date when the app resumes', async () => {
 
   expect(screen.getByText('Thursday, January 14')).toBeOnTheScreen();
 });
+
+test('sends a rejected write again on Retry', async () => {
+  const { user, transport } = await renderApp({ rows });
+  transport.replyOnce(TAKE_ROUTE, buildErrorReply(409, 'conflict', 'This event is cancelled.'));
+  await user.press(getButton('Take it'));
+
+  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  expect(transport.listRequests(TAKE_ROUTE)).toHaveLength(2);
+});

@@ -42,6 +42,7 @@ export function KidFields({ control, isNewKid }: KidFieldsProps): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
       />
+      <ColorField value={colorField.value} onChange={colorField.onChange} />
       {isNewKid && <CircleSelect circleId={circleField.value} onChange={selectCircle} />}
       <FormTextField
         control={control}
@@ -51,7 +52,6 @@ export function KidFields({ control, isNewKid }: KidFieldsProps): ReactElement {
         hint="Optional. Everyone in the circle can read this."
         multiline
       />
-      <ColorField value={colorField.value} onChange={colorField.onChange} />
       {guardianOptions.length > 0 && (
         <ChipMultiSelect
           label={isNewKid ? 'Parents besides you' : 'Parents'}

@@ -13,8 +13,8 @@ const MAX_DISPLAY_TITLE_LENGTH = 18;
 
 /** In artwork units: the landscape's height under the content, and how much of its bottom is cropped. */
 const LAYOUTS = {
-  compact: { landscapeHeight: 54, croppedHeight: 92 },
-  tall: { landscapeHeight: 152, croppedHeight: 0 },
+  compact: { landscapeHeight: 66, croppedHeight: 87 },
+  tall: { landscapeHeight: 160, croppedHeight: 0 },
 };
 
 export type HeroSize = keyof typeof LAYOUTS;

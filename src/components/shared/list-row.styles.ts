@@ -18,5 +18,5 @@ export const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
 }));

@@ -9,6 +9,9 @@ import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { PendingPill } from './status-pill';
 
+/** Someone else has the drive, so a retry cannot succeed. */
+const ALREADY_COVERED_CODE = 'already_covered';
+
 /** Shows the Pending pill while a write to the row `itemId` has not synced, and `children` otherwise. */
 export function ItemPendingPill({ itemId, children }: PropsWithChildren<{ itemId: string }>): ReactNode {
   return useMutationStatus(itemId).isPending ? <PendingPill /> : children;
@@ -24,9 +27,8 @@ function RejectionBanner({ rejection }: { rejection: Rejection }): ReactElement 
       detail={`Not saved: ${rejection.description}`}
     >
       <ButtonRow>
-        {editRoute ? (
-          <Button label="Edit" variant="outline" onPress={() => openRoute(editRoute)} />
-        ) : (
+        {editRoute && <Button label="Edit" variant="outline" onPress={() => openRoute(editRoute)} />}
+        {!editRoute && rejection.code !== ALREADY_COVERED_CODE && (
           <Button label="Retry" variant="outline" onPress={rejection.retry} />
         )}
         <Button label="Discard" variant="outline" onPress={rejection.discard} />
