@@ -7,8 +7,12 @@ const createProject = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
   testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['<rootDir>/tests/e2e/'],
-  // Under React Native's export conditions, yaml resolves to an ES module build that Jest cannot load.
-  moduleNameMapper: { '^yaml$': require.resolve('yaml') },
+  moduleNameMapper: {
+    // Under React Native's export conditions, yaml resolves to an ES module build that Jest cannot load.
+    '^yaml$': require.resolve('yaml'),
+    // The entry that Metro uses. In the CommonJS build, each worklet captures whole modules.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
   // The preset's list, plus @gorhom, whose scroll handlers Babel must compile to worklets.
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom))',
