@@ -29,6 +29,7 @@ sql:
           - { column: events.no_ride_directions, go_type: { type: Direction, slice: true } }
           - { column: events.not_riding_kid_ids, go_type: { type: KidIDsByDirection } }
           - { column: events.feed_state, go_type: { type: FeedEventState, pointer: true } }
+          - { column: schedule_feeds.deleted_events, go_type: { type: FeedEventState, slice: true } }
           - { column: series.rule, go_type: thirdrow/server/api.RecurrenceRule }
           - { column: rotations.drivers, go_type: { import: thirdrow/server/api, type: RotationDriver, slice: true } }
           - { column: packing_lists.forecast, go_type: { import: thirdrow/server/api, type: Forecast, pointer: true } }

@@ -9,6 +9,7 @@ import (
 	"thirdrow/server/internal/datasync"
 	"thirdrow/server/internal/drives"
 	"thirdrow/server/internal/events"
+	"thirdrow/server/internal/feeds"
 	"thirdrow/server/internal/jobs"
 	"thirdrow/server/internal/kids"
 	"thirdrow/server/internal/notifications"
@@ -31,6 +32,7 @@ type modules struct {
 	datasync      *datasync.Service
 	drives        *drives.Service
 	events        *events.Service
+	feeds         *feeds.Service
 	kids          *kids.Service
 	notifications *notifications.Service
 	signups       *signups.Service
@@ -45,6 +47,7 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 	queries := store.New(adapters.Pool)
 	limiter := ratelimit.NewLimiter(queries, adapters.Now)
 	tokens := auth.NewTokens(queries, settings.JWTSecret, adapters.Now)
+	feedFetcher := feeds.NewFetcher(settings.FeedAllowedNetworks, feeds.FetchTimeout)
 
 	m := &modules{
 		adapters: adapters,
@@ -57,6 +60,7 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		datasync:      &datasync.Service{Pool: adapters.Pool, PublicURL: settings.PublicURL},
 		drives:        &drives.Service{Writes: runner},
 		events:        &events.Service{Writes: runner},
+		feeds:         &feeds.Service{Queries: queries, Writes: runner, Fetcher: feedFetcher, Now: adapters.Now},
 		kids:          &kids.Service{Writes: runner},
 		notifications: &notifications.Service{Queries: queries, Writes: runner, Gateway: adapters.PushGateway, Now: adapters.Now, Logger: adapters.Logger},
 		signups:       &signups.Service{Writes: runner, PublicURL: settings.PublicURL},
@@ -68,6 +72,7 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		writes.ForEachFormerMember(coverage.WithdrawRequestsOfMember),
 		writes.ForEachFormerMember(drives.ReopenFutureDrives),
 		writes.ForEachFormerMember(kids.RemoveGuardian),
+		feeds.RecordDeletedEvents,
 		writes.ForEachFormerMember(signups.ReleaseTeamsAndClaims),
 		notifications.RecordClaimants,
 		signups.ReconcileGameSlots,
@@ -78,5 +83,6 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 
 func (m *modules) registerJobs(registry *jobs.Registry) {
 	m.notifications.RegisterJobs(registry)
+	m.feeds.RegisterJobs(registry)
 	pruning.RegisterJobs(registry, m.queries, m.adapters.Now)
 }

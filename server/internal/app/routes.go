@@ -11,6 +11,7 @@ import (
 	"thirdrow/server/internal/datasync"
 	"thirdrow/server/internal/drives"
 	"thirdrow/server/internal/events"
+	"thirdrow/server/internal/feeds"
 	"thirdrow/server/internal/health"
 	"thirdrow/server/internal/httpserver"
 	"thirdrow/server/internal/kids"
@@ -28,6 +29,7 @@ type (
 	datasyncHandler      = datasync.Handler
 	drivesHandler        = drives.Handler
 	eventsHandler        = events.Handler
+	feedsHandler         = feeds.Handler
 	healthHandler        = health.Handler
 	kidsHandler          = kids.Handler
 	notificationsHandler = notifications.Handler
@@ -48,6 +50,7 @@ type apiHandlers struct {
 	datasyncHandler
 	drivesHandler
 	eventsHandler
+	feedsHandler
 	healthHandler
 	kidsHandler
 	notificationsHandler
@@ -64,6 +67,7 @@ func (m *modules) registerRoutes(router *gin.Engine) error {
 		datasyncHandler:      datasync.Handler{Service: m.datasync},
 		drivesHandler:        drives.Handler{Service: m.drives},
 		eventsHandler:        events.Handler{Service: m.events},
+		feedsHandler:         feeds.Handler{Service: m.feeds},
 		healthHandler:        health.Handler{Pool: m.adapters.Pool},
 		kidsHandler:          kids.Handler{Service: m.kids},
 		notificationsHandler: notifications.Handler{Service: m.notifications},

@@ -2,11 +2,7 @@
 // and in this file the Go types of the jsonb columns.
 package store
 
-import (
-	"time"
-
-	"github.com/google/uuid"
-)
+import "github.com/google/uuid"
 
 // NotifyPrefs holds the kinds that a user has switched.
 type NotifyPrefs map[NotificationKind]bool
@@ -20,8 +16,15 @@ func (prefs NotifyPrefs) IsEnabled(kind NotificationKind) bool {
 // KidIDsByDirection lists kids for each direction of an event.
 type KidIDsByDirection map[Direction][]uuid.UUID
 
-// FeedEventState is what the feed last said of an event, before any user's edit.
+// FeedEventState is what the feed last said of an event, before any user's edit. The importer
+// recognizes the event by it. It is a map key there, so it holds no time.Time.
 type FeedEventState struct {
-	MatchKey string    `json:"matchKey"`
-	Start    time.Time `json:"start"`
+	UID               string `json:"uid"`
+	OriginalStartUnix int64  `json:"originalStartUnix"`
+	// Title is normalized for matching.
+	Title     string `json:"title"`
+	StartUnix int64  `json:"startUnix"`
+	Date      string `json:"date"`
+	Location  string `json:"location"`
+	HasGeo    bool   `json:"hasGeo"`
 }

@@ -1,0 +1,178 @@
+// Package feeds fetches schedule feeds and imports their events. docs/feeds.md states the rules.
+package feeds
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/url"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"thirdrow/server/api"
+	"thirdrow/server/internal/access"
+	"thirdrow/server/internal/apperror"
+	"thirdrow/server/internal/carpool"
+	"thirdrow/server/internal/ids"
+	"thirdrow/server/internal/patch"
+	"thirdrow/server/internal/schedule"
+	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/writes"
+)
+
+const maxFeedsPerCircle = 50
+
+var (
+	errTooManyFeeds = apperror.NewLimitExceeded("This circle has reached 50 schedule feeds. Delete an old one first.")
+	errFeedIsUpload = apperror.New(apperror.Conflict, "feed_is_upload", "This schedule came from a file. Upload the new file to update it.")
+)
+
+// Service implements the feed operations.
+type Service struct {
+	Queries *store.Queries
+	Writes  *writes.Runner
+	Fetcher *Fetcher
+	Now     func() time.Time
+}
+
+// CreateFeed adds a link and enqueues its fetch. If the circle has the link already, the kids are
+// added to that feed. It returns the id of the feed that serves the kids.
+func (s *Service) CreateFeed(ctx context.Context, circleID uuid.UUID, input api.CreateFeedInput) (uuid.UUID, error) {
+	return writes.RunWithResult(ctx, s.Writes, func(tx *writes.Tx) (uuid.UUID, error) {
+		if _, err := tx.LockCircle(ctx, circleID); err != nil {
+			return uuid.Nil, err
+		}
+		link, err := normalizeURL(input.URL)
+		if err != nil {
+			return uuid.Nil, err
+		}
+		feed, err := tx.FindFeedByURL(ctx, store.FindFeedByURLParams{CircleID: circleID, Urls: listEquivalentURLs(*link)})
+		if errors.Is(err, pgx.ErrNoRows) {
+			return input.ID, insertLink(ctx, tx, circleID, link, input)
+		}
+		if err != nil {
+			return uuid.Nil, err
+		}
+		if _, err := editFeed(ctx, tx, feed, api.UpdateFeedInput{KidIds: ids.Merge(feed.KidIds, input.KidIds...)}); err != nil {
+			return uuid.Nil, err
+		}
+		return feed.ID, s.requestRefresh(ctx, tx, feed.ID)
+	})
+}
+
+func insertLink(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, link *url.URL, input api.CreateFeedInput) error {
+	_, err := insertFeed(ctx, tx, store.InsertFeedParams{
+		ID: input.ID, CircleID: circleID, CreatedByUserID: tx.ActorID, KidIds: input.KidIds, Color: input.Color,
+		Name: link.Hostname(), URL: new(link.String()), Host: new(link.Hostname()),
+	})
+	if err != nil {
+		return err
+	}
+	return requestFetch(ctx, tx, input.ID)
+}
+
+// UpdateFeed changes the name, color or kids. A change of kids also applies to the future events.
+func (s *Service) UpdateFeed(ctx context.Context, feedID uuid.UUID, input api.UpdateFeedInput) error {
+	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
+		feed, err := lockFeedForEditing(ctx, tx, feedID)
+		if err != nil {
+			return err
+		}
+		_, err = editFeed(ctx, tx, feed, input)
+		return err
+	})
+}
+
+// DeleteFeed deletes the feed. Events that are kept become ordinary events, with their drives.
+func (s *Service) DeleteFeed(ctx context.Context, feedID uuid.UUID, shouldKeepEvents bool) error {
+	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
+		if _, err := lockFeedForEditing(ctx, tx, feedID); err != nil {
+			return err
+		}
+		if !shouldKeepEvents {
+			events, err := tx.ListEventsOfFeed(ctx, store.ListEventsOfFeedParams{FeedID: feedID})
+			if err != nil {
+				return err
+			}
+			if err := schedule.DeleteEvents(ctx, tx, events); err != nil {
+				return err
+			}
+		}
+		return tx.DeleteFeed(ctx, feedID)
+	})
+}
+
+// RefreshFeed enqueues a fetch. It changes nothing that the schedule would not, so any member may ask.
+func (s *Service) RefreshFeed(ctx context.Context, feedID uuid.UUID) error {
+	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
+		if _, err := tx.LockCircleOf(ctx, writes.ScheduleFeeds, feedID); err != nil {
+			return err
+		}
+		feed, err := tx.GetFeed(ctx, feedID)
+		if err != nil {
+			return err
+		}
+		if feed.URL == nil {
+			return fmt.Errorf("refresh feed %s: %w", feedID, errFeedIsUpload)
+		}
+		return s.requestRefresh(ctx, tx, feedID)
+	})
+}
+
+func lockFeedForEditing(ctx context.Context, tx *writes.Tx, feedID uuid.UUID) (store.ScheduleFeed, error) {
+	actor, err := tx.LockCircleOf(ctx, writes.ScheduleFeeds, feedID)
+	if err != nil {
+		return store.ScheduleFeed{}, err
+	}
+	feed, err := tx.GetFeed(ctx, feedID)
+	if err != nil {
+		return store.ScheduleFeed{}, err
+	}
+	return feed, access.CheckCanEdit(ctx, tx, actor, feed.CreatedByUserID, feed.KidIds)
+}
+
+func insertFeed(ctx context.Context, tx *writes.Tx, params store.InsertFeedParams) (store.ScheduleFeed, error) {
+	if err := access.CheckKids(ctx, tx, params.CircleID, params.KidIds...); err != nil {
+		return store.ScheduleFeed{}, err
+	}
+	feedCount, err := tx.CountFeedsOfCircle(ctx, params.CircleID)
+	if err != nil {
+		return store.ScheduleFeed{}, err
+	}
+	if feedCount >= maxFeedsPerCircle {
+		return store.ScheduleFeed{}, fmt.Errorf("create feed: feedCount=%d: %w", feedCount, errTooManyFeeds)
+	}
+	return tx.InsertFeed(ctx, params)
+}
+
+// editFeed stores and returns feed with input applied.
+func editFeed(ctx context.Context, tx *writes.Tx, feed store.ScheduleFeed, input api.UpdateFeedInput) (store.ScheduleFeed, error) {
+	patch.Apply(&feed.Name, input.Name)
+	patch.Apply(&feed.Color, input.Color)
+	if input.KidIds != nil && !slices.Equal(input.KidIds, feed.KidIds) {
+		if err := changeKidsOfFutureEvents(ctx, tx, feed, input.KidIds); err != nil {
+			return feed, err
+		}
+		feed.KidIds = input.KidIds
+	}
+	return feed, tx.UpdateFeed(ctx, store.UpdateFeedParams{ID: feed.ID, Name: feed.Name, KidIds: feed.KidIds, Color: feed.Color})
+}
+
+// changeKidsOfFutureEvents applies only the difference, so that a kid who was added to one event stays on it.
+func changeKidsOfFutureEvents(ctx context.Context, tx *writes.Tx, feed store.ScheduleFeed, newKidIDs []uuid.UUID) error {
+	if err := access.CheckKids(ctx, tx, feed.CircleID, newKidIDs...); err != nil {
+		return err
+	}
+	events, err := tx.ListEventsOfFeed(ctx, store.ListEventsOfFeedParams{FeedID: feed.ID, EndsAfter: tx.Now})
+	if err != nil {
+		return err
+	}
+	addedIDs, removedIDs := ids.Subtract(newKidIDs, feed.KidIds...), ids.Subtract(feed.KidIds, newKidIDs...)
+	return schedule.UpdatePlans(ctx, tx, events, func(plan *carpool.Plan) error {
+		plan.Event.KidIds = ids.Merge(ids.Subtract(plan.Event.KidIds, removedIDs...), addedIDs...)
+		return nil
+	})
+}
