@@ -18,6 +18,7 @@ type devControls struct {
 	mailer        *fakes.Mailer
 	pushGateway   *fakes.PushGateway
 	notifications *notifications.Service
+	forecast      forecastControl
 	clockOffset   atomic.Int64
 }
 
@@ -39,6 +40,7 @@ func (controls *devControls) wrapHandler(apiHandler http.Handler) http.Handler {
 	routes := router.Group("/dev", requireLoopback)
 	routes.GET("/mail", func(c *gin.Context) { c.JSON(http.StatusOK, controls.mailer.ListMessages(c.Query("to"))) })
 	routes.PUT("/clock", controls.setClock)
+	routes.PUT("/forecast", controls.forecast.setWeather)
 	controls.registerPushRoutes(routes)
 	return router
 }

@@ -17,6 +17,7 @@ import (
 	"thirdrow/server/dev/seed"
 	"thirdrow/server/internal/app"
 	"thirdrow/server/internal/config"
+	"thirdrow/server/test/fakeforecast"
 )
 
 // The environment overrides these.
@@ -57,12 +58,14 @@ func runDevServer(shouldSeed bool) error {
 	}
 
 	controls := &devControls{mailer: &fakes.Mailer{}, pushGateway: &fakes.PushGateway{}}
+	controls.forecast = forecastControl{source: fakeforecast.NewSource(controls.getTime), pool: pool}
 	server, err := app.New(settings, app.Adapters{
-		Pool:        pool,
-		Mailer:      controls.mailer,
-		PushGateway: controls.pushGateway,
-		Now:         controls.getTime,
-		Logger:      slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Pool:           pool,
+		Mailer:         controls.mailer,
+		PushGateway:    controls.pushGateway,
+		ForecastSource: controls.forecast.source,
+		Now:            controls.getTime,
+		Logger:         slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 	})
 	if err != nil {
 		return err

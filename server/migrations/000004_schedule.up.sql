@@ -70,6 +70,7 @@ create table rotations (
     series_id uuid unique references series on delete cascade,
     feed_id uuid unique references schedule_feeds on delete cascade,
     drivers jsonb not null,
+    counted_from timestamptz not null, -- Earlier drives do not count toward the drivers' totals.
     check (num_nonnulls(series_id, feed_id) = 1)
 );
 

@@ -11,6 +11,7 @@ import (
 	"thirdrow/server/internal/app"
 	"thirdrow/server/internal/config"
 	"thirdrow/server/internal/database"
+	"thirdrow/server/internal/forecast"
 	"thirdrow/server/internal/mailer"
 	"thirdrow/server/internal/push"
 	"thirdrow/server/internal/store"
@@ -26,6 +27,10 @@ func runServe(ctx context.Context, environment []string) error {
 	if err != nil {
 		return err
 	}
+	forecastSource, err := forecast.NewOpenMeteoSource(settings.ForecastURL)
+	if err != nil {
+		return err
+	}
 	pool, err := database.Connect(ctx, settings.DatabaseURL)
 	if err != nil {
 		return err
@@ -37,7 +42,9 @@ func runServe(ctx context.Context, environment []string) error {
 
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	pushGateway := &push.Sender{Queries: store.New(pool), Mailer: smtpMailer, RelayURL: settings.PushRelayURL, Logger: logger}
-	server, err := app.New(settings, app.Adapters{Pool: pool, Mailer: smtpMailer, PushGateway: pushGateway, Now: time.Now, Logger: logger})
+	server, err := app.New(settings, app.Adapters{
+		Pool: pool, Mailer: smtpMailer, PushGateway: pushGateway, ForecastSource: forecastSource, Now: time.Now, Logger: logger,
+	})
 	if err != nil {
 		return err
 	}

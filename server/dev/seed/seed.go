@@ -19,6 +19,7 @@ func SeedIfEmpty(ctx context.Context, pool *pgxpool.Pool, handler http.Handler, 
 	s := &seeder{ctx: ctx, handler: handler, mailer: mailer}
 	northside := s.seedCircle()
 	northside.seedSchedule()
+	northside.seedPacking()
 	return s.err
 }
 

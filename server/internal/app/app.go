@@ -16,6 +16,7 @@ import (
 	"github.com/riverqueue/river"
 
 	"thirdrow/server/internal/config"
+	"thirdrow/server/internal/forecast"
 	"thirdrow/server/internal/httpserver"
 	"thirdrow/server/internal/jobs"
 	"thirdrow/server/internal/mailer"
@@ -32,6 +33,8 @@ type Adapters struct {
 	PushGateway push.Gateway
 	Now         func() time.Time
 	Logger      *slog.Logger
+	// ForecastSource is nil if the operator has none.
+	ForecastSource forecast.Source
 }
 
 // App is the HTTP handler and the job workers of one server process.

@@ -10,11 +10,14 @@ import (
 	"thirdrow/server/internal/drives"
 	"thirdrow/server/internal/events"
 	"thirdrow/server/internal/feeds"
+	"thirdrow/server/internal/forecast"
 	"thirdrow/server/internal/jobs"
 	"thirdrow/server/internal/kids"
 	"thirdrow/server/internal/notifications"
+	"thirdrow/server/internal/packing"
 	"thirdrow/server/internal/pruning"
 	"thirdrow/server/internal/ratelimit"
+	"thirdrow/server/internal/rotations"
 	"thirdrow/server/internal/signups"
 	"thirdrow/server/internal/standins"
 	"thirdrow/server/internal/store"
@@ -33,8 +36,11 @@ type modules struct {
 	drives        *drives.Service
 	events        *events.Service
 	feeds         *feeds.Service
+	forecast      *forecast.Service
 	kids          *kids.Service
 	notifications *notifications.Service
+	packing       *packing.Service
+	rotations     *rotations.Service
 	signups       *signups.Service
 	standIns      *standins.Service
 }
@@ -61,8 +67,11 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		drives:        &drives.Service{Writes: runner},
 		events:        &events.Service{Writes: runner},
 		feeds:         &feeds.Service{Queries: queries, Writes: runner, Fetcher: feedFetcher, Now: adapters.Now},
+		forecast:      &forecast.Service{Queries: queries, Source: adapters.ForecastSource, Limiter: limiter, Now: adapters.Now, Logger: adapters.Logger},
 		kids:          &kids.Service{Writes: runner},
 		notifications: &notifications.Service{Queries: queries, Writes: runner, Gateway: adapters.PushGateway, Now: adapters.Now, Logger: adapters.Logger},
+		packing:       &packing.Service{Writes: runner},
+		rotations:     &rotations.Service{Writes: runner},
 		signups:       &signups.Service{Writes: runner, PublicURL: settings.PublicURL},
 		standIns:      &standins.Service{Writes: runner},
 	}
@@ -72,6 +81,9 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		writes.ForEachFormerMember(coverage.WithdrawRequestsOfMember),
 		writes.ForEachFormerMember(drives.ReopenFutureDrives),
 		writes.ForEachFormerMember(kids.RemoveGuardian),
+		writes.ForEachFormerMember(rotations.RemoveFormerMember),
+		rotations.RemoveDeletedStandIns,
+		rotations.AssignNewDrives,
 		feeds.RecordDeletedEvents,
 		writes.ForEachFormerMember(signups.ReleaseTeamsAndClaims),
 		notifications.RecordClaimants,
@@ -84,5 +96,6 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 func (m *modules) registerJobs(registry *jobs.Registry) {
 	m.notifications.RegisterJobs(registry)
 	m.feeds.RegisterJobs(registry)
+	m.forecast.RegisterJobs(registry)
 	pruning.RegisterJobs(registry, m.queries, m.adapters.Now)
 }

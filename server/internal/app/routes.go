@@ -12,10 +12,13 @@ import (
 	"thirdrow/server/internal/drives"
 	"thirdrow/server/internal/events"
 	"thirdrow/server/internal/feeds"
+	"thirdrow/server/internal/forecast"
 	"thirdrow/server/internal/health"
 	"thirdrow/server/internal/httpserver"
 	"thirdrow/server/internal/kids"
 	"thirdrow/server/internal/notifications"
+	"thirdrow/server/internal/packing"
+	"thirdrow/server/internal/rotations"
 	"thirdrow/server/internal/signups"
 	"thirdrow/server/internal/standins"
 )
@@ -30,9 +33,12 @@ type (
 	drivesHandler        = drives.Handler
 	eventsHandler        = events.Handler
 	feedsHandler         = feeds.Handler
+	forecastHandler      = forecast.Handler
 	healthHandler        = health.Handler
 	kidsHandler          = kids.Handler
 	notificationsHandler = notifications.Handler
+	packingHandler       = packing.Handler
+	rotationsHandler     = rotations.Handler
 	signupsHandler       = signups.Handler
 	standInsHandler      = standins.Handler
 )
@@ -51,9 +57,12 @@ type apiHandlers struct {
 	drivesHandler
 	eventsHandler
 	feedsHandler
+	forecastHandler
 	healthHandler
 	kidsHandler
 	notificationsHandler
+	packingHandler
+	rotationsHandler
 	signupsHandler
 	standInsHandler
 }
@@ -68,9 +77,12 @@ func (m *modules) registerRoutes(router *gin.Engine) error {
 		drivesHandler:        drives.Handler{Service: m.drives},
 		eventsHandler:        events.Handler{Service: m.events},
 		feedsHandler:         feeds.Handler{Service: m.feeds},
+		forecastHandler:      forecast.Handler{Service: m.forecast},
 		healthHandler:        health.Handler{Pool: m.adapters.Pool},
 		kidsHandler:          kids.Handler{Service: m.kids},
 		notificationsHandler: notifications.Handler{Service: m.notifications},
+		packingHandler:       packing.Handler{Service: m.packing},
+		rotationsHandler:     rotations.Handler{Service: m.rotations},
 		signupsHandler:       signups.Handler{Service: m.signups},
 		standInsHandler:      standins.Handler{Service: m.standIns},
 	}, m.auth.Tokens)

@@ -37,7 +37,7 @@ select * from drive_slots where id = any(@ids::uuid[]);
 select * from coverage_requests where id = any(@ids::uuid[]);
 
 -- name: ListRotationRows :many
-select * from rotations where id = any(@ids::uuid[]);
+select id, circle_id, created_by_user_id, series_id, feed_id, drivers from rotations where id = any(@ids::uuid[]);
 
 -- name: ListScheduleFeedRows :many
 select
