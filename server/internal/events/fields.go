@@ -11,11 +11,15 @@ import (
 	"thirdrow/server/api"
 	"thirdrow/server/internal/access"
 	"thirdrow/server/internal/apperror"
+	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/patch"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/timezone"
 	"thirdrow/server/internal/writes"
 )
+
+// estimatedDuration applies when an all-day or time-TBD event is given only a start.
+const estimatedDuration = time.Hour
 
 var (
 	errEndNotAfterStart      = apperror.New(apperror.Invalid, "end_not_after_start", "The end must be after the start.")
@@ -58,6 +62,9 @@ func applyDetails(event *store.Event, input api.UpdateEventInput) {
 
 func applyTimes(event *store.Event, input api.UpdateEventInput) error {
 	if input.Start != nil && !input.Start.Equal(event.StartAt) {
+		if !carpool.IsTimed(*event) && input.End == nil {
+			event.EndAt, event.IsEndEstimated = input.Start.Add(estimatedDuration), true
+		}
 		event.StartAt, event.AllDay, event.IsTimeTBD = *input.Start, false, false
 	}
 	if input.End != nil && !input.End.Equal(event.EndAt) {
