@@ -71,7 +71,7 @@ func runDevServer(shouldSeed bool) error {
 		return err
 	}
 	if shouldSeed {
-		if err := seed.SeedIfEmpty(ctx, pool, server.Handler, controls.mailer); err != nil {
+		if err := seed.SeedIfEmpty(ctx, pool, server.Handler, controls.mailer, getSampleFeedURL(listener)); err != nil {
 			return err
 		}
 		fmt.Println("Test logins:", strings.Join(seed.ListEmails(), ", "))

@@ -11,7 +11,7 @@ import (
 )
 
 // SeedIfEmpty adds a circle of three families, unless the database has a user.
-func SeedIfEmpty(ctx context.Context, pool *pgxpool.Pool, handler http.Handler, mailer *fakes.Mailer) error {
+func SeedIfEmpty(ctx context.Context, pool *pgxpool.Pool, handler http.Handler, mailer *fakes.Mailer, sampleFeedURL string) error {
 	var hasUsers bool
 	if err := pool.QueryRow(ctx, "select exists (select from users)").Scan(&hasUsers); err != nil || hasUsers {
 		return err
@@ -20,6 +20,7 @@ func SeedIfEmpty(ctx context.Context, pool *pgxpool.Pool, handler http.Handler, 
 	northside := s.seedCircle()
 	northside.seedSchedule()
 	northside.seedPacking()
+	northside.seedFeed(sampleFeedURL)
 	return s.err
 }
 
