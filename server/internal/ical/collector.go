@@ -41,7 +41,7 @@ func (c *collector) addSeries(ctx context.Context, source series) error {
 		if len(source.masters) > 0 && source.masters[0].isExcluded(originalStart) {
 			continue
 		}
-		if current.readErr != nil {
+		if !current.isReadable() {
 			c.addUnreadableEvent(current.event, current.readErr)
 		} else if err := c.addOccurrence(ctx, current.event, current.period, originalStart); err != nil {
 			return err
@@ -69,7 +69,7 @@ func (c *collector) addMasterPeriod(ctx context.Context, master *event, current 
 	_, hasOverride := source.findOverride(originalStart)
 	future, hasFutureOverride := source.findFutureOverride(originalStart)
 	switch {
-	case hasOverride, hasFutureOverride && future.readErr != nil:
+	case hasOverride, hasFutureOverride && !future.isReadable():
 		return nil
 	case hasFutureOverride:
 		return c.addOccurrence(ctx, future.event, future.moveOccurrence(originalStart), originalStart)

@@ -43,6 +43,10 @@ type event struct {
 	readErr error
 }
 
+func (e *event) isReadable() bool {
+	return e.readErr == nil
+}
+
 func (e *event) isRecurring() bool {
 	return len(e.rules) > 0 || len(e.additions) > 0
 }

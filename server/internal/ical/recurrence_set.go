@@ -8,7 +8,7 @@ import (
 // expandRecurrenceSet returns the periods of master before overrides: RDATE,
 // DTSTART and RRULE without EXDATE, each start once (RFC 5545 section 3.8.5).
 func expandRecurrenceSet(master *event, futureOverrides []override, options Options) ([]period, error) {
-	if master.readErr != nil {
+	if !master.isReadable() {
 		return nil, master.readErr
 	}
 	periods, err := listIncludedPeriods(master, futureOverrides, options)
@@ -53,7 +53,7 @@ func listIncludedPeriods(master *event, futureOverrides []override, options Opti
 func calculateMarginDays(master *event, futureOverrides []override) int {
 	marginDays := master.length.countDays()
 	for _, future := range futureOverrides {
-		if future.readErr == nil {
+		if future.isReadable() {
 			shift := duration{exact: future.getShift().Abs()}
 			marginDays = max(marginDays, shift.countDays()+future.length.countDays())
 		}

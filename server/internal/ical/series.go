@@ -75,7 +75,7 @@ func (s *series) addMaster(candidate *event) {
 func (s *series) newOverride(source *event) override {
 	// The start of an unreadable event has no zone.
 	seriesStart := source.start.withDefaultZone(utcZone)
-	if len(s.masters) > 0 && s.masters[0].readErr == nil {
+	if len(s.masters) > 0 && s.masters[0].isReadable() {
 		seriesStart = s.masters[0].start
 		source.title = cmp.Or(source.title, s.masters[0].title)
 	}
