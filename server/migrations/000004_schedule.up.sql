@@ -141,10 +141,10 @@ create table stand_in_notices (
     stand_in_driver_id uuid not null references stand_in_drivers on delete cascade,
     user_id uuid not null,
     text text not null,
-    created_at timestamptz not null
+    content jsonb not null, -- What text is built from, so that a later change can be merged into it.
+    created_at timestamptz not null,
+    unique (stand_in_driver_id, user_id)
 );
-
-create index stand_in_notices_stand_in_driver_id_index on stand_in_notices (stand_in_driver_id);
 
 create trigger record_sync_change after insert or update or delete on stand_in_notices
 for each row execute function record_sync_change('standInNotices', 'circle_id');

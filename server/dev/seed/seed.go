@@ -21,6 +21,7 @@ func SeedIfEmpty(ctx context.Context, pool *pgxpool.Pool, handler http.Handler, 
 	northside.seedSchedule()
 	northside.seedPacking()
 	northside.seedFeed(sampleFeedURL)
+	northside.seedSignups()
 	return s.err
 }
 

@@ -15,18 +15,21 @@ import (
 	"thirdrow/server/internal/kids"
 	"thirdrow/server/internal/notifications"
 	"thirdrow/server/internal/packing"
+	"thirdrow/server/internal/portal"
 	"thirdrow/server/internal/pruning"
 	"thirdrow/server/internal/ratelimit"
 	"thirdrow/server/internal/rotations"
 	"thirdrow/server/internal/signups"
+	"thirdrow/server/internal/standinpage"
 	"thirdrow/server/internal/standins"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/writes"
 )
 
 type modules struct {
-	adapters Adapters
-	queries  *store.Queries
+	publicURL string
+	adapters  Adapters
+	queries   *store.Queries
 
 	accounts      *accounts.Service
 	auth          *auth.Service
@@ -41,7 +44,9 @@ type modules struct {
 	notifications *notifications.Service
 	packing       *packing.Service
 	rotations     *rotations.Service
+	portal        *portal.Service
 	signups       *signups.Service
+	standInPage   *standinpage.Service
 	standIns      *standins.Service
 }
 
@@ -56,8 +61,9 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 	feedFetcher := feeds.NewFetcher(settings.FeedAllowedNetworks, feeds.FetchTimeout)
 
 	m := &modules{
-		adapters: adapters,
-		queries:  queries,
+		publicURL: settings.PublicURL,
+		adapters:  adapters,
+		queries:   queries,
 
 		accounts:      &accounts.Service{Writes: runner},
 		auth:          &auth.Service{Queries: queries, Writes: runner, Tokens: tokens, Limiter: limiter, Mailer: adapters.Mailer, Now: adapters.Now},
@@ -72,7 +78,9 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		notifications: &notifications.Service{Queries: queries, Writes: runner, Gateway: adapters.PushGateway, Now: adapters.Now, Logger: adapters.Logger},
 		packing:       &packing.Service{Writes: runner},
 		rotations:     &rotations.Service{Writes: runner},
+		portal:        &portal.Service{Queries: queries, Writes: runner, Limiter: limiter, Now: adapters.Now},
 		signups:       &signups.Service{Writes: runner, PublicURL: settings.PublicURL},
+		standInPage:   &standinpage.Service{Queries: queries, Writes: runner, Limiter: limiter, Now: adapters.Now},
 		standIns:      &standins.Service{Writes: runner},
 	}
 
@@ -88,6 +96,9 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		writes.ForEachFormerMember(signups.ReleaseTeamsAndClaims),
 		notifications.RecordClaimants,
 		signups.ReconcileGameSlots,
+		writes.ForEachFormerMember(standins.TransferNotices),
+		writes.ForEachFormerMember(standins.ReplaceLinksAfterRemoval),
+		standins.UpdateNotices,
 		notifications.EnqueueNotices,
 	)
 	return m, nil

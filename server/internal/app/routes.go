@@ -18,8 +18,11 @@ import (
 	"thirdrow/server/internal/kids"
 	"thirdrow/server/internal/notifications"
 	"thirdrow/server/internal/packing"
+	"thirdrow/server/internal/pages"
+	"thirdrow/server/internal/portal"
 	"thirdrow/server/internal/rotations"
 	"thirdrow/server/internal/signups"
+	"thirdrow/server/internal/standinpage"
 	"thirdrow/server/internal/standins"
 )
 
@@ -68,6 +71,11 @@ type apiHandlers struct {
 }
 
 func (m *modules) registerRoutes(router *gin.Engine) error {
+	pageGroup := pages.NewGroup(router)
+	circles.RegisterInvitationPage(pageGroup)
+	portal.Handler{Service: m.portal, PublicURL: m.publicURL}.RegisterRoutes(pageGroup)
+	standinpage.Handler{Service: m.standInPage, PublicURL: m.publicURL}.RegisterRoutes(pageGroup)
+
 	return httpserver.RegisterAPI(router, apiHandlers{
 		accountsHandler:      accounts.Handler{Service: m.accounts},
 		authHandler:          auth.Handler{Service: m.auth},

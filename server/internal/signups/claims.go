@@ -55,7 +55,7 @@ func AddClaim(ctx context.Context, tx *writes.Tx, slot store.SignupSlot, claimID
 	case len(claims) >= slot.Needed:
 		return fmt.Errorf("claim slot %s: needed=%d: %w", slot.ID, slot.Needed, ErrSlotFull)
 	}
-	recordClaimant(tx, claimant.UserID)
+	recordDuty(tx, claimant.UserID, nil, &slot)
 	return tx.InsertClaim(ctx, store.InsertClaimParams{
 		ID: claimID, CircleID: slot.CircleID, SlotID: slot.ID, CreatedAt: tx.Now,
 		ClaimantUserID: claimant.UserID, GuestName: claimant.GuestName, GuestDeviceKeyHash: claimant.DeviceKeyHash,
@@ -92,10 +92,11 @@ func (s *Service) DeleteClaim(ctx context.Context, claimID uuid.UUID) error {
 		if err != nil {
 			return err
 		}
-		if _, err := getSlotForClaimChange(ctx, tx, actor, claim.SlotID, claim.ClaimantUserID); err != nil {
+		slot, err := getSlotForClaimChange(ctx, tx, actor, claim.SlotID, claim.ClaimantUserID)
+		if err != nil {
 			return err
 		}
-		recordClaimant(tx, claim.ClaimantUserID)
+		recordDuty(tx, claim.ClaimantUserID, &slot, nil)
 		return tx.DeleteClaim(ctx, claimID)
 	})
 }
@@ -129,11 +130,4 @@ func getSlotForClaimChange(ctx context.Context, tx *writes.Tx, actor store.Membe
 		}
 	}
 	return slot, CheckPublished(sheet)
-}
-
-// recordClaimant has a member's reminders reconciled. userID is nil for a guest, who has none.
-func recordClaimant(tx *writes.Tx, userID *uuid.UUID) {
-	if userID != nil {
-		tx.Changes.ReminderUserIDs = append(tx.Changes.ReminderUserIDs, *userID)
-	}
 }

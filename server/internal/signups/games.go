@@ -40,18 +40,18 @@ func ReconcileGameSlots(ctx context.Context, tx *writes.Tx) error {
 		return err
 	}
 
-	var batch slotBatch
+	changes := slotChanges{}
 	for _, oldSlot := range slots {
 		game := index.selectGame(oldSlot, slots)
 		if game == nil {
-			batch.deletedIDs = append(batch.deletedIDs, oldSlot.ID)
+			changes.addDeletion(oldSlot)
 			continue
 		}
 		slot := oldSlot
 		slot.EventID, slot.Date, slot.Cancelled = &game.ID, carpool.GetLocalDate(*game), game.Cancelled
-		batch.addUpdate(oldSlot, slot)
+		changes.addUpdate(oldSlot, slot)
 	}
-	return batch.writeRows(ctx, tx)
+	return changes.writeRows(ctx, tx)
 }
 
 func indexChangedEvents(changes []carpool.Change) *gameIndex {

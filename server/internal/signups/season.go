@@ -31,7 +31,7 @@ func (s *Service) ImportSeason(ctx context.Context, sheetID uuid.UUID, input api
 			return 0, err
 		}
 		editor.addGameSlots(games, input)
-		return len(editor.batch.inserts), editor.saveSlots(ctx, tx)
+		return len(editor.inserts), editor.saveSlots(ctx, tx)
 	})
 }
 

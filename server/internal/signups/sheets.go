@@ -71,10 +71,19 @@ func (s *Service) UpdateSheet(ctx context.Context, sheetID uuid.UUID, input api.
 // DeleteSheet deletes a sheet in any state, with its slots and claims.
 func (s *Service) DeleteSheet(ctx context.Context, sheetID uuid.UUID) error {
 	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
-		if _, err := lockSheetForManaging(ctx, tx, sheetID); err != nil {
+		sheet, err := lockSheetForManaging(ctx, tx, sheetID)
+		if err != nil {
 			return err
 		}
-		if err := recordClaimantsOfSheet(ctx, tx, sheetID); err != nil {
+		editor, err := loadSlotEditor(ctx, tx, sheet)
+		if err != nil {
+			return err
+		}
+		// The cascade would delete the slots too, but tell no claimant.
+		for _, row := range editor.rowsByID {
+			editor.deleteSlot(row.SignupSlot)
+		}
+		if err := editor.saveSlots(ctx, tx); err != nil {
 			return err
 		}
 		return tx.DeleteSignupSheet(ctx, sheetID)

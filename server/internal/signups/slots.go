@@ -21,7 +21,9 @@ type slotEditor struct {
 	sheet        store.SignupSheet
 	rowsByID     map[uuid.UUID]store.ListSignupSlotsOfSheetRow
 	nextPosition int
-	batch        slotBatch
+	slotCount    int
+	inserts      []store.InsertSignupSlotParams
+	changes      slotChanges
 }
 
 func loadSlotEditor(ctx context.Context, tx *writes.Tx, sheet store.SignupSheet) (*slotEditor, error) {
@@ -29,7 +31,7 @@ func loadSlotEditor(ctx context.Context, tx *writes.Tx, sheet store.SignupSheet)
 	if err != nil {
 		return nil, fmt.Errorf("list slots of sheet %s: %w", sheet.ID, err)
 	}
-	editor := &slotEditor{sheet: sheet, rowsByID: map[uuid.UUID]store.ListSignupSlotsOfSheetRow{}}
+	editor := &slotEditor{sheet: sheet, rowsByID: map[uuid.UUID]store.ListSignupSlotsOfSheetRow{}, slotCount: len(rows), changes: slotChanges{}}
 	for _, row := range rows {
 		editor.rowsByID[row.SignupSlot.ID] = row
 		editor.nextPosition = max(editor.nextPosition, row.SignupSlot.Position+1)
@@ -52,8 +54,8 @@ func editSlots(ctx context.Context, tx *writes.Tx, sheet store.SignupSheet, inpu
 		}
 	}
 	for _, slotID := range deletedIDs {
-		if _, isStored := editor.rowsByID[slotID]; isStored {
-			editor.batch.deletedIDs = append(editor.batch.deletedIDs, slotID)
+		if row, isStored := editor.rowsByID[slotID]; isStored {
+			editor.deleteSlot(row.SignupSlot)
 		}
 	}
 	return editor.saveSlots(ctx, tx)
@@ -62,7 +64,13 @@ func editSlots(ctx context.Context, tx *writes.Tx, sheet store.SignupSheet, inpu
 func (editor *slotEditor) addSlot(slot store.SignupSlot) {
 	slot.CircleID, slot.SheetID, slot.Position = editor.sheet.CircleID, editor.sheet.ID, editor.nextPosition
 	editor.nextPosition++
-	editor.batch.inserts = append(editor.batch.inserts, store.InsertSignupSlotParams(slot))
+	editor.slotCount++
+	editor.inserts = append(editor.inserts, store.InsertSignupSlotParams(slot))
+}
+
+func (editor *slotEditor) deleteSlot(slot store.SignupSlot) {
+	editor.slotCount--
+	editor.changes.addDeletion(slot)
 }
 
 // replaceSlot detaches a slot from its game when it gets another date.
@@ -77,14 +85,16 @@ func (editor *slotEditor) replaceSlot(row store.ListSignupSlotsOfSheetRow, input
 		slot.Date, slot.EventID, slot.Cancelled = input.Date.Time, nil, false
 	}
 	slot.Label, slot.Needed = input.Label, input.Needed
-	editor.batch.addUpdate(row.SignupSlot, slot)
+	editor.changes.addUpdate(row.SignupSlot, slot)
 	return nil
 }
 
 func (editor *slotEditor) saveSlots(ctx context.Context, tx *writes.Tx) error {
-	slotCount := len(editor.rowsByID) + len(editor.batch.inserts) - len(editor.batch.deletedIDs)
-	if slotCount > maxSlotsPerSheet {
-		return fmt.Errorf("save sheet %s: slotCount=%d: %w", editor.sheet.ID, slotCount, errTooManySlots)
+	if editor.slotCount > maxSlotsPerSheet {
+		return fmt.Errorf("save sheet %s: slotCount=%d: %w", editor.sheet.ID, editor.slotCount, errTooManySlots)
 	}
-	return editor.batch.writeRows(ctx, tx)
+	if err := tx.InsertSignupSlot(ctx, editor.inserts).Close(); err != nil {
+		return fmt.Errorf("insert signup slots: rowCount=%d: %w", len(editor.inserts), err)
+	}
+	return editor.changes.writeRows(ctx, tx)
 }

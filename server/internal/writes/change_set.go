@@ -20,6 +20,9 @@ type ChangeSet struct {
 	// FormerMembers omits the last member of a circle, whose exit deletes the circle.
 	FormerMembers   []FormerMember
 	DeletedStandIns []store.StandInDriver
+	// DeclinedSlotID is the drive that its stand-in declined on their own page.
+	DeclinedSlotID uuid.UUID
+	Duties         []DutyChange
 	// ReminderUserIDs names users whose reminders are affected by something other than Plans.
 	ReminderUserIDs []uuid.UUID
 	// ClaimantIDsByEventID names the members who held a claim on an event when it changed.
@@ -35,6 +38,13 @@ type FormerMember struct {
 	DisplayName string
 	// OrganizerID is the user who organizes the circle now, and inherits what needs an owner.
 	OrganizerID uuid.UUID
+}
+
+// DutyChange is a member's signup slot before and after a write. Old is nil for a new claim, and New
+// for a claim or slot that was removed.
+type DutyChange struct {
+	UserID   uuid.UUID
+	Old, New *store.SignupSlot
 }
 
 // RecordPlan adds a change. A second change of one event is merged into the first.

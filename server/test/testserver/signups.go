@@ -2,6 +2,8 @@ package testserver
 
 import (
 	"fmt"
+	"testing"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -38,4 +40,42 @@ func (c *Client) CloseSheet(sheetID uuid.UUID) Response {
 // ClaimSlot claims for the client, unless fields names a member or a guest.
 func (c *Client) ClaimSlot(slotID uuid.UUID, fields JSON) Response {
 	return c.Post(fmt.Sprintf("/signup-slots/%s/claims", slotID), MergeJSON(JSON{"id": uuid.New()}, fields))
+}
+
+// Sheet is a Circle in which Guardian owns a team with a published sheet of one BuildSignupSlot.
+type Sheet struct {
+	Circle
+	TeamID, SheetID, SlotID uuid.UUID
+	SheetPath, PortalPath   string
+}
+
+// StartWithSheet starts a server that holds a Sheet.
+func StartWithSheet(t testing.TB, options ...Option) Sheet {
+	t.Helper()
+	f := Sheet{Circle: StartWithCircle(t, options...), SlotID: uuid.New()}
+	f.TeamID = f.Guardian.CreateTeam(f.CircleID)
+	f.SheetID = f.Guardian.CreateSheet(f.TeamID, BuildSignupSlot(JSON{"id": f.SlotID}))
+	f.SheetPath = fmt.Sprintf("/sheets/%s", f.SheetID)
+	f.PortalPath = f.Guardian.PublishSheet(f.SheetID)
+	return f
+}
+
+// SaveSlots adds or replaces slots as the team's owner.
+func (f Sheet) SaveSlots(slots ...JSON) Response {
+	return f.Guardian.Patch(f.SheetPath, JSON{"slots": slots})
+}
+
+// BuildWeeklySlots returns slotCount slots on the Saturdays after March 13.
+func BuildWeeklySlots(slotCount int) []JSON {
+	slots := make([]JSON, slotCount)
+	for index := range slots {
+		date := ParseLocalTime("2027-03-20 12:00").AddDate(0, 0, 7*index)
+		slots[index] = BuildSignupSlot(JSON{"date": date.Format(time.DateOnly), "label": "Snacks and drinks"})
+	}
+	return slots
+}
+
+// ListClaims returns the circle's claims as the app sees them.
+func (f Sheet) ListClaims() []api.Claim {
+	return f.Organizer.SyncRows().Claims
 }

@@ -1,0 +1,65 @@
+{{- define "status" -}}
+{{if .IsCancelled}}<span class="pill error">Cancelled</span>
+{{- else if .Slot.IsConfirmed}}<span class="pill settled">Confirmed</span>
+{{- else}}<span class="pill warning">Unconfirmed</span>
+{{- end}}
+{{- end -}}
+
+{{- define "people" -}}
+<div class="section">
+<p>{{with .Riders}}Riding: {{range $index, $rider := .}}{{if $index}}, {{end}}<b><bdi>{{$rider.FirstName}}</bdi></b>{{end}}{{else}}No riders yet{{end}}</p>
+{{- range .Riders}}{{if .DriverNotes}}
+<p class="caption note"><b><bdi>{{.FirstName}}</bdi>:</b> <bdi>{{.DriverNotes}}</bdi></p>
+{{- end}}{{end}}
+{{- range .Contacts}}
+<a class="link icon-call" href="tel:{{.Phone}}"><span>Call <bdi>{{.FirstName}}</bdi> · {{.PhoneText}}</span></a>
+{{- end}}
+</div>
+{{- end -}}
+
+{{- if .Drives -}}
+<div class="row">
+<h2 class="heading">Your drives</h2>
+{{if .HasCalendar}}<a class="link icon-calendar" href="{{.Path}}/calendar.ics">Add to calendar</a>{{end}}
+</div>
+{{- else -}}
+<section class="message stack">
+<span class="badge settled icon-clock"></span>
+<h2>No drives coming up</h2>
+<p>Keep this link. When you’re asked to drive, the details will be here.</p>
+</section>
+{{- end}}
+
+{{- if gt (len .UnconfirmedIDs) 1}}
+<form class="stack" method="post" action="{{.Path}}/answer">
+{{- range .UnconfirmedIDs}}<input type="hidden" name="driveSlotId" value="{{.}}">{{end}}
+<button class="large" name="isAccepted" value="true">Confirm all {{len .UnconfirmedIDs}} drives</button>
+</form>
+{{- end}}
+
+{{- range .Drives}}
+<article class="card padded stack{{if .IsCancelled}} cancelled{{end}}" id="{{.Slot.ID}}">
+<div>
+<p class="row"><b class="caption">{{.DateText}}</b>{{template "status" .}}</p>
+<h3 class="heading"><bdi>{{.Title}}</bdi></h3>
+</div>
+<ul class="route">
+<li class="icon-clock">Leave by {{.LeaveByText}}</li>
+<li class="icon-pin"><div><b>{{.Kind}} at {{.DueText}}</b>{{with .Venue}}<p class="caption"><bdi>{{.}}</bdi></p>{{end}}</div></li>
+</ul>
+{{- if not .IsCancelled}}{{template "people" .}}{{end}}
+{{- if .CanAnswer}}
+<form class="answers" method="post" action="{{$.Path}}/answer">
+<input type="hidden" name="driveSlotId" value="{{.Slot.ID}}">
+{{if not .Slot.IsConfirmed}}<button name="isAccepted" value="true">I’ll drive</button>{{end}}
+<details>
+<summary class="button secondary">I can’t</summary>
+<div class="stack error">
+<p>We’ll take this drive off your list and tell the parents.</p>
+<button class="danger" name="isAccepted" value="false">Yes, tell the parents</button>
+</div>
+</details>
+</form>
+{{- end}}
+</article>
+{{- end}}

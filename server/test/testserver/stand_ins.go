@@ -1,0 +1,46 @@
+package testserver
+
+import (
+	"fmt"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+
+	"thirdrow/server/api"
+)
+
+// StandIn is a Circle in which Member has given tomorrow's drop-off to the stand-in Grandma Jo.
+type StandIn struct {
+	Circle
+	StandInID              uuid.UUID
+	StandInPath, EventPath string
+}
+
+// StartWithStandIn starts a server that holds a StandIn.
+func StartWithStandIn(t testing.TB) StandIn {
+	t.Helper()
+	f := StandIn{Circle: StartWithCircle(t)}
+	f.StandInID = f.Member.CreateStandIn(f.CircleID, "Grandma Jo")
+	f.StandInPath, f.EventPath = fmt.Sprintf("/stand-in-drivers/%s", f.StandInID), fmt.Sprintf("/events/%s", f.EventID)
+	f.AssignStandIn(f.ToSlotID)
+	return f
+}
+
+// AssignStandIn has Member give an open drive to the stand-in.
+func (f StandIn) AssignStandIn(slotID uuid.UUID) {
+	f.Member.AssignSlot(slotID, JSON{"standInDriverId": f.StandInID}).RequireSuccess()
+}
+
+// GetPagePath returns the path of the stand-in's current link.
+func (f StandIn) GetPagePath() string {
+	isMatch := func(standIn api.StandInDriver) bool { return standIn.ID == f.StandInID }
+	return strings.TrimPrefix(FindRow(f.T, f.Organizer.SyncRows().StandInDrivers, isMatch).LinkURL, f.URL)
+}
+
+// MoveEvent has Guardian start the 90-minute practice at localStart.
+func (f StandIn) MoveEvent(localStart string) {
+	start := ParseLocalTime(localStart)
+	f.Guardian.Patch(f.EventPath, JSON{"start": start, "end": start.Add(90 * time.Minute)}).RequireSuccess()
+}
