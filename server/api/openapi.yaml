@@ -1292,7 +1292,7 @@ components:
     Event:
       type: object
       additionalProperties: false
-      required: [id, circleId, createdByUserId, title, type, sport, setting, kidIds, start, end, timeZone, utcOffsetMinutes, allDay, isTimeTbd, isEndEstimated, locationText, lat, lng, arrivalOffsetMinutes, travelDurationMinutes, noRideDirections, notRidingKidIds, cancelled, seriesId, feedId, externalUid, teamId]
+      required: [id, circleId, createdByUserId, title, type, sport, setting, kidIds, start, end, timeZone, utcOffsetMinutes, allDay, isTimeTbd, isEndEstimated, locationText, lat, lng, arrivalOffsetMinutes, travelDurationMinutes, noRideDirections, notRidingKidIds, cancelled, seriesId, feedId, externalUid, teamId, editedFields]
       properties:
         id: { type: string, format: uuid }
         circleId: { type: string, format: uuid }
@@ -1316,6 +1316,7 @@ components:
         travelDurationMinutes: { type: integer, nullable: true }
         noRideDirections: { type: array, items: { $ref: '#/components/schemas/Direction' } }
         notRidingKidIds: { $ref: '#/components/schemas/KidIdsByDirection' }
+        editedFields: { type: array, items: { type: string }, description: 'The fields that a user changed on this event alone. On a feed event, they stay editable.' }
         cancelled: { type: boolean }
         seriesId: { type: string, format: uuid, nullable: true }
         feedId: { type: string, format: uuid, nullable: true }

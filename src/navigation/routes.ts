@@ -15,8 +15,8 @@ export type RootStackParamList = {
   CircleSetup: { inviteCode?: string } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   KidEditor: { kidId?: string; circleId?: string; rejectionId?: string };
-  /** `date` is the `YYYY-MM-DD` day of a new event. */
-  EventEditor: { eventId?: string; date?: string; rejectionId?: string };
+  /** `date` is the `YYYY-MM-DD` day of a new event. `isSettingTime` proposes a time for an untimed one. */
+  EventEditor: { eventId?: string; date?: string; isSettingTime?: boolean; rejectionId?: string };
   EventDetail: { eventId: string };
 };
 

@@ -108,6 +108,7 @@ export const buildEvent = createBuilder<Api.Event>({
   feedId: null,
   externalUid: null,
   teamId: null,
+  editedFields: [],
 });
 
 export const buildDriveSlot = createBuilder<Api.DriveSlot>({

@@ -27,7 +27,7 @@ select
     id, circle_id, created_by_user_id, title, type, sport, setting, kid_ids, start_at as start, end_at as "end",
     time_zone, utc_offset_minutes, all_day, is_time_tbd, is_end_estimated, location_text, lat, lng,
     arrival_offset_minutes, travel_duration_minutes, no_ride_directions, not_riding_kid_ids, cancelled,
-    series_id, feed_id, external_uid, team_id
+    series_id, feed_id, external_uid, team_id, edited_fields
 from events where id = any(@ids::uuid[]);
 
 -- name: ListDriveSlotRows :many

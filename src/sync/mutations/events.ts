@@ -1,5 +1,7 @@
+import { differenceInMinutes, format } from 'date-fns';
+
 import * as api from '../../services/api/events';
-import type { ApplyTo, Event, UpdateEventInput } from '../../services/api/types';
+import type { ApplyTo, Event, RecurrenceRule, UpdateEventInput } from '../../services/api/types';
 import type { RowDraft } from '../rows/row-overlay';
 import { defineMutation } from './definition';
 import { deleteDrive, describeEvent } from './drive-helpers';
@@ -24,6 +26,7 @@ const EVENT_DEFAULTS = {
   feedId: null,
   externalUid: null,
   teamId: null,
+  editedFields: [],
 } satisfies Partial<Event>;
 
 function getDeviceUtcOffsetMinutes(instant: string): number {
@@ -57,6 +60,23 @@ function shiftDepartures(draft: RowDraft, previous: Event, next: Event): void {
   }
 }
 
+/** Until the server assigns an id, a new series has that of its first event. */
+function applyRecurrenceRule(draft: RowDraft, eventId: string, rule: RecurrenceRule): void {
+  const event = draft.getRow('events', eventId);
+  if (!event) return;
+  if (event.seriesId) return draft.updateRow('series', event.seriesId, { rule });
+  draft.insertRow('series', {
+    id: eventId,
+    circleId: event.circleId,
+    rule,
+    startDate: format(event.start, 'yyyy-MM-dd'),
+    startTime: format(event.start, 'HH:mm'),
+    durationMin: differenceInMinutes(event.end, event.start),
+    timeZone: event.timeZone,
+  });
+  draft.updateRow('events', eventId, { seriesId: eventId });
+}
+
 function listAffectedEvents(draft: RowDraft, event: Event, applyTo: ApplyTo | undefined): Event[] {
   if (applyTo !== 'future' || !event.seriesId) return [event];
   return draft
@@ -76,6 +96,7 @@ export const eventMutations = {
         createdByUserId: userId,
         utcOffsetMinutes: getDeviceUtcOffsetMinutes(fields.start),
       });
+      if (recurrenceRule) applyRecurrenceRule(draft, fields.id, recurrenceRule);
     },
     getItemIds: ({ input }) => [input.id],
     describe: ({ input }) => `Add ${input.title}`,
@@ -89,6 +110,7 @@ export const eventMutations = {
       const updatedEvent = mergeEventInput(event, input);
       draft.updateRow('events', eventId, updatedEvent);
       shiftDepartures(draft, event, updatedEvent);
+      if (input.recurrenceRule) applyRecurrenceRule(draft, eventId, input.recurrenceRule);
     },
     getItemIds: ({ eventId }) => [eventId],
     describe: ({ eventId }, rows) => `Edit ${describeEvent(rows, eventId)}`,
