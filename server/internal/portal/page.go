@@ -6,12 +6,16 @@ import (
 	"slices"
 	"strconv"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 
 	"thirdrow/server/internal/apperror"
 	"thirdrow/server/internal/pages"
 )
+
+// yearlessDateRange is how far from today a date is clear without its year.
+const yearlessDateRange = 180 * 24 * time.Hour
 
 //go:embed sheet.html
 var sheetHTML string
@@ -80,7 +84,7 @@ func buildSlotRow(sheet guestSheet, slot guestSlot, guestName string) slotRow {
 		Label: slot.label, AccessibleName: slot.label + ", " + slot.date.Format("January 2"),
 		Names: listClaimantNames(slot, guestName), IsCancelled: slot.isCancelled,
 	}
-	if slot.date.Year() != sheet.today.Year() {
+	if slot.date.Sub(sheet.today).Abs() > yearlessDateRange {
 		row.Weekday = slot.date.Format("Mon, 2006")
 	}
 	remainingCount := slot.needed - len(slot.claims)

@@ -20,8 +20,8 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0 12px;
-  margin: 0 14px;
+  gap: 0 var(--slot-gap);
+  margin: 0 calc(var(--slot-gap) + 2px);
   padding: 11px 0;
 }
 
@@ -32,6 +32,7 @@
 .slots time {
   display: grid;
   place-content: center;
+  align-self: start;
   width: 2.75rem;
   height: 2.75rem;
   border-radius: 12px;
@@ -60,7 +61,7 @@
 
 .slots .link {
   flex-basis: 100%;
-  margin: 0 0 -8px calc(2.75rem + 12px);
+  margin: 0 0 -8px calc(2.75rem + var(--slot-gap));
 }
 
 .cancelled h2,
@@ -99,7 +100,7 @@
 }
 
 .route li:first-child {
-  padding-bottom: 12px;
+  padding-bottom: 18px;
 }
 
 .route li:first-child::after {
@@ -137,6 +138,11 @@
   display: flex;
 }
 
+[open] .when-closed,
+details:not([open]) .when-open {
+  display: none;
+}
+
 .answers .stack {
   margin-top: 12px;
   padding: 14px;
@@ -155,6 +161,7 @@
 }
 
 .message p {
+  text-wrap: balance;
   color: var(--text-secondary);
 }
 

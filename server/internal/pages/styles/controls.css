@@ -85,8 +85,18 @@ input {
   scroll-margin-top: 40vh;
 }
 
+input:focus-visible {
+  outline-offset: -1px;
+}
+
 input[aria-invalid] {
   border-color: var(--danger);
+  outline-color: var(--danger);
+}
+
+::placeholder {
+  color: var(--text-secondary);
+  font-size: 0.8125rem;
 }
 
 .field-error {

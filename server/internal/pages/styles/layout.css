@@ -37,6 +37,8 @@
   --warning-container: #ffefd2;
   --danger: #b3261e;
   --danger-container: #fde8e6;
+  --screen-margin: 20px;
+  --slot-gap: 12px;
   --sky: #ffd9b8;
   --artwork: url(hero-day.svg);
 }
@@ -86,7 +88,7 @@ body {
 
 /* The scenery fills the bottom padding, so a title of any length stays on the sky. */
 header {
-  padding: 28px 20px 43%;
+  padding: 28px var(--screen-margin) 43%;
   background: var(--sky) var(--artwork) bottom / 100% auto no-repeat;
 }
 
@@ -103,7 +105,7 @@ h1 {
 
 main {
   margin-top: -24px;
-  padding: 20px 20px 0;
+  padding: 20px var(--screen-margin) 0;
   border-radius: 24px 24px 0 0;
   background: var(--background);
 }
@@ -139,6 +141,13 @@ ul {
 /* Keeps the row that a form returns to clear of the sticky banner. */
 :target {
   scroll-margin-top: 40vh;
+}
+
+@media (max-width: 22rem) {
+  :root {
+    --screen-margin: 12px;
+    --slot-gap: 8px;
+  }
 }
 
 @media (min-width: 36rem) {
