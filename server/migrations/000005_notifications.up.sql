@@ -27,6 +27,14 @@ create index notifications_user_id_index on notifications (user_id, kind, expire
 create trigger record_sync_change after insert or update or delete on notifications
 for each row execute function record_sync_change('notifications', 'user_id');
 
+-- Notices that a write has composed and its job has yet to store. Jobs can run out of order; these rows keep it.
+create table unpublished_notices (
+    user_id uuid not null references users on delete cascade,
+    sequence_number bigint generated always as identity,
+    message jsonb not null,
+    primary key (user_id, sequence_number)
+);
+
 -- The notifications that await delivery. An attempt changes only this row, and so needs no scope lock.
 create table notification_deliveries (
     notification_id uuid primary key references notifications on delete cascade,

@@ -19,7 +19,15 @@
         {{with .Highlight}}
         <div style="margin:16px 0;padding:16px;border-radius:12px;background:#D6EFEA;color:#08544B;font-size:30px;line-height:38px;font-weight:800;letter-spacing:6px;text-align:center">{{.}}</div>
         {{end}}
-        {{range split .Body "\n"}}{{.}}<br>{{end}}
+        {{range splitLines .Body}}
+        {{if .IsListItem}}
+        <div style="margin-top:8px;padding-left:14px;text-indent:-10px">{{.Text}}</div>
+        {{else if .IsListHeading}}
+        <h2 style="margin:20px 0 0;color:#08544B;font-size:15px">{{.Text}}</h2>
+        {{else}}
+        <div style="margin-top:8px">{{.Text}}</div>
+        {{end}}
+        {{end}}
       </td>
     </tr>
     <tr>

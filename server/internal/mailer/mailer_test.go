@@ -2,41 +2,18 @@ package mailer_test
 
 import (
 	"io"
-	"net"
 	"net/mail"
 	"strings"
 	"testing"
 
-	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 
 	"thirdrow/server/internal/mailer"
+	"thirdrow/server/test/testsmtp"
 )
 
-// inboxSession passes the data of each received message to a channel.
-type inboxSession struct{ messages chan<- string }
-
-func (inboxSession) Reset()                               {}
-func (inboxSession) Logout() error                        { return nil }
-func (inboxSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (inboxSession) Rcpt(string, *smtp.RcptOptions) error { return nil }
-
-func (session inboxSession) Data(reader io.Reader) error {
-	data, err := io.ReadAll(reader)
-	session.messages <- string(data)
-	return err
-}
-
 func sendThroughSMTP(t *testing.T, content mailer.Content) *mail.Message {
-	messages := make(chan string, 1)
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return inboxSession{messages}, nil }))
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	go func() { _ = server.Serve(listener) }()
-	defer server.Close()
-
-	smtpMailer, err := mailer.NewSMTPMailer("smtp://"+listener.Addr().String(), "Thirdrow <rides@example.com>")
-	require.NoError(t, err)
+	smtpMailer, messages := testsmtp.Start(t)
 	message, err := mailer.ComposeMessage("dana@example.com", content)
 	require.NoError(t, err)
 	require.NoError(t, smtpMailer.Send(t.Context(), message))

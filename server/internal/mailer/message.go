@@ -36,7 +36,25 @@ type Content struct {
 //go:embed layout.html
 var layoutHTML string
 
-var layout = template.Must(template.New("layout").Funcs(template.FuncMap{"split": strings.Split}).Parse(layoutHTML))
+var layout = template.Must(template.New("layout").Funcs(template.FuncMap{"splitLines": splitLines}).Parse(layoutHTML))
+
+type bodyLine struct {
+	Text          string
+	IsListItem    bool
+	IsListHeading bool
+}
+
+// splitLines treats a line that starts with a bullet as a list item, and the line before a list as its heading.
+func splitLines(body string) []bodyLine {
+	var lines []bodyLine
+	for index, text := range strings.Split(body, "\n") {
+		lines = append(lines, bodyLine{Text: text, IsListItem: strings.HasPrefix(text, "• ")})
+		if index > 0 {
+			lines[index-1].IsListHeading = lines[index].IsListItem && !lines[index-1].IsListItem
+		}
+	}
+	return lines
+}
 
 // ComposeMessage lays content out in Thirdrow's design.
 func ComposeMessage(to string, content Content) (Message, error) {

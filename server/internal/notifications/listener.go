@@ -40,57 +40,43 @@ func RecordClaimants(ctx context.Context, tx *writes.Tx) error {
 // EnqueueNotices is the last writes.Listener. It composes at most one notice for each person, while
 // the old values are still known, and leaves the users' rows to a job: the write locks no user.
 func EnqueueNotices(ctx context.Context, tx *writes.Tx) error {
-	job := publishArgs{Updates: map[uuid.UUID]*userUpdate{}}
+	box := newOutbox()
 	for _, userID := range tx.Changes.ReminderUserIDs {
-		update := job.getUpdate(userID)
+		update := box.getUpdate(userID)
 		update.ShouldReconcile, update.ShouldScan = true, true
 	}
-	if err := job.addPlanChanges(ctx, tx); err != nil {
+	if err := box.addScheduleChanges(ctx, tx); err != nil {
 		return err
 	}
 	for _, request := range tx.Changes.CoverageRequests {
-		if err := job.addCoverageRequest(ctx, tx, request); err != nil {
+		if err := box.addCoverageRequest(ctx, tx, request); err != nil {
 			return err
 		}
 	}
 	for _, member := range tx.Changes.JoinedMembers {
-		if err := job.addJoin(ctx, tx, member); err != nil {
+		if err := box.addJoin(ctx, tx, member); err != nil {
 			return err
 		}
 	}
-	if len(job.Updates) == 0 {
-		return nil
-	}
-	return tx.EnqueueJobs(ctx, job)
+	return box.enqueueJob(ctx, tx)
 }
 
-func (job publishArgs) getUpdate(userID uuid.UUID) *userUpdate {
-	if job.Updates[userID] == nil {
-		job.Updates[userID] = &userUpdate{}
-	}
-	return job.Updates[userID]
-}
-
-func (job publishArgs) setNotice(tx *writes.Tx, user store.User, notice *compose.Message) {
-	if notice != nil && user.ID != tx.ActorID && user.NotifyPrefs.IsEnabled(notice.Kind) && notice.ExpiresAt.After(tx.Now) {
-		update := job.getUpdate(user.ID)
-		update.NoticeID, update.Notice = uuid.New(), notice
-	}
-}
-
-func (job publishArgs) addPlanChanges(ctx context.Context, tx *writes.Tx) error {
+func (box *outbox) addScheduleChanges(ctx context.Context, tx *writes.Tx) error {
 	write, plans := describeWrite(tx)
-	if len(plans) == 0 {
+	if len(plans) == 0 && len(write.Duties) == 0 {
 		return nil
 	}
 	otherUserIDs := []uuid.UUID{tx.ActorID}
+	for _, duty := range write.Duties {
+		otherUserIDs = append(otherUserIDs, duty.UserID)
+	}
 	for _, request := range write.CoverageRequests {
 		otherUserIDs = append(otherUserIDs, request.FromUserID)
 	}
 	for _, claimantIDs := range write.ClaimantIDsByEventID {
 		for _, claimantID := range claimantIDs {
 			otherUserIDs = append(otherUserIDs, claimantID)
-			job.getUpdate(claimantID).ShouldReconcile = true
+			box.getUpdate(claimantID).ShouldReconcile = true
 		}
 	}
 	recipients, err := loadRecipients(ctx, tx, plans, otherUserIDs...)
@@ -98,12 +84,12 @@ func (job publishArgs) addPlanChanges(ctx context.Context, tx *writes.Tx) error 
 		return err
 	}
 	for userID, recipient := range recipients {
-		job.setNotice(tx, recipient.User, recipient.ComposeNotice(write))
+		box.setNotice(tx, recipient.User, recipient.ComposeNotice(write))
 		if slices.ContainsFunc(plans, recipient.HasDriveIn) {
-			job.getUpdate(userID).ShouldReconcile = true
+			box.getUpdate(userID).ShouldReconcile = true
 		}
 		if canAffectAlerts(recipient, plans, tx.Now) {
-			job.getUpdate(userID).ShouldScan = true
+			box.getUpdate(userID).ShouldScan = true
 		}
 	}
 	return nil
@@ -118,10 +104,13 @@ func describeWrite(tx *writes.Tx) (compose.Write, []*carpool.Plan) {
 	for _, member := range tx.Changes.FormerMembers {
 		write.FormerMemberIDs = append(write.FormerMemberIDs, member.UserID)
 	}
+	for _, duty := range tx.Changes.Duties {
+		write.Duties = append(write.Duties, compose.DutyChange(duty))
+	}
 	var plans []*carpool.Plan
 	for _, change := range tx.Changes.Plans {
 		versions := slices.DeleteFunc([]*carpool.Plan{change.Old, change.New}, func(plan *carpool.Plan) bool { return plan == nil })
-		if slices.ContainsFunc(versions, func(plan *carpool.Plan) bool { return plan.Event.EndAt.After(tx.Now) }) {
+		if slices.ContainsFunc(versions, func(plan *carpool.Plan) bool { return !compose.IsOver(plan.Event, tx.Now) }) {
 			write.Plans, plans = append(write.Plans, change), append(plans, versions...)
 		}
 	}
@@ -135,7 +124,7 @@ func canAffectAlerts(recipient compose.Recipient, plans []*carpool.Plan, now tim
 }
 
 // addCoverageRequest loads the plan itself, because a request for an open drive changes no plan.
-func (job publishArgs) addCoverageRequest(ctx context.Context, tx *writes.Tx, request store.CoverageRequest) error {
+func (box *outbox) addCoverageRequest(ctx context.Context, tx *writes.Tx, request store.CoverageRequest) error {
 	if request.State != store.CoverageStatePending {
 		return nil
 	}
@@ -152,13 +141,13 @@ func (job publishArgs) addCoverageRequest(ctx context.Context, tx *writes.Tx, re
 		return err
 	}
 	for _, userID := range request.TargetUserIds {
-		job.setNotice(tx, recipients[userID].User, recipients[userID].ComposeCoverageRequest(request, plans[0]))
+		box.setNotice(tx, recipients[userID].User, recipients[userID].ComposeCoverageRequest(request, plans[0]))
 	}
 	return nil
 }
 
-func (job publishArgs) addJoin(ctx context.Context, tx *writes.Tx, newMember store.Member) error {
-	job.getUpdate(newMember.UserID).ShouldScan = true
+func (box *outbox) addJoin(ctx context.Context, tx *writes.Tx, newMember store.Member) error {
+	box.getUpdate(newMember.UserID).ShouldScan = true
 	circle, err := tx.GetCircle(ctx, newMember.CircleID)
 	if err != nil {
 		return fmt.Errorf("get circle %s: %w", newMember.CircleID, err)
@@ -176,7 +165,7 @@ func (job publishArgs) addJoin(ctx context.Context, tx *writes.Tx, newMember sto
 		return err
 	}
 	for _, recipient := range recipients {
-		job.setNotice(tx, recipient.User, recipient.ComposeJoinNotice(newMember, circle))
+		box.setNotice(tx, recipient.User, recipient.ComposeJoinNotice(newMember, circle))
 	}
 	return nil
 }

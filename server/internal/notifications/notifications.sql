@@ -9,6 +9,13 @@ with inserted as (
 insert into notification_deliveries (notification_id, user_id, ref_id, priority, next_attempt_at)
 select inserted.id, inserted.user_id, inserted.ref_id, sqlc.arg(priority)::integer, inserted.send_at from inserted;
 
+-- name: InsertUnpublishedNotices :exec
+insert into unpublished_notices (user_id, message) select unnest(@user_ids::uuid[]), unnest(@messages::jsonb[]);
+
+-- name: DequeueUnpublishedNotices :many
+with deleted as (delete from unpublished_notices where user_id = $1 returning sequence_number, message)
+select deleted.message from deleted order by deleted.sequence_number;
+
 -- name: DeleteNotification :exec
 delete from notifications where id = $1;
 

@@ -2,6 +2,7 @@ package notifications
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"time"
@@ -25,8 +26,7 @@ func (publishArgs) Kind() string { return "publish_notifications" }
 
 // userUpdate is what a write means for one user.
 type userUpdate struct {
-	NoticeID        uuid.UUID
-	Notice          *compose.Message
+	HasNotice       bool
 	ShouldReconcile bool
 	ShouldScan      bool
 }
@@ -49,16 +49,39 @@ func applyUpdate(ctx context.Context, tx *writes.Tx, userID uuid.UUID, update *u
 		}
 	}
 	if update.ShouldScan {
-		params := store.RequestScansParams{UserID: userID, AlertDueAt: tx.Now.Add(alertDelay), OverviewDueAt: tx.Now}
-		if err := tx.RequestScans(ctx, params); err != nil {
+		if err := requestScans(ctx, tx, userID); err != nil {
 			return err
 		}
 	}
-	if update.Notice == nil {
-		return nil
+	if update.HasNotice {
+		return publishNotices(ctx, tx, userID)
 	}
-	if err := insertMessage(ctx, tx, userID, update.NoticeID, *update.Notice); err != nil {
-		return err
+	return nil
+}
+
+// requestScans also deletes an alert that still awaits delivery: the write can have made it false,
+// and the scan composes it again.
+func requestScans(ctx context.Context, tx *writes.Tx, userID uuid.UUID) error {
+	if err := tx.DeleteUnsentAlerts(ctx, userID); err != nil {
+		return fmt.Errorf("delete unsent alerts: %w", err)
+	}
+	return tx.RequestScans(ctx, store.RequestScansParams{UserID: userID, AlertDueAt: tx.Now.Add(alertDelay), OverviewDueAt: tx.Now})
+}
+
+// publishNotices stores the notices of all of the user's committed writes, oldest first.
+func publishNotices(ctx context.Context, tx *writes.Tx, userID uuid.UUID) error {
+	encodedNotices, err := tx.DequeueUnpublishedNotices(ctx, userID)
+	if err != nil {
+		return fmt.Errorf("dequeue notices: %w", err)
+	}
+	for _, encodedNotice := range encodedNotices {
+		var notice compose.Message
+		if err := json.Unmarshal(encodedNotice, &notice); err != nil {
+			return fmt.Errorf("decode notice: %w", err)
+		}
+		if err := insertMessage(ctx, tx, userID, uuid.New(), notice); err != nil {
+			return err
+		}
 	}
 	return tx.EnqueueJobs(ctx, deliverArgs{})
 }

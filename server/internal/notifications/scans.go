@@ -87,9 +87,10 @@ func scanForAlert(ctx context.Context, tx *writes.Tx, user store.User) (time.Tim
 		return time.Time{}, err
 	}
 	rides := recipient.ListOwnUnsettledRides(plans, tx.Now)
-	alertedKeys, err := reconcileTodaysAlerts(ctx, tx, user, rides)
+	midnight := compose.ResolveLocalHour(user, compose.GetLocalDate(user, tx.Now), 0)
+	alertedKeys, err := tx.ListAlertedRideKeys(ctx, store.ListAlertedRideKeysParams{UserID: user.ID, Since: midnight})
 	if err != nil {
-		return time.Time{}, err
+		return time.Time{}, fmt.Errorf("list alerted rides: %w", err)
 	}
 	rides = slices.DeleteFunc(rides, func(ride compose.Ride) bool { return slices.Contains(alertedKeys, ride.GetKey()) })
 
@@ -97,28 +98,6 @@ func scanForAlert(ctx context.Context, tx *writes.Tx, user store.User) (time.Tim
 		err = insertMessage(ctx, tx, user.ID, uuid.New(), *alert)
 	}
 	return recipient.GetNextAlertTime(rides, tx.Now), err
-}
-
-// reconcileTodaysAlerts deletes each unsent alert that names a ride which has since been settled, and
-// returns the keys of the rides in the user's other alerts of the day.
-func reconcileTodaysAlerts(ctx context.Context, tx *writes.Tx, user store.User, unsettledRides []compose.Ride) ([]string, error) {
-	midnight := compose.ResolveLocalHour(user, compose.GetLocalDate(user, tx.Now), 0)
-	alerts, err := tx.ListAlertsSince(ctx, store.ListAlertsSinceParams{UserID: user.ID, Since: midnight})
-	if err != nil {
-		return nil, fmt.Errorf("list alerts: %w", err)
-	}
-	isSettled := func(key string) bool {
-		return !slices.ContainsFunc(unsettledRides, func(ride compose.Ride) bool { return ride.GetKey() == key })
-	}
-	var alertedKeys []string
-	for _, alert := range alerts {
-		if alert.SentAt != nil || !slices.ContainsFunc(alert.RideKeys, isSettled) {
-			alertedKeys = append(alertedKeys, alert.RideKeys...)
-		} else if err := tx.DeleteNotification(ctx, alert.ID); err != nil {
-			return nil, fmt.Errorf("delete alert %s: %w", alert.ID, err)
-		}
-	}
-	return alertedKeys, nil
 }
 
 func scanForOverview(ctx context.Context, tx *writes.Tx, user store.User) (time.Time, error) {

@@ -23,8 +23,11 @@ where circle_id = any(array(select members.circle_id from members where user_id 
     and end_at > @ends_after and start_at < @starts_before and not cancelled
 order by start_at, id;
 
--- name: ListAlertsSince :many
-select * from notifications where user_id = @user_id and kind = 'needs_driver' and send_at >= @since;
+-- name: ListAlertedRideKeys :many
+select unnest(ride_keys)::text from notifications where user_id = @user_id and kind = 'needs_driver' and send_at >= @since;
+
+-- name: DeleteUnsentAlerts :exec
+delete from notifications where user_id = $1 and kind = 'needs_driver' and sent_at is null;
 
 -- name: ListOpenDuties :many
 select sqlc.embed(signup_slots), sqlc.embed(signup_sheets)

@@ -13,8 +13,13 @@ import (
 	"thirdrow/server/internal/store"
 )
 
-// lateDriveGrace is how long after a drive's time a request for cover still goes out: a kid can be waiting.
-const lateDriveGrace = time.Hour
+// lateDriveGrace is how long after a drive's time its notices still go out, because a kid can be waiting.
+const lateDriveGrace = 30 * time.Minute
+
+// IsOver reports whether a change to the event can no longer give any message.
+func IsOver(event store.Event, now time.Time) bool {
+	return !event.EndAt.Add(lateDriveGrace).After(now)
+}
 
 // driveChange is one car before and after a write. A car that did not exist, or no longer does, is
 // an open slot with no riders.
@@ -89,7 +94,7 @@ func isImminent(ride Ride, now time.Time) bool {
 func (r Recipient) describeDriverChange(kind store.NotificationKind, drive driveChange) fact {
 	ride, rideName := drive.ride, formatRideName(drive.ride)
 	f := fact{
-		kind: kind, event: ride.event, expiresAt: ride.getDeadline(),
+		kind: kind, subject: newEventSubject(ride.event), expiresAt: ride.getDeadline().Add(lateDriveGrace),
 		outdatesReminder:  r.isResponsibleFor(drive.oldSlot),
 		needsConfirmation: r.isResponsibleFor(drive.newSlot) && !drive.newSlot.IsConfirmed,
 	}
@@ -166,7 +171,7 @@ func (r Recipient) describeRiderChange(kind store.NotificationKind, drive driveC
 	riders := cmp.Or(r.formatKidNames(drive.newSlot.RiderKidIds), "no riders")
 	oldRiders := cmp.Or(r.formatKidNames(drive.oldSlot.RiderKidIds), "no riders")
 	return fact{
-		kind: kind, topic: topicRiders, event: ride.event, expiresAt: ride.getDeadline(),
+		kind: kind, topic: topicRiders, subject: newEventSubject(ride.event), expiresAt: ride.getDeadline(),
 		title: "Riders changed for " + formatRideName(ride),
 		text:  fmt.Sprintf("%s %s now has %s. Before, it had %s.", r.formatRide(ride), car, riders, oldRiders),
 	}

@@ -19,29 +19,31 @@ func isActive(plan *carpool.Plan) bool {
 func (r Recipient) listEventFacts(write Write, change carpool.Change) []fact {
 	event := change.GetEvent()
 	oldPlan, newPlan := cmp.Or(change.Old, change.New), cmp.Or(change.New, change.Old)
-	hadReminder := change.Old != nil && (r.HasDriveIn(oldPlan) || slices.Contains(write.ClaimantIDsByEventID[event.ID], r.User.ID))
-	if !hadReminder && !r.HasKidIn(oldPlan) && !r.HasKidIn(newPlan) {
+	hadDrive := change.Old != nil && r.HasDriveIn(oldPlan)
+	hadClaim := slices.Contains(write.ClaimantIDsByEventID[event.ID], r.User.ID)
+	if !hadDrive && !hadClaim && !r.HasKidIn(oldPlan) && !r.HasKidIn(newPlan) {
 		return nil
 	}
 
-	f := fact{kind: store.NotificationKindScheduleChanged, event: event, expiresAt: getLatest(oldPlan.Event.EndAt, event.EndAt)}
+	f := fact{kind: store.NotificationKindScheduleChanged, subject: newEventSubject(event), expiresAt: getLatest(oldPlan.Event.EndAt, event.EndAt)}
 	switch {
 	case !isActive(change.Old) && !isActive(change.New):
 		return nil
 	case change.Old == nil:
 		f.topic, f.title, f.text = topicAdded, "New event: "+event.Title, r.formatEvent(event)
 	case change.New == nil:
-		f.topic, f.title, f.outdatesReminder = topicCancelled, event.Title+" was removed", hadReminder
+		f.topic, f.title, f.outdatesReminder = topicCancelled, event.Title+" was removed", hadDrive
 		f.text = fmt.Sprintf("%s on %s was removed from the calendar.", event.Title, r.formatStart(event))
+		f.subject.target = store.NotificationTargetHub
 	case event.Cancelled:
-		f.topic, f.title, f.outdatesReminder = topicCancelled, oldPlan.Event.Title+" is cancelled", hadReminder
+		f.topic, f.title, f.outdatesReminder = topicCancelled, oldPlan.Event.Title+" is cancelled", hadDrive
 		f.text = fmt.Sprintf("%s on %s is cancelled.", oldPlan.Event.Title, r.formatStart(oldPlan.Event))
 	case oldPlan.Event.Cancelled:
-		f.topic, f.title = topicRestored, event.Title+" is back on"
-		f.text = r.formatEvent(event) + " It’s no longer cancelled."
+		f.topic, f.title, f.text = topicRestored, event.Title+" is back on", r.formatRestoration(newPlan)
+		f.needsConfirmation = r.hasUnconfirmedDriveIn(newPlan)
 	default:
 		f.topic, f.title, f.text = topicChanged, event.Title+" has changed", r.formatEdit(change)
-		f.outdatesReminder = hadReminder && hasMoved(change)
+		f.outdatesReminder = hadDrive && hasMoved(change)
 		f.needsConfirmation = r.hasUnconfirmedDriveIn(newPlan)
 	}
 	if f.text == "" {
@@ -63,6 +65,14 @@ func hasNewVenue(oldEvent, event store.Event) bool {
 
 func (r Recipient) hasUnconfirmedDriveIn(plan *carpool.Plan) bool {
 	return slices.ContainsFunc(plan.Slots, func(slot store.DriveSlot) bool { return r.isResponsibleFor(&slot) && !slot.IsConfirmed })
+}
+
+func (r Recipient) formatRestoration(plan *carpool.Plan) string {
+	sentences := []string{r.formatEvent(plan.Event), "It’s no longer cancelled."}
+	for _, drive := range r.listOwnDrives([]*carpool.Plan{plan}) {
+		sentences = append(sentences, fmt.Sprintf("%s for the %s.", r.formatLeaveBy(drive), directionLabels[drive.direction]))
+	}
+	return strings.Join(sentences, " ")
 }
 
 // formatEdit gives the old and the new value of what changed, or "" if none of it affects the recipient.

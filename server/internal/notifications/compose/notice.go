@@ -12,10 +12,7 @@ import (
 	"thirdrow/server/internal/store"
 )
 
-const (
-	maxNoticeLines     = 4
-	joinNoticeLifetime = 7 * 24 * time.Hour
-)
+const maxNoticeLines = 4
 
 // Write is what one action or job changed.
 type Write struct {
@@ -26,6 +23,7 @@ type Write struct {
 	Plans                []carpool.Change
 	CoverageRequests     []store.CoverageRequest
 	ClaimantIDsByEventID map[uuid.UUID][]uuid.UUID
+	Duties               []DutyChange
 	FormerMemberIDs      []uuid.UUID
 }
 
@@ -42,6 +40,7 @@ const (
 	topicReopened
 	topicDriver
 	topicRiders
+	topicDuty
 	topicAdded
 )
 
@@ -55,14 +54,26 @@ var summaryFormats = map[topic]string{
 	topicReopened:   "%d drives need a driver",
 	topicDriver:     "%d drives changed hands",
 	topicRiders:     "%d drives have different riders",
+	topicDuty:       "%d of your signups changed",
 	topicAdded:      "%d events added",
+}
+
+// subject is the event or sheet that a fact is about, and the screen that shows it.
+type subject struct {
+	id     uuid.UUID
+	title  string
+	target store.NotificationTarget
+}
+
+func newEventSubject(event store.Event) subject {
+	return subject{id: event.ID, title: event.Title, target: store.NotificationTargetEvent}
 }
 
 // fact is one change that concerns the recipient.
 type fact struct {
-	kind  store.NotificationKind
-	topic topic
-	event store.Event
+	kind    store.NotificationKind
+	topic   topic
+	subject subject
 	// title heads a notice that has no other fact. text is complete without it.
 	title     string
 	text      string
@@ -72,7 +83,7 @@ type fact struct {
 	needsConfirmation bool
 }
 
-// ComposeNotice returns the recipient's one message about the write's plans, or nil.
+// ComposeNotice returns the recipient's one message about the write's plans and duties, or nil.
 func (r Recipient) ComposeNotice(write Write) *Message {
 	facts := r.listFacts(write)
 	if len(facts) == 0 {
@@ -80,7 +91,7 @@ func (r Recipient) ComposeNotice(write Write) *Message {
 	}
 	notice := &Message{
 		Kind:       facts[0].kind,
-		RefID:      facts[0].event.ID,
+		RefID:      facts[0].subject.id,
 		Title:      facts[0].title,
 		Body:       facts[0].text,
 		TargetType: store.NotificationTargetHub,
@@ -93,9 +104,10 @@ func (r Recipient) ComposeNotice(write Write) *Message {
 	}
 	notice.Body = joinNonEmpty("\n", notice.Body, r.formatClosing(write, facts))
 
-	isAboutOneEvent := !slices.ContainsFunc(facts, func(f fact) bool { return f.event.ID != notice.RefID })
-	if isAboutOneEvent && r.canOpenEvent(write, notice.RefID) {
-		notice.TargetType, notice.TargetID = store.NotificationTargetEvent, &notice.RefID
+	hasOneSubject := !slices.ContainsFunc(facts, func(f fact) bool { return f.subject.id != notice.RefID })
+	isMember := !slices.Contains(write.FormerMemberIDs, r.User.ID)
+	if target := facts[0].subject.target; hasOneSubject && isMember && target != store.NotificationTargetHub {
+		notice.TargetType, notice.TargetID = target, &notice.RefID
 	}
 	return notice
 }
@@ -106,6 +118,7 @@ func (r Recipient) listFacts(write Write) []fact {
 		facts = append(facts, r.listEventFacts(write, change)...)
 		facts = append(facts, r.listDriveFacts(write, change)...)
 	}
+	facts = r.addDutyFacts(facts, write.Duties)
 	facts = slices.DeleteFunc(facts, func(f fact) bool {
 		return !r.User.NotifyPrefs.IsEnabled(f.kind) || !f.expiresAt.After(write.Now)
 	})
@@ -115,22 +128,16 @@ func (r Recipient) listFacts(write Write) []fact {
 	return facts
 }
 
-func (r Recipient) canOpenEvent(write Write, eventID uuid.UUID) bool {
-	return !slices.Contains(write.FormerMemberIDs, r.User.ID) && slices.ContainsFunc(write.Plans, func(change carpool.Change) bool {
-		return change.New != nil && change.New.Event.ID == eventID
-	})
-}
-
 func formatSummaryTitle(facts []fact) string {
 	format := summaryFormats[facts[0].topic]
 	if slices.ContainsFunc(facts, func(f fact) bool { return f.topic != facts[0].topic }) {
 		format = "%d changes to your schedule"
 	}
 	title := fmt.Sprintf(format, len(facts))
-	if slices.ContainsFunc(facts, func(f fact) bool { return f.event.Title != facts[0].event.Title }) {
+	if slices.ContainsFunc(facts, func(f fact) bool { return f.subject.title != facts[0].subject.title }) {
 		return title
 	}
-	return facts[0].event.Title + ": " + title
+	return facts[0].subject.title + ": " + title
 }
 
 // formatClosing says who made the change, and what the recipient should do about it.
@@ -146,38 +153,4 @@ func (r Recipient) formatClosing(write Write, facts []fact) string {
 		sentences = append(sentences, "Open Thirdrow to confirm who’s driving.")
 	}
 	return joinNonEmpty(" ", sentences...)
-}
-
-// ComposeCoverageRequest asks the recipient to take a drive of plan.
-func (r Recipient) ComposeCoverageRequest(request store.CoverageRequest, plan *carpool.Plan) *Message {
-	ride := newRide(plan.Event, plan.FindSlot(request.DriveSlotID))
-	var note string
-	if request.Note != "" {
-		note = "“" + request.Note + "”"
-	}
-	return &Message{
-		Kind:       store.NotificationKindCoverageRequested,
-		RefID:      request.ID,
-		Title:      fmt.Sprintf("%s needs cover for %s", r.getName(request.FromUserID), formatRideName(ride)),
-		Body:       joinNonEmpty("\n", r.formatRide(ride), note, "Can you drive? Open Thirdrow to answer."),
-		TargetType: store.NotificationTargetEvent,
-		TargetID:   &plan.Event.ID,
-		SendAt:     request.CreatedAt,
-		ExpiresAt:  ride.getDeadline().Add(lateDriveGrace),
-	}
-}
-
-// ComposeJoinNotice tells the recipient of a new member.
-func (r Recipient) ComposeJoinNotice(member store.Member, circle store.Circle) *Message {
-	name := r.getName(member.UserID)
-	return &Message{
-		Kind:       store.NotificationKindMemberJoined,
-		RefID:      member.ID,
-		Title:      name + " joined " + circle.Name,
-		Body:       name + " used the invite code, and can now see the circle’s kids and schedule and take drives.",
-		TargetType: store.NotificationTargetCircle,
-		TargetID:   &circle.ID,
-		SendAt:     member.JoinedAt,
-		ExpiresAt:  member.JoinedAt.Add(joinNoticeLifetime),
-	}
 }

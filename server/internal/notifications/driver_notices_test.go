@@ -1,0 +1,127 @@
+package notifications_test
+
+import (
+	"fmt"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"thirdrow/server/internal/store"
+	"thirdrow/server/test/testserver"
+)
+
+func TestAssignmentAsksTheNewDriver(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+
+	f.Guardian.AssignSlot(f.ToSlotID, JSON{"userId": f.Member.UserID}).RequireSuccess()
+
+	notice := requireOne(t, f.Member.ListPushItems("driver_changed"))
+	require.Equal(t, "Can you drive Soccer practice drop-off?", notice.Title)
+	require.Equal(t, "Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM. You’ve been asked to drive. Leave by 4:25 PM (a guess).\n"+
+		"Dana made this change. Open Thirdrow to confirm who’s driving.", notice.Body)
+}
+
+func TestReplacementTellsTheOldDriverToIgnoreTheReminder(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
+
+	f.Guardian.AssignSlot(f.ToSlotID, JSON{"userId": f.Guardian.UserID, "expectedDriverId": f.Member.UserID}).RequireSuccess()
+
+	require.Equal(t, "Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM. Dana is driving instead of you.\n"+
+		"Dana made this change. Please ignore any earlier reminder.", requireOne(t, listNotices(f.Member)).Body)
+}
+
+func TestGuardianHearsOfDriverChangesWithin48Hours(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+
+	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
+	releaseSlot(f.Member, f.ToSlotID)
+
+	expectedTitles := []string{"Sam is driving Soccer practice drop-off", "Soccer practice drop-off needs a driver"}
+	require.Equal(t, expectedTitles, listTitles(listNotices(f.Guardian)))
+}
+
+func TestGuardianDoesNotHearOfALaterDriverChange(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+
+	f.Member.TakeSlot(getDropOffID(f.Member, createPractice(f, "2027-03-12 17:00", nil))).RequireSuccess()
+
+	require.Empty(t, listNotices(f.Guardian))
+}
+
+func TestGuardianHearsOfALaterDriveWhoseDriverDeletedTheirAccount(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+	f.Member.TakeSlot(getDropOffID(f.Member, createPractice(f, "2027-03-12 17:00", nil))).RequireSuccess()
+
+	f.Member.Delete("/me").RequireSuccess()
+
+	require.Contains(t, requireOne(t, listNotices(f.Guardian)).Body, "Fri, Mar 12 at 5:00 PM. Sam was driving, and now nobody is.")
+}
+
+func TestGuardianHearsOfAPickUpReleasedJustAfterTheEventEnded(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+	f.Member.TakeSlot(f.FromSlotID).RequireSuccess()
+	f.DeliverNotificationsAt("2027-03-09 18:35")
+
+	releaseSlot(f.Member, f.FromSlotID)
+
+	require.Contains(t, listTitles(listNotices(f.Guardian)), "Soccer practice pick-up needs a driver")
+}
+
+func TestDriverHearsOfAChangeOfRiders(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
+
+	unseatKid(f, f.Guardian)
+
+	require.Contains(t, requireOne(t, listNotices(f.Member)).Body, "Your car now has no riders. Before, it had Maya.")
+}
+
+func TestCoverageRequestReachesOnlyThoseAsked(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+
+	askForCover(f.Guardian, f.ToSlotID, JSON{"note": "Stuck at work", "targetUserIds": []uuid.UUID{f.Member.UserID}})
+
+	notice := requireOne(t, f.Member.ListPushItems("coverage_requested"))
+	require.Equal(t, "Dana needs cover for Soccer practice drop-off", notice.Title)
+	require.Contains(t, notice.Body, "“Stuck at work”")
+	require.Empty(t, listNotices(f.Organizer))
+}
+
+func TestAcceptedCoverageGivesRequesterAndGuardianOneMessageEach(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+	slotID := getDropOffID(f.Member, createPractice(f, "2027-03-12 17:00", nil))
+	f.Member.TakeSlot(slotID).RequireSuccess()
+
+	acceptCover(f.Organizer, askForCover(f.Member, slotID, JSON{"targetUserIds": []uuid.UUID{f.Organizer.UserID}}))
+
+	for _, client := range []*testserver.Client{f.Member, f.Guardian} {
+		notice := requireOne(t, listNotices(client))
+		require.Equal(t, store.NotificationKindCoverageAccepted, notice.Kind)
+		require.Equal(t, "Olga is covering Soccer practice drop-off", notice.Title)
+	}
+}
+
+func TestTakeRunsNoMoreQueriesInALargerCircle(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	smallCount := f.CountQueries(func() { f.Member.TakeSlot(f.ToSlotID).RequireSuccess() })
+	for index := range 5 {
+		f.SignUpMember(fmt.Sprint("Parent ", index)).CreateKid(f.CircleID, "Kid")
+	}
+
+	largeCount := f.CountQueries(func() { f.Member.TakeSlot(f.FromSlotID).RequireSuccess() })
+
+	// River omits its NOTIFY statement shortly after another one.
+	require.InDelta(t, smallCount, largeCount, 1)
+}

@@ -1,0 +1,92 @@
+package notifications_test
+
+import (
+	"fmt"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"thirdrow/server/api"
+	"thirdrow/server/dev/fakes"
+	"thirdrow/server/test/testserver"
+)
+
+type JSON = testserver.JSON
+
+// startCircle works jobs for the usual circle. It is Monday, March 8, at 09:00, and Maya's practice
+// is on Tuesday from 17:00 to 18:30.
+func startCircle(t *testing.T, options ...testserver.Option) testserver.Circle {
+	t.Helper()
+	f := testserver.StartWithCircle(t, options...)
+	f.StartJobs()
+	return f
+}
+
+func buildTimes(localStart string) JSON {
+	start := testserver.ParseLocalTime(localStart)
+	return JSON{"start": start, "end": start.Add(90 * time.Minute)}
+}
+
+// createPractice has Dana add an event for Maya.
+func createPractice(f testserver.Circle, localStart string, overrides JSON) uuid.UUID {
+	fields := testserver.MergeJSON(buildTimes(localStart), JSON{"kidIds": []uuid.UUID{f.KidID}})
+	return f.Guardian.CreateEvent(f.CircleID, testserver.MergeJSON(fields, overrides))
+}
+
+func updateEvent(client *testserver.Client, eventID uuid.UUID, fields JSON) {
+	client.Patch("/events/"+eventID.String(), fields).RequireSuccess()
+}
+
+func getDropOffID(client *testserver.Client, eventID uuid.UUID) uuid.UUID {
+	return client.SyncRows().ListSlots(eventID, api.DirectionTo)[0].ID
+}
+
+func releaseSlot(driver *testserver.Client, slotID uuid.UUID) {
+	driver.AssignSlot(slotID, JSON{"expectedDriverId": driver.UserID}).RequireSuccess()
+}
+
+func askForCover(client *testserver.Client, slotID uuid.UUID, fields JSON) uuid.UUID {
+	return client.CreateRow(fmt.Sprintf("/drive-slots/%s/coverage", slotID), fields)
+}
+
+func acceptCover(client *testserver.Client, requestID uuid.UUID) {
+	client.Post(fmt.Sprintf("/coverage/%s/accept", requestID), JSON{}).RequireSuccess()
+}
+
+func unseatKid(f testserver.Circle, client *testserver.Client) {
+	client.Put(fmt.Sprintf("/events/%s/directions/to/rides/%s", f.EventID, f.KidID), JSON{"driveSlotId": nil}).RequireSuccess()
+}
+
+// listNotices returns the delivered messages about changes to plans.
+func listNotices(client *testserver.Client) []fakes.PushItem {
+	return client.ListPushItems("schedule_changed", "driver_changed", "coverage_requested", "coverage_accepted")
+}
+
+func listTitles(items []fakes.PushItem) []string {
+	var titles []string
+	for _, item := range items {
+		titles = append(titles, item.Title)
+	}
+	return titles
+}
+
+func listSendTimes(items []fakes.PushItem) []string {
+	var sendTimes []string
+	for _, item := range items {
+		sendTimes = append(sendTimes, testserver.FormatLocalTime(item.SendAt))
+	}
+	return sendTimes
+}
+
+func requireOne[Item any](t *testing.T, items []Item) Item {
+	t.Helper()
+	require.Len(t, items, 1)
+	return items[0]
+}
+
+func getDriveReminder(t *testing.T, client *testserver.Client) api.Notification {
+	t.Helper()
+	return requireOne(t, client.ListNotifications("drive_reminder"))
+}

@@ -1,0 +1,115 @@
+package notifications_test
+
+import (
+	"github.com/stretchr/testify/require"
+	"testing"
+
+	"thirdrow/server/test/testserver"
+)
+
+// startWithReminder gives Sam the drop-off, whose reminder is due on Tuesday at 15:25.
+func startWithReminder(t *testing.T, options ...testserver.Option) testserver.Circle {
+	t.Helper()
+	f := startCircle(t, options...)
+	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
+	f.WaitForJobs()
+	return f
+}
+
+func TestMovedEventMovesTheReminderAndIncrementsItsVersion(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+
+	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-09 18:00"))
+
+	reminder := getDriveReminder(t, f.Member)
+	require.Equal(t, "2027-03-09 16:25", testserver.FormatLocalTime(reminder.SendAt))
+	require.Equal(t, 2, reminder.Version)
+}
+
+func TestNewLeadBufferMovesTheReminder(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+
+	f.Member.Patch("/me", JSON{"leadBufferMin": 30}).RequireSuccess()
+
+	require.Equal(t, "2027-03-09 15:10", testserver.FormatLocalTime(getDriveReminder(t, f.Member).SendAt))
+}
+
+func TestNewHomeMovesTheReminder(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+	updateEvent(f.Guardian, f.EventID, JSON{"locationText": "Lincoln Park", "lat": 41.92, "lng": -87.63})
+
+	f.Member.Patch("/me", JSON{"homeLat": 41.93, "homeLng": -87.63}).RequireSuccess()
+
+	require.Equal(t, "2027-03-09 15:35", testserver.FormatLocalTime(getDriveReminder(t, f.Member).SendAt))
+}
+
+func TestUnrelatedWriteKeepsTheReminderVersion(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+
+	f.Guardian.TakeSlot(f.FromSlotID).RequireSuccess()
+
+	require.Equal(t, 1, getDriveReminder(t, f.Member).Version)
+}
+
+func TestReassignmentMovesTheReminderToTheNewDriver(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+
+	f.Guardian.AssignSlot(f.ToSlotID, JSON{"userId": f.Organizer.UserID, "expectedDriverId": f.Member.UserID}).RequireSuccess()
+
+	require.Empty(t, f.Member.ListNotifications("drive_reminder"))
+	require.Equal(t, f.ToSlotID, getDriveReminder(t, f.Organizer).RefID)
+}
+
+func TestDeletedEventDeletesTheReminder(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+
+	f.Guardian.Delete("/events/" + f.EventID.String()).RequireSuccess()
+
+	require.Empty(t, f.Member.ListNotifications("drive_reminder"))
+}
+
+func TestLeavingTheCircleDeletesTheReminder(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+
+	f.Member.RemoveMember(f.CircleID, f.Member).RequireSuccess()
+
+	require.Empty(t, f.Member.ListNotifications("drive_reminder"))
+}
+
+func TestDisabledKindDeletesTheReminder(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+
+	f.Member.Patch("/me", JSON{"notifyPrefs": JSON{"drive_reminder": false}}).RequireSuccess()
+
+	require.Empty(t, f.Member.ListNotifications("drive_reminder"))
+}
+
+func TestSentReminderIsNotRepeatedByReconciliation(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+	f.DeliverNotificationsAt("2027-03-09 15:30")
+
+	updateEvent(f.Guardian, f.EventID, JSON{"title": "Scrimmage"})
+	f.DeliverNotificationsAt("2027-03-09 15:40")
+
+	require.Equal(t, []string{"2027-03-09 15:25"}, listSendTimes(f.Member.ListPushItems("drive_reminder")))
+}
+
+func TestSentReminderIsSentAgainForANewDeparture(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+	f.DeliverNotificationsAt("2027-03-09 15:30")
+
+	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-09 19:00"))
+	f.DeliverNotificationsAt("2027-03-09 17:25")
+
+	require.Equal(t, []string{"2027-03-09 15:25", "2027-03-09 17:25"}, listSendTimes(f.Member.ListPushItems("drive_reminder")))
+}
