@@ -6,6 +6,12 @@ export function isGuardianOfAny(rows: RowView, kidIds: readonly string[], userId
   return kidIds.some((kidId) => rows.getRow('kids', kidId)?.guardianUserIds.includes(userId));
 }
 
+/** Returns the event's own kids, and those who only ride to or from it. */
+export function listAttendingKidIds(rows: RowView, event: Event): string[] {
+  const riderKidIds = listEventDriveSlots(rows, event).flatMap((slot) => slot.riderKidIds);
+  return [...new Set([...event.kidIds, ...riderKidIds])];
+}
+
 export function isDrivingForEvent(rows: RowView, event: Event, userId: string): boolean {
   return listEventDriveSlots(rows, event).some((slot) => slot.driverUserId === userId);
 }
@@ -20,7 +26,7 @@ export function hasClaimForEvent(rows: RowView, event: Event, userId: string): b
 /** An event that is not "mine" is look-ahead: it is shown, and causes no notification. */
 export function isMyEvent(rows: RowView, event: Event, userId: string): boolean {
   return (
-    isGuardianOfAny(rows, event.kidIds, userId) ||
+    isGuardianOfAny(rows, listAttendingKidIds(rows, event), userId) ||
     isDrivingForEvent(rows, event, userId) ||
     hasClaimForEvent(rows, event, userId)
   );

@@ -1,4 +1,4 @@
-import type { EntityType, Event, Row } from '../services/api/types';
+import type { DriveSlot, EntityType, Event, Row } from '../services/api/types';
 
 /** The fields of a row that hold a string or null, such as `eventId`, `state` and `date`. */
 export type IndexedField<Type extends EntityType> = {
@@ -38,4 +38,7 @@ export interface RowView {
    * ordered by start and then id. Events outside the range add nothing to the cost.
    */
   listEventsInRange(from: Date, to: Date): Event[];
+
+  /** Returns a new, unordered array of the slots assigned to `userId` that they have not confirmed. */
+  listUnconfirmedDriveSlots(userId: string): DriveSlot[];
 }

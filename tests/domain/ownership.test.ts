@@ -32,6 +32,10 @@ test('an event is "mine" for a guardian, a driver and a claimant only', () => {
   ]);
 });
 
+test('an event to which my kid only rides is "mine"', () => {
+  expect(isMyEvent(rows, { ...event, kidIds: [] }, 'guardian')).toBe(true);
+});
+
 test('the organizer, the creator and a guardian can edit an event', () => {
   expect(USER_IDS.filter((userId) => canEditEventOrFeed(rows, event, userId))).toEqual([
     'organizer',

@@ -1,8 +1,14 @@
 import type { IndexedField, RowView } from '../../domain/row-view';
-import type { EntityType, Event, Row } from '../../services/api/types';
+import type { DriveSlot, EntityType, Event, Row } from '../../services/api/types';
 import { isEqualJson } from '../is-equal-json';
 import type { ConfirmedRows } from './confirmed-rows';
 import { listEventsNearRange, selectEventsInRange } from './event-time-index';
+import type { IndexDefinition } from './row-table';
+
+const UNCONFIRMED_DRIVER_INDEX: IndexDefinition<'driveSlots'> = {
+  name: 'unconfirmedDriver',
+  getKey: (slot) => (slot.state === 'assigned' && !slot.isConfirmed ? slot.driverUserId : null),
+};
 
 /** What an optimistic reducer reads and writes. No write changes a row object in place. */
 export interface RowDraft extends RowView {
@@ -39,9 +45,11 @@ export class RowOverlay implements RowDraft {
     field: IndexedField<Type>,
     value: string,
   ): Row<Type>[] {
-    const getKey = (row: Row<Type>): unknown => row[field];
-    const rows = this.confirmedRows.getTable(entityType).listRowsByIndex({ name: field, getKey }, value);
-    return this.mergeOverrides(entityType, rows).filter((row) => getKey(row) === value);
+    return this.listRowsByIndex(entityType, { name: field, getKey: (row) => row[field] }, value);
+  }
+
+  listUnconfirmedDriveSlots(userId: string): DriveSlot[] {
+    return this.listRowsByIndex('driveSlots', UNCONFIRMED_DRIVER_INDEX, userId);
   }
 
   listEventsInRange(from: Date, to: Date): Event[] {
@@ -70,6 +78,15 @@ export class RowOverlay implements RowDraft {
         if (isEqualJson(row, previousRow)) overrides.set(id, previousRow);
       }
     }
+  }
+
+  private listRowsByIndex<Type extends EntityType>(
+    entityType: Type,
+    index: IndexDefinition<Type>,
+    key: string,
+  ): Row<Type>[] {
+    const rows = this.confirmedRows.getTable(entityType).listRowsByIndex(index, key);
+    return this.mergeOverrides(entityType, rows).filter((row) => index.getKey(row) === key);
   }
 
   private getOverrides<Type extends EntityType>(entityType: Type): Overrides<Type> {
