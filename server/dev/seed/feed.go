@@ -27,14 +27,10 @@ func (c circle) seedFeed(sampleFeedURL string) {
 	c.dana.createRow(c.path+"/feeds", object{"url": sampleFeedURL, "kidIds": []string{c.maya, c.zoe}, "color": "#2F6FDE"})
 }
 
-// BuildSampleFeed returns a soccer season: Saturday games after seasonStart, and a weekly practice.
+// BuildSampleFeed returns a soccer season: Saturday games from seasonStart on, and a weekly practice.
 // seasonStart is a date at midnight UTC.
 func BuildSampleFeed(seasonStart time.Time) string {
-	firstSaturday := seasonStart.AddDate(0, 0, 1)
-	for firstSaturday.Weekday() != time.Saturday {
-		firstSaturday = firstSaturday.AddDate(0, 0, 1)
-	}
-
+	firstSaturday := seasonStart.AddDate(0, 0, int(time.Saturday-seasonStart.Weekday()))
 	lines := []string{"BEGIN:VCALENDAR", "VERSION:2.0", "PRODID:-//Thirdrow//Sample feed//EN", "X-WR-CALNAME:Otters U10"}
 	for index := range sampleGameCount {
 		lines = append(lines, buildSampleGame(index, firstSaturday.AddDate(0, 0, 7*index)))
