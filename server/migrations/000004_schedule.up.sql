@@ -99,6 +99,7 @@ create table drive_slots (
     depart_at timestamptz not null,
     travel_minutes integer not null,
     is_travel_fallback boolean not null,
+    declined_driver_ids uuid[], -- Drivers who answered "I can't". A rotation skips them.
     check (cardinality(rider_kid_ids) <= seats),
     check (num_nonnulls(driver_user_id, stand_in_driver_id) = case when state = 'open' then 0 else 1 end)
 );

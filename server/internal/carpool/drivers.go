@@ -60,6 +60,7 @@ func RecordAnswer(slot *store.DriveSlot, isAccepted bool) {
 	if isAccepted {
 		slot.IsConfirmed = true
 	} else {
+		slot.DeclinedDriverIds = ids.Merge(slot.DeclinedDriverIds, GetDriverID(slot))
 		ReopenSlot(slot)
 	}
 }
@@ -74,13 +75,17 @@ func ReopenSlot(slot *store.DriveSlot) {
 	slot.RotationID = nil
 }
 
-// unconfirmMovedDrives asks every driver but the actor to agree to a drive that moved.
+// unconfirmMovedDrives asks every driver but the actor to agree to a drive that moved, and clears
+// the refusals of its old time and venue.
 func unconfirmMovedDrives(oldEvent store.Event, plan *Plan, actorID uuid.UUID) {
 	hasNewDate := !GetLocalDate(oldEvent).Equal(GetLocalDate(plan.Event))
 	hasNewVenue := !strings.EqualFold(oldEvent.LocationText, plan.Event.LocationText)
 	for _, slot := range plan.ListSlots(Directions...) {
 		shift := GetVenueTime(slot.Direction, plan.Event).Sub(GetVenueTime(slot.Direction, oldEvent)).Abs()
 		hasMoved := hasNewDate || hasNewVenue || shift >= reconfirmationShift
+		if hasMoved {
+			slot.DeclinedDriverIds = nil
+		}
 		if hasMoved && !ids.IsEqual(slot.DriverUserID, actorID) {
 			slot.IsConfirmed = false
 		}

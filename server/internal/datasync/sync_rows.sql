@@ -31,7 +31,10 @@ select
 from events where id = any(@ids::uuid[]);
 
 -- name: ListDriveSlotRows :many
-select * from drive_slots where id = any(@ids::uuid[]);
+select
+    id, circle_id, event_id, direction, position, seats, rider_kid_ids, state, driver_user_id, stand_in_driver_id,
+    assigned_by_user_id, is_confirmed, rotation_id, depart_at, travel_minutes, is_travel_fallback
+from drive_slots where id = any(@ids::uuid[]);
 
 -- name: ListCoverageRequestRows :many
 select * from coverage_requests where id = any(@ids::uuid[]);

@@ -1,9 +1,12 @@
 package rotations_test
 
 import (
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/require"
+
+	"thirdrow/server/api"
 )
 
 func TestOnlyCreatorsDrivesStartConfirmed(t *testing.T) {
@@ -13,6 +16,18 @@ func TestOnlyCreatorsDrivesStartConfirmed(t *testing.T) {
 	f.createRotation(buildDrivers(f.dana, f.sam))
 
 	require.Equal(t, []bool{true, false, true, false}, f.listConfirmations())
+}
+
+func TestDriverGetsOneMessageForWholeRotation(t *testing.T) {
+	t.Parallel()
+	f := startWithSchoolRun(t, "2027-04-09")
+	f.createRotation(buildDrivers(f.dana, f.sam))
+
+	f.StartJobs()
+	f.WaitForJobs()
+
+	messages := slices.DeleteFunc(f.sam.SyncRows().Notifications, func(row api.Notification) bool { return row.Kind != api.NotificationKindDriverChanged })
+	require.Len(t, messages, 1)
 }
 
 func TestConfirmCoversAllOfCallersDrivesAndNoOthers(t *testing.T) {

@@ -23,9 +23,9 @@ type rotationFixture struct {
 	source JSON
 }
 
-func startWithMembers(t testing.TB, options ...testserver.Option) rotationFixture {
+func startWithMembers(t testing.TB) rotationFixture {
 	t.Helper()
-	f := rotationFixture{Server: testserver.Start(t, options...), rotationID: uuid.New()}
+	f := rotationFixture{Server: testserver.Start(t), rotationID: uuid.New()}
 	f.olga = f.SignUp("Olga")
 	f.circleID = f.olga.CreateCircle("Northside")
 	f.dana, f.sam = f.signUpMember("Dana"), f.signUpMember("Sam")
@@ -91,6 +91,11 @@ func (f rotationFixture) rebalanceRotation(fields JSON) api.RotationPlan {
 
 func (f rotationFixture) extendSeries(until string) {
 	f.dana.Patch(f.getFirstEventPath()+"?applyTo=future", JSON{"recurrenceRule": buildRule(until)}).RequireSuccess()
+}
+
+func (f rotationFixture) declineFirstDrive(driver *testserver.Client) {
+	answer := JSON{"isAccepted": false, "expectedDriverId": driver.UserID}
+	driver.Post(fmt.Sprintf("/drive-slots/%s/answer", f.listSlots()[0].ID), answer).RequireSuccess()
 }
 
 func decodePlan(response testserver.Response) (plan api.RotationPlan) {

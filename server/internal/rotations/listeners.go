@@ -3,6 +3,7 @@ package rotations
 import (
 	"cmp"
 	"context"
+	"errors"
 	"slices"
 	"time"
 
@@ -16,7 +17,7 @@ import (
 )
 
 // AssignNewDrives is the writes.Listener that shares the drives which a write added to a rotation's
-// series or feed. It changes no other drive, so one that its driver declined stays open.
+// series or feed. It changes no other drive.
 func AssignNewDrives(ctx context.Context, tx *writes.Tx) error {
 	var sourceIDs []uuid.UUID
 	isNewBySlotID := map[uuid.UUID]bool{}
@@ -40,7 +41,9 @@ func AssignNewDrives(ctx context.Context, tx *writes.Tx) error {
 	}
 	selection := driveSelection{from: tx.Now, isSelected: func(slot *store.DriveSlot) bool { return isNewBySlotID[slot.ID] }}
 	for _, rotation := range rotations {
-		if _, err := applyPlan(ctx, tx, rotation, selection, rotation.CreatedByUserID); err != nil {
+		_, err := applyPlan(ctx, tx, rotation, selection, rotation.CreatedByUserID)
+		// Over the limit, the drives stay open: the import that added them must still succeed.
+		if err != nil && !errors.Is(err, errTooManyDrives) {
 			return err
 		}
 	}

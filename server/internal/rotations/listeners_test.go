@@ -1,7 +1,6 @@
 package rotations_test
 
 import (
-	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -24,8 +23,7 @@ func TestDeclinedDriveStaysOpenWhenEventsAreAdded(t *testing.T) {
 	t.Parallel()
 	f := startWithSchoolRun(t, "2027-03-15")
 	f.createRotation(buildDrivers(f.sam))
-	answer := JSON{"isAccepted": false, "expectedDriverId": f.sam.UserID}
-	f.sam.Post(fmt.Sprintf("/drive-slots/%s/answer", f.listSlots()[0].ID), answer).RequireSuccess()
+	f.declineFirstDrive(f.sam)
 
 	f.extendSeries("2027-03-16")
 

@@ -2,12 +2,14 @@ package rotations
 
 import (
 	"context"
+	"fmt"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
 
 	"thirdrow/server/api"
+	"thirdrow/server/internal/apperror"
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/ids"
 	"thirdrow/server/internal/rotations/planner"
@@ -16,8 +18,14 @@ import (
 	"thirdrow/server/internal/writes"
 )
 
-// overlapMargin bounds how far apart two events can be while their drives still overlap.
-const overlapMargin = 48 * time.Hour
+const (
+	// overlapMargin bounds how far apart two events can be while their drives still overlap.
+	overlapMargin = 48 * time.Hour
+	// maxDrivesPerPlan bounds the time under the circle's lock, because balancing is quadratic at worst.
+	maxDrivesPerPlan = 4000
+)
+
+var errTooManyDrives = apperror.NewLimitExceeded("This schedule has too many drives to share. The limit is 4,000.")
 
 // driveSelection says which of a source's drives to plan.
 type driveSelection struct {
@@ -55,6 +63,9 @@ func computePlan(ctx context.Context, tx *writes.Tx, rotation store.Rotation, se
 	}
 	if err := input.loadSourceDrives(ctx, tx, rotation, selection); err != nil {
 		return api.RotationPlan{}, err
+	}
+	if len(input.drives) > maxDrivesPerPlan {
+		return api.RotationPlan{}, fmt.Errorf("plan rotation: driveCount=%d: %w", len(input.drives), errTooManyDrives)
 	}
 	if err := input.loadFixedDrives(ctx, tx, rotation.CircleID); err != nil {
 		return api.RotationPlan{}, err
@@ -136,8 +147,11 @@ func (input *planInput) buildPlannerDrives() []planner.Drive {
 			Weekday:        timezone.GetISOWeekday(timezone.ToLocal(d.getVenueTime(), d.event.TimeZone)),
 			PreviousDriver: findDriverIndex(input.drivers, carpool.GetDriverID(d.slot)),
 		}
-		for _, driverID := range driverIDs {
+		for driverIndex, driverID := range driverIDs {
 			drives[index].Trips = append(drives[index].Trips, d.getTrip(input.usersByID[driverID]))
+			if slices.Contains(d.slot.DeclinedDriverIds, driverID) {
+				drives[index].ExcludedDrivers = append(drives[index].ExcludedDrivers, driverIndex)
+			}
 		}
 	}
 	return drives

@@ -86,6 +86,29 @@ func TestRebalanceKeepsHandMadeAssignment(t *testing.T) {
 	require.Equal(t, "SOSS", f.describeDrivers())
 }
 
+func TestRebalanceGivesDeclinedDriveToAnotherDriver(t *testing.T) {
+	t.Parallel()
+	f := startWithSchoolRun(t, "2027-03-15")
+	f.createRotation(buildDrivers(f.sam, f.dana))
+	f.declineFirstDrive(f.sam)
+
+	f.rebalanceRotation(JSON{})
+
+	require.Equal(t, "DS", f.describeDrivers())
+}
+
+func TestDeclinedDriveCanReturnToDriverAfterItMoves(t *testing.T) {
+	t.Parallel()
+	f := startWithSchoolRun(t, "2027-03-15")
+	f.createRotation(buildDrivers(f.sam))
+	f.declineFirstDrive(f.sam)
+	f.dana.Patch(f.getFirstEventPath(), buildTimes("2027-03-15 10:00", "2027-03-15 15:00")).RequireSuccess()
+
+	f.rebalanceRotation(JSON{})
+
+	require.Equal(t, "SS", f.describeDrivers())
+}
+
 func TestRebalanceKeepsDrivesBeforeFrom(t *testing.T) {
 	t.Parallel()
 	f := startWithSchoolRun(t, "2027-03-16")

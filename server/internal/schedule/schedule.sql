@@ -48,12 +48,12 @@ on conflict (id) do update set
 -- The columns are in table order, so that a DriveSlot converts to the parameters.
 insert into drive_slots (
     id, circle_id, event_id, direction, position, seats, rider_kid_ids, state, driver_user_id, stand_in_driver_id,
-    assigned_by_user_id, is_confirmed, rotation_id, depart_at, travel_minutes, is_travel_fallback
-) values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
+    assigned_by_user_id, is_confirmed, rotation_id, depart_at, travel_minutes, is_travel_fallback, declined_driver_ids
+) values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17)
 on conflict (id) do update set
     seats = $6, rider_kid_ids = $7, state = $8, driver_user_id = $9, stand_in_driver_id = $10,
     assigned_by_user_id = $11, is_confirmed = $12, rotation_id = $13, depart_at = $14, travel_minutes = $15,
-    is_travel_fallback = $16;
+    is_travel_fallback = $16, declined_driver_ids = $17;
 
 -- name: IsEventOrDriveSlotID :one
 select (exists (select from events where events.id = @id) or exists (select from drive_slots where drive_slots.id = @id))::boolean;

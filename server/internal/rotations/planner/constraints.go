@@ -24,7 +24,7 @@ func listConstraints(driverIndex int, driver Driver, drives []Drive) []constrain
 	trips := make([]indexedTrip, 0, len(drives)+len(driver.FixedTrips))
 	for index, drive := range drives {
 		trip := drive.Trips[driverIndex]
-		constraints[index].isAllowed = driver.Allows(drive.Weekday, trip.Direction)
+		constraints[index].isAllowed = driver.Allows(drive.Weekday, trip.Direction) && !slices.Contains(drive.ExcludedDrivers, driverIndex)
 		trips = append(trips, indexedTrip{trip, index})
 	}
 	for _, trip := range driver.FixedTrips {

@@ -57,6 +57,8 @@ type Drive struct {
 	Trips []Trip
 	// PreviousDriver is the index of the driver whom an earlier plan chose, or NoDriver.
 	PreviousDriver int
+	// ExcludedDrivers holds the indexes of the drivers who must not get the drive.
+	ExcludedDrivers []int
 }
 
 // AssignDrives returns a driver index, or NoDriver, for each of drives, which must be in time order.

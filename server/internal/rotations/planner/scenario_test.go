@@ -52,9 +52,10 @@ func drawScenario(t *rapid.T) scenario {
 	for index := range rapid.IntRange(0, 8).Draw(t, "driveCount") {
 		trip := buildTrip(uuid.UUID{byte(index + 1)}, directionGenerator.Draw(t, "direction"), firstMonday.Add(time.Duration(index)*time.Hour))
 		s.drives = append(s.drives, planner.Drive{
-			Weekday:        weekdayGenerator.Draw(t, "weekday"),
-			Trips:          slices.Repeat([]planner.Trip{trip}, len(s.drivers)),
-			PreviousDriver: rapid.IntRange(planner.NoDriver, len(s.drivers)-1).Draw(t, "previousDriver"),
+			Weekday:         weekdayGenerator.Draw(t, "weekday"),
+			Trips:           slices.Repeat([]planner.Trip{trip}, len(s.drivers)),
+			PreviousDriver:  rapid.IntRange(planner.NoDriver, len(s.drivers)-1).Draw(t, "previousDriver"),
+			ExcludedDrivers: rapid.SliceOfN(rapid.IntRange(0, len(s.drivers)-1), 0, 1).Draw(t, "excludedDrivers"),
 		})
 	}
 	return s
@@ -76,6 +77,9 @@ func drawOverlappingScenario(t *rapid.T) scenario {
 
 // canTake states the constraints directly, without the planner's sweep.
 func (s scenario) canTake(plan []int, driver, drive int) bool {
+	if slices.Contains(s.drives[drive].ExcludedDrivers, driver) {
+		return false
+	}
 	trips := slices.Clone(s.drivers[driver].FixedTrips)
 	for otherDrive, otherDriver := range plan {
 		if otherDriver == driver && otherDrive != drive {
