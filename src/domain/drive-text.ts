@@ -1,5 +1,5 @@
 import type { Direction } from '../services/api/types';
-import { formatTime, type ClockFormat } from './dates';
+import { formatRelativeDay, formatTime, type ClockFormat } from './dates';
 import type { Drive } from './drives';
 import { formatNameList, getFirstName } from './names';
 
@@ -27,6 +27,10 @@ function isArrivalGuess({ event, slot }: Drive): boolean {
   return slot.direction === 'from' && event.isEndEstimated;
 }
 
+export function isDepartureGuess(drive: Drive): boolean {
+  return drive.slot.isTravelFallback || isArrivalGuess(drive);
+}
+
 function labelGuess(text: string, isGuess: boolean): string {
   return isGuess ? `${text} (a guess)` : text;
 }
@@ -36,12 +40,14 @@ export function formatArrivalTime(drive: Drive, clock: ClockFormat): string {
   return labelGuess(formatTime(drive.arriveAt, clock), isArrivalGuess(drive));
 }
 
+/** "Today 6:30 PM": when the car must be at the venue. */
+export function formatDriveSchedule(drive: Drive, now: Date, clock: ClockFormat): string {
+  return `${formatRelativeDay(drive.arriveAt, now)} ${formatArrivalTime(drive, clock)}`;
+}
+
 /** "Leave by 4:25 PM", labeled as a guess when it rests on a fallback. */
 export function formatLeaveBy(drive: Drive, clock: ClockFormat): string {
-  return labelGuess(
-    `Leave by ${formatTime(drive.slot.departAt, clock)}`,
-    drive.slot.isTravelFallback || isArrivalGuess(drive),
-  );
+  return labelGuess(`Leave by ${formatTime(drive.slot.departAt, clock)}`, isDepartureGuess(drive));
 }
 
 /** Returns a sentence for each fallback behind the times on a drive's card. An open drive shows no departure. */

@@ -30,6 +30,11 @@ export function getDriveStatus(slot: DriveSlot): DriveStatus {
   return slot.isConfirmed ? 'confirmed' : 'unconfirmed';
 }
 
+/** Returns the member's user id or the stand-in's id, and null while the drive is open. */
+export function getDriverId(slot: Pick<DriveSlot, 'driverUserId' | 'standInDriverId'>): string | null {
+  return slot.driverUserId ?? slot.standInDriverId;
+}
+
 function getDriverName(rows: RowView, slot: DriveSlot): string | undefined {
   if (slot.state === 'open') return undefined;
   if (slot.driverUserId) return getMemberName(rows, slot.circleId, slot.driverUserId);
@@ -49,6 +54,12 @@ export function buildDrive(rows: RowView, event: Event, slot: DriveSlot, userId:
     arriveAt,
     endAt: isDropOff ? arriveAt : addMinutes(arriveAt, slot.travelMinutes),
   };
+}
+
+export function findDrive(rows: RowView, driveSlotId: string, userId: string): Drive | undefined {
+  const slot = rows.getRow('driveSlots', driveSlotId);
+  const event = rows.getRow('events', slot?.eventId);
+  return slot && event && buildDrive(rows, event, slot, userId);
 }
 
 /** Returns the slots of the directions that need a ride: "to" before "from", then by position. */

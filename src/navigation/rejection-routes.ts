@@ -13,6 +13,13 @@ export function getEditRoute(mutation: RejectedMutation): AppRoute | undefined {
       return { name: 'KidEditor', params: { rejectionId, circleId: mutation.params.circleId } };
     case 'updateKid':
       return { name: 'KidEditor', params: { rejectionId, kidId: mutation.params.kidId } };
+    case 'createStandInDriver':
+      return { name: 'StandInEditor', params: { rejectionId, circleId: mutation.params.circleId } };
+    case 'updateStandInDriver':
+      return {
+        name: 'StandInEditor',
+        params: { rejectionId, standInDriverId: mutation.params.standInDriverId },
+      };
     default:
       return undefined;
   }

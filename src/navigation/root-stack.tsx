@@ -2,13 +2,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { CircleSetupScreen } from '../screens/circle-setup-screen';
+import { CoverageRequestScreen } from '../screens/coverage-request-screen';
 import { EventDetailScreen } from '../screens/event-detail-screen';
 import { EventEditorScreen } from '../screens/event-editor-screen';
 import { FirstSyncScreen } from '../screens/first-sync-screen';
 import { KidEditorScreen } from '../screens/kid-editor-screen';
 import { ProfileSetupScreen } from '../screens/profile-setup-screen';
+import { RidersScreen } from '../screens/riders-screen';
 import { SignInCodeScreen } from '../screens/sign-in-code-screen';
 import { SignInScreen } from '../screens/sign-in-screen';
+import { StandInEditorScreen } from '../screens/stand-in-editor-screen';
+import { WeekRecapScreen } from '../screens/week-recap-screen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './tab-navigator';
 import type { AppStage } from './use-app-stage';
@@ -32,6 +36,10 @@ export function RootStack({ stage }: { stage: AppStage }): ReactElement {
           <Stack.Screen name="KidEditor" component={KidEditorScreen} />
           <Stack.Screen name="EventEditor" component={EventEditorScreen} />
           <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+          <Stack.Screen name="Riders" component={RidersScreen} />
+          <Stack.Screen name="CoverageRequest" component={CoverageRequestScreen} />
+          <Stack.Screen name="StandInEditor" component={StandInEditorScreen} />
+          <Stack.Screen name="WeekRecap" component={WeekRecapScreen} />
         </>
       )}
       {/* The navigationKey closes this screen when the first circle changes the stage. */}

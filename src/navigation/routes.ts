@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Direction } from '../services/api/types';
+
 export type TabParamList = {
   Hub: undefined;
   Circle: { circleId?: string } | undefined;
@@ -18,6 +20,12 @@ export type RootStackParamList = {
   /** `date` is the `YYYY-MM-DD` day of a new event. `isSettingTime` proposes a time for an untimed one. */
   EventEditor: { eventId?: string; date?: string; isSettingTime?: boolean; rejectionId?: string };
   EventDetail: { eventId: string };
+  Riders: { eventId: string; direction: Direction };
+  /** `targetUserIds` preselects whom a new request asks. */
+  CoverageRequest: { driveSlotId: string; coverageRequestId?: string; targetUserIds?: string[] };
+  /** Edits `standInDriverId`, or else adds a stand-in to `circleId`. */
+  StandInEditor: { circleId?: string; standInDriverId?: string; rejectionId?: string };
+  WeekRecap: { weekOffset?: 0 | 1 } | undefined;
 };
 
 type RouteName = keyof RootStackParamList;

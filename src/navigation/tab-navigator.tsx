@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { NextDriveLayout } from '../components/drives/next-drive-bubble';
 import { Icon, type IconName } from '../components/shared';
 import { CircleScreen } from '../screens/circle-screen';
 import { HubScreen } from '../screens/hub-screen';
@@ -19,7 +20,11 @@ function buildOptions(focusedIcon: IconName, icon: IconName): BottomTabNavigatio
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <NextDriveLayout>{children}</NextDriveLayout>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Hub" component={HubScreen} options={buildOptions('home', 'home-outline')} />
       <Tab.Screen name="Circle" component={CircleScreen} options={buildOptions('people', 'people-outline')} />
     </Tab.Navigator>

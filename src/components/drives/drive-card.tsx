@@ -1,15 +1,23 @@
 import type { ReactElement } from 'react';
 
+import { findCurrentRequest } from '../../domain/coverage';
 import { listGuessNotes } from '../../domain/drive-text';
 import type { Drive } from '../../domain/drives';
 import { useMutationStatus } from '../../hooks/use-mutation-status';
+import { useRows } from '../../hooks/use-rows';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { CoverageBanner } from '../coverage/coverage-banner';
 import { Card, Divider, Note, RejectionList } from '../shared';
 import { DriveActions } from './drive-actions';
 import { DriveRoute } from './drive-route';
+import { DriverNotes } from './driver-notes';
 import { DriverRow } from './driver-row';
 
 export function DriveCard({ drive }: { drive: Drive }): ReactElement {
-  const { isPending } = useMutationStatus(drive.slot.id);
+  const navigation = useAppNavigation();
+  const driveSlotId = drive.slot.id;
+  const request = findCurrentRequest(useRows(), drive.slot);
+  const { isPending } = useMutationStatus(driveSlotId);
   const isSettled = drive.status === 'confirmed' && !isPending;
   return (
     <Card variant={isSettled ? undefined : 'warning'}>
@@ -19,7 +27,16 @@ export function DriveCard({ drive }: { drive: Drive }): ReactElement {
       ))}
       <Divider />
       <DriverRow drive={drive} />
-      <RejectionList itemId={drive.slot.id} />
+      {drive.isMine && <DriverNotes drive={drive} />}
+      {request && (
+        <CoverageBanner
+          request={request}
+          onPress={() =>
+            navigation.navigate('CoverageRequest', { driveSlotId, coverageRequestId: request.id })
+          }
+        />
+      )}
+      <RejectionList itemId={driveSlotId} />
       <DriveActions drive={drive} />
     </Card>
   );

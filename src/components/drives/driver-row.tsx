@@ -4,6 +4,7 @@ import { formatDriveStatus, formatRiderNames } from '../../domain/drive-text';
 import type { Drive } from '../../domain/drives';
 import { formatCount, joinDetails } from '../../domain/text';
 import { Avatar, IconTile, ItemPendingPill, KidAvatarStack, ListRow } from '../shared';
+import { DriveMenu } from './drive-menu';
 
 function formatDriverTitle(drive: Drive): string {
   if (drive.status === 'confirmed') return drive.isMine ? 'You’re driving' : `${drive.driverName} is driving`;
@@ -27,6 +28,7 @@ export function DriverRow({ drive }: { drive: Drive }): ReactElement {
           <KidAvatarStack kids={riders} />
         </ItemPendingPill>
       }
+      action={<DriveMenu drive={drive} />}
     />
   );
 }

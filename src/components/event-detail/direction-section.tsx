@@ -1,31 +1,50 @@
 import type { ReactElement } from 'react';
 
 import { DIRECTION_LABELS } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
+import { formatNameList } from '../../domain/names';
+import { buildSeating, formatRideNeed } from '../../domain/riders';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { useRows } from '../../hooks/use-rows';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Direction, Event } from '../../services/api/types';
 import { DriveCard } from '../drives/drive-card';
-import { Card, Column, IconTile, ListRow, SectionHeader } from '../shared';
+import { Banner, Card, Column, IconTile, ListRow, Note, SectionHeader } from '../shared';
 
-interface DirectionSectionProps {
-  event: Event;
-  direction: Direction;
-  drives: Drive[];
-}
-
-export function DirectionSection({ event, direction, drives }: DirectionSectionProps): ReactElement {
-  const isRideNeeded = !event.noRideDirections.includes(direction);
+export function DirectionSection({ event, direction }: { event: Event; direction: Direction }): ReactElement {
+  const navigation = useAppNavigation();
+  const seating = buildSeating(useRows(), event, direction, useCurrentUser().id);
+  const { cars, isRideNeeded, unseatedKids, notRidingKids } = seating;
+  const title = DIRECTION_LABELS[direction];
+  const editRiders = (): void => navigation.navigate('Riders', { eventId: event.id, direction });
   return (
-    <Column role="region" aria-label={DIRECTION_LABELS[direction]}>
-      <SectionHeader title={DIRECTION_LABELS[direction]} />
-      {drives.map((drive) => (
-        <DriveCard key={drive.slot.id} drive={drive} />
+    <Column role="region" aria-label={title}>
+      <SectionHeader
+        title={title}
+        action={{ label: 'Edit riders', 'aria-label': `Edit riders: ${title}`, onPress: editRiders }}
+      />
+      {unseatedKids.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert-circle"
+          message={formatRideNeed(unseatedKids)}
+          onPress={editRiders}
+        />
+      )}
+      {cars.map((car) => (
+        <DriveCard key={car.slot.id} drive={car} />
       ))}
+      {notRidingKids.length > 0 && (
+        <Note
+          icon="walk-outline"
+          text={`Not riding: ${formatNameList(notRidingKids.map((kid) => kid.name))}`}
+        />
+      )}
       {!isRideNeeded && (
         <Card>
           <ListRow leading={<IconTile icon="walk-outline" />} title="No ride needed" />
         </Card>
       )}
-      {isRideNeeded && drives.length === 0 && (
+      {isRideNeeded && cars.length === 0 && (
         <Card variant="warning">
           <ListRow
             leading={<IconTile icon="time-outline" tone="warning" />}

@@ -6,7 +6,7 @@ import type { Event } from '../../services/api/types';
 import { Banner } from '../shared';
 import { DirectionSection } from './direction-section';
 
-export function EventDrives({ event, drives }: { event: Event; drives: Drive[] }): ReactNode {
+export function EventDrives({ event }: { event: Event; drives: Drive[] }): ReactNode {
   if (event.cancelled)
     return (
       <Banner
@@ -19,11 +19,6 @@ export function EventDrives({ event, drives }: { event: Event; drives: Drive[] }
   if (!isTimedEvent(event))
     return <Banner icon="time-outline" message="Drives appear once this event has a time." />;
   return DIRECTIONS.map((direction) => (
-    <DirectionSection
-      key={direction}
-      event={event}
-      direction={direction}
-      drives={drives.filter((drive) => drive.slot.direction === direction)}
-    />
+    <DirectionSection key={direction} event={event} direction={direction} />
   ));
 }

@@ -1,7 +1,9 @@
+import { listAskableUserIds } from '../../domain/coverage';
+import { getDriverId } from '../../domain/drives';
 import type { RowView } from '../../domain/row-view';
 import * as api from '../../services/api/coverage';
 import { defineMutation } from './definition';
-import { assignToSelf, describeDrive, getDriverId } from './drive-helpers';
+import { assignToSelf, describeDrive } from './drive-helpers';
 import { setMembership } from './set-membership';
 
 function getRequestItemIds({ coverageRequestId }: { coverageRequestId: string }, rows: RowView): string[] {
@@ -11,13 +13,6 @@ function getRequestItemIds({ coverageRequestId }: { coverageRequestId: string },
 
 function describeRequestedDrive(rows: RowView, coverageRequestId: string): string {
   return describeDrive(rows, rows.getRow('coverageRequests', coverageRequestId)?.driveSlotId);
-}
-
-function listOtherMemberUserIds(rows: RowView, circleId: string, userId: string): string[] {
-  return rows
-    .listRowsBy('members', 'circleId', circleId)
-    .map((member) => member.userId)
-    .filter((memberUserId) => memberUserId !== userId);
 }
 
 export const coverageMutations = {
@@ -35,7 +30,7 @@ export const coverageMutations = {
         note: input.note ?? '',
         targetUserIds: input.targetUserIds?.length
           ? input.targetUserIds
-          : listOtherMemberUserIds(draft, slot.circleId, userId),
+          : listAskableUserIds(draft, slot, userId),
         declinedUserIds: [],
         state: 'pending',
         acceptedBy: null,

@@ -1,3 +1,5 @@
+import { findPendingRequest } from '../../domain/coverage';
+import { getDriverId } from '../../domain/drives';
 import type { RowView } from '../../domain/row-view';
 import type { Direction, DriveSlot } from '../../services/api/types';
 import type { RowDraft } from '../rows/row-overlay';
@@ -6,19 +8,15 @@ type Assignment = Pick<DriveSlot, 'driverUserId' | 'standInDriverId' | 'assigned
 
 const DIRECTION_NAMES: Record<Direction, string> = { to: 'drop-off', from: 'pick-up' };
 
-export function getDriverId({ driverUserId, standInDriverId }: Assignment): string | null {
-  return driverUserId ?? standInDriverId;
-}
-
-/** Replaces the driver, which also ends a pending coverage request. */
+/** A new driver covers a pending request. A drive that reopens keeps it. */
 export function setAssignment(draft: RowDraft, driveSlotId: string, assignment: Assignment): void {
   draft.updateRow('driveSlots', driveSlotId, {
     ...assignment,
     state: getDriverId(assignment) ? 'assigned' : 'open',
   });
-  for (const request of draft.listRowsBy('coverageRequests', 'driveSlotId', driveSlotId)) {
-    if (request.state === 'pending') draft.updateRow('coverageRequests', request.id, { state: 'withdrawn' });
-  }
+  const request = findPendingRequest(draft, driveSlotId);
+  if (request && getDriverId(assignment))
+    draft.updateRow('coverageRequests', request.id, { state: 'covered' });
 }
 
 export function assignToSelf(draft: RowDraft, driveSlotId: string, userId: string): void {

@@ -1,3 +1,4 @@
+import { getDriverId } from '../../domain/drives';
 import * as api from '../../services/api/drives';
 import { defineMutation } from './definition';
 import {
@@ -5,7 +6,6 @@ import {
   deleteDrive,
   describeDirection,
   describeDrive,
-  getDriverId,
   listDirectionSlots,
   reopenDrive,
   setAssignment,

@@ -1,6 +1,7 @@
+import { getDriverId } from '../../domain/drives';
 import * as api from '../../services/api/rotations';
 import { defineMutation } from './definition';
-import { getDriverId, selectDrivesAfter } from './drive-helpers';
+import { selectDrivesAfter } from './drive-helpers';
 
 export const rotationMutations = {
   confirmRotationDrives: defineMutation({

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { formatDriveTitle } from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { useDevice } from '../../hooks/use-device';
+import { useDrivePermissions } from '../../hooks/use-drive-permissions';
+import { useMutate } from '../../hooks/use-mutate';
+import type { CoverageRequest } from '../../services/api/types';
+import { Button, ButtonRow } from '../shared';
+
+interface CoverageAnswerButtonsProps {
+  drive: Drive;
+  request: CoverageRequest;
+  size?: 'medium' | 'large';
+}
+
+/** A member who has declined can still accept. */
+export function CoverageAnswerButtons({
+  drive,
+  request,
+  size,
+}: CoverageAnswerButtonsProps): ReactElement | null {
+  const mutate = useMutate();
+  const { haptics } = useDevice();
+  const hasDeclined = request.declinedUserIds.includes(useCurrentUser().id);
+  if (!useDrivePermissions(drive).canAnswerCover) return null;
+  const title = formatDriveTitle(drive);
+  const acceptLabel = hasDeclined ? 'I’ll drive after all' : 'I’ll drive';
+
+  function acceptRequest(): void {
+    mutate('acceptCoverageRequest', { coverageRequestId: request.id });
+    haptics.playFeedback('success');
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        label={acceptLabel}
+        aria-label={`${acceptLabel}: ${title}`}
+        variant={hasDeclined ? 'tonal' : 'primary'}
+        size={size}
+        onPress={acceptRequest}
+      />
+      {!hasDeclined && (
+        <Button
+          label="I can’t"
+          aria-label={`I can’t: ${title}`}
+          variant="outline"
+          size={size}
+          onPress={() => mutate('declineCoverageRequest', { coverageRequestId: request.id })}
+        />
+      )}
+    </ButtonRow>
+  );
+}

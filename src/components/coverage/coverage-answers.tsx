@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { getMemberName } from '../../domain/people';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { useRows } from '../../hooks/use-rows';
+import type { CoverageRequest } from '../../services/api/types';
+import { Avatar, ItemPendingPill, ListRow, RowGroup, SectionHeader, StatusPill } from '../shared';
+
+interface AnswerProps {
+  request: CoverageRequest;
+  userId: string;
+}
+
+function AnswerPill({ request, userId }: AnswerProps): ReactElement {
+  if (request.acceptedBy === userId) return <StatusPill label="Accepted" icon="checkmark" />;
+  if (request.declinedUserIds.includes(userId))
+    return <StatusPill label="Can’t" icon="close" tone="neutral" />;
+  if (request.state === 'pending') return <StatusPill label="Waiting" icon="time-outline" tone="warning" />;
+  return <StatusPill label="No answer" tone="neutral" />;
+}
+
+function AnswerRow({ request, userId }: AnswerProps): ReactElement {
+  const name = getMemberName(useRows(), request.circleId, userId);
+  const isCurrentUser = useCurrentUser().id === userId;
+  const pill = <AnswerPill request={request} userId={userId} />;
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={isCurrentUser ? 'You' : name}
+      trailing={isCurrentUser ? <ItemPendingPill itemId={request.id}>{pill}</ItemPendingPill> : pill}
+    />
+  );
+}
+
+export function CoverageAnswers({ request }: { request: CoverageRequest }): ReactElement {
+  return (
+    <>
+      <SectionHeader title="Who was asked" />
+      <RowGroup>
+        {request.targetUserIds.map((userId) => (
+          <AnswerRow key={userId} request={request} userId={userId} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

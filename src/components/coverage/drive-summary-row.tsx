@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { formatDriveSchedule, formatDriveTitle, formatRiderNames } from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
+import { joinDetails } from '../../domain/text';
+import { useLocale } from '../../hooks/use-locale';
+import { useNow } from '../../hooks/use-now';
+import { DateTile, ListRow, Text } from '../shared';
+
+export function DriveSummaryRow({ drive, onPress }: { drive: Drive; onPress?: () => void }): ReactElement {
+  return (
+    <ListRow
+      leading={<DateTile date={drive.arriveAt} />}
+      title={formatDriveTitle(drive)}
+      subtitle={joinDetails(formatDriveSchedule(drive, useNow(), useLocale()), drive.event.locationText)}
+      onPress={onPress}
+    >
+      <Text variant="caption" color="textSecondary">
+        {formatRiderNames(drive)}
+      </Text>
+    </ListRow>
+  );
+}

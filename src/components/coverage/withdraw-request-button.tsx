@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { formatResponsibility } from '../../domain/coverage-text';
+import { formatDriveTitle } from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
+import { useConfirm } from '../../hooks/use-confirm';
+import { useMutate } from '../../hooks/use-mutate';
+import type { CoverageRequest } from '../../services/api/types';
+import { Button } from '../shared';
+
+interface WithdrawRequestButtonProps {
+  drive: Drive;
+  request: CoverageRequest;
+}
+
+export function WithdrawRequestButton({ drive, request }: WithdrawRequestButtonProps): ReactElement {
+  const mutate = useMutate();
+  const confirm = useConfirm();
+  const dialog = {
+    title: 'Stop asking for cover?',
+    message: `${formatResponsibility(drive)}.`,
+    confirmLabel: 'Withdraw',
+  };
+  return (
+    <Button
+      label="Withdraw request"
+      aria-label={`Withdraw request: ${formatDriveTitle(drive)}`}
+      variant="outline"
+      onPress={() =>
+        confirm(dialog, () => mutate('withdrawCoverageRequest', { coverageRequestId: request.id }))
+      }
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { buildArrivalDraft, formatSkippedGuardians } from '../../domain/drive-messages';
+import { formatDriveTitle } from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
+import { useComposeText } from '../../hooks/use-compose-text';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { useRows } from '../../hooks/use-rows';
+import { Button, showToast, type IconName } from '../shared';
+
+/** Opens the five-minutes-out text to the riders' guardians. */
+export function ArrivalTextButton({ drive, icon }: { drive: Drive; icon?: IconName }): ReactElement {
+  const rows = useRows();
+  const user = useCurrentUser();
+  const composeText = useComposeText();
+
+  async function textGuardians(): Promise<void> {
+    const skippedMessage = formatSkippedGuardians(rows, drive, user.id);
+    await composeText(buildArrivalDraft(rows, drive, user));
+    // The composer would cover an earlier toast.
+    if (skippedMessage) showToast(skippedMessage, 'error');
+  }
+
+  return (
+    <Button
+      label="5 min away"
+      aria-label={`5 min away: ${formatDriveTitle(drive)}`}
+      icon={icon}
+      variant="tonal"
+      onPress={textGuardians}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+
+import { listOtherGuardians } from '../../domain/drive-messages';
+import { formatDriveSchedule, formatDriveTitle } from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
+import { formatNameList } from '../../domain/names';
+import { formatPhone } from '../../domain/phone';
+import { joinDetails } from '../../domain/text';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { useDevice } from '../../hooks/use-device';
+import type { Disclosure } from '../../hooks/use-disclosure';
+import { useLocale } from '../../hooks/use-locale';
+import { useNow } from '../../hooks/use-now';
+import { useRows } from '../../hooks/use-rows';
+import type { Kid, Member } from '../../services/api/types';
+import { VenueCard } from '../event-detail/venue-card';
+import { Avatar, BottomSheet, Field, IconButton, ListRow, Note, RowGroup, showToast } from '../shared';
+
+function GuardianRow({ guardian, riders }: { guardian: Member; riders: Kid[] }): ReactElement {
+  const { linkOpener } = useDevice();
+  const { regionCode } = useLocale();
+  const { displayName, phone, userId } = guardian;
+  const kidNames = riders.filter((kid) => kid.guardianUserIds.includes(userId)).map((kid) => kid.name);
+
+  function openDialer(phoneNumber: string): void {
+    linkOpener.openDialer(phoneNumber).catch(() => showToast('This device can’t make calls.', 'error'));
+  }
+
+  return (
+    <ListRow
+      leading={<Avatar name={displayName} />}
+      title={displayName}
+      subtitle={joinDetails(
+        formatNameList(kidNames),
+        phone ? formatPhone(phone, regionCode) : 'No phone number',
+      )}
+      action={
+        phone && (
+          <IconButton icon="call-outline" label={`Call ${displayName}`} onPress={() => openDialer(phone)} />
+        )
+      }
+    />
+  );
+}
+
+/** What a driver needs on the way: the venue, the riders' notes and a parent to call. */
+export function DriveContactsSheet({ drive, sheet }: { drive: Drive; sheet: Disclosure }): ReactElement {
+  const guardians = listOtherGuardians(useRows(), drive, useCurrentUser().id);
+  return (
+    <BottomSheet
+      title={formatDriveTitle(drive)}
+      subtitle={formatDriveSchedule(drive, useNow(), useLocale())}
+      isOpen={sheet.isOpen}
+      onClose={sheet.close}
+    >
+      <VenueCard event={drive.event} />
+      <Field label="Riders">
+        {drive.riders.length === 0 && <Note text="Nobody is in this car yet." />}
+        <RowGroup>
+          {drive.riders.map((kid) => (
+            <ListRow
+              key={kid.id}
+              leading={<Avatar name={kid.name} color={kid.color} />}
+              title={kid.name}
+              subtitle={kid.driverNotes}
+            />
+          ))}
+        </RowGroup>
+      </Field>
+      {guardians.length > 0 && (
+        <Field label="Parents">
+          <RowGroup>
+            {guardians.map((guardian) => (
+              <GuardianRow key={guardian.id} guardian={guardian} riders={drive.riders} />
+            ))}
+          </RowGroup>
+        </Field>
+      )}
+    </BottomSheet>
+  );
+}

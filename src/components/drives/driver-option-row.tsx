@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { formatAvailability, type DriverOption } from '../../domain/driver-options';
+import { getDriverId, type Drive } from '../../domain/drives';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { useLocale } from '../../hooks/use-locale';
+import { useNow } from '../../hooks/use-now';
+import { Avatar, ListRow, StatusPill } from '../shared';
+import { AvailabilityPill } from './availability-pill';
+
+interface DriverOptionRowProps {
+  option: DriverOption;
+  drive: Drive;
+  onPress: () => void;
+}
+
+export function DriverOptionRow({ option, drive, onPress }: DriverOptionRowProps): ReactElement {
+  const isCurrentDriver = getDriverId(drive.slot) === option.id;
+  return (
+    <ListRow
+      leading={<Avatar name={option.name} />}
+      title={option.id === useCurrentUser().id ? 'You' : option.name}
+      subtitle={formatAvailability(option, drive, useNow(), useLocale())}
+      trailing={
+        isCurrentDriver ? (
+          <StatusPill label="Assigned" tone="neutral" />
+        ) : (
+          <AvailabilityPill option={option} />
+        )
+      }
+      onPress={isCurrentDriver ? undefined : onPress}
+    />
+  );
+}

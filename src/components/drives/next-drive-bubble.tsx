@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatTime } from '../../domain/dates';
+import {
+  formatDriveStatus,
+  formatDriveTitle,
+  formatLeaveBy,
+  isDepartureGuess,
+} from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
+import { findNextDrive } from '../../domain/next-drive';
+import { formatCount, joinDetails } from '../../domain/text';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { useDisclosure } from '../../hooks/use-disclosure';
+import { useDrivePermissions } from '../../hooks/use-drive-permissions';
+import { useLocale } from '../../hooks/use-locale';
+import { useMutationStatus } from '../../hooks/use-mutation-status';
+import { useNow } from '../../hooks/use-now';
+import { useRows } from '../../hooks/use-rows';
+import { Column, Icon, Pressable, Text } from '../shared';
+import { ArrivalTextButton } from './arrival-text-button';
+import { DriveContactsSheet } from './drive-contacts-sheet';
+import { useStyles } from './next-drive-bubble.styles';
+
+function NextDriveBubble({ drive }: { drive: Drive }): ReactElement {
+  const styles = useStyles();
+  const locale = useLocale();
+  const sheet = useDisclosure();
+  const { canTextArrival } = useDrivePermissions(drive);
+  const { isPending } = useMutationStatus(drive.slot.id);
+  const warning = isPending ? 'Pending' : drive.status !== 'confirmed' && formatDriveStatus(drive);
+  return (
+    <View role="region" aria-label="Next drive" style={styles.bubble}>
+      <Pressable
+        aria-label={joinDetails(formatLeaveBy(drive, locale), warning, formatDriveTitle(drive))}
+        accessibilityHint="Shows the riders, their parents and directions"
+        onPress={sheet.open}
+        style={styles.summary}
+      >
+        <Icon name="car" color="onInverseSurface" />
+        <Column flex={1} gap="none">
+          <Text variant="bodyStrong" color="onInverseSurface" maxFontSizeMultiplier={1.4}>
+            Leave by {formatTime(drive.slot.departAt, locale)}
+            {isDepartureGuess(drive) && (
+              <Text variant="caption" color="onInverseSurface" maxFontSizeMultiplier={1.4}>
+                {' (a\u00A0guess)'}
+              </Text>
+            )}
+          </Text>
+          <Text variant="caption" color="onInverseSurface" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {joinDetails(warning, drive.event.title, formatCount(drive.riders.length, 'rider'))}
+          </Text>
+        </Column>
+      </Pressable>
+      {canTextArrival && <ArrivalTextButton drive={drive} />}
+      <DriveContactsSheet drive={drive} sheet={sheet} />
+    </View>
+  );
+}
+
+/** Wraps a tab, and floats the user's next drive over its bottom edge. */
+export function NextDriveLayout({ children }: PropsWithChildren): ReactElement {
+  const isFocused = useIsFocused();
+  const drive = findNextDrive(useRows(), useCurrentUser().id, useNow());
+  return (
+    <View style={useStyles().layout}>
+      {children}
+      {drive && isFocused && <NextDriveBubble drive={drive} />}
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import { createThemedStyles } from '../../theme';
+
+export const useStyles = createThemedStyles(({ spacing }) => ({
+  section: { paddingBottom: spacing.lg },
+}));
