@@ -6,10 +6,8 @@ import { canEditEventOrFeed } from '../domain/permissions';
 import { joinDetails } from '../domain/text';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 import type { Event, Kid } from '../services/api/types';
-import { useConfirm } from './use-confirm';
 import { useCurrentUser } from './use-current-user';
 import { useLocale } from './use-locale';
-import { useMutate } from './use-mutate';
 import { useNow } from './use-now';
 import { useRows } from './use-rows';
 
@@ -20,7 +18,6 @@ interface EventDetail {
   scheduleText: string;
   canEdit: boolean;
   editEvent: () => void;
-  deleteEvent: () => void;
 }
 
 /** Returns undefined when the device has no event with the id `eventId`. */
@@ -30,16 +27,8 @@ export function useEventDetail(eventId: string): EventDetail | undefined {
   const user = useCurrentUser();
   const locale = useLocale();
   const now = useNow();
-  const mutate = useMutate();
-  const confirm = useConfirm();
   const event = rows.getRow('events', eventId);
   if (!event) return undefined;
-
-  const deleteDialog = {
-    title: `Delete ${event.title}?`,
-    message: 'Its drives are removed for everyone in the circle.',
-    confirmLabel: 'Delete',
-  };
 
   return {
     event,
@@ -48,10 +37,5 @@ export function useEventDetail(eventId: string): EventDetail | undefined {
     scheduleText: joinDetails(formatRelativeDay(getEventDate(event), now), formatEventTime(event, locale)),
     canEdit: canEditEventOrFeed(rows, event, user.id),
     editEvent: () => navigation.navigate('EventEditor', { eventId }),
-    deleteEvent: () =>
-      confirm(deleteDialog, () => {
-        mutate('deleteEvent', { eventId });
-        navigation.goBack();
-      }),
   };
 }

@@ -1,86 +1,100 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { parseISO } from 'date-fns';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
-import { pickChangedFields } from '../domain/changed-fields';
+import { showToast } from '../components/shared';
 import {
-  eventFormSchema,
-  getDefaultKidIds,
-  toEventFields,
+  buildNewEventValues,
+  buildSavedEventValues,
+  createEventFormSchema,
   toEventFormValues,
+  type EditedRows,
   type EventFormValues,
 } from '../domain/event-form';
-import { listCircles } from '../domain/people';
-import type { RowView } from '../domain/row-view';
+import { toEventFields, toUpdateInput } from '../domain/event-inputs';
 import type { RootStackParamList } from '../navigation/routes';
-import { useAppNavigation } from '../navigation/use-app-navigation';
-import type { Event } from '../services/api/types';
+import type { ApplyTo, Event, UpdateEventInput } from '../services/api/types';
 import { useCurrentUser } from './use-current-user';
-import { useDevice } from './use-device';
-import { useLocale } from './use-locale';
-import { useMutate } from './use-mutate';
+import { useDisclosure, type Disclosure } from './use-disclosure';
 import { useOnce } from './use-once';
 import { useRejections, type Rejection } from './use-rejections';
 import { useRows } from './use-rows';
+import { useSaveEvent, type EventSubmission } from './use-save-event';
 import { useUnsavedChangesGuard } from './use-unsaved-changes-guard';
 
-interface EventForm {
-  /** Undefined for a new event. */
-  event: Event | undefined;
+/** An edit to a repeating event, which is saved once the user chooses the events that it applies to. */
+export interface SeriesEdit {
+  sheet: Disclosure;
+  input: UpdateEventInput;
+  saveEdit: (applyTo: ApplyTo) => void;
+}
+
+interface EventForm extends EditedRows {
   form: UseFormReturn<EventFormValues>;
+  seriesEdit: SeriesEdit;
   submitForm: () => void;
 }
 
-function buildSavedValues(rows: RowView, event: Event | undefined, userId: string): EventFormValues {
-  const circleId = event?.circleId ?? listCircles(rows)[0]?.id ?? '';
-  return toEventFormValues(
-    circleId,
-    event ?? { kidIds: getDefaultKidIds(rows, circleId, userId) },
-    new Date(),
-  );
+/** Returns the values as of opening the editor, so that a save sends only what the user changed. */
+function useSavedValues(event: Event | undefined, date: string | undefined): EventFormValues {
+  const rows = useRows();
+  const user = useCurrentUser();
+  const [savedValues] = useState(() => {
+    if (event) return buildSavedEventValues(event, rows.getRow('series', event.seriesId)?.rule);
+    const now = new Date();
+    return buildNewEventValues(rows, user.id, date ? parseISO(date) : now, now);
+  });
+  return savedValues;
 }
 
 function applyRejectedInput(values: EventFormValues, { mutation }: Rejection): EventFormValues {
   if (mutation.name !== 'createEvent' && mutation.name !== 'updateEvent') return values;
   const circleId = mutation.name === 'createEvent' ? mutation.params.circleId : values.circleId;
-  return toEventFormValues(circleId, { ...toEventFields(values), ...mutation.params.input }, new Date());
+  return toEventFormValues(circleId, { ...toEventFields(values), ...mutation.params.input }, values.start);
 }
 
-export function useEventForm({ eventId, rejectionId }: RootStackParamList['EventEditor']): EventForm {
-  const navigation = useAppNavigation();
-  const rows = useRows();
-  const user = useCurrentUser();
-  const mutate = useMutate();
-  const { idGenerator } = useDevice();
-  const { timeZone } = useLocale();
-  const event = rows.getRow('events', eventId);
-  const rejection = useRejections().find(({ id }) => id === rejectionId);
-  const [savedValues] = useState(() => buildSavedValues(rows, event, user.id));
+export function useEventForm(params: RootStackParamList['EventEditor']): EventForm {
+  const event = useRows().getRow('events', params.eventId);
+  const rejection = useRejections().find(({ id }) => id === params.rejectionId);
+  const savedValues = useSavedValues(event, params.date);
+  const savedRule = savedValues.recurrenceRule ?? undefined;
+  const initialValues = params.isSettingTime ? { ...savedValues, hasTime: true } : savedValues;
   const form = useForm({
-    resolver: zodResolver(eventFormSchema),
-    defaultValues: rejection ? applyRejectedInput(savedValues, rejection) : savedValues,
+    resolver: zodResolver(createEventFormSchema({ event, savedRule })),
+    defaultValues: rejection ? applyRejectedInput(savedValues, rejection) : initialValues,
   });
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
+  const saveEvent = useSaveEvent(event, savedValues);
+  const sheet = useDisclosure();
+  const [submittedValues, setSubmittedValues] = useState(savedValues);
 
-  function createEvent(values: EventFormValues): void {
-    const id = idGenerator.generateId();
-    mutate('createEvent', { circleId: values.circleId, input: { id, timeZone, ...toEventFields(values) } });
-    // This replaces the editor, or returns to the detail screen of the rejected attempt.
-    navigation.popTo('EventDetail', { eventId: id });
-  }
-
-  function updateEvent({ id }: Event, values: EventFormValues): void {
-    const input = pickChangedFields(toEventFields(savedValues), toEventFields(values));
-    if (Object.keys(input).length > 0) mutate('updateEvent', { eventId: id, input });
-    navigation.goBack();
-  }
-
-  const saveEvent = useOnce((values: EventFormValues) => {
+  const saveAndClose = useOnce((submission: EventSubmission) => {
     rejection?.discard();
     allowLeaving();
-    if (event) updateEvent(event, values);
-    else createEvent(values);
+    saveEvent(submission);
   });
 
-  return { event, form, submitForm: form.handleSubmit(saveEvent) };
+  function submitValues(values: EventFormValues): void {
+    const hasChanges = Object.keys(toUpdateInput(savedValues, values)).length > 0;
+    if (!event?.seriesId || !hasChanges)
+      return saveAndClose({ values, applyTo: values.recurrenceRule ? 'future' : undefined });
+    Keyboard.dismiss();
+    setSubmittedValues(values);
+    sheet.open();
+  }
+
+  return {
+    event,
+    savedRule,
+    form,
+    seriesEdit: {
+      sheet,
+      input: toUpdateInput(savedValues, submittedValues),
+      saveEdit: (applyTo) => saveAndClose({ values: submittedValues, applyTo }),
+    },
+    // The field with the error may be scrolled out of view.
+    submitForm: form.handleSubmit(submitValues, () => showToast('Not saved yet. Check the marked field.', 'error')),
+  };
 }

@@ -1,30 +1,36 @@
 import type { ReactElement } from 'react';
 
+import { ExportButton } from '../components/calendar-export/export-button';
 import { EventDrives } from '../components/event-detail/event-drives';
+import { EventFacts } from '../components/event-detail/event-facts';
 import { EventHeading } from '../components/event-detail/event-heading';
-import { VenueCard } from '../components/event-detail/venue-card';
-import { Button, IconButton, MissingItemScreen, RejectionList, StackScreen } from '../components/shared';
-import { EVENT_TYPE_LABELS } from '../domain/events';
+import { EventRemovalActions } from '../components/event-detail/event-removal-actions';
+import { EventStatusBanner } from '../components/event-detail/event-status-banner';
+import { IconButton, MissingItemScreen, RejectionList, StackScreen } from '../components/shared';
+import { EVENT_TYPE_LABELS, isTimedEvent } from '../domain/events';
 import { useEventDetail } from '../hooks/use-event-detail';
 import type { ScreenProps } from '../navigation/routes';
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
   const detail = useEventDetail(route.params.eventId);
   if (!detail) return <MissingItemScreen itemId={route.params.eventId} itemName="event" />;
-  const { event, kids, drives, scheduleText, canEdit, editEvent, deleteEvent } = detail;
+  const { event, kids, drives, scheduleText, canEdit, editEvent } = detail;
   return (
     <StackScreen
       title={EVENT_TYPE_LABELS[event.type]}
       action={canEdit && <IconButton icon="create-outline" label="Edit event" onPress={editEvent} />}
+      footer={!event.cancelled && <ExportButton target={{ type: 'event', id: event.id }} />}
       isRefreshable
     >
       <EventHeading event={event} kids={kids} scheduleText={scheduleText} />
       <RejectionList itemId={event.id} />
-      <VenueCard event={event} />
-      <EventDrives event={event} drives={drives} />
-      {canEdit && (
-        <Button label="Delete event" icon="trash-outline" variant="dangerText" onPress={deleteEvent} />
+      <EventFacts event={event} />
+      {isTimedEvent(event) && !event.cancelled ? (
+        <EventDrives event={event} drives={drives} />
+      ) : (
+        <EventStatusBanner event={event} canEdit={canEdit} />
       )}
+      {canEdit && <EventRemovalActions event={event} />}
     </StackScreen>
   );
 }

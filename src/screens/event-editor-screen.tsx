@@ -2,39 +2,49 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { EventPeopleFields } from '../components/event-editor/event-people-fields';
+import { EventRepeatFields } from '../components/event-editor/event-repeat-fields';
+import { EventSportFields } from '../components/event-editor/event-sport-fields';
 import { EventTimeFields } from '../components/event-editor/event-time-fields';
+import { EventTravelFields } from '../components/event-editor/event-travel-fields';
 import { EventTypeField } from '../components/event-editor/event-type-field';
+import { EventVenueField } from '../components/event-editor/event-venue-field';
+import { FeedEventSummary } from '../components/event-editor/feed-event-summary';
+import { SeriesEditSheet } from '../components/event-editor/series-edit-sheet';
 import { Button, FormTextField, MissingItemScreen, StackScreen } from '../components/shared';
+import { listFeedOwnedFields } from '../domain/feed-event-fields';
 import { useEventForm } from '../hooks/use-event-form';
 import type { ScreenProps } from '../navigation/routes';
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactElement {
-  const { event, form, submitForm } = useEventForm(route.params);
+  const { event, savedRule, form, seriesEdit, submitForm } = useEventForm(route.params);
   if (route.params.eventId && !event)
     return <MissingItemScreen itemId={route.params.eventId} itemName="event" />;
+  const feedOwnedFields = listFeedOwnedFields(event);
   return (
     <StackScreen
       title={event ? 'Edit event' : 'New event'}
       footer={<Button label="Save event" size="large" onPress={submitForm} />}
     >
       <FormProvider {...form}>
-        <FormTextField
-          control={form.control}
-          name="title"
-          label="Title"
-          placeholder="Soccer practice, piano, school run"
-        />
+        {event?.feedId ? (
+          <FeedEventSummary event={event} />
+        ) : (
+          <FormTextField
+            control={form.control}
+            name="title"
+            label="Title"
+            placeholder="Soccer practice, piano, school run"
+          />
+        )}
         <EventPeopleFields canChangeCircle={!event} />
         <EventTypeField />
-        <EventTimeFields />
-        <FormTextField
-          control={form.control}
-          name="locationText"
-          label="Where"
-          icon="location-outline"
-          placeholder="Place or address"
-        />
+        {!feedOwnedFields.includes('end') && <EventTimeFields event={event} />}
+        {!event?.feedId && <EventRepeatFields event={event} savedRule={savedRule} />}
+        {!feedOwnedFields.includes('locationText') && <EventVenueField />}
+        <EventSportFields />
+        <EventTravelFields />
       </FormProvider>
+      {event && <SeriesEditSheet event={event} {...seriesEdit} />}
     </StackScreen>
   );
 }

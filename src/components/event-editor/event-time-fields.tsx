@@ -1,36 +1,80 @@
-import { addMilliseconds, differenceInMilliseconds } from 'date-fns';
+import { addDays, addMilliseconds, differenceInMilliseconds, isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
 import type { EventFormValues } from '../../domain/event-form';
-import { DateTimeRow, RowGroup } from '../shared';
+import { isTimedEvent } from '../../domain/events';
+import { listFeedOwnedFields } from '../../domain/feed-event-fields';
+import { moveRuleStart } from '../../domain/recurrence';
+import { getZoneDifferenceMinutes } from '../../domain/series';
+import type { Event } from '../../services/api/types';
+import { Chip, Column, DateTimeRow, Note, Row, RowGroup, SwitchRow } from '../shared';
 
-export function EventTimeFields(): ReactElement {
+export function EventTimeFields({ event }: { event: Event | undefined }): ReactElement {
   const { control, setValue } = useFormContext<EventFormValues>();
+  const { field: hasTimeField } = useController({ control, name: 'hasTime' });
   const { field: startField } = useController({ control, name: 'start' });
   const { field: endField, fieldState: endState } = useController({ control, name: 'end' });
+  const { field: ruleField } = useController({ control, name: 'recurrenceRule' });
+  const canEditStart = hasTimeField.value && !listFeedOwnedFields(event).includes('start');
+  const mayBeOvernight = endField.value <= startField.value && isSameDay(endField.value, startField.value);
 
   function changeEnd(end: Date): void {
     setValue('end', end, { shouldDirty: true, shouldValidate: true });
   }
 
-  /** Keeps the event's duration. */
+  /** Keeps the event's duration. The rule of a series that is not saved yet follows the start too. */
   function changeStart(start: Date): void {
     const durationMs = differenceInMilliseconds(endField.value, startField.value);
+    const rule = ruleField.value;
+    if (rule && !event?.seriesId) ruleField.onChange(moveRuleStart(rule, startField.value, start));
     startField.onChange(start);
-    changeEnd(addMilliseconds(start, durationMs));
+    changeEnd(durationMs > 0 ? addMilliseconds(start, durationMs) : endField.value);
   }
 
   return (
-    <RowGroup>
-      <DateTimeRow label="Starts" icon="time-outline" value={startField.value} onChange={changeStart} />
-      <DateTimeRow
-        label="Ends"
-        icon="flag-outline"
-        value={endField.value}
-        onChange={changeEnd}
-        error={endState.error?.message}
-      />
-    </RowGroup>
+    <>
+      <RowGroup>
+        {event && !isTimedEvent(event) && (
+          <SwitchRow
+            title="Set a time"
+            subtitle={event.feedId ? 'It holds until the feed gives one.' : 'Drives need a time.'}
+            icon="alarm-outline"
+            value={hasTimeField.value}
+            onChange={hasTimeField.onChange}
+          />
+        )}
+        {canEditStart && (
+          <DateTimeRow label="Starts" icon="time-outline" value={startField.value} onChange={changeStart} />
+        )}
+        {hasTimeField.value && (
+          <Column gap="xs">
+            <DateTimeRow
+              label="Ends"
+              icon="flag-outline"
+              value={endField.value}
+              onChange={changeEnd}
+              error={endState.error?.message}
+            />
+            {mayBeOvernight && (
+              <Row>
+                <Chip
+                  role="button"
+                  icon="moon-outline"
+                  label="It ends the next day"
+                  onPress={() => changeEnd(addDays(endField.value, 1))}
+                />
+              </Row>
+            )}
+          </Column>
+        )}
+      </RowGroup>
+      {event && getZoneDifferenceMinutes(event) !== 0 && (
+        <Note
+          icon="globe-outline"
+          text={`Times are shown in your phone’s time zone. The event stays in ${event.timeZone.replaceAll('_', ' ')}.`}
+        />
+      )}
+    </>
   );
 }

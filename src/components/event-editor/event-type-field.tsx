@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { eventFormSchema, type EventFormValues } from '../../domain/event-form';
+import type { EventFormValues } from '../../domain/event-form';
 import { EVENT_TYPE_LABELS } from '../../domain/events';
+import type { EventType } from '../../services/api/types';
 import { SegmentedControl } from '../shared';
 
-const TYPE_OPTIONS = eventFormSchema.shape.type.options.map((value) => ({
-  value,
-  label: EVENT_TYPE_LABELS[value],
-}));
+const EVENT_TYPES: EventType[] = ['practice', 'game', 'school', 'other'];
+const TYPE_OPTIONS = EVENT_TYPES.map((value) => ({ value, label: EVENT_TYPE_LABELS[value] }));
 
 export function EventTypeField(): ReactElement {
   const { field } = useController<EventFormValues, 'type'>({ name: 'type' });

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { ExportTarget } from '../../domain/calendar-entries';
+import { useCalendarExport } from '../../hooks/use-calendar-export';
+import { useDevice } from '../../hooks/use-device';
+import { useDisclosure } from '../../hooks/use-disclosure';
+import { ActionMenuSheet, Button, ButtonRow, Column, Note, Row } from '../shared';
+
+interface ExportButtonProps {
+  target: ExportTarget;
+  /** Buttons that share its row. */
+  children?: ReactNode;
+}
+
+function PermissionNotice({ isExported }: { isExported: boolean }): ReactElement {
+  const { linkOpener } = useDevice();
+  const consequence = isExported ? 'your entry won’t follow changes' : 'we can’t add this';
+  return (
+    <Row gap="sm">
+      <Column flex={1}>
+        <Note icon="lock-closed-outline" text={`Calendar access is off, so ${consequence}.`} />
+      </Column>
+      <Button label="Open Settings" variant="text" onPress={linkOpener.openSystemSettings} />
+    </Row>
+  );
+}
+
+export function ExportButton({ target, children }: ExportButtonProps): ReactElement {
+  const { isExported, isPermissionDenied, exportEntry, removeEntry } = useCalendarExport(target);
+  const menu = useDisclosure();
+  return (
+    <Column gap="sm">
+      {isPermissionDenied && <PermissionNotice isExported={isExported} />}
+      <ButtonRow>
+        <Button
+          label={isExported ? 'In your calendar' : 'Add to calendar'}
+          icon={isExported ? 'checkmark-circle' : 'calendar-outline'}
+          variant="tonal"
+          isDisabled={isPermissionDenied}
+          onPress={isExported ? menu.open : exportEntry}
+        />
+        {children}
+      </ButtonRow>
+      <ActionMenuSheet
+        isOpen={menu.isOpen}
+        onClose={menu.close}
+        title="Your phone’s calendar"
+        subtitle="The entry follows changes each time Thirdrow syncs."
+        actions={[
+          {
+            label: 'Update entry',
+            description: 'Also puts it back if you deleted it.',
+            icon: 'refresh-outline',
+            onPress: exportEntry,
+          },
+          { label: 'Remove from calendar', icon: 'trash-outline', isDestructive: true, onPress: removeEntry },
+        ]}
+      />
+    </Column>
+  );
+}

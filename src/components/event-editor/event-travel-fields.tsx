@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import type { EventFormValues } from '../../domain/event-form';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { Column, FormTextField, Note } from '../shared';
+import { FieldPair } from './field-pair';
+
+interface TravelSources {
+  hasOverride: boolean;
+  hasCoordinates: boolean;
+  hasHome: boolean;
+}
+
+function describeTravel({ hasOverride, hasCoordinates, hasHome }: TravelSources): string {
+  if (hasOverride) return 'Every driver’s leave-by time uses this travel time.';
+  if (!hasCoordinates) return 'Without a place on the map or a travel time, travel is a 20 min guess.';
+  if (!hasHome) return 'Your travel is a 20 min guess until you add your home in Settings.';
+  return 'Travel is estimated from each driver’s home.';
+}
+
+export function EventTravelFields(): ReactElement {
+  const { control } = useFormContext<EventFormValues>();
+  const [travelDurationText, geocodeResult] = useWatch({ control, name: ['travelDurationText', 'geocodeResult'] });
+  const user = useCurrentUser();
+  const travelNote = describeTravel({
+    hasOverride: travelDurationText.trim() !== '',
+    hasCoordinates: geocodeResult?.status === 'found',
+    hasHome: user.homeLat !== null,
+  });
+  return (
+    <Column gap="sm">
+      <FieldPair>
+        <FormTextField
+          control={control}
+          name="arrivalOffsetText"
+          label="Arrive early (min)"
+          icon="hourglass-outline"
+          placeholder="0"
+          inputMode="numeric"
+          returnKeyType="done"
+        />
+        <FormTextField
+          control={control}
+          name="travelDurationText"
+          label="Travel time (min)"
+          icon="car-outline"
+          placeholder="Automatic"
+          inputMode="numeric"
+          returnKeyType="done"
+        />
+      </FieldPair>
+      <Note text={travelNote} />
+    </Column>
+  );
+}

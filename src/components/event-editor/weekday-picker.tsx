@@ -1,0 +1,45 @@
+import { format, getISODay } from 'date-fns';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { listWeekDates } from '../../domain/dates';
+import { useLocale } from '../../hooks/use-locale';
+import { Pressable, Text } from '../shared';
+import { useStyles } from './weekday-picker.styles';
+
+interface WeekdayPickerProps {
+  /** 1 is Monday. */
+  weekdays: number[];
+  onChange: (weekdays: number[]) => void;
+}
+
+/** One row of seven days at any screen width, from the device's first weekday. */
+export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactElement {
+  const styles = useStyles();
+  const locale = useLocale();
+  return (
+    <View role="group" aria-label="Repeats on" style={styles.row}>
+      {listWeekDates(new Date(), locale).map((date) => {
+        const weekday = getISODay(date);
+        const isSelected = weekdays.includes(weekday);
+        const toggledWeekdays = isSelected ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday];
+        return (
+          <Pressable
+            key={weekday}
+            role="checkbox"
+            aria-label={format(date, 'EEEE')}
+            aria-checked={isSelected}
+            onPress={() => onChange(toggledWeekdays)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.day, isSelected && styles.selectedDay]}>
+              <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'textPrimary'} maxFontSizeMultiplier={1.5}>
+                {format(date, 'EEEEE')}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { showToast } from '../components/shared';
+import type { EventFormValues } from '../domain/event-form';
+import { toNewEventFields, toUpdateInput } from '../domain/event-inputs';
+import { listDroppedEvents } from '../domain/series';
+import { useAppNavigation } from '../navigation/use-app-navigation';
+import type { ApplyTo, Event } from '../services/api/types';
+import { useDeferredGeocoding } from './use-deferred-geocoding';
+import { useDevice } from './use-device';
+import { useLocale } from './use-locale';
+import { useMutate } from './use-mutate';
+import { useRows } from './use-rows';
+
+export interface EventSubmission {
+  values: EventFormValues;
+  applyTo: ApplyTo | undefined;
+}
+
+function needsGeocoding({ geocodeResult }: EventFormValues): boolean {
+  return geocodeResult === null || geocodeResult.status === 'unavailable';
+}
+
+/** Returns a function that queues the write and closes the editor. Without `event`, it creates one. */
+export function useSaveEvent(
+  event: Event | undefined,
+  savedValues: EventFormValues,
+): (submission: EventSubmission) => void {
+  const navigation = useAppNavigation();
+  const rows = useRows();
+  const mutate = useMutate();
+  const geocodeEvent = useDeferredGeocoding();
+  const { idGenerator } = useDevice();
+  const { timeZone } = useLocale();
+
+  function createEvent({ values, applyTo }: EventSubmission): void {
+    const id = idGenerator.generateId();
+    mutate('createEvent', { circleId: values.circleId, input: { id, timeZone, ...toNewEventFields(values) } });
+    if (needsGeocoding(values)) void geocodeEvent(id, applyTo);
+    // This replaces the editor, or returns to the detail screen of the rejected attempt.
+    navigation.popTo('EventDetail', { eventId: id });
+  }
+
+  function updateEvent(savedEvent: Event, { values, applyTo }: EventSubmission): void {
+    const eventId = savedEvent.id;
+    const input = toUpdateInput(savedValues, values);
+    const isDropped = listDroppedEvents(rows, savedEvent, input).some(({ id }) => id === eventId);
+    if (Object.keys(input).length > 0) mutate('updateEvent', { eventId, applyTo, input });
+    if (input.locationText && needsGeocoding(values)) void geocodeEvent(eventId, applyTo);
+    if (!isDropped) return navigation.goBack();
+    // The new rule deletes this event, so its detail screen closes too.
+    navigation.popToTop();
+    showToast('The series is updated.');
+  }
+
+  return (submission) => (event ? updateEvent(event, submission) : createEvent(submission));
+}
