@@ -6,6 +6,7 @@ import type { DeviceAdapters } from './services/device/adapters';
 import type { Unsubscribe } from './services/device/common';
 import { createAppStores, type AppStores } from './stores/app-stores';
 import type { RejectedMutation } from './stores/mutation-queue-store';
+import { createCalendarExporter, type CalendarExporter } from './sync/calendar-exporter';
 import type { Subscribe } from './sync/emitter';
 import { createMutationQueue, type Mutate } from './sync/mutation-queue';
 import { createPersistence } from './sync/persistence/persistence';
@@ -23,10 +24,11 @@ export interface AppDependencies {
 export interface AppServices extends Session, Poller {
   adapters: DeviceAdapters;
   stores: AppStores;
+  calendarExporter: CalendarExporter;
   getRows(): RowView;
   /** Hydrates, then polls and retries on schedule until the returned function is called. */
   start(): Unsubscribe;
-  /** Hydrates, sends the queue and polls, once and without timers. */
+  /** Hydrates, sends the queue, polls and updates exported entries, once and without timers. */
   synchronize(): Promise<void>;
   mutate: Mutate;
   discardMutation(mutationId: string): void;
@@ -47,12 +49,15 @@ export function createAppServices({ adapters, httpClient }: AppDependencies): Ap
   const queue = createMutationQueue(stores, persistence, adapters.idGenerator);
   const poller = createPoller({ stores, persistence, queue, send: session.send });
   const queueRunner = createQueueRunner({ stores, queue, poller, send: session.send });
+  const calendarExporter = createCalendarExporter(adapters, stores);
+  poller.onPollCompleted(calendarExporter.reconcileEntries);
 
   return {
     ...session,
     ...poller,
     adapters,
     stores,
+    calendarExporter,
     getRows: () => stores.rowView.getState().rows,
     start() {
       void session.hydrate();
@@ -62,6 +67,8 @@ export function createAppServices({ adapters, httpClient }: AppDependencies): Ap
       await session.hydrate();
       await queueRunner.drain();
       await poller.poll();
+      // The system can suspend a background task as soon as it resolves.
+      await calendarExporter.reconcileEntries();
     },
     mutate(name, params) {
       queue.enqueue(name, params);

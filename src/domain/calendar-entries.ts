@@ -51,7 +51,9 @@ function formatDriveNote(drive: Drive, clock: ClockFormat): string {
 function buildEventEntry(context: EntryContext, event: Event): CalendarEntry {
   const { rows, userId, clock } = context;
   const drives = listEventDrives(rows, event, userId).filter((drive) => drive.isMine);
-  const duties = rows.listRowsBy('signupSlots', 'eventId', event.id).filter((slot) => isMyDuty(context, slot));
+  const duties = rows
+    .listRowsBy('signupSlots', 'eventId', event.id)
+    .filter((slot) => isMyDuty(context, slot));
   const noteLines = [
     ...drives.map((drive) => formatDriveNote(drive, clock)),
     ...duties.map((slot) => `You signed up for: ${slot.label}`).sort(),

@@ -61,7 +61,8 @@ export function findFormRuleError(
   start: Date,
   { event, savedRule }: EditedRows,
 ): RuleError | undefined {
-  const isUnchanged = savedRule && JSON.stringify(normalizeRule(rule)) === JSON.stringify(normalizeRule(savedRule));
+  const isUnchanged =
+    savedRule && JSON.stringify(normalizeRule(rule)) === JSON.stringify(normalizeRule(savedRule));
   return isUnchanged ? undefined : findRuleError(rule, getRuleStartDate(rule, start, event));
 }
 
@@ -71,9 +72,12 @@ export function createEventFormSchema(editedRows: EditedRows): typeof fieldsSche
       path: ['end'],
       error: 'The end must be after the start.',
     })
-    .refine(({ recurrenceRule, start }) => !recurrenceRule || !findFormRuleError(recurrenceRule, start, editedRows), {
-      path: ['recurrenceRule'],
-    });
+    .refine(
+      ({ recurrenceRule, start }) => !recurrenceRule || !findFormRuleError(recurrenceRule, start, editedRows),
+      {
+        path: ['recurrenceRule'],
+      },
+    );
 }
 
 /** Preselects the user's kid when they have exactly one in the circle. */
@@ -83,7 +87,11 @@ export function getDefaultKidIds(rows: RowView, circleId: string, userId: string
 }
 
 /** Fills the form from an event or a request body. Without times, it lasts an hour from `defaultStart`. */
-export function toEventFormValues(circleId: string, fields: UpdateEventInput, defaultStart: Date): EventFormValues {
+export function toEventFormValues(
+  circleId: string,
+  fields: UpdateEventInput,
+  defaultStart: Date,
+): EventFormValues {
   const start = fields.start ? new Date(fields.start) : defaultStart;
   return {
     circleId,
@@ -111,7 +119,10 @@ export function buildNewEventValues(rows: RowView, userId: string, date: Date, n
   return { ...toEventFormValues(circleId, { kidIds }, start), hasTime: true };
 }
 
-export function buildSavedEventValues(event: Event, recurrenceRule: RecurrenceRule | undefined): EventFormValues {
+export function buildSavedEventValues(
+  event: Event,
+  recurrenceRule: RecurrenceRule | undefined,
+): EventFormValues {
   const { start, end, ...fields } = event;
   return toEventFormValues(
     event.circleId,

@@ -27,7 +27,10 @@ export function formatIsoDate(date: Date): string {
 }
 
 export function buildDefaultRule(startDate: Date): RecurrenceRule {
-  return { weekdays: [getISODay(startDate)], until: formatIsoDate(addWeeks(startDate, DEFAULT_SERIES_WEEKS)) };
+  return {
+    weekdays: [getISODay(startDate)],
+    until: formatIsoDate(addWeeks(startDate, DEFAULT_SERIES_WEEKS)),
+  };
 }
 
 /** A rule whose only weekday is that of `oldStart` takes the weekday of `newStart`. */

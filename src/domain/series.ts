@@ -1,4 +1,13 @@
-import { addDays, addMinutes, differenceInCalendarDays, format, getISODay, isSameDay, parseISO, startOfDay } from 'date-fns';
+import {
+  addDays,
+  addMinutes,
+  differenceInCalendarDays,
+  format,
+  getISODay,
+  isSameDay,
+  parseISO,
+  startOfDay,
+} from 'date-fns';
 
 import type { Event, UpdateEventInput } from '../services/api/types';
 import type { Instant } from './dates';

@@ -17,7 +17,10 @@ function normalizeText(locationText: string): string {
 /** Returns the distinct venues of the circle's events, the most used first. */
 export function listVenues(rows: RowView, circleId: string, now: Date): Venue[] {
   const usages = new Map<string, { venue: Venue; eventCount: number }>();
-  for (const event of rows.listEventsInRange(subDays(now, VENUE_WINDOW_DAYS), addDays(now, VENUE_WINDOW_DAYS))) {
+  for (const event of rows.listEventsInRange(
+    subDays(now, VENUE_WINDOW_DAYS),
+    addDays(now, VENUE_WINDOW_DAYS),
+  )) {
     if (event.circleId !== circleId || !event.locationText) continue;
     const key = normalizeText(event.locationText);
     const { venue, eventCount } = usages.get(key) ?? { venue: event, eventCount: 0 };

@@ -63,7 +63,9 @@ export function useCalendarExport(target: ExportTarget): CalendarExport {
   async function exportEntry(): Promise<void> {
     const { alarmTimes } = await calendarExporter.exportEntry(target);
     const result = isExported ? 'Updated in your calendar' : 'Added to your calendar';
-    showToast(alarmTimes.length > 0 ? `${result}, with ${formatCount(alarmTimes.length, 'alert')}.` : `${result}.`);
+    showToast(
+      alarmTimes.length > 0 ? `${result}, with ${formatCount(alarmTimes.length, 'alert')}.` : `${result}.`,
+    );
   }
 
   async function removeEntry(): Promise<void> {

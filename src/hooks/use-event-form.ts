@@ -95,6 +95,8 @@ export function useEventForm(params: RootStackParamList['EventEditor']): EventFo
       saveEdit: (applyTo) => saveAndClose({ values: submittedValues, applyTo }),
     },
     // The field with the error may be scrolled out of view.
-    submitForm: form.handleSubmit(submitValues, () => showToast('Not saved yet. Check the marked field.', 'error')),
+    submitForm: form.handleSubmit(submitValues, () =>
+      showToast('Not saved yet. Check the marked field.', 'error'),
+    ),
   };
 }

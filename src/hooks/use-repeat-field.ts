@@ -2,7 +2,12 @@ import { addDays, addWeeks, isSameDay, max, parseISO, startOfDay, startOfISOWeek
 import { daysInWeek } from 'date-fns/constants';
 import { useController, useWatch } from 'react-hook-form';
 
-import { findFormRuleError, getRuleStartDate, type EditedRows, type EventFormValues } from '../domain/event-form';
+import {
+  findFormRuleError,
+  getRuleStartDate,
+  type EditedRows,
+  type EventFormValues,
+} from '../domain/event-form';
 import {
   buildDefaultRule,
   formatIsoDate,

@@ -33,7 +33,10 @@ export function useSaveEvent(
 
   function createEvent({ values, applyTo }: EventSubmission): void {
     const id = idGenerator.generateId();
-    mutate('createEvent', { circleId: values.circleId, input: { id, timeZone, ...toNewEventFields(values) } });
+    mutate('createEvent', {
+      circleId: values.circleId,
+      input: { id, timeZone, ...toNewEventFields(values) },
+    });
     if (needsGeocoding(values)) void geocodeEvent(id, applyTo);
     // This replaces the editor, or returns to the detail screen of the rejected attempt.
     navigation.popTo('EventDetail', { eventId: id });

@@ -57,7 +57,9 @@ export function createCalendarExporter(
     if (!entry) throw new Error(`export entry: type=${target.type} id=${target.id} has no entry`);
     const linkedId = (await loadLink(context.userId, target))?.deviceEventId;
     const deviceEventId =
-      linkedId && (await calendar.updateEntry(linkedId, entry)) ? linkedId : await calendar.createEntry(entry);
+      linkedId && (await calendar.updateEntry(linkedId, entry))
+        ? linkedId
+        : await calendar.createEntry(entry);
     await saveLink(context.userId, target, buildLink(target, deviceEventId, entry));
     return entry;
   }
@@ -71,7 +73,10 @@ export function createCalendarExporter(
   }
 
   /** Returns `link` itself when nothing changed, and null when the link has ended. */
-  async function reconcileLink(link: ExportLink, entry: CalendarEntry | undefined): Promise<ExportLink | null> {
+  async function reconcileLink(
+    link: ExportLink,
+    entry: CalendarEntry | undefined,
+  ): Promise<ExportLink | null> {
     const { target, deviceEventId } = link;
     if (differenceInDays(new Date(), entry?.end ?? link.entryEnd) > LINK_RETENTION_DAYS) return null;
     if (!deviceEventId) return entry ? buildLink(target, await calendar.createEntry(entry), entry) : link;
@@ -81,7 +86,9 @@ export function createCalendarExporter(
     }
     if (JSON.stringify(entry) === link.entryJson) return link;
     // An entry that the user deleted in their calendar stays deleted.
-    return (await calendar.updateEntry(deviceEventId, entry)) ? buildLink(target, deviceEventId, entry) : null;
+    return (await calendar.updateEntry(deviceEventId, entry))
+      ? buildLink(target, deviceEventId, entry)
+      : null;
   }
 
   async function reconcileEntries(): Promise<void> {

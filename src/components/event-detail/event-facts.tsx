@@ -7,7 +7,11 @@ import { useRows } from '../../hooks/use-rows';
 import type { Event, EventSetting } from '../../services/api/types';
 import { Icon, IconTile, ListRow, Note, RowGroup, showToast } from '../shared';
 
-const SETTING_LABELS: Record<EventSetting, string | null> = { indoor: 'Indoor', outdoor: 'Outdoor', unknown: null };
+const SETTING_LABELS: Record<EventSetting, string | null> = {
+  indoor: 'Indoor',
+  outdoor: 'Outdoor',
+  unknown: null,
+};
 
 /** The venue, and the series or feed that the event belongs to. */
 export function EventFacts({ event }: { event: Event }): ReactElement {
@@ -34,7 +38,11 @@ export function EventFacts({ event }: { event: Event }): ReactElement {
       {rule && (
         <Note
           icon="repeat-outline"
-          text={joinDetails(formatRuleDays(rule), formatRuleEnd(rule, new Date(event.start)), formatSkippedRanges(rule))}
+          text={joinDetails(
+            formatRuleDays(rule),
+            formatRuleEnd(rule, new Date(event.start)),
+            formatSkippedRanges(rule),
+          )}
         />
       )}
       {feed && <Note icon="link-outline" text={`From ${feed.name || 'a schedule feed'}`} />}

@@ -17,7 +17,9 @@ export function EventStatusBanner({ event, canEdit }: { event: Event; canEdit: b
         tone="danger"
         icon="close-circle-outline"
         message="This event is cancelled."
-        detail={event.feedId ? 'Its schedule feed called it off. Nobody needs to drive.' : 'Nobody needs to drive.'}
+        detail={
+          event.feedId ? 'Its schedule feed called it off. Nobody needs to drive.' : 'Nobody needs to drive.'
+        }
       >
         {canEdit && !event.feedId && (
           <Button
@@ -36,7 +38,10 @@ export function EventStatusBanner({ event, canEdit }: { event: Event; canEdit: b
       detail="Drives appear once this event has a time."
     >
       {canEdit && (
-        <Button label="Set a time" onPress={() => navigation.navigate('EventEditor', { eventId, isSettingTime: true })} />
+        <Button
+          label="Set a time"
+          onPress={() => navigation.navigate('EventEditor', { eventId, isSettingTime: true })}
+        />
       )}
     </Banner>
   );

@@ -11,8 +11,16 @@ import { SkippedRangeFields } from './skipped-range-fields';
 import { WeekdayPicker } from './weekday-picker';
 
 export function EventRepeatFields(editedRows: EditedRows): ReactElement {
-  const { rule, startDate, summary, error, changeInterval, changeRule, addSkippedRange, replaceSkippedRange } =
-    useRepeatField(editedRows);
+  const {
+    rule,
+    startDate,
+    summary,
+    error,
+    changeInterval,
+    changeRule,
+    addSkippedRange,
+    replaceSkippedRange,
+  } = useRepeatField(editedRows);
   return (
     <RowGroup>
       <Column gap="xs">

@@ -14,12 +14,24 @@ const SETTING_OPTIONS: { value: EventSetting; label: string }[] = [
 export function EventSportFields(): ReactElement {
   const { control } = useFormContext<EventFormValues>();
   const { field } = useController({ control, name: 'setting' });
-  const toggleSetting = (setting: EventSetting): void => field.onChange(setting === field.value ? 'unknown' : setting);
+  const toggleSetting = (setting: EventSetting): void =>
+    field.onChange(setting === field.value ? 'unknown' : setting);
   return (
     <FieldPair>
-      <FormTextField control={control} name="sport" label="Sport" icon="football-outline" placeholder="Optional" />
+      <FormTextField
+        control={control}
+        name="sport"
+        label="Sport"
+        icon="football-outline"
+        placeholder="Optional"
+      />
       <Field label="Setting">
-        <SegmentedControl label="Setting" options={SETTING_OPTIONS} value={field.value} onChange={toggleSetting} />
+        <SegmentedControl
+          label="Setting"
+          options={SETTING_OPTIONS}
+          value={field.value}
+          onChange={toggleSetting}
+        />
       </Field>
     </FieldPair>
   );

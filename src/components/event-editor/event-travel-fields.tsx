@@ -21,7 +21,10 @@ function describeTravel({ hasOverride, hasCoordinates, hasHome }: TravelSources)
 
 export function EventTravelFields(): ReactElement {
   const { control } = useFormContext<EventFormValues>();
-  const [travelDurationText, geocodeResult] = useWatch({ control, name: ['travelDurationText', 'geocodeResult'] });
+  const [travelDurationText, geocodeResult] = useWatch({
+    control,
+    name: ['travelDurationText', 'geocodeResult'],
+  });
   const user = useCurrentUser();
   const travelNote = describeTravel({
     hasOverride: travelDurationText.trim() !== '',

@@ -8,7 +8,10 @@ const GEOCODE_NOTES: Record<LocationResult['status'], { icon: IconName; text: st
   found: { icon: 'checkmark-circle-outline', text: 'Found on the map.' },
   notFound: { icon: 'help-circle-outline', text: 'Not found on the map. A street address may work.' },
   unavailable: { icon: 'cloud-offline-outline', text: 'We can’t search the map right now.' },
-  permissionDenied: { icon: 'lock-closed-outline', text: 'Location access is off, so we can’t search the map.' },
+  permissionDenied: {
+    icon: 'lock-closed-outline',
+    text: 'Location access is off, so we can’t search the map.',
+  },
 };
 
 export function EventVenueField(): ReactElement {

@@ -12,7 +12,12 @@ interface RepeatIntervalRowProps {
   onChange: (intervalWeeks: number | null) => void;
 }
 
-export function RepeatIntervalRow({ intervalWeeks, isInSeries, summary, onChange }: RepeatIntervalRowProps): ReactElement {
+export function RepeatIntervalRow({
+  intervalWeeks,
+  isInSeries,
+  summary,
+  onChange,
+}: RepeatIntervalRowProps): ReactElement {
   const menu = useDisclosure();
   const options: { value: number | null; label: string; icon: IconName }[] = [
     { value: null, label: isInSeries ? 'Ends with this event' : 'Doesn’t repeat', icon: 'today-outline' },

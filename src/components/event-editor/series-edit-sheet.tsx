@@ -7,7 +7,12 @@ import { useRows } from '../../hooks/use-rows';
 import type { Event } from '../../services/api/types';
 import { ActionMenuSheet, type MenuAction } from '../shared';
 
-export function SeriesEditSheet({ event, sheet, input, saveEdit }: SeriesEdit & { event: Event }): ReactElement {
+export function SeriesEditSheet({
+  event,
+  sheet,
+  input,
+  saveEdit,
+}: SeriesEdit & { event: Event }): ReactElement {
   const rows = useRows();
   const hasNewRule = input.recurrenceRule !== undefined;
   const actions: MenuAction[] = [];
@@ -30,7 +35,9 @@ export function SeriesEditSheet({ event, sheet, input, saveEdit }: SeriesEdit & 
       isOpen={sheet.isOpen}
       onClose={sheet.close}
       title="Save changes to"
-      subtitle={hasNewRule ? 'You changed how it repeats. Earlier events stay.' : 'Earlier events stay as they are.'}
+      subtitle={
+        hasNewRule ? 'You changed how it repeats. Earlier events stay.' : 'Earlier events stay as they are.'
+      }
       actions={actions}
     />
   );

@@ -13,10 +13,16 @@ interface SkippedRangeFieldsProps {
 }
 
 /** Moving one end past the other moves both, so the range is never reversed. */
-export function SkippedRangeFields({ label, range, onChange, onRemove }: SkippedRangeFieldsProps): ReactElement {
+export function SkippedRangeFields({
+  label,
+  range,
+  onChange,
+  onRemove,
+}: SkippedRangeFieldsProps): ReactElement {
   const fromDate = parseISO(range.from);
   const toDate = parseISO(range.to);
-  const changeRange = (from: Date, to: Date): void => onChange({ from: formatIsoDate(from), to: formatIsoDate(to) });
+  const changeRange = (from: Date, to: Date): void =>
+    onChange({ from: formatIsoDate(from), to: formatIsoDate(to) });
   return (
     <Column gap="none" role="group" aria-label={label}>
       <ListRow

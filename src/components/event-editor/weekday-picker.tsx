@@ -22,7 +22,9 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
       {listWeekDates(new Date(), locale).map((date) => {
         const weekday = getISODay(date);
         const isSelected = weekdays.includes(weekday);
-        const toggledWeekdays = isSelected ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday];
+        const toggledWeekdays = isSelected
+          ? weekdays.filter((other) => other !== weekday)
+          : [...weekdays, weekday];
         return (
           <Pressable
             key={weekday}
@@ -33,7 +35,11 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
             style={styles.touchTarget}
           >
             <View style={[styles.day, isSelected && styles.selectedDay]}>
-              <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'textPrimary'} maxFontSizeMultiplier={1.5}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'onPrimary' : 'textPrimary'}
+                maxFontSizeMultiplier={1.5}
+              >
                 {format(date, 'EEEEE')}
               </Text>
             </View>

@@ -1,7 +1,9 @@
 import { differenceInMinutes, format } from 'date-fns';
 
+import { formatIsoDate } from '../../domain/recurrence';
+import { getDateInEventZone, listFutureEvents } from '../../domain/series';
 import * as api from '../../services/api/events';
-import type { ApplyTo, Event, RecurrenceRule, UpdateEventInput } from '../../services/api/types';
+import type { Event, RecurrenceRule, UpdateEventInput } from '../../services/api/types';
 import type { RowDraft } from '../rows/row-overlay';
 import { defineMutation } from './definition';
 import { deleteDrive, describeEvent } from './drive-helpers';
@@ -69,19 +71,12 @@ function applyRecurrenceRule(draft: RowDraft, eventId: string, rule: RecurrenceR
     id: eventId,
     circleId: event.circleId,
     rule,
-    startDate: format(event.start, 'yyyy-MM-dd'),
+    startDate: formatIsoDate(getDateInEventZone(event)),
     startTime: format(event.start, 'HH:mm'),
     durationMin: differenceInMinutes(event.end, event.start),
     timeZone: event.timeZone,
   });
   draft.updateRow('events', eventId, { seriesId: eventId });
-}
-
-function listAffectedEvents(draft: RowDraft, event: Event, applyTo: ApplyTo | undefined): Event[] {
-  if (applyTo !== 'future' || !event.seriesId) return [event];
-  return draft
-    .listRowsBy('events', 'seriesId', event.seriesId)
-    .filter((occurrence) => Date.parse(occurrence.start) >= Date.parse(event.start));
 }
 
 // The server derives an event's drives and a series' other dates. They appear once the write has synced.
@@ -121,7 +116,7 @@ export const eventMutations = {
     reduce(draft, { eventId, applyTo }) {
       const event = draft.getRow('events', eventId);
       if (!event) return;
-      for (const { id } of listAffectedEvents(draft, event, applyTo)) {
+      for (const { id } of applyTo === 'future' ? listFutureEvents(draft, event) : [event]) {
         for (const slot of draft.listRowsBy('driveSlots', 'eventId', id)) deleteDrive(draft, slot.id);
         draft.deleteRow('events', id);
       }
