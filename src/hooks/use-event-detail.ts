@@ -1,5 +1,4 @@
 import { formatRelativeDay } from '../domain/dates';
-import { listEventDrives, type Drive } from '../domain/drives';
 import { formatEventTime, getEventDate } from '../domain/events';
 import { listKidsByIds } from '../domain/people';
 import { canEditEventOrFeed } from '../domain/permissions';
@@ -14,7 +13,6 @@ import { useRows } from './use-rows';
 interface EventDetail {
   event: Event;
   kids: Kid[];
-  drives: Drive[];
   scheduleText: string;
   canEdit: boolean;
   editEvent: () => void;
@@ -33,7 +31,6 @@ export function useEventDetail(eventId: string): EventDetail | undefined {
   return {
     event,
     kids: listKidsByIds(rows, event.kidIds),
-    drives: listEventDrives(rows, event, user.id),
     scheduleText: joinDetails(formatRelativeDay(getEventDate(event), now), formatEventTime(event, locale)),
     canEdit: canEditEventOrFeed(rows, event, user.id),
     editEvent: () => navigation.navigate('EventEditor', { eventId }),

@@ -14,7 +14,7 @@ import type { ScreenProps } from '../navigation/routes';
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
   const detail = useEventDetail(route.params.eventId);
   if (!detail) return <MissingItemScreen itemId={route.params.eventId} itemName="event" />;
-  const { event, kids, drives, scheduleText, canEdit, editEvent } = detail;
+  const { event, kids, scheduleText, canEdit, editEvent } = detail;
   return (
     <StackScreen
       title={EVENT_TYPE_LABELS[event.type]}
@@ -26,7 +26,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
       <RejectionList itemId={event.id} />
       <EventFacts event={event} />
       {isTimedEvent(event) && !event.cancelled ? (
-        <EventDrives event={event} drives={drives} />
+        <EventDrives event={event} />
       ) : (
         <EventStatusBanner event={event} canEdit={canEdit} />
       )}
