@@ -1917,5 +1917,5 @@ components:
       type: object
       required: [driveSlotId, isAccepted]
       properties:
-        driveSlotId: { type: string, format: uuid }
+        driveSlotId: { type: array, items: { type: string, format: uuid }, minItems: 1, description: 'Repeat the field to confirm several drives. A refusal names one.' }
         isAccepted: { type: boolean }

@@ -77,6 +77,9 @@ func (s *Service) AnswerAssignment(ctx context.Context, slotID uuid.UUID, input 
 		if !ids.IsEqual(carpool.GetResponsibleUserID(slot), edit.actor.UserID) {
 			return errCannotAnswer
 		}
+		if !input.IsAccepted {
+			edit.tx.Changes.DeclinedSlotID = slotID
+		}
 		carpool.RecordAnswer(slot, input.IsAccepted)
 		return nil
 	})

@@ -20,7 +20,7 @@ type ChangeSet struct {
 	// FormerMembers omits the last member of a circle, whose exit deletes the circle.
 	FormerMembers   []FormerMember
 	DeletedStandIns []store.StandInDriver
-	// DeclinedSlotID is the drive that its stand-in declined on their own page.
+	// DeclinedSlotID is the drive whose driver answered "I can't", and so knows that it is open.
 	DeclinedSlotID uuid.UUID
 	Duties         []DutyChange
 	// ReminderUserIDs names users whose reminders are affected by something other than Plans.
