@@ -5,7 +5,7 @@ import { getDriverId, type Drive } from '../../domain/drives';
 import { useCurrentUser } from '../../hooks/use-current-user';
 import { useLocale } from '../../hooks/use-locale';
 import { useNow } from '../../hooks/use-now';
-import { Avatar, ListRow, StatusPill } from '../shared';
+import { Avatar, ItemPendingPill, ListRow, StatusPill } from '../shared';
 import { AvailabilityPill } from './availability-pill';
 
 interface DriverOptionRowProps {
@@ -16,18 +16,13 @@ interface DriverOptionRowProps {
 
 export function DriverOptionRow({ option, drive, onPress }: DriverOptionRowProps): ReactElement {
   const isCurrentDriver = getDriverId(drive.slot) === option.id;
+  const pill = isCurrentDriver ? <StatusPill label="Assigned" tone="neutral" /> : <AvailabilityPill option={option} />;
   return (
     <ListRow
       leading={<Avatar name={option.name} />}
       title={option.id === useCurrentUser().id ? 'You' : option.name}
       subtitle={formatAvailability(option, drive, useNow(), useLocale())}
-      trailing={
-        isCurrentDriver ? (
-          <StatusPill label="Assigned" tone="neutral" />
-        ) : (
-          <AvailabilityPill option={option} />
-        )
-      }
+      trailing={<ItemPendingPill itemId={option.id}>{pill}</ItemPendingPill>}
       onPress={isCurrentDriver ? undefined : onPress}
     />
   );
