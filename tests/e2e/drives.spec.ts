@@ -39,7 +39,11 @@ test('a stand-in added from the sheet is assigned and offered a text', async ({ 
 
 test('an assigned member confirms the drive', async ({ createUser, openApp }) => {
   const [dana, sam] = await Promise.all([createUser('Dana'), createUser('Sam')]);
-  const { event } = await arrangeEvent(dana, await arrangeKid(dana, await arrangeCircle(dana, [sam])), PRACTICE);
+  const { event } = await arrangeEvent(
+    dana,
+    await arrangeKid(dana, await arrangeCircle(dana, [sam])),
+    PRACTICE,
+  );
   const danaPage = await openApp(dana, { path: `/events/${event.id}` });
   await getRegion(danaPage, 'Drop-off').getByRole('button', { name: 'Assign' }).click();
   await danaPage.getByRole('dialog').getByRole('button', { name: 'Sam' }).click();
@@ -71,15 +75,24 @@ test('a rider moves to a new car', async ({ createUser, openApp }) => {
 
 test('the next-drive bubble texts the rider’s parent', async ({ createUser, openApp }) => {
   const [dana, sam] = await Promise.all([createUser('Dana', { phone: '+13125550101' }), createUser('Sam')]);
-  const { toSlot } = await arrangeEvent(dana, await arrangeKid(dana, await arrangeCircle(dana, [sam])), PRACTICE);
+  const { toSlot } = await arrangeEvent(
+    dana,
+    await arrangeKid(dana, await arrangeCircle(dana, [sam])),
+    PRACTICE,
+  );
   await takeDriveSlot(sam.send, { driveSlotId: toSlot.id });
   const page = await openApp(sam);
 
   await getRegion(page, 'Next drive').getByRole('button', { name: '5 min away' }).click();
 
-  await expect.poll(() => listDrafts(page)).toEqual([
-    { recipients: ['+13125550101'], body: 'Sam here, about 5 minutes away. I’m taking Maya to Soccer practice.' },
-  ]);
+  await expect
+    .poll(() => listDrafts(page))
+    .toEqual([
+      {
+        recipients: ['+13125550101'],
+        body: 'Sam here, about 5 minutes away. I’m taking Maya to Soccer practice.',
+      },
+    ]);
 });
 
 test('the week recap opens as a text', async ({ createUser, openApp }) => {

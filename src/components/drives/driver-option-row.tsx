@@ -16,7 +16,11 @@ interface DriverOptionRowProps {
 
 export function DriverOptionRow({ option, drive, onPress }: DriverOptionRowProps): ReactElement {
   const isCurrentDriver = getDriverId(drive.slot) === option.id;
-  const pill = isCurrentDriver ? <StatusPill label="Assigned" tone="neutral" /> : <AvailabilityPill option={option} />;
+  const pill = isCurrentDriver ? (
+    <StatusPill label="Assigned" tone="neutral" />
+  ) : (
+    <AvailabilityPill option={option} />
+  );
   return (
     <ListRow
       leading={<Avatar name={option.name} />}

@@ -33,7 +33,9 @@ test('acceptance 5: of two members who accept at once, one drives and the other 
   const pages = await Promise.all([openApp(sam, { path }), openApp(priya, { path })]);
   await synchronizeAcceptRequests(pages);
 
-  await Promise.all(pages.map((page) => getDropOff(page).getByRole('button', { name: 'I’ll drive' }).click()));
+  await Promise.all(
+    pages.map((page) => getDropOff(page).getByRole('button', { name: 'I’ll drive' }).click()),
+  );
 
   const getRequest = async () => (await dana.listRows('coverageRequests'))[0];
   await expect.poll(getRequest).toMatchObject({ state: 'covered' });

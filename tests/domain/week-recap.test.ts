@@ -1,0 +1,67 @@
+import { buildWeekRecap, formatRecapText, type RecapScope } from '../../src/domain/week-recap';
+import { buildRowView } from '../support/build-row-view';
+import { buildDriveSlot, buildEvent } from '../support/builders';
+import { buildCarpoolRows, buildStandInSlot, buildTakenSlot } from '../support/carpool-rows';
+
+const SUNDAY_EVENING = new Date('2027-01-17T20:00:00-06:00');
+
+function listRecapLines(overrides = {}, scope: RecapScope = 'everyone') {
+  const recap = buildWeekRecap(buildRowView(buildCarpoolRows(overrides)), SUNDAY_EVENING, scope, 'user-1');
+  return formatRecapText(recap, { uses24HourClock: false }).split('\n');
+}
+
+test('on Sunday the recap covers the week that began on Monday', () => {
+  expect(listRecapLines()).toEqual([
+    'Drives for Jan 11–17',
+    '',
+    'Tue, Jan 12',
+    '5:00 PM Soccer practice drop-off (Maya): NEEDS DRIVER',
+  ]);
+});
+
+test('leaves out a drive at midnight on the next Monday', () => {
+  const events = [buildEvent({ start: '2027-01-18T00:00:00-06:00', end: '2027-01-18T01:00:00-06:00' })];
+
+  expect(listRecapLines({ events })).toEqual(['Drives for Jan 11–17']);
+});
+
+test('leaves out a cancelled event', () => {
+  expect(listRecapLines({ events: [buildEvent({ cancelled: true })] })).toEqual(['Drives for Jan 11–17']);
+});
+
+test('"mine" leaves out other people’s drives', () => {
+  expect(listRecapLines({ driveSlots: [buildTakenSlot('user-2')] }, 'mine')).toEqual([
+    'My drives for Jan 11–17',
+  ]);
+});
+
+test.each([
+  ['Dana', buildTakenSlot('user-1')],
+  ['Sam (needs cover)', buildTakenSlot('user-2', { state: 'covering' })],
+  ['Grandma Jo (unconfirmed)', buildStandInSlot('user-1')],
+])('gives the driver as %s', (expected, slot) => {
+  expect(listRecapLines({ driveSlots: [slot] }).at(-1)).toBe(
+    `5:00 PM Soccer practice drop-off (Maya): ${expected}`,
+  );
+});
+
+test('labels an estimated end as a guess', () => {
+  const rows = {
+    events: [buildEvent({ isEndEstimated: true })],
+    driveSlots: [buildDriveSlot({ direction: 'from' })],
+  };
+
+  expect(listRecapLines(rows).at(-1)).toContain('6:30 PM (a guess)');
+});
+
+test('names a kid who is in no car', () => {
+  const lines = listRecapLines({ driveSlots: [buildDriveSlot({ riderKidIds: [] })] });
+
+  expect(lines.slice(2)).toEqual(['Tue, Jan 12', 'Soccer practice drop-off: Maya needs a ride']);
+});
+
+test('names an event whose time is not set', () => {
+  expect(listRecapLines({ events: [buildEvent({ isTimeTbd: true })] }).at(-1)).toBe(
+    'Soccer practice: time not set',
+  );
+});

@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCarpoolRows } from '../support/carpool-rows';
+import { getButton, renderApp } from '../support/render-app';
+
+function renderEditor(params) {
+  return renderApp({ rows: buildCarpoolRows(), route: { name: 'StandInEditor', params } });
+}
+
+test('saves a new stand-in with a trimmed name and an E.164 phone', async () => {
+  const { user, transport } = await renderEditor({ circleId: 'circle-1' });
+  await user.paste(screen.getByLabelText('Name'), ' Aunt Bea ');
+  await user.paste(screen.getByLabelText('Mobile number'), '312.555.0199');
+
+  await user.press(getButton('Save stand-in'));
+
+  expect(transport.listRequests('POST /circles/circle-1/stand-in-drivers')).toMatchObject([
+    { body: { name: 'Aunt Bea', phone: '+13125550199' } },
+  ]);
+});
+
+test('requires a phone', async () => {
+  const { user } = await renderEditor({ circleId: 'circle-1' });
+
+  await user.press(getButton('Save stand-in'));
+
+  expect(screen.getByText('Enter their mobile number.')).toBeOnTheScreen();
+});
+
+test('sends only the changed field', async () => {
+  const { user, transport } = await renderEditor({ standInDriverId: 'stand-in-1' });
+  await user.paste(screen.getByLabelText('Name'), 'Nana');
+
+  await user.press(getButton('Save stand-in'));
+
+  expect(transport.listRequests('PATCH /stand-in-drivers/stand-in-1')[0]?.body).toEqual({ name: 'Nana' });
+});
+
+test('removes a stand-in', async () => {
+  const { user, transport } = await renderEditor({ standInDriverId: 'stand-in-1' });
+
+  await user.press(getButton('Remove Grandma Jo'));
+
+  expect(transport.listRequests('DELETE /stand-in-drivers/stand-in-1')).toHaveLength(1);
+});
+
+test('does not offer the old link while a new one is pending', async () => {
+  const { user, setOnline } = await renderEditor({ standInDriverId: 'stand-in-1' });
+  await setOnline(false);
+
+  await user.press(screen.getByText('Get a new link'));
+
+  expect(screen.queryByText('Text the link')).not.toBeOnTheScreen();
+});
