@@ -9,8 +9,14 @@ import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { PendingPill } from './status-pill';
 
-/** Someone else has the drive, so a retry cannot succeed. */
-const ALREADY_COVERED_CODE = 'already_covered';
+/** The item has changed since the user saw it, so a retry would be refused again. */
+const FINAL_REJECTION_CODES = [
+  'already_covered',
+  'coverage_already_requested',
+  'coverage_withdrawn',
+  'driver_changed',
+  'event_cancelled',
+];
 
 /** Shows the Pending pill while a write to the row `itemId` has not synced, and `children` otherwise. */
 export function ItemPendingPill({ itemId, children }: PropsWithChildren<{ itemId: string }>): ReactNode {
@@ -28,7 +34,7 @@ function RejectionBanner({ rejection }: { rejection: Rejection }): ReactElement 
     >
       <ButtonRow>
         {editRoute && <Button label="Edit" variant="outline" onPress={() => openRoute(editRoute)} />}
-        {!editRoute && rejection.code !== ALREADY_COVERED_CODE && (
+        {!editRoute && !FINAL_REJECTION_CODES.includes(rejection.code) && (
           <Button label="Retry" variant="outline" onPress={rejection.retry} />
         )}
         <Button label="Discard" variant="outline" onPress={rejection.discard} />
