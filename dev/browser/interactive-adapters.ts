@@ -14,7 +14,6 @@ export const interactiveAdapters: Partial<DeviceAdapters> = {
   },
   shareSheet: { shareText: async (text) => window.alert(`Share sheet\n\n${text}`) },
   smsComposer: {
-    isAvailable: async () => true,
     composeMessage: async ({ recipients, body }) =>
       window.alert(`Text message\nTo: ${recipients.join(', ')}\n\n${body}`),
   },

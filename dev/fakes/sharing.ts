@@ -27,8 +27,6 @@ export class FakeSmsComposer implements SmsComposer {
   canCompose = true;
   readonly drafts: SmsDraft[] = [];
 
-  isAvailable = async (): Promise<boolean> => this.canCompose;
-
   composeMessage = async (draft: SmsDraft): Promise<void> => {
     if (!this.canCompose) throw new Error('composeMessage: canCompose=false');
     this.drafts.push(draft);

@@ -15,7 +15,6 @@ export interface SmsDraft {
 }
 
 export interface SmsComposer {
-  isAvailable(): Promise<boolean>;
   /** Resolves when the composer closes. Android does not report whether the message was sent. */
   composeMessage(draft: SmsDraft): Promise<void>;
 }

@@ -6,8 +6,6 @@ export function createSmsComposer(): SmsComposer {
   let isComposerOpen = false;
 
   return {
-    isAvailable: () => SMS.isAvailableAsync(),
-
     async composeMessage({ recipients, body }) {
       // iOS throws on a concurrent call, which a double tap would cause.
       if (isComposerOpen) return;
