@@ -1,30 +1,81 @@
-import { addDays, startOfDay } from 'date-fns';
+import { addDays, startOfDay, subDays } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 
-import { listDrivesInRange, type Drive } from './drives';
+import type { Event } from '../services/api/types';
+import { listConflicts, type Conflict } from './conflicts';
+import { buildDrive, listEventDriveSlots, type Drive } from './drives';
+import { isResponsibleForTrip, listHubActions, type HubAction } from './hub-actions';
 import type { RowView } from './row-view';
+import { listEntriesNearRange } from './schedule';
+import { compareByDueAt, isUnsettled, type Trip } from './trips';
 
-/** Today and tomorrow. */
-const ACTION_DAY_COUNT = 2;
-const WEEK_DAY_COUNT = 7;
-const COMMITMENT_DAY_COUNT = 60;
 const MAX_COMMITMENT_COUNT = 5;
+/** A search widens through these ranges until it has enough results. The last covers the longest series. */
+const SEARCH_DAY_COUNTS = [14, 90, 732];
 
 export interface HubSummary {
-  openDrives: Drive[];
+  actions: HubAction[];
+  /** The conflicts of the next seven days that involve an entry of the user's. */
+  conflicts: Conflict[];
   commitments: Drive[];
-  weekDrives: Drive[];
+  /** The trips of the next seven days that are not over, soonest first. */
+  weekTrips: Trip[];
+  /** How many of `weekTrips` the user is responsible for and are not settled. */
+  unsettledTripCount: number;
+}
+
+/** Returns the first `count` results of `selectItems` over the events that end after `from`. */
+function searchUpcomingEvents<Item>(
+  rows: RowView,
+  from: Date,
+  count: number,
+  selectItems: (events: Event[]) => Item[],
+): Item[] {
+  let items: Item[] = [];
+  for (const dayCount of SEARCH_DAY_COUNTS) {
+    items = selectItems(
+      rows.listEventsInRange(from, addDays(from, dayCount)).filter((event) => !event.cancelled),
+    );
+    if (items.length >= count) break;
+  }
+  return items.slice(0, count);
+}
+
+function listCommitments(rows: RowView, userId: string, now: Date): Drive[] {
+  const listMyDrives = (event: Event): Drive[] =>
+    listEventDriveSlots(rows, event)
+      .filter((slot) => slot.driverUserId === userId)
+      .map((slot) => buildDrive(rows, event, slot, userId));
+  // A pick-up lasts up to a day after its event.
+  return searchUpcomingEvents(rows, subDays(now, 1), MAX_COMMITMENT_COUNT, (events) =>
+    events
+      .flatMap(listMyDrives)
+      .filter((drive) => drive.endAt >= now)
+      .sort((first, second) => Date.parse(first.slot.departAt) - Date.parse(second.slot.departAt)),
+  );
+}
+
+export function findNextEvent(rows: RowView, now: Date): Event | undefined {
+  return searchUpcomingEvents(rows, now, 1, (events) =>
+    events.filter((event) => new Date(event.start) > now),
+  )[0];
 }
 
 export function buildHubSummary(rows: RowView, userId: string, now: Date): HubSummary {
-  const today = startOfDay(now);
-  const drives = listDrivesInRange(rows, now, addDays(today, COMMITMENT_DAY_COUNT), userId);
-  const listDrivesWithin = (dayCount: number): Drive[] =>
-    drives.filter((drive) => drive.arriveAt < addDays(today, dayCount));
+  const weekEnd = addDays(startOfDay(now), daysInWeek);
+  const entries = listEntriesNearRange(rows, now, weekEnd, userId);
+  const weekTrips = entries
+    .flatMap((entry) => entry.trips)
+    .filter((trip) => trip.endAt >= now && trip.dueAt < weekEnd)
+    .sort(compareByDueAt);
   return {
-    openDrives: listDrivesWithin(ACTION_DAY_COUNT).filter(
-      (drive) => drive.status === 'open' && drive.riders.length > 0,
+    actions: listHubActions({ rows, userId, now, weekTrips }),
+    conflicts: listConflicts(entries, now, weekEnd).filter(({ sides }) =>
+      sides.some(({ entry }) => entry.isMine),
     ),
-    commitments: drives.filter((drive) => drive.isMine).slice(0, MAX_COMMITMENT_COUNT),
-    weekDrives: listDrivesWithin(WEEK_DAY_COUNT),
+    commitments: listCommitments(rows, userId, now),
+    weekTrips,
+    unsettledTripCount: weekTrips.filter((trip) => isUnsettled(trip) && isResponsibleForTrip(trip, userId))
+      .length,
   };
 }

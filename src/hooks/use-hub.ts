@@ -1,3 +1,4 @@
+import { endOfDay } from 'date-fns';
 import { useMemo } from 'react';
 
 import { formatLongDate } from '../domain/dates';
@@ -15,6 +16,8 @@ interface Hub extends HubSummary {
   overline: string;
   title: string;
   isEmpty: boolean;
+  /** True when the Hub has plans to show, but no action and no conflict today. */
+  isTodaySettled: boolean;
   /** Every circle while the Hub is empty. Otherwise, those in which the user is still alone. */
   circlesToInviteTo: Circle[];
 }
@@ -24,13 +27,16 @@ export function useHub(): Hub {
   const user = useCurrentUser();
   const now = useNow();
   const summary = useMemo(() => buildHubSummary(rows, user.id, now), [rows, user.id, now]);
-  const actionCount = summary.openDrives.length;
-  const isEmpty = summary.weekDrives.length === 0 && summary.commitments.length === 0;
-  const greeting = `${isEmpty ? 'Welcome' : 'Hi'}, ${getFirstName(user.displayName)}`;
+  const { actions, conflicts, weekTrips, commitments } = summary;
+  const actionCount = actions.length;
+  const isEmpty = [actions, conflicts, weekTrips, commitments].every((items) => items.length === 0);
+  const hasConflictToday = conflicts.some(({ overlap }) => overlap.startMs < endOfDay(now).getTime());
+  const greeting = `${rows.listRows('kids').length === 0 ? 'Welcome' : 'Hi'}, ${getFirstName(user.displayName)}`;
   return {
     ...summary,
     now,
     isEmpty,
+    isTodaySettled: !isEmpty && actionCount === 0 && !hasConflictToday,
     overline: formatLongDate(now),
     title: actionCount > 0 ? `${formatCount(actionCount, 'thing needs', 'things need')} you` : greeting,
     circlesToInviteTo: listCircles(rows).filter(

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { CircleSetupScreen } from '../screens/circle-setup-screen';
+import { ConflictsScreen } from '../screens/conflicts-screen';
 import { CoverageRequestScreen } from '../screens/coverage-request-screen';
 import { EventDetailScreen } from '../screens/event-detail-screen';
 import { EventEditorScreen } from '../screens/event-editor-screen';
@@ -36,6 +37,7 @@ export function RootStack({ stage }: { stage: AppStage }): ReactElement {
           <Stack.Screen name="KidEditor" component={KidEditorScreen} />
           <Stack.Screen name="EventEditor" component={EventEditorScreen} />
           <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+          <Stack.Screen name="Conflicts" component={ConflictsScreen} />
           <Stack.Screen name="Riders" component={RidersScreen} />
           <Stack.Screen name="CoverageRequest" component={CoverageRequestScreen} />
           <Stack.Screen name="StandInEditor" component={StandInEditorScreen} />

@@ -5,6 +5,7 @@ import type { Direction } from '../services/api/types';
 
 export type TabParamList = {
   Hub: undefined;
+  Calendar: undefined;
   Circle: { circleId?: string } | undefined;
 };
 
@@ -20,6 +21,8 @@ export type RootStackParamList = {
   /** `date` is the `YYYY-MM-DD` day of a new event. `isSettingTime` proposes a time for an untimed one. */
   EventEditor: { eventId?: string; date?: string; isSettingTime?: boolean; rejectionId?: string };
   EventDetail: { eventId: string };
+  /** Opens on the week of `date` (`YYYY-MM-DD`). */
+  Conflicts: { date: string };
   Riders: { eventId: string; direction: Direction };
   /** `targetUserIds` preselects whom a new request asks. */
   CoverageRequest: { driveSlotId: string; coverageRequestId?: string; targetUserIds?: string[] };

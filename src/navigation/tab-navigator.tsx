@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { NextDriveLayout } from '../components/drives/next-drive-bubble';
 import { Icon, type IconName } from '../components/shared';
+import { CalendarScreen } from '../screens/calendar-screen';
 import { CircleScreen } from '../screens/circle-screen';
 import { HubScreen } from '../screens/hub-screen';
 import type { TabParamList } from './routes';
@@ -26,6 +27,11 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Hub" component={HubScreen} options={buildOptions('home', 'home-outline')} />
+      <Tab.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={buildOptions('calendar', 'calendar-outline')}
+      />
       <Tab.Screen name="Circle" component={CircleScreen} options={buildOptions('people', 'people-outline')} />
     </Tab.Navigator>
   );

@@ -1,40 +1,51 @@
 import type { ReactElement } from 'react';
 
-import { DIRECTION_LABELS, formatArrivalTime, formatRiderNames } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
+import { DIRECTION_LABELS } from '../../domain/drive-text';
+import { formatTripPeople, formatTripTime } from '../../domain/trip-text';
+import type { Trip } from '../../domain/trips';
 import { useLocale } from '../../hooks/use-locale';
+import { usePagedItems } from '../../hooks/use-paged-items';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { DriveStatusPill } from '../drives/drive-status-pill';
 import { DateTile, ListRow, RowGroup, SectionHeader, Text } from '../shared';
+import { TripStatusPill } from '../trips/trip-status-pill';
+import { ShowMoreButton } from './show-more-button';
 
-function WeekDriveRow({ drive }: { drive: Drive }): ReactElement {
+const PAGE_SIZE = 12;
+
+function WeekTripRow({ trip }: { trip: Trip }): ReactElement {
   const navigation = useAppNavigation();
-  const locale = useLocale();
+  const timeText = formatTripTime(trip, useLocale());
   return (
     <ListRow
-      leading={<DateTile date={drive.arriveAt} tone="neutral" />}
-      title={drive.event.title}
-      subtitle={`${DIRECTION_LABELS[drive.slot.direction]} ${formatArrivalTime(drive, locale)}`}
-      trailing={<DriveStatusPill drive={drive} />}
-      onPress={() => navigation.navigate('EventDetail', { eventId: drive.event.id })}
+      leading={<DateTile date={trip.dueAt} tone="neutral" />}
+      title={trip.event.title}
+      subtitle={trip.direction ? `${DIRECTION_LABELS[trip.direction]} ${timeText}` : timeText}
+      trailing={<TripStatusPill trip={trip} />}
+      onPress={() => navigation.navigate('EventDetail', { eventId: trip.event.id })}
     >
       <Text variant="caption" color="textSecondary" numberOfLines={2}>
-        {formatRiderNames(drive)}
+        {formatTripPeople(trip)}
       </Text>
     </ListRow>
   );
 }
 
-export function WeekDrivesSection({ drives }: { drives: Drive[] }): ReactElement | null {
-  if (drives.length === 0) return null;
+export function WeekDrivesSection({ trips }: { trips: Trip[] }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const pagedTrips = usePagedItems(trips, PAGE_SIZE);
+  if (trips.length === 0) return null;
   return (
     <>
-      <SectionHeader title="This week’s drives" />
+      <SectionHeader
+        title="This week’s drives"
+        action={{ label: 'Week recap', onPress: () => navigation.navigate('WeekRecap') }}
+      />
       <RowGroup>
-        {drives.map((drive) => (
-          <WeekDriveRow key={drive.slot.id} drive={drive} />
+        {pagedTrips.visibleItems.map((trip) => (
+          <WeekTripRow key={trip.id} trip={trip} />
         ))}
       </RowGroup>
+      <ShowMoreButton items={pagedTrips} pluralNoun="drives" />
     </>
   );
 }

@@ -1,0 +1,3 @@
+import { createThemedStyles } from '../../theme';
+
+export const useStyles = createThemedStyles(() => ({ periods: { flexGrow: 1, flexBasis: 116 } }));

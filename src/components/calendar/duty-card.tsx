@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import type { CalendarDuty } from '../../domain/calendar';
+import { useRows } from '../../hooks/use-rows';
+import { Card, IconTile, ListRow, StatusPill } from '../shared';
+
+export function DutyCard({ duty: { slot } }: { duty: CalendarDuty }): ReactElement {
+  const sheet = useRows().getRow('signupSheets', slot.sheetId);
+  return (
+    <Card>
+      <ListRow
+        leading={<IconTile icon="basket" />}
+        title={slot.label}
+        subtitle={sheet?.title}
+        trailing={<StatusPill label="Your duty" />}
+      />
+    </Card>
+  );
+}

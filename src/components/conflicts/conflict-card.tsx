@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { formatConflictTitle } from '../../domain/conflict-text';
+import type { Conflict, ConflictSide } from '../../domain/conflicts';
+import { formatTime, type ClockFormat } from '../../domain/dates';
+import { formatDriveTitle, formatLeaveBy } from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
+import { formatEventTime } from '../../domain/events';
+import { joinDetails } from '../../domain/text';
+import { useLocale } from '../../hooks/use-locale';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { Card, Column, Divider, ListRow, Row, StatusPill, Text } from '../shared';
+import { TripLines } from '../trips/trip-lines';
+import { ConflictActions } from './conflict-actions';
+import { OverlapBars } from './overlap-bars';
+
+function formatDriveTimes(drive: Drive, clock: ClockFormat): string {
+  const endLabel = drive.slot.direction === 'to' ? 'there' : 'home';
+  return `${formatLeaveBy(drive, clock)}, ${endLabel} by ${formatTime(drive.endAt, clock)}`;
+}
+
+function SideSummary({ side: { entry, drive } }: { side: ConflictSide }): ReactElement {
+  const navigation = useAppNavigation();
+  const locale = useLocale();
+  const { event } = drive ?? entry;
+  return (
+    <Column role="group" aria-label={event.title} gap="sm">
+      <ListRow
+        title={drive ? formatDriveTitle(drive) : event.title}
+        subtitle={joinDetails(
+          drive ? formatDriveTimes(drive, locale) : formatEventTime(event, locale),
+          event.locationText,
+        )}
+        onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+      />
+      <TripLines entry={entry} />
+    </Column>
+  );
+}
+
+export function ConflictCard({ conflict }: { conflict: Conflict }): ReactElement {
+  return (
+    <Card>
+      <Row gap="xs" justify="space-between" canWrap>
+        <Text variant="bodyStrong">{formatConflictTitle(conflict)}</Text>
+        <StatusPill tone="danger" label={`${conflict.overlapMinutes} min overlap`} />
+      </Row>
+      <OverlapBars conflict={conflict} />
+      <SideSummary side={conflict.sides[0]} />
+      <Divider />
+      <SideSummary side={conflict.sides[1]} />
+      <ConflictActions conflict={conflict} />
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import type { HubAction } from '../../domain/hub-actions';
+import { usePagedItems } from '../../hooks/use-paged-items';
+import { CoverageRequestCard, UnansweredDrivesCard, UnsettledDriveCard } from './drive-action-cards';
+import { TimeNotSetCard, UnseatedKidsCard } from './event-action-cards';
+import { ShowMoreButton } from './show-more-button';
+
+const PAGE_SIZE = 5;
+
+function HubActionCard({ action }: { action: HubAction }): ReactElement {
+  switch (action.kind) {
+    case 'coverageRequest':
+      return <CoverageRequestCard drive={action.drive} request={action.request} />;
+    case 'unsettledDrive':
+      return <UnsettledDriveCard drive={action.drive} isMine={action.isMine} />;
+    case 'unansweredDrives':
+      return <UnansweredDrivesCard drives={action.drives} dueAt={action.dueAt} />;
+    case 'unseatedKids':
+      return <UnseatedKidsCard action={action} />;
+    case 'timeNotSet':
+      return <TimeNotSetCard action={action} />;
+  }
+}
+
+export function ActionsSection({ actions }: { actions: HubAction[] }): ReactElement {
+  const pagedActions = usePagedItems(actions, PAGE_SIZE);
+  return (
+    <>
+      {pagedActions.visibleItems.map((action) => (
+        <HubActionCard key={action.id} action={action} />
+      ))}
+      <ShowMoreButton items={pagedActions} pluralNoun="things" />
+    </>
+  );
+}

@@ -1,0 +1,136 @@
+import { Fragment, useState, type ReactElement } from 'react';
+
+import { formatShortDate } from '../../domain/dates';
+import { formatDriveSchedule, formatDriveTitle, formatRiderNames } from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
+import { getFirstName } from '../../domain/names';
+import { getMemberName } from '../../domain/people';
+import { joinDetails } from '../../domain/text';
+import { formatUnsettledReason } from '../../domain/trip-text';
+import { useLocale } from '../../hooks/use-locale';
+import { usePagedItems } from '../../hooks/use-paged-items';
+import { useRows } from '../../hooks/use-rows';
+import { useToday } from '../../hooks/use-today';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import type { CoverageRequest } from '../../services/api/types';
+import { CoverageAnswerButtons } from '../coverage/coverage-answer-buttons';
+import { AnswerButtons } from '../drives/answer-buttons';
+import { DriveActions } from '../drives/drive-actions';
+import {
+  Avatar,
+  Button,
+  Card,
+  DateTile,
+  Divider,
+  IconTile,
+  ItemPendingPill,
+  KidAvatarStack,
+  ListRow,
+  Text,
+} from '../shared';
+import { ShowMoreButton } from './show-more-button';
+
+const REVIEW_PAGE_SIZE = 3;
+
+interface DriveSummaryProps {
+  drive: Drive;
+  leading: ReactElement;
+  /** What the drive is waiting for. */
+  reason?: string;
+}
+
+function DriveSummary({ drive, leading, reason }: DriveSummaryProps): ReactElement {
+  const navigation = useAppNavigation();
+  const arrivalText = formatDriveSchedule(drive, useToday(), useLocale());
+  return (
+    <ListRow
+      leading={leading}
+      title={formatDriveTitle(drive)}
+      subtitle={joinDetails(arrivalText, formatRiderNames(drive))}
+      trailing={
+        <ItemPendingPill itemId={drive.slot.id}>
+          <KidAvatarStack kids={drive.riders} />
+        </ItemPendingPill>
+      }
+      onPress={() => navigation.navigate('EventDetail', { eventId: drive.event.id })}
+    >
+      {reason ? (
+        <Text variant="captionStrong" color="warning">
+          {reason}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+}
+
+export function UnsettledDriveCard({ drive, isMine }: { drive: Drive; isMine: boolean }): ReactElement {
+  return (
+    <Card variant={isMine ? 'warning' : undefined}>
+      <DriveSummary
+        drive={drive}
+        leading={<IconTile icon="car" tone="warning" />}
+        reason={formatUnsettledReason(drive)}
+      />
+      <DriveActions drive={drive} />
+    </Card>
+  );
+}
+
+export function CoverageRequestCard({
+  drive,
+  request,
+}: {
+  drive: Drive;
+  request: CoverageRequest;
+}): ReactElement {
+  const requesterName = getMemberName(useRows(), request.circleId, request.fromUserId);
+  return (
+    <Card variant="warning">
+      <DriveSummary
+        drive={drive}
+        leading={<Avatar name={requesterName} />}
+        reason={`${getFirstName(requesterName)} needs cover`}
+      />
+      {request.note ? <Text variant="caption">“{request.note}”</Text> : null}
+      <CoverageAnswerButtons drive={drive} request={request} />
+    </Card>
+  );
+}
+
+function UnansweredDriveList({ drives }: { drives: Drive[] }): ReactElement {
+  const pagedDrives = usePagedItems(drives, REVIEW_PAGE_SIZE);
+  return (
+    <>
+      {pagedDrives.visibleItems.map((drive) => (
+        <Fragment key={drive.slot.id}>
+          <Divider />
+          <DriveSummary
+            drive={drive}
+            leading={<DateTile date={drive.arriveAt} caption="month" tone="neutral" />}
+          />
+          <AnswerButtons drive={drive} />
+        </Fragment>
+      ))}
+      <ShowMoreButton items={pagedDrives} pluralNoun="drives to answer" />
+    </>
+  );
+}
+
+export function UnansweredDrivesCard({ drives, dueAt }: { drives: Drive[]; dueAt: Date }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Card variant="warning">
+      <ListRow
+        leading={<IconTile icon="help" tone="warning" />}
+        title={`${drives.length} drives need your answer`}
+        subtitle={`The first is on ${formatShortDate(dueAt)}`}
+      />
+      <Button
+        variant="tonal"
+        label={isExpanded ? 'Hide drives' : 'Review drives'}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && <UnansweredDriveList drives={drives} />}
+    </Card>
+  );
+}

@@ -1,0 +1,132 @@
+import { addDays, startOfDay } from 'date-fns';
+
+import type { CoverageRequest, Direction, Event, Kid } from '../services/api/types';
+import { findDrive, type Drive } from './drives';
+import { isTimedEvent } from './events';
+import type { RowView } from './row-view';
+import { compareByDueAt, getTripStatus, isUnsettled, type Trip } from './trips';
+import { listUniqueBy } from './unique';
+
+/** Today and tomorrow. */
+const ACTION_DAY_COUNT = 2;
+
+interface ActionFields {
+  /** Of the actions that share an id, the Hub shows the one from the first source. */
+  id: string;
+  dueAt: Date;
+  /** False when another family needs a volunteer. Those actions come after the user's own. */
+  isMine: boolean;
+}
+
+/** A new kind needs a source in ACTION_SOURCES and a case in HubActionCard. */
+export type HubAction = ActionFields &
+  (
+    | { kind: 'coverageRequest'; drive: Drive; request: CoverageRequest }
+    | { kind: 'unsettledDrive'; drive: Drive }
+    | { kind: 'unansweredDrives'; drives: Drive[] }
+    | { kind: 'unseatedKids'; event: Event; direction: Direction; kids: Kid[] }
+    | { kind: 'timeNotSet'; event: Event; kids: Kid[] }
+  );
+
+export type HubActionOf<Kind extends HubAction['kind']> = Extract<HubAction, { kind: Kind }>;
+
+interface ActionContext {
+  rows: RowView;
+  userId: string;
+  now: Date;
+  /** The trips of the next seven days that are not over. */
+  weekTrips: Trip[];
+}
+
+function isDueSoon(dueAt: Date, now: Date): boolean {
+  return dueAt < addDays(startOfDay(now), ACTION_DAY_COUNT);
+}
+
+function findUpcomingDrive({ rows, userId, now }: ActionContext, driveSlotId: string): Drive | undefined {
+  const drive = findDrive(rows, driveSlotId, userId);
+  return drive && drive.endAt >= now && isTimedEvent(drive.event) && !drive.event.cancelled
+    ? drive
+    : undefined;
+}
+
+function buildDriveAction(drive: Drive, isMine: boolean): HubAction {
+  return { kind: 'unsettledDrive', id: drive.slot.id, dueAt: drive.arriveAt, isMine, drive };
+}
+
+/** The requests that the user was asked and has not declined, however far ahead. */
+function listCoverageActions(context: ActionContext): HubAction[] {
+  const { rows, userId } = context;
+  return rows
+    .listRowsBy('coverageRequests', 'state', 'pending')
+    .filter((request) => request.targetUserIds.includes(userId) && !request.declinedUserIds.includes(userId))
+    .flatMap((request): HubAction[] => {
+      const drive = findUpcomingDrive(context, request.driveSlotId);
+      if (!drive) return [];
+      return [
+        { kind: 'coverageRequest', id: drive.slot.id, dueAt: drive.arriveAt, isMine: true, drive, request },
+      ];
+    });
+}
+
+/** The drives that await the user's answer, however far ahead. Those after tomorrow share one action. */
+function listAnswerActions(context: ActionContext): HubAction[] {
+  const drives = context.rows
+    .listUnconfirmedDriveSlots(context.userId)
+    .flatMap((slot) => findUpcomingDrive(context, slot.id) ?? [])
+    .sort((first, second) => first.arriveAt.getTime() - second.arriveAt.getTime());
+  const laterDrives = drives.filter((drive) => !isDueSoon(drive.arriveAt, context.now));
+  const [firstLaterDrive] = laterDrives;
+  if (!firstLaterDrive || laterDrives.length === 1)
+    return drives.map((drive) => buildDriveAction(drive, true));
+  return [
+    ...drives.slice(0, -laterDrives.length).map((drive) => buildDriveAction(drive, true)),
+    {
+      kind: 'unansweredDrives',
+      id: 'unansweredDrives',
+      dueAt: firstLaterDrive.arriveAt,
+      isMine: true,
+      drives: laterDrives,
+    },
+  ];
+}
+
+export function isResponsibleForTrip(trip: Trip, userId: string): boolean {
+  if (trip.kids.some((kid) => kid.guardianUserIds.includes(userId))) return true;
+  return trip.kind === 'drive' && (trip.drive.isMine || trip.drive.slot.assignedByUserId === userId);
+}
+
+function buildTripAction(trip: Trip, isMine: boolean): HubAction {
+  const { id, dueAt, event, kids } = trip;
+  switch (trip.kind) {
+    case 'drive':
+      return buildDriveAction(trip.drive, isMine);
+    case 'unseated':
+      return { kind: 'unseatedKids', id, dueAt, isMine, event, kids, direction: trip.direction };
+    case 'timeNotSet':
+      return { kind: 'timeNotSet', id, dueAt, isMine, event, kids };
+  }
+}
+
+/**
+ * The unsettled trips of today and tomorrow. Every member sees an open drive or a kid in no car. A missing
+ * time shows all week, because no drive can be arranged until it is set.
+ */
+function listTripActions({ weekTrips, userId, now }: ActionContext): HubAction[] {
+  return weekTrips
+    .filter((trip) => isUnsettled(trip) && (trip.kind === 'timeNotSet' || isDueSoon(trip.dueAt, now)))
+    .flatMap((trip) => {
+      const isMine = isResponsibleForTrip(trip, userId);
+      const needsVolunteer = getTripStatus(trip) === 'open' || trip.kind === 'unseated';
+      return isMine || needsVolunteer ? buildTripAction(trip, isMine) : [];
+    });
+}
+
+const ACTION_SOURCES = [listCoverageActions, listAnswerActions, listTripActions];
+
+/** Returns the user's own actions before other families', each soonest first. */
+export function listHubActions(context: ActionContext): HubAction[] {
+  const actions = ACTION_SOURCES.flatMap((listActions) => listActions(context));
+  return listUniqueBy(actions, (action) => action.id).sort(
+    (first, second) => Number(second.isMine) - Number(first.isMine) || compareByDueAt(first, second),
+  );
+}

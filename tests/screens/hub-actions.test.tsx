@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCoverageRequest } from '../support/builders';
+import { getButton, renderApp } from '../support/render-app';
+import { buildPlan, buildScheduleRows, MY_DRIVE, SAM_DRIVE } from '../support/schedule-rows';
+
+test('accepts a coverage request from its card', async () => {
+  const plan = buildPlan('Swim', '26 17:00', '26 18:00', { to: { ...SAM_DRIVE, state: 'covering' } });
+  const coverageRequests = [buildCoverageRequest({ driveSlotId: 'Swim to' })];
+  const { user, transport } = await renderApp({ rows: { ...buildScheduleRows(plan), coverageRequests } });
+
+  await user.press(getButton(/^I’ll drive/));
+
+  expect(transport.listRequests('POST /coverage/coverage-request-1/accept')).toHaveLength(1);
+});
+
+test('shows the answer buttons of later drives on review', async () => {
+  const drive = { ...MY_DRIVE, isConfirmed: false };
+  const { user } = await renderApp({
+    rows: buildScheduleRows(buildPlan('Swim', '26 17:00', '26 18:00', { to: drive, from: drive })),
+  });
+  expect(screen.getByText('2 drives need your answer')).toBeOnTheScreen();
+
+  await user.press(getButton('Review drives'));
+
+  expect(screen.getAllByRole('button', { name: /^I’ll drive/ })).toHaveLength(2);
+});
+
+test('names a kid who is in no car', async () => {
+  await renderApp({
+    rows: buildScheduleRows(buildPlan('Swim', '12 17:00', '12 18:00', { to: { riderKidIds: [] } })),
+  });
+
+  expect(screen.getByText('Maya needs a ride')).toBeOnTheScreen();
+});
+
+test('opens the editor to set a missing time', async () => {
+  const { user } = await renderApp({
+    rows: buildScheduleRows(buildPlan('Meet', '16 00:00', '17 00:00', { isTimeTbd: true })),
+  });
+
+  await user.press(getButton('Set a time: Meet'));
+
+  expect(screen.getByDisplayValue('Meet')).toBeOnTheScreen();
+});
+
+test('shows the actions after the fifth on request', async () => {
+  const plans = ['10', '12', '14', '16'].map((hour) =>
+    buildPlan(`Lesson ${hour}`, `12 ${hour}:00`, `12 ${hour}:30`),
+  );
+  const { user } = await renderApp({ rows: buildScheduleRows(...plans) });
+
+  await user.press(getButton('3 more things'));
+
+  expect(screen.getAllByText('Take it')).toHaveLength(8);
+});
+
+test('counts the rides still to settle when nothing is due today', async () => {
+  await renderApp({ rows: buildScheduleRows(buildPlan('Swim', '15 17:00', '15 18:00', { to: SAM_DRIVE })) });
+
+  expect(screen.getByText('1 ride still to settle later this week')).toBeOnTheScreen();
+});
+
+test('names the next event when the week is empty', async () => {
+  await renderApp({ rows: buildScheduleRows(buildPlan('Swim', '26 17:00', '26 18:00')) });
+
+  expect(screen.getByText('Next up: Swim · Tue, Jan 26')).toBeOnTheScreen();
+});
