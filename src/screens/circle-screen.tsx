@@ -1,24 +1,36 @@
 import type { ReactElement } from 'react';
 
 import { CircleLinks } from '../components/circle/circle-links';
-import { CircleSelect } from '../components/circle/circle-select';
+import { CircleManagement } from '../components/circle/circle-management';
+import { CircleSwitcher } from '../components/circle/circle-switcher';
 import { InviteCard } from '../components/circle/invite-card';
 import { KidsSection } from '../components/circle/kids-section';
 import { MembersSection } from '../components/circle/members-section';
-import { TabScreen } from '../components/shared';
+import { StandInsSection } from '../components/circle/stand-ins-section';
+import { IconButton, RejectionList, SectionHeader, TabScreen } from '../components/shared';
 import { useCircleTab } from '../hooks/use-circle-tab';
+import { useAppNavigation } from '../navigation/use-app-navigation';
 
 export function CircleScreen(): ReactElement | null {
+  const navigation = useAppNavigation();
   const circleTab = useCircleTab();
   if (!circleTab) return null;
   const { circle, kids, members, selectCircle } = circleTab;
   return (
-    <TabScreen overline="Your circle" title={circle.name}>
-      <CircleSelect circleId={circle.id} onChange={selectCircle} />
-      <KidsSection circleId={circle.id} kids={kids} />
-      <MembersSection members={members} kids={kids} />
+    <TabScreen
+      overline="Your circle"
+      title={circle.name}
+      actions={<IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />}
+    >
+      <CircleSwitcher circleId={circle.id} onChange={selectCircle} />
+      <RejectionList itemId={circle.id} />
+      <KidsSection circle={circle} kids={kids} />
+      <MembersSection circle={circle} members={members} kids={kids} />
+      <StandInsSection circleId={circle.id} />
+      <SectionHeader title="More" />
       <InviteCard circle={circle} />
       <CircleLinks />
+      <CircleManagement circle={circle} />
     </TabScreen>
   );
 }

@@ -1,38 +1,33 @@
 import type { ReactElement } from 'react';
 
-import { formatPhone } from '../../domain/phone';
-import { joinDetails } from '../../domain/text';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useLocale } from '../../hooks/use-locale';
-import type { Kid, Member } from '../../services/api/types';
-import { Avatar, ListRow, RowGroup, SectionHeader, StatusPill } from '../shared';
+import { useDisclosure } from '../../hooks/use-disclosure';
+import type { Circle, Kid, Member } from '../../services/api/types';
+import { RejectionList, RowGroup, SectionHeader } from '../shared';
+import { InviteSheet } from './invite-sheet';
+import { MemberRow } from './member-row';
 
-function MemberRow({ member, kids }: { member: Member; kids: Kid[] }): ReactElement {
-  const { regionCode } = useLocale();
-  const isCurrentUser = useCurrentUser().id === member.userId;
-  const kidNames = kids.filter((kid) => kid.guardianUserIds.includes(member.userId)).map((kid) => kid.name);
-  return (
-    <ListRow
-      leading={<Avatar name={member.displayName} />}
-      title={isCurrentUser ? 'You' : member.displayName}
-      subtitle={joinDetails(
-        kidNames.join(', '),
-        !isCurrentUser && member.phone && formatPhone(member.phone, regionCode),
-      )}
-      trailing={member.role === 'organizer' && <StatusPill label="Organizer" />}
-    />
-  );
+interface MembersSectionProps {
+  circle: Circle;
+  members: Member[];
+  kids: Kid[];
 }
 
-export function MembersSection({ members, kids }: { members: Member[]; kids: Kid[] }): ReactElement {
+export function MembersSection({ circle, members, kids }: MembersSectionProps): ReactElement {
+  const inviteSheet = useDisclosure();
+  // A circle has no invite code until it has synced.
+  const inviteAction = circle.inviteCode ? { label: 'Invite', onPress: inviteSheet.open } : undefined;
   return (
     <>
-      <SectionHeader title="Members" />
+      <SectionHeader title="Members" action={inviteAction} />
       <RowGroup>
         {members.map((member) => (
-          <MemberRow key={member.id} member={member} kids={kids} />
+          <MemberRow key={member.id} circle={circle} member={member} kids={kids} />
         ))}
       </RowGroup>
+      {members.map(({ id }) => (
+        <RejectionList key={id} itemId={id} />
+      ))}
+      <InviteSheet circle={circle} isOpen={inviteSheet.isOpen} onClose={inviteSheet.close} />
     </>
   );
 }

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { useCircleActions } from '../../hooks/use-circle-actions';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import type { Circle } from '../../services/api/types';
+import { IconTile, ListRow, RowGroup } from '../shared';
+
+export function CircleManagement({ circle }: { circle: Circle }): ReactElement {
+  const navigation = useAppNavigation();
+  const { canManage, confirmNewInviteCode, confirmLeaving } = useCircleActions(circle);
+  return (
+    <RowGroup>
+      {canManage && (
+        <ListRow
+          leading={<IconTile icon="create-outline" />}
+          title="Rename circle"
+          onPress={() => navigation.navigate('CircleName', { circleId: circle.id })}
+        />
+      )}
+      {canManage && (
+        <ListRow leading={<IconTile icon="key-outline" />} title="Get a new invite code" onPress={confirmNewInviteCode} />
+      )}
+      <ListRow
+        leading={<IconTile icon="exit-outline" tone="danger" />}
+        title="Leave circle"
+        titleColor="danger"
+        onPress={confirmLeaving}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { useDisclosure } from '../../hooks/use-disclosure';
+import { useMutationStatus } from '../../hooks/use-mutation-status';
+import { formatNameList } from '../../domain/names';
+import { joinDetails } from '../../domain/text';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import type { Circle, Kid, Member } from '../../services/api/types';
+import { Avatar, BottomSheet, ListRow, PendingPill, StatusPill } from '../shared';
+import { MemberActions } from './member-actions';
+
+interface MemberRowProps {
+  circle: Circle;
+  member: Member;
+  kids: Kid[];
+}
+
+/** Opens the profile editor for the current user, and a sheet of actions for everyone else. */
+export function MemberRow({ circle, member, kids }: MemberRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const sheet = useDisclosure();
+  const { isPending } = useMutationStatus(member.id);
+  const isCurrentUser = useCurrentUser().id === member.userId;
+  const isOrganizer = member.role === 'organizer';
+  const kidNames = kids.filter((kid) => kid.guardianUserIds.includes(member.userId)).map((kid) => kid.name);
+  return (
+    <>
+      <ListRow
+        leading={<Avatar name={member.displayName} />}
+        title={isCurrentUser ? 'You' : member.displayName}
+        subtitle={kidNames.join(', ')}
+        trailing={isPending ? <PendingPill /> : isOrganizer && <StatusPill label="Organizer" />}
+        onPress={isCurrentUser ? () => navigation.navigate('ProfileEditor') : sheet.open}
+      />
+      <BottomSheet
+        title={member.displayName}
+        subtitle={joinDetails(
+          isOrganizer ? 'Organizer' : 'Member',
+          kidNames.length > 0 && `Parent of ${formatNameList(kidNames)}`,
+        )}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+      >
+        <MemberActions circle={circle} member={member} onRemove={sheet.close} />
+      </BottomSheet>
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import type { ProfileForm } from '../../hooks/use-profile-form';
+import { Banner, FormPhoneField, FormTextField } from '../shared';
+
+export function ProfileFields({ control, rejectionMessage, submitForm }: ProfileForm): ReactElement {
+  return (
+    <>
+      {rejectionMessage ? <Banner tone="danger" icon="alert-circle-outline" message={rejectionMessage} /> : null}
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Your name"
+        icon="person-outline"
+        placeholder="As other parents know you"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormPhoneField
+        control={control}
+        name="phone"
+        label="Mobile number (optional)"
+        hint="So a driver can text you when they’re 5 minutes away."
+        onSubmitEditing={submitForm}
+      />
+    </>
+  );
+}

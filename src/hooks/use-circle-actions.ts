@@ -1,0 +1,45 @@
+import { describeLeaving, describeRemoval } from '../domain/membership-end';
+import { isOrganizer } from '../domain/permissions';
+import type { Circle, Member } from '../services/api/types';
+import { useConfirm } from './use-confirm';
+import { useCurrentUser } from './use-current-user';
+import { useMutate } from './use-mutate';
+import { useRows } from './use-rows';
+
+const NEW_CODE_DIALOG = {
+  title: 'Get a new invite code?',
+  message: 'The old code and link will stop working. Everyone who has joined stays.',
+  confirmLabel: 'Get new code',
+};
+
+interface CircleActions {
+  /** Whether the user may rename the circle, remove members and replace the invite code. */
+  canManage: boolean;
+  confirmNewInviteCode: () => void;
+  confirmLeaving: () => void;
+  confirmRemoval: (member: Member, onConfirm: () => void) => void;
+}
+
+export function useCircleActions({ id: circleId, name }: Circle): CircleActions {
+  const rows = useRows();
+  const userId = useCurrentUser().id;
+  const mutate = useMutate();
+  const confirm = useConfirm();
+  return {
+    canManage: isOrganizer(rows, circleId, userId),
+    confirmNewInviteCode: () => confirm(NEW_CODE_DIALOG, () => mutate('rotateInviteCode', { circleId })),
+    confirmLeaving() {
+      const message = describeLeaving(rows, { circleId, userId }, new Date());
+      void confirm({ title: `Leave ${name}?`, message, confirmLabel: 'Leave' }, () =>
+        mutate('removeMember', { circleId, userId }),
+      );
+    },
+    confirmRemoval(member, onConfirm) {
+      const message = describeRemoval(rows, member, new Date());
+      void confirm({ title: `Remove ${member.displayName}?`, message, confirmLabel: 'Remove' }, () => {
+        mutate('removeMember', { circleId, userId: member.userId });
+        onConfirm();
+      });
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import { listLocalReminders } from '../domain/notifications';
+import { registerDevice, replaceReminderAcknowledgments } from '../services/api/notifications';
+import type { RegisterDeviceInput, ReplaceReminderAcknowledgmentsInput } from '../services/api/types';
+import type { DeviceAdapters } from '../services/device/adapters';
+import type { Unsubscribe } from '../services/device/common';
+import type { AppStores } from '../stores/app-stores';
+import type { Poller } from '../sync/poller';
+import type { Session } from '../sync/session';
+import { createDeviceReporter } from './device-reporter';
+import { createPermissionPrompt } from './permission-prompt';
+import { createReminderMirror } from './reminder-mirror';
+
+export interface NotificationService {
+  /** Reconciles after every poll, row change, resume and permission change, until its result is called. */
+  start(): Unsubscribe;
+  /** Rereads the permission and the push token, then reconciles the device and the server. */
+  refresh(): Promise<void>;
+  requestPermission(): Promise<void>;
+}
+
+interface NotificationDependencies {
+  adapters: DeviceAdapters;
+  stores: AppStores;
+  session: Session;
+  poller: Poller;
+}
+
+export function createNotificationService({
+  adapters,
+  stores,
+  session,
+  poller,
+}: NotificationDependencies): NotificationService {
+  const device = adapters.notifications;
+  const mirror = createReminderMirror(device);
+  const prompt = createPermissionPrompt(adapters, stores, session);
+  const reportAcknowledgments = createDeviceReporter(stores, {
+    getInput: getAcknowledgments,
+    sendInput: (input) => replaceReminderAcknowledgments(session.send, { input }),
+  });
+  const reportRegistration = createDeviceReporter(stores, {
+    getInput: getRegistration,
+    sendInput: (input) => registerDevice(session.send, { input }),
+  });
+
+  function isGranted(): boolean {
+    return stores.notificationAccess.getState().permission === 'granted';
+  }
+
+  function getAcknowledgments(): ReplaceReminderAcknowledgmentsInput | null {
+    const reminders = device.isDeliveryKnownExact() ? mirror.listAccepted() : [];
+    return reminders && { reminders };
+  }
+
+  /** Without the permission a push would not show, so the device unregisters and the server sends email. */
+  function getRegistration(): RegisterDeviceInput | null {
+    const { pushToken } = stores.notificationAccess.getState();
+    return pushToken && { platform: pushToken.platform, pushToken: isGranted() ? pushToken.token : null };
+  }
+
+  async function reconcile(): Promise<void> {
+    const { rows } = stores.rowView.getState();
+    const user = rows.getRow('users', stores.auth.getState().user?.id);
+    const hasLoadedRows = stores.confirmedRows.getState().cursor !== undefined;
+    // Until the rows and the permission are known, the scheduled reminders stay as they are.
+    if (!user || !hasLoadedRows || !stores.notificationAccess.getState().permission) return;
+
+    const reminders = listLocalReminders(rows, user, new Date());
+    void prompt.promptIfNeeded(reminders.length > 0);
+    await mirror.replaceReminders(isGranted() ? reminders : []);
+    await Promise.all([reportAcknowledgments(), reportRegistration()]);
+  }
+
+  async function refreshPermission(): Promise<void> {
+    stores.notificationAccess.setState({ permission: await device.getPermission() });
+    await reconcile();
+  }
+
+  async function refreshPushToken(): Promise<void> {
+    const pushToken = await device.getPushToken();
+    if (!pushToken) return;
+    stores.notificationAccess.setState({ pushToken });
+    await reconcile();
+  }
+
+  async function refresh(): Promise<void> {
+    // Reminders must not wait for the push token, which needs a network.
+    await Promise.all([refreshPermission(), refreshPushToken()]);
+  }
+
+  function start(): Unsubscribe {
+    const subscriptions = [
+      poller.onPollCompleted(reconcile),
+      stores.rowView.subscribe(reconcile),
+      stores.notificationAccess.subscribe(reconcile),
+      session.onSignedOut(mirror.clearReminders),
+      adapters.appLifecycle.subscribe((isForeground) => {
+        if (isForeground) void refresh();
+      }),
+    ];
+    void refresh();
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  return { start, refresh, requestPermission: prompt.requestPermission };
+}

@@ -1,0 +1,22 @@
+import type { AppServices } from '../app-services';
+import { pickChangedFields } from '../domain/changed-fields';
+import type { AccountLocale } from '../stores/device-state-store';
+
+/**
+ * Queues the device's time zone and clock format after sign-in, and afterwards only the one that changed
+ * on this device. A value that another device stored is left alone, so two devices never alternate.
+ */
+export function reportDeviceLocale({ adapters, stores, getRows, mutate, updateDeviceState }: AppServices): void {
+  const user = getRows().getRow('users', stores.auth.getState().user?.id);
+  if (!user) return;
+
+  const { timeZone, uses24HourClock } = adapters.locale.getSettings();
+  const locale = { timeZone, uses24HourClock };
+  const { reportedLocale } = stores.deviceState.getState();
+  const deviceChanges = pickChangedFields<Partial<AccountLocale>>(reportedLocale ?? {}, locale);
+  if (Object.keys(deviceChanges).length === 0) return;
+
+  const input = pickChangedFields<Partial<AccountLocale>>(user, deviceChanges);
+  if (Object.keys(input).length > 0) mutate('updateAccount', { input });
+  updateDeviceState({ reportedLocale: locale });
+}
