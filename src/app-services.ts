@@ -1,13 +1,16 @@
 import type { AxiosInstance } from 'axios';
 import type { RowView } from './domain/row-view';
+import { createNotificationService, type NotificationService } from './notifications/notification-service';
 import { createConnectionError } from './services/api/api-error';
 import { createRequestSender, type SendRequest } from './services/api/client';
 import type { DeviceAdapters } from './services/device/adapters';
 import type { Unsubscribe } from './services/device/common';
 import { createAppStores, type AppStores } from './stores/app-stores';
 import type { RejectedMutation } from './stores/mutation-queue-store';
+import { startBackgroundRegistration } from './sync/background-registration';
 import { createCalendarExporter, type CalendarExporter } from './sync/calendar-exporter';
 import type { Subscribe } from './sync/emitter';
+import { reportDeviceLocale } from './sync/locale-reporter';
 import { createMutationQueue, type Mutate } from './sync/mutation-queue';
 import { createPersistence } from './sync/persistence/persistence';
 import { createPoller, type Poller } from './sync/poller';
@@ -25,8 +28,9 @@ export interface AppServices extends Session, Poller {
   adapters: DeviceAdapters;
   stores: AppStores;
   calendarExporter: CalendarExporter;
+  notifications: NotificationService;
   getRows(): RowView;
-  /** Hydrates, then polls and retries on schedule until the returned function is called. */
+  /** Hydrates, then polls, retries and reconciles reminders until the returned function is called. */
   start(): Unsubscribe;
   /** Hydrates, sends the queue, polls and updates exported entries, once and without timers. */
   synchronize(): Promise<void>;
@@ -51,17 +55,25 @@ export function createAppServices({ adapters, httpClient }: AppDependencies): Ap
   const queueRunner = createQueueRunner({ stores, queue, poller, send: session.send });
   const calendarExporter = createCalendarExporter(adapters, stores);
   poller.onPollCompleted(calendarExporter.reconcileEntries);
+  const notifications = createNotificationService({ adapters, stores, session, poller });
 
-  return {
+  const services: AppServices = {
     ...session,
     ...poller,
     adapters,
     stores,
     calendarExporter,
+    notifications,
     getRows: () => stores.rowView.getState().rows,
     start() {
       void session.hydrate();
-      return startScheduler({ adapters, stores, poller, queueRunner });
+      const subscriptions = [
+        startScheduler({ adapters, stores, poller, queueRunner }),
+        startBackgroundRegistration(adapters.backgroundTask, stores),
+        notifications.start(),
+        poller.onPollCompleted(() => reportDeviceLocale(services)),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
     async synchronize() {
       await session.hydrate();
@@ -86,6 +98,7 @@ export function createAppServices({ adapters, httpClient }: AppDependencies): Ap
       return result;
     },
   };
+  return services;
 }
 
 const servicesByHttpClient = new WeakMap<AxiosInstance, AppServices>();

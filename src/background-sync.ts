@@ -1,6 +1,11 @@
 import { getAppServices, type AppDependencies } from './app-services';
+import { reportDeviceLocale } from './sync/locale-reporter';
 
 /** The body of the background task. It needs no mounted component. */
 export async function runBackgroundSync(dependencies: AppDependencies): Promise<void> {
-  await getAppServices(dependencies).synchronize();
+  const services = getAppServices(dependencies);
+  await services.hydrate();
+  reportDeviceLocale(services);
+  await services.synchronize();
+  await services.notifications.refresh();
 }

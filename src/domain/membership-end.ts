@@ -50,7 +50,8 @@ export function describeLeaving(rows: RowView, membership: Membership, now: Date
     return 'You’re the only member, so the circle will be deleted, with its kids, events and signup sheets.';
   }
   const effects = listEffects(rows, membership, now);
-  if (isOrganizer(rows, circleId, userId)) effects.push(`${successor.displayName} will become the organizer.`);
+  if (isOrganizer(rows, circleId, userId))
+    effects.push(`${successor.displayName} will become the organizer.`);
   return effects.join(' ');
 }
 

@@ -1,4 +1,4 @@
-import type { Circle, Kid, Member } from '../services/api/types';
+import type { Circle, Kid, Member, StandInDriver } from '../services/api/types';
 import { FORMER_MEMBER_NAME } from './names';
 import type { RowView } from './row-view';
 
@@ -27,6 +27,10 @@ export function getMemberName(rows: RowView, circleId: string, userId: string): 
 
 export function listCircleKids(rows: RowView, circleId: string): Kid[] {
   return rows.listRowsBy('kids', 'circleId', circleId).sort(compareByName);
+}
+
+export function listStandInDrivers(rows: RowView, circleId: string): StandInDriver[] {
+  return rows.listRowsBy('standInDrivers', 'circleId', circleId).sort(compareByName);
 }
 
 /** Skips the ids of kids who have left the circle. */

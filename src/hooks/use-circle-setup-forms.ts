@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
+import { circleFormSchema } from '../domain/circle-form';
 import { createRequiredTextSchema } from '../domain/field-schemas';
 import { applyInviteCodeMask } from '../domain/input-masks';
 import { useAppNavigation } from '../navigation/use-app-navigation';
@@ -13,10 +14,6 @@ import { useLocale } from './use-locale';
 import { useMutate } from './use-mutate';
 import { useOnce } from './use-once';
 import { useOnlineAction } from './use-online-action';
-
-const createCircleSchema = z.object({
-  name: createRequiredTextSchema(LIMITS.Name, 'Give your circle a name.'),
-});
 
 const joinCircleSchema = z.object({
   inviteCode: createRequiredTextSchema(LIMITS.JoinCircleInput.inviteCode, 'Enter the invite code.'),
@@ -37,7 +34,7 @@ export function useCreateCircleForm(): { control: Control<{ name: string }>; sub
   const { timeZone } = useLocale();
   const { idGenerator } = useDevice();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createCircleSchema),
+    resolver: zodResolver(circleFormSchema),
     defaultValues: { name: '' },
   });
 

@@ -12,7 +12,8 @@ import { useDevice } from './use-device';
 import { useMutate } from './use-mutate';
 import { useUnsavedChangesGuard } from './use-unsaved-changes-guard';
 
-const NOT_FOUND_MESSAGE = 'We couldn’t find that address. Check the spelling, and add the city or postal code.';
+const NOT_FOUND_MESSAGE =
+  'We couldn’t find that address. Check the spelling, and add the city or postal code.';
 const REMOVE_DIALOG = {
   title: 'Remove your home location?',
   message: 'We’ll guess 20 minutes for your drives, so leave-by times and reminders may move.',

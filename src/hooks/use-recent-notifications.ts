@@ -33,7 +33,9 @@ export function useNotificationInbox(): NotificationInbox {
 
   useEffect(() => {
     const sentIds = sentIdsRef.current;
-    const ids = notifications.filter(({ id, readAt }) => readAt === null && !sentIds.has(id)).map(({ id }) => id);
+    const ids = notifications
+      .filter(({ id, readAt }) => readAt === null && !sentIds.has(id))
+      .map(({ id }) => id);
     if (ids.length === 0) return;
     ids.forEach((id) => sentIds.add(id));
     mutate('markNotificationsRead', { input: { ids } });
@@ -41,6 +43,9 @@ export function useNotificationInbox(): NotificationInbox {
 
   return {
     now,
-    entries: notifications.map((notification) => ({ notification, isNew: !readIdsAtMount.has(notification.id) })),
+    entries: notifications.map((notification) => ({
+      notification,
+      isNew: !readIdsAtMount.has(notification.id),
+    })),
   };
 }

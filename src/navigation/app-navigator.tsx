@@ -3,9 +3,11 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactElement } from 'react';
 
+import { useAppServices } from '../hooks/use-app-services';
 import { useTheme } from '../theme';
 import { subscribeToDeepLinks } from './deep-links';
 import { navigationRef, openPendingRoute } from './navigation-ref';
+import { subscribeToNotificationTaps } from './notification-taps';
 import { RootStack } from './root-stack';
 import { useAppStage } from './use-app-stage';
 
@@ -15,6 +17,7 @@ function handleReady(): void {
 }
 
 export function AppNavigator(): ReactElement | null {
+  const services = useAppServices();
   const stage = useAppStage();
   const { isDark, colors } = useTheme();
   const navigationTheme = useMemo(
@@ -26,6 +29,7 @@ export function AppNavigator(): ReactElement | null {
     [isDark, colors],
   );
   useEffect(() => subscribeToDeepLinks(), []);
+  useEffect(() => subscribeToNotificationTaps(services), [services]);
 
   if (stage === 'launching') return null;
   return (

@@ -5,7 +5,11 @@ import type { MutationName } from '../sync/mutations/registry';
 import type { Session } from '../sync/session';
 
 /** These prompt at once, offline too. Every other way of becoming a driver prompts when its reminder syncs. */
-const PROMPTING_MUTATION_NAMES: readonly MutationName[] = ['takeDriveSlot', 'acceptCoverageRequest', 'createEvent'];
+const PROMPTING_MUTATION_NAMES: readonly MutationName[] = [
+  'takeDriveSlot',
+  'acceptCoverageRequest',
+  'createEvent',
+];
 
 const REASON_DIALOG: ConfirmOptions = {
   title: 'Know when it’s time to leave',
@@ -17,7 +21,8 @@ const REASON_DIALOG: ConfirmOptions = {
 
 const EXACT_ALARM_DIALOG: ConfirmOptions = {
   title: 'Get reminders on time',
-  message: 'Android can hold a reminder for up to an hour unless you allow “Alarms & reminders” for Thirdrow.',
+  message:
+    'Android can hold a reminder for up to an hour unless you allow “Alarms & reminders” for Thirdrow.',
   confirmLabel: 'Open settings',
   cancelLabel: 'Not now',
 };
@@ -44,7 +49,9 @@ export function createPermissionPrompt(
   }
 
   function hasPromptingMutation(): boolean {
-    return stores.mutationQueue.getState().mutations.some(({ name }) => PROMPTING_MUTATION_NAMES.includes(name));
+    return stores.mutationQueue
+      .getState()
+      .mutations.some(({ name }) => PROMPTING_MUTATION_NAMES.includes(name));
   }
 
   async function requestPermission(): Promise<void> {

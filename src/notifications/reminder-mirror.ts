@@ -21,7 +21,12 @@ function getVersionKey({ id, version }: ReminderAcknowledgment): string {
 function buildLocalNotification(reminder: Notification): LocalNotification {
   const { id, title, body, sendAt, targetType, targetId } = reminder;
   // A pushed message has the same keys, except for versionKey.
-  const data = { notificationId: id, targetType, ...(targetId && { targetId }), versionKey: getVersionKey(reminder) };
+  const data = {
+    notificationId: id,
+    targetType,
+    ...(targetId && { targetId }),
+    versionKey: getVersionKey(reminder),
+  };
   return { id, title, body, fireAt: new Date(sendAt), data };
 }
 

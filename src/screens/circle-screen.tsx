@@ -20,7 +20,13 @@ export function CircleScreen(): ReactElement | null {
     <TabScreen
       overline="Your circle"
       title={circle.name}
-      actions={<IconButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
     >
       <CircleSwitcher circleId={circle.id} onChange={selectCircle} />
       <RejectionList itemId={circle.id} />

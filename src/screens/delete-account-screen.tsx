@@ -8,10 +8,23 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <StackScreen
       title="Delete account"
-      footer={<Button label="Delete my account" variant="danger" size="large" isLoading={isDeleting} onPress={confirmDeletion} />}
+      footer={
+        <Button
+          label="Delete my account"
+          variant="danger"
+          size="large"
+          isLoading={isDeleting}
+          onPress={confirmDeletion}
+        />
+      }
     >
       {errorMessage ? (
-        <Banner tone="danger" icon="alert-circle-outline" message="We couldn’t delete your account" detail={errorMessage} />
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          message="We couldn’t delete your account"
+          detail={errorMessage}
+        />
       ) : null}
       <PageHeading title="Here’s what happens" subtitle="It takes effect at once and can’t be undone." />
       <RowGroup>

@@ -13,7 +13,13 @@ export function HomeLocationScreen(): ReactElement {
     <StackScreen
       title="Home location"
       footer={
-        <Button label="Save" size="large" isLoading={runningLookup === 'address'} isDisabled={isBusy} onPress={submitForm} />
+        <Button
+          label="Save"
+          size="large"
+          isLoading={runningLookup === 'address'}
+          isDisabled={isBusy}
+          onPress={submitForm}
+        />
       }
     >
       <Card>
@@ -44,7 +50,9 @@ export function HomeLocationScreen(): ReactElement {
         isDisabled={isBusy}
         onPress={saveCurrentLocation}
       />
-      {hasHome(user) && <Button label="Remove home location" variant="dangerText" isDisabled={isBusy} onPress={removeHome} />}
+      {hasHome(user) && (
+        <Button label="Remove home location" variant="dangerText" isDisabled={isBusy} onPress={removeHome} />
+      )}
       <Note icon="lock-closed-outline" text="Your circles see when you leave, never your address." />
     </StackScreen>
   );

@@ -27,7 +27,9 @@ export function NotificationSettingsScreen(): ReactElement {
                 subtitle={KIND_APPEARANCES[kind].description}
                 icon={KIND_APPEARANCES[kind].icon}
                 value={isKindEnabled(user, kind)}
-                onChange={(isEnabled) => mutate('updateAccount', { input: { notifyPrefs: { [kind]: isEnabled } } })}
+                onChange={(isEnabled) =>
+                  mutate('updateAccount', { input: { notifyPrefs: { [kind]: isEnabled } } })
+                }
               />
             ))}
           </RowGroup>

@@ -7,7 +7,10 @@ import { useProfileEditor } from '../hooks/use-profile-form';
 export function ProfileEditorScreen(): ReactElement {
   const form = useProfileEditor();
   return (
-    <StackScreen title="Name and phone" footer={<Button label="Save" size="large" onPress={form.submitForm} />}>
+    <StackScreen
+      title="Name and phone"
+      footer={<Button label="Save" size="large" onPress={form.submitForm} />}
+    >
       <ProfileFields {...form} />
       <Note icon="lock-closed-outline" text="Your circles see your name and number, never your email." />
     </StackScreen>

@@ -6,7 +6,13 @@ import type { AccountLocale } from '../stores/device-state-store';
  * Queues the device's time zone and clock format after sign-in, and afterwards only the one that changed
  * on this device. A value that another device stored is left alone, so two devices never alternate.
  */
-export function reportDeviceLocale({ adapters, stores, getRows, mutate, updateDeviceState }: AppServices): void {
+export function reportDeviceLocale({
+  adapters,
+  stores,
+  getRows,
+  mutate,
+  updateDeviceState,
+}: AppServices): void {
   const user = getRows().getRow('users', stores.auth.getState().user?.id);
   if (!user) return;
 

@@ -6,6 +6,7 @@ import type { User } from '../services/api/types';
 import type { DeviceAdapters } from '../services/device/adapters';
 import type { AppStores } from '../stores/app-stores';
 import { createEmptyRowsState } from '../stores/confirmed-rows-store';
+import { INITIAL_DEVICE_STATE, type DeviceState } from '../stores/device-state-store';
 import { createEmitter, type Subscribe } from './emitter';
 import type { Persistence } from './persistence/persistence';
 
@@ -15,9 +16,10 @@ export interface Session {
   hydrate(): Promise<void>;
   requestSignInCode(email: string): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
-  /** Works offline. Unsent mutations stay on the device until the same user signs in again. */
+  /** Works offline. It removes all of the user's data from the device, unsent mutations included. */
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
+  updateDeviceState(changes: Partial<DeviceState>): void;
   /** Sends as the signed-in user, outside the queue. A 401 response sets the status to `expired`. */
   send: SendRequest;
   /** Fires when a user's data leaves the device: on sign-out, account deletion and a change of user. */
@@ -49,11 +51,13 @@ export function createSession({
   async function openSession(user: User, token: string | null): Promise<void> {
     const cachedRows = await persistence.loadRows(user.id);
     const mutations = await persistence.loadQueue(user.id);
+    stores.deviceState.setState({ ...INITIAL_DEVICE_STATE, ...(await persistence.loadDeviceState()) });
     stores.confirmedRows.setState({ ...createEmptyRowsState(), ...cachedRows });
     stores.mutationQueue.setState({ mutations });
     stores.auth.setState({ status: token ? 'signedIn' : 'expired', user, token });
   }
 
+  /** Keeps the persisted queue: a user whose token expired was never warned of losing it. */
   function closeSession(): Promise<void> {
     stores.auth.setState({ status: 'signedOut', user: null, token: null });
     stores.confirmedRows.setState(createEmptyRowsState());
@@ -61,6 +65,17 @@ export function createSession({
     stores.syncStatus.setState({ pollError: null, isStorageFull: false });
     signedOut.emit();
     return persistence.removeSession();
+  }
+
+  async function eraseSession(): Promise<void> {
+    const { user } = stores.auth.getState();
+    await Promise.all([closeSession(), user && persistence.saveQueue(user.id, [])]);
+  }
+
+  function updateDeviceState(changes: Partial<DeviceState>): void {
+    stores.deviceState.setState(changes);
+    // If storage is full, the state still holds until the next start.
+    persistence.saveDeviceState(stores.deviceState.getState()).catch(() => undefined);
   }
 
   async function signIn(email: string, code: string): Promise<void> {
@@ -78,14 +93,12 @@ export function createSession({
   function signOut(): Promise<void> {
     // If the revocation fails, the token is still deleted here and expires on the server.
     authApi.signOut(send).catch(() => undefined);
-    return closeSession();
+    return eraseSession();
   }
 
   async function deleteAccount(): Promise<void> {
-    const { user } = stores.auth.getState();
     await accountsApi.deleteAccount(addIdempotencyKey(send, adapters.idGenerator.generateId()));
-    await closeSession();
-    if (user) await persistence.saveQueue(user.id, []);
+    await eraseSession();
   }
 
   const send: SendRequest = async (config) => {
@@ -109,6 +122,7 @@ export function createSession({
     signIn,
     signOut,
     deleteAccount,
+    updateDeviceState,
     send,
     onSignedOut: signedOut.subscribe,
   };

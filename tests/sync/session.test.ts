@@ -105,6 +105,16 @@ test('announces a sign-out', async () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+test('removes the queue on sign-out', async () => {
+  const { adapters, services, transport } = await createServicesFixture();
+  transport.reply(TAKE_ROUTE, 'timeout');
+  services.mutate('takeDriveSlot', { driveSlotId: 'drive-slot-1' });
+
+  await services.signOut();
+
+  expect([...adapters.keyValueStorage.values.keys()]).toEqual([]);
+});
+
 test('removes the queue when the account is deleted', async () => {
   const { adapters, services, transport } = await createServicesFixture();
   transport.reply(TAKE_ROUTE, 'timeout');

@@ -18,7 +18,11 @@ export function CircleManagement({ circle }: { circle: Circle }): ReactElement {
         />
       )}
       {canManage && (
-        <ListRow leading={<IconTile icon="key-outline" />} title="Get a new invite code" onPress={confirmNewInviteCode} />
+        <ListRow
+          leading={<IconTile icon="key-outline" />}
+          title="Get a new invite code"
+          onPress={confirmNewInviteCode}
+        />
       )}
       <ListRow
         leading={<IconTile icon="exit-outline" tone="danger" />}

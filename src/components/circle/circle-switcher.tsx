@@ -20,7 +20,13 @@ export function CircleSwitcher({ circleId, onChange }: CircleSwitcherProps): Rea
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
       <Row role="radiogroup" aria-label="Circle" gap="sm" style={styles.chips}>
         {circles.map(({ id, name }) => (
-          <Chip key={id} role="radio" label={name} isSelected={id === circleId} onPress={() => onChange(id)} />
+          <Chip
+            key={id}
+            role="radio"
+            label={name}
+            isSelected={id === circleId}
+            onPress={() => onChange(id)}
+          />
         ))}
       </Row>
     </ScrollView>

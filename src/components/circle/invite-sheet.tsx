@@ -21,7 +21,12 @@ export function InviteSheet({ circle, ...sheetProps }: InviteSheetProps): ReactE
         { label: 'Text an invitation', icon: 'chatbubble-outline', onPress: textInvitation },
         { label: 'Share another way', icon: 'share-outline', onPress: shareInvitation },
         { label: 'Copy link', icon: 'link-outline', onPress: copyLink },
-        { label: 'Copy code', description: formatInviteCode(circle.inviteCode), icon: 'copy-outline', onPress: copyCode },
+        {
+          label: 'Copy code',
+          description: formatInviteCode(circle.inviteCode),
+          icon: 'copy-outline',
+          onPress: copyCode,
+        },
       ]}
       {...sheetProps}
     />

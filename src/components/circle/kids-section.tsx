@@ -5,7 +5,15 @@ import { useAddKid } from '../../hooks/use-add-kid';
 import { useCurrentUser } from '../../hooks/use-current-user';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import type { Circle, Kid } from '../../services/api/types';
-import { ActionMenuSheet, IconTile, ListRow, RejectionList, RowGroup, SectionHeader, type MenuAction } from '../shared';
+import {
+  ActionMenuSheet,
+  IconTile,
+  ListRow,
+  RejectionList,
+  RowGroup,
+  SectionHeader,
+  type MenuAction,
+} from '../shared';
 import { KidGrid } from './kid-grid';
 
 export function KidsSection({ circle, kids }: { circle: Circle; kids: Kid[] }): ReactElement {
@@ -15,14 +23,12 @@ export function KidsSection({ circle, kids }: { circle: Circle; kids: Kid[] }): 
   const canCopy = copyableKids.length > 0;
   const addKid = canCopy ? sheet.open : openNewKid;
   const hasOwnKid = kids.some((kid) => kid.guardianUserIds.includes(user.id));
-  const copyActions = copyableKids.map(
-    (kid): MenuAction => ({
-      label: `Add ${kid.name}`,
-      description: kid.driverNotes ? 'With your notes for drivers' : undefined,
-      icon: 'happy-outline',
-      onPress: () => copyKid(kid),
-    }),
-  );
+  const copyActions = copyableKids.map((kid): MenuAction => ({
+    label: `Add ${kid.name}`,
+    description: kid.driverNotes ? 'With your notes for drivers' : undefined,
+    icon: 'happy-outline',
+    onPress: () => copyKid(kid),
+  }));
   return (
     <>
       <SectionHeader title="Kids" action={{ label: 'Add', 'aria-label': 'Add a kid', onPress: addKid }} />

@@ -27,7 +27,11 @@ function ContactCard({ member: { displayName, phone } }: { member: Member }): Re
   }
   return (
     <Card>
-      <ListRow leading={<IconTile icon="phone-portrait-outline" />} title={formatPhone(phone, regionCode)} subtitle="Mobile" />
+      <ListRow
+        leading={<IconTile icon="phone-portrait-outline" />}
+        title={formatPhone(phone, regionCode)}
+        subtitle="Mobile"
+      />
       <ButtonRow>
         <Button label="Call" icon="call-outline" variant="tonal" onPress={() => callPhone(phone)} />
         <Button

@@ -10,7 +10,11 @@ interface KindAppearance {
 }
 
 export const KIND_APPEARANCES: Record<NotificationKind, KindAppearance> = {
-  drive_reminder: { title: 'My drives', description: 'An hour before you need to leave', icon: 'car-outline' },
+  drive_reminder: {
+    title: 'My drives',
+    description: 'An hour before you need to leave',
+    icon: 'car-outline',
+  },
   duty_reminder: { title: 'My signups', description: 'The evening before your turn', icon: 'basket-outline' },
   weekly_overview: { title: 'The week ahead', description: 'Every Sunday evening', icon: 'calendar-outline' },
   needs_driver: {
@@ -25,14 +29,26 @@ export const KIND_APPEARANCES: Record<NotificationKind, KindAppearance> = {
     icon: 'hand-left-outline',
     tone: 'warning',
   },
-  coverage_accepted: { title: 'Cover found', description: 'Someone takes over a drive', icon: 'checkmark-circle-outline' },
+  coverage_accepted: {
+    title: 'Cover found',
+    description: 'Someone takes over a drive',
+    icon: 'checkmark-circle-outline',
+  },
   driver_changed: {
     title: 'Driver changes',
     description: 'On your drives and your kids’ rides',
     icon: 'swap-horizontal-outline',
   },
-  schedule_changed: { title: 'Schedule changes', description: 'An event moves or is cancelled', icon: 'time-outline' },
-  member_joined: { title: 'New members', description: 'Someone joins your circle', icon: 'person-add-outline' },
+  schedule_changed: {
+    title: 'Schedule changes',
+    description: 'An event moves or is cancelled',
+    icon: 'time-outline',
+  },
+  member_joined: {
+    title: 'New members',
+    description: 'Someone joins your circle',
+    icon: 'person-add-outline',
+  },
 };
 
 export const KIND_GROUPS: readonly { title: string; kinds: readonly NotificationKind[] }[] = [

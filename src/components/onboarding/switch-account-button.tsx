@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useAuth } from '../../hooks/use-auth';
+import { useSignOut } from '../../hooks/use-sign-out';
 import { Button } from '../shared';
 
 export function SwitchAccountButton(): ReactElement {
-  const { signOut } = useAuth();
-  return <Button label="Use a different email" variant="text" onPress={signOut} />;
+  const confirmSignOut = useSignOut();
+  return <Button label="Use a different email" variant="text" onPress={confirmSignOut} />;
 }

@@ -11,7 +11,12 @@ export function AccountSection({ email }: { email: string }): ReactElement {
     <>
       <SectionHeader title="Account" />
       <RowGroup>
-        <ListRow leading={<IconTile icon="log-out-outline" />} title="Sign out" subtitle={email} onPress={confirmSignOut} />
+        <ListRow
+          leading={<IconTile icon="log-out-outline" />}
+          title="Sign out"
+          subtitle={email}
+          onPress={confirmSignOut}
+        />
         <ListRow
           leading={<IconTile icon="trash-outline" tone="danger" />}
           title="Delete account"

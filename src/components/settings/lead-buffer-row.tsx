@@ -27,8 +27,18 @@ export function LeadBufferRow({ leadBufferMin }: { leadBufferMin: number }): Rea
         subtitle={leadBufferMin === 0 ? 'None' : `Leave ${formatCount(leadBufferMin, 'minute')} early`}
         onPress={sheet.open}
       />
-      <BottomSheet title="Time buffer" subtitle="For finding shoes, loading up and parking." isOpen={sheet.isOpen} onClose={sheet.close}>
-        <ChipSelect label="Extra time before a drop-off" options={BUFFER_OPTIONS} value={leadBufferMin} onChange={selectBuffer} />
+      <BottomSheet
+        title="Time buffer"
+        subtitle="For finding shoes, loading up and parking."
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+      >
+        <ChipSelect
+          label="Extra time before a drop-off"
+          options={BUFFER_OPTIONS}
+          value={leadBufferMin}
+          onChange={selectBuffer}
+        />
         <Note text="Your leave-by times and reminders move with it." />
       </BottomSheet>
     </>

@@ -11,7 +11,10 @@ const PERMISSION_DETAILS = {
 
 const UNAVAILABLE_TEXTS = {
   address: { message: 'We couldn’t look that up', detail: 'Check your connection and try again.' },
-  current: { message: 'We couldn’t tell where you are', detail: 'Check that location is on, or type your address.' },
+  current: {
+    message: 'We couldn’t tell where you are',
+    detail: 'Check that location is on, or type your address.',
+  },
 };
 
 export function LocationFailureBanner({ failure }: { failure: LookupFailure }): ReactElement {
@@ -20,7 +23,12 @@ export function LocationFailureBanner({ failure }: { failure: LookupFailure }): 
     return <Banner tone="danger" icon="alert-circle-outline" {...UNAVAILABLE_TEXTS[failure.lookup]} />;
   }
   return (
-    <Banner tone="warning" icon="location-outline" message="Location access is off" detail={PERMISSION_DETAILS[failure.lookup]}>
+    <Banner
+      tone="warning"
+      icon="location-outline"
+      message="Location access is off"
+      detail={PERMISSION_DETAILS[failure.lookup]}
+    >
       <Button label="Open settings" variant="outline" onPress={openSystemSettings} />
     </Banner>
   );

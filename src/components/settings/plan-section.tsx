@@ -4,8 +4,15 @@ import { usePlan } from '../../hooks/use-plan';
 import { Banner, Button, IconTile, ListRow, RowGroup, SectionHeader, Skeleton } from '../shared';
 
 function PlanRows(): ReactElement {
-  const { entitlements, hasLoadFailed, isTransacting, failureMessage, reloadPlan, purchaseProduct, restorePurchases } =
-    usePlan();
+  const {
+    entitlements,
+    hasLoadFailed,
+    isTransacting,
+    failureMessage,
+    reloadPlan,
+    purchaseProduct,
+    restorePurchases,
+  } = usePlan();
   if (hasLoadFailed) {
     return (
       <Banner tone="danger" icon="alert-circle-outline" message="Your plan didn’t load">
@@ -18,7 +25,11 @@ function PlanRows(): ReactElement {
   return (
     <>
       <RowGroup>
-        <ListRow leading={<IconTile icon="ribbon-outline" />} title={`${planName} plan`} subtitle="Every feature is included" />
+        <ListRow
+          leading={<IconTile icon="ribbon-outline" />}
+          title={`${planName} plan`}
+          subtitle="Every feature is included"
+        />
         {availableProducts.map(({ id, title, priceText }) => (
           <ListRow
             key={id}
@@ -26,7 +37,13 @@ function PlanRows(): ReactElement {
             title={title}
             subtitle={priceText}
             action={
-              <Button label="Purchase" aria-label={`Purchase ${title}`} variant="tonal" isDisabled={isTransacting} onPress={() => purchaseProduct(id)} />
+              <Button
+                label="Purchase"
+                aria-label={`Purchase ${title}`}
+                variant="tonal"
+                isDisabled={isTransacting}
+                onPress={() => purchaseProduct(id)}
+              />
             }
           />
         ))}
@@ -34,7 +51,12 @@ function PlanRows(): ReactElement {
       {isTransacting && <Banner icon="time-outline" message="Waiting for the store…" />}
       {failureMessage ? <Banner tone="danger" icon="alert-circle-outline" message={failureMessage} /> : null}
       {availableProducts.length > 0 && (
-        <Button label="Restore purchases" variant="text" isDisabled={isTransacting} onPress={restorePurchases} />
+        <Button
+          label="Restore purchases"
+          variant="text"
+          isDisabled={isTransacting}
+          onPress={restorePurchases}
+        />
       )}
     </>
   );

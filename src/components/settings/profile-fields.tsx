@@ -6,7 +6,9 @@ import { Banner, FormPhoneField, FormTextField } from '../shared';
 export function ProfileFields({ control, rejectionMessage, submitForm }: ProfileForm): ReactElement {
   return (
     <>
-      {rejectionMessage ? <Banner tone="danger" icon="alert-circle-outline" message={rejectionMessage} /> : null}
+      {rejectionMessage ? (
+        <Banner tone="danger" icon="alert-circle-outline" message={rejectionMessage} />
+      ) : null}
       <FormTextField
         control={control}
         name="displayName"

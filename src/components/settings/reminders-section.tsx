@@ -23,7 +23,13 @@ export function RemindersSection({ user }: { user: User }): ReactElement {
       <SectionHeader title="Leaving on time" />
       <RowGroup>
         <ListRow
-          leading={isGranted ? <IconTile icon="notifications-outline" /> : <IconTile icon="notifications-off-outline" tone="warning" />}
+          leading={
+            isGranted ? (
+              <IconTile icon="notifications-outline" />
+            ) : (
+              <IconTile icon="notifications-off-outline" tone="warning" />
+            )
+          }
           title="Notifications"
           subtitle={isGranted ? describeEnabledKinds(user) : 'Off on this phone'}
           onPress={() => navigation.navigate('NotificationSettings')}

@@ -1,5 +1,6 @@
 import type { User } from '../../services/api/types';
 import type { DeviceAdapters } from '../../services/device/adapters';
+import type { DeviceState } from '../../stores/device-state-store';
 import type { QueuedMutation } from '../../stores/mutation-queue-store';
 import type { RowChange } from '../rows/confirmed-rows';
 import { createSerialRunner } from '../serial-tasks';
@@ -10,6 +11,7 @@ import { readVersionedJson, writeVersionedJson } from './versioned-json';
 const FORMAT_VERSION = 1;
 const TOKEN_KEY = 'token';
 const USER_KEY = 'user';
+const DEVICE_STATE_KEY = 'deviceState';
 
 interface StoredSession {
   user: User;
@@ -22,8 +24,10 @@ export interface Persistence {
   loadSession(): Promise<StoredSession | null>;
   saveSession(user: User, token: string): Promise<void>;
   removeToken(): Promise<void>;
-  /** Removes the token, the user and the cached rows. Queues stay. */
+  /** Removes the token, the user, the device state and the cached rows. Queues stay. */
   removeSession(): Promise<void>;
+  loadDeviceState(): Promise<DeviceState | null>;
+  saveDeviceState(state: DeviceState): Promise<void>;
   loadRows(userId: string): Promise<CachedRows | null>;
   saveRows(userId: string, changes: RowChange[], cursor: string): Promise<void>;
   loadQueue(userId: string): Promise<QueuedMutation[]>;
@@ -66,7 +70,7 @@ export function createPersistence({ keyValueStorage, secureStorage }: DeviceAdap
   async function removeSession(): Promise<void> {
     await secureStorage.removeItem(TOKEN_KEY);
     await rowCache.evict();
-    await keyValueStorage.multiRemove([USER_KEY]);
+    await keyValueStorage.multiRemove([USER_KEY, DEVICE_STATE_KEY]);
   }
 
   async function loadQueue(userId: string): Promise<QueuedMutation[]> {
@@ -85,6 +89,9 @@ export function createPersistence({ keyValueStorage, secureStorage }: DeviceAdap
     saveSession: (user, token) => runSerially(() => saveSession(user, token)),
     removeToken: () => runSerially(() => secureStorage.removeItem(TOKEN_KEY)),
     removeSession: () => runSerially(removeSession),
+    loadDeviceState: () =>
+      runSerially(() => readVersionedJson<DeviceState>(keyValueStorage, DEVICE_STATE_KEY, FORMAT_VERSION)),
+    saveDeviceState: (state) => runSerially(() => writeWithPriority(DEVICE_STATE_KEY, state)),
     loadRows: (userId) => runSerially(() => rowCache.load(userId)),
     saveRows: (userId, changes, cursor) => runSerially(() => rowCache.save(userId, changes, cursor)),
     loadQueue: (userId) => runSerially(() => loadQueue(userId)),
