@@ -1,3 +1,5 @@
+import { isSunday } from 'date-fns';
+
 import type { AppServices } from '../app-services';
 import type { Unsubscribe } from '../services/device/common';
 import { openRoute } from './navigation-ref';
@@ -14,7 +16,8 @@ function getTargetRoute({ targetType, targetId }: NotificationTarget): AppRoute 
   if (targetType === 'circle' && targetId) {
     return { name: 'Tabs', params: { screen: 'Circle', params: { circleId: targetId } } };
   }
-  if (targetType === 'week_recap') return { name: 'WeekRecap', params: undefined };
+  // The overview is sent on Sunday, about the week that starts the next day.
+  if (targetType === 'week_recap') return { name: 'WeekRecap', params: { weekOffset: isSunday(new Date()) ? 1 : 0 } };
   return { name: 'Tabs', params: { screen: 'Hub' } };
 }
 

@@ -66,7 +66,7 @@ export function createNotificationService({
     if (!user || !hasLoadedRows || !stores.notificationAccess.getState().permission) return;
 
     const reminders = listLocalReminders(rows, user, new Date());
-    void prompt.promptIfNeeded(reminders.length > 0);
+    void prompt.promptIfNeeded(reminders);
     await mirror.replaceReminders(isGranted() ? reminders : []);
     await Promise.all([reportAcknowledgments(), reportRegistration()]);
   }

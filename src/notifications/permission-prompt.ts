@@ -1,3 +1,4 @@
+import type { Notification } from '../services/api/types';
 import type { DeviceAdapters } from '../services/device/adapters';
 import type { ConfirmOptions } from '../services/device/interaction';
 import type { AppStores } from '../stores/app-stores';
@@ -29,7 +30,7 @@ const EXACT_ALARM_DIALOG: ConfirmOptions = {
 
 interface PermissionPrompt {
   /** Gives the reason and then requests the permission, at most once for each sign-in. */
-  promptIfNeeded(hasReminders: boolean): Promise<void>;
+  promptIfNeeded(reminders: Notification[]): Promise<void>;
   /** Shows the system's prompt. Where alarms can be late, it then leads to the exact-alarm setting. */
   requestPermission(): Promise<void>;
 }
@@ -54,6 +55,11 @@ export function createPermissionPrompt(
       .mutations.some(({ name }) => PROMPTING_MUTATION_NAMES.includes(name));
   }
 
+  /** Assigning a stand-in opens a dialog of its own, which a second one would dismiss on Android. */
+  function isOwnCommitment({ refId }: Notification): boolean {
+    return !stores.rowView.getState().rows.getRow('driveSlots', refId)?.standInDriverId;
+  }
+
   async function requestPermission(): Promise<void> {
     session.updateDeviceState({ hasAskedForNotifications: true });
     const permission = await notifications.requestPermission();
@@ -62,8 +68,8 @@ export function createPermissionPrompt(
     if (await dialogs.confirm(EXACT_ALARM_DIALOG)) await notifications.openExactAlarmSettings();
   }
 
-  async function promptIfNeeded(hasReminders: boolean): Promise<void> {
-    if (!canPrompt() || !(hasReminders || hasPromptingMutation())) return;
+  async function promptIfNeeded(reminders: Notification[]): Promise<void> {
+    if (!canPrompt() || !(reminders.some(isOwnCommitment) || hasPromptingMutation())) return;
     session.updateDeviceState({ hasAskedForNotifications: true });
     if (await dialogs.confirm(REASON_DIALOG)) await requestPermission();
   }

@@ -1,5 +1,5 @@
 import { createFakeAdapters } from '../../dev/fakes';
-import { buildNotification } from '../support/builders';
+import { buildDriveSlot, buildNotification } from '../support/builders';
 import { flushPromises, startServices } from '../support/started-services';
 
 const REASON_TITLE = 'Know when it’s time to leave';
@@ -42,6 +42,14 @@ test('asks and then schedules when someone else made the user a driver', async (
   await publishRows(REMINDER_ROWS);
 
   expect(adapters.notifications.scheduled).toHaveLength(1);
+});
+
+test('does not ask because of a stand-in’s drive', async () => {
+  const driveSlots = [buildDriveSlot({ standInDriverId: 'stand-in-1' })];
+
+  const { adapters } = await startServices({ ...REMINDER_ROWS, driveSlots }, createFakeAdapters());
+
+  expect(listDialogTitles(adapters)).toEqual([]);
 });
 
 test('keeps the system prompt unused when the reason is declined', async () => {
