@@ -17,7 +17,8 @@ function getTargetRoute({ targetType, targetId }: NotificationTarget): AppRoute 
     return { name: 'Tabs', params: { screen: 'Circle', params: { circleId: targetId } } };
   }
   // The overview is sent on Sunday, about the week that starts the next day.
-  if (targetType === 'week_recap') return { name: 'WeekRecap', params: { weekOffset: isSunday(new Date()) ? 1 : 0 } };
+  if (targetType === 'week_recap')
+    return { name: 'WeekRecap', params: { weekOffset: isSunday(new Date()) ? 1 : 0 } };
   return { name: 'Tabs', params: { screen: 'Hub' } };
 }
 

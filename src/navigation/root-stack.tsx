@@ -1,15 +1,22 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { CircleNameScreen } from '../screens/circle-name-screen';
 import { CircleSetupScreen } from '../screens/circle-setup-screen';
 import { ConflictsScreen } from '../screens/conflicts-screen';
 import { CoverageRequestScreen } from '../screens/coverage-request-screen';
+import { DeleteAccountScreen } from '../screens/delete-account-screen';
 import { EventDetailScreen } from '../screens/event-detail-screen';
 import { EventEditorScreen } from '../screens/event-editor-screen';
 import { FirstSyncScreen } from '../screens/first-sync-screen';
+import { HomeLocationScreen } from '../screens/home-location-screen';
 import { KidEditorScreen } from '../screens/kid-editor-screen';
+import { NotificationSettingsScreen } from '../screens/notification-settings-screen';
+import { NotificationsScreen } from '../screens/notifications-screen';
+import { ProfileEditorScreen } from '../screens/profile-editor-screen';
 import { ProfileSetupScreen } from '../screens/profile-setup-screen';
 import { RidersScreen } from '../screens/riders-screen';
+import { SettingsScreen } from '../screens/settings-screen';
 import { SignInCodeScreen } from '../screens/sign-in-code-screen';
 import { SignInScreen } from '../screens/sign-in-screen';
 import { StandInEditorScreen } from '../screens/stand-in-editor-screen';
@@ -34,6 +41,13 @@ export function RootStack({ stage }: { stage: AppStage }): ReactElement {
       {stage === 'ready' && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
+          <Stack.Screen name="CircleName" component={CircleNameScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+          <Stack.Screen name="HomeLocation" component={HomeLocationScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           <Stack.Screen name="KidEditor" component={KidEditorScreen} />
           <Stack.Screen name="EventEditor" component={EventEditorScreen} />
           <Stack.Screen name="EventDetail" component={EventDetailScreen} />

@@ -17,6 +17,13 @@ export type RootStackParamList = {
   FirstSync: undefined;
   CircleSetup: { inviteCode?: string } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  CircleName: { circleId: string };
+  Settings: undefined;
+  ProfileEditor: undefined;
+  HomeLocation: undefined;
+  DeleteAccount: undefined;
+  Notifications: undefined;
+  NotificationSettings: undefined;
   KidEditor: { kidId?: string; circleId?: string; rejectionId?: string };
   /** `date` is the `YYYY-MM-DD` day of a new event. `isSettingTime` proposes a time for an untimed one. */
   EventEditor: { eventId?: string; date?: string; isSettingTime?: boolean; rejectionId?: string };

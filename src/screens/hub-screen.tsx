@@ -8,6 +8,7 @@ import { HubEmptyState } from '../components/hub/hub-empty-state';
 import { HubHeaderActions } from '../components/hub/hub-header-actions';
 import { TodaySettledBanner } from '../components/hub/today-settled-banner';
 import { WeekDrivesSection } from '../components/hub/week-drives-section';
+import { NotificationPermissionBanner } from '../components/notifications/notification-permission-banner';
 import { RejectionList, TabScreen } from '../components/shared';
 import { useHub } from '../hooks/use-hub';
 
@@ -16,6 +17,7 @@ export function HubScreen(): ReactElement {
   return (
     <TabScreen heroSize="tall" overline={hub.overline} title={hub.title} actions={<HubHeaderActions />}>
       <RejectionList />
+      <NotificationPermissionBanner />
       <ConflictBanner conflicts={hub.conflicts} now={hub.now} />
       {hub.isEmpty && <HubEmptyState now={hub.now} />}
       {hub.isTodaySettled && <TodaySettledBanner unsettledTripCount={hub.unsettledTripCount} />}

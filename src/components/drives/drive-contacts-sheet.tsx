@@ -6,25 +6,21 @@ import type { Drive } from '../../domain/drives';
 import { formatNameList } from '../../domain/names';
 import { formatPhone } from '../../domain/phone';
 import { joinDetails } from '../../domain/text';
+import { useCallPhone } from '../../hooks/use-call-phone';
 import { useCurrentUser } from '../../hooks/use-current-user';
-import { useDevice } from '../../hooks/use-device';
 import type { Disclosure } from '../../hooks/use-disclosure';
 import { useLocale } from '../../hooks/use-locale';
 import { useNow } from '../../hooks/use-now';
 import { useRows } from '../../hooks/use-rows';
 import type { Kid, Member } from '../../services/api/types';
 import { VenueCard } from '../event-detail/venue-card';
-import { Avatar, BottomSheet, Field, IconButton, ListRow, Note, RowGroup, showToast } from '../shared';
+import { Avatar, BottomSheet, Field, IconButton, ListRow, Note, RowGroup } from '../shared';
 
 function GuardianRow({ guardian, riders }: { guardian: Member; riders: Kid[] }): ReactElement {
-  const { linkOpener } = useDevice();
+  const callPhone = useCallPhone();
   const { regionCode } = useLocale();
   const { displayName, phone, userId } = guardian;
   const kidNames = riders.filter((kid) => kid.guardianUserIds.includes(userId)).map((kid) => kid.name);
-
-  function openDialer(phoneNumber: string): void {
-    linkOpener.openDialer(phoneNumber).catch(() => showToast('This device can’t make calls.', 'error'));
-  }
 
   return (
     <ListRow
@@ -36,7 +32,7 @@ function GuardianRow({ guardian, riders }: { guardian: Member; riders: Kid[] }):
       )}
       action={
         phone && (
-          <IconButton icon="call-outline" label={`Call ${displayName}`} onPress={() => openDialer(phone)} />
+          <IconButton icon="call-outline" label={`Call ${displayName}`} onPress={() => callPhone(phone)} />
         )
       }
     />
