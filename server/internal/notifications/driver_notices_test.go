@@ -2,6 +2,7 @@ package notifications_test
 
 import (
 	"fmt"
+	"net/url"
 	"testing"
 
 	"github.com/google/uuid"
@@ -124,4 +125,17 @@ func TestTakeRunsNoMoreQueriesInALargerCircle(t *testing.T) {
 
 	// River omits its NOTIFY statement shortly after another one.
 	require.InDelta(t, smallCount, largeCount, 1)
+}
+
+func TestStandInDeclineOfALaterDriveTellsTheAssignerAndTheGuardian(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithStandIn(t)
+	f.StartJobs()
+	slotID := getDropOffID(f.Member, createPractice(f.Circle, "2027-03-19 17:00", JSON{"title": "Swim lesson"}))
+	f.Organizer.AssignSlot(slotID, JSON{"standInDriverId": f.StandInID}).RequireSuccess()
+
+	f.NewBrowser().SubmitForm(f.GetPagePath()+"/answer", url.Values{"driveSlotId": {slotID.String()}, "isAccepted": {"false"}})
+
+	require.Contains(t, listTitles(listNotices(f.Organizer)), "Swim lesson drop-off needs a driver")
+	require.Contains(t, listTitles(listNotices(f.Guardian)), "Swim lesson drop-off needs a driver")
 }

@@ -1,9 +1,10 @@
 package notifications_test
 
 import (
+	"testing"
+
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
-	"testing"
 
 	"thirdrow/server/test/testserver"
 )

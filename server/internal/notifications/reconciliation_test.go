@@ -1,8 +1,9 @@
 package notifications_test
 
 import (
-	"github.com/stretchr/testify/require"
 	"testing"
+
+	"github.com/stretchr/testify/require"
 
 	"thirdrow/server/test/testserver"
 )

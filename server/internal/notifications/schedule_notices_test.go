@@ -127,3 +127,22 @@ func TestJoinTellsTheEarlierMembers(t *testing.T) {
 	require.ElementsMatch(t, []string{"Dana joined Northside", "Sam joined Northside"}, listTitles(f.Organizer.ListPushItems("member_joined")))
 	require.Empty(t, f.Member.ListPushItems("member_joined"))
 }
+
+func TestGuardianHearsThatAnotherMemberMarkedNoRideNeeded(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+
+	f.Member.Put(fmt.Sprintf("/events/%s/directions/from", f.EventID), JSON{"isRideNeeded": false}).RequireSuccess()
+
+	require.Contains(t, requireOne(t, listNotices(f.Guardian)).Body, "The pick-up is now marked “No ride needed”.")
+}
+
+func TestGuardianHearsThatAnotherMemberMarkedTheirKidNotRiding(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+
+	path := fmt.Sprintf("/events/%s/directions/from/rides/%s", f.EventID, f.KidID)
+	f.Member.Put(path, JSON{"driveSlotId": nil, "isNotRiding": true}).RequireSuccess()
+
+	require.Contains(t, requireOne(t, listNotices(f.Guardian)).Body, "The pick-up now has Maya as “Not riding”.")
+}

@@ -38,9 +38,7 @@ func (s *Sender) RegisterDevice(ctx context.Context, device store.Device) error 
 	if device.PushToken == "" {
 		return s.Queries.DeleteDevice(ctx, device.AuthTokenID)
 	}
-	return s.Queries.UpsertDevice(ctx, store.UpsertDeviceParams{
-		AuthTokenID: device.AuthTokenID, Platform: device.Platform, PushToken: device.PushToken,
-	})
+	return s.Queries.UpsertDevice(ctx, store.UpsertDeviceParams(device))
 }
 
 // Schedule implements Gateway. It sends an email unless the relay accepts the message for every one

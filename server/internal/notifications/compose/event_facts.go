@@ -78,7 +78,7 @@ func (r Recipient) formatRestoration(plan *carpool.Plan) string {
 // formatEdit gives the old and the new value of what changed, or "" if none of it affects the recipient.
 func (r Recipient) formatEdit(change carpool.Change) string {
 	oldEvent, event := change.Old.Event, change.New.Event
-	details := slices.Concat(r.listFieldEdits(oldEvent, event), r.listKidEdits(oldEvent, event), r.listDepartureEdits(change))
+	details := slices.Concat(r.listFieldEdits(oldEvent, event), r.listKidEdits(oldEvent, event), r.listNoRideMarks(oldEvent, event), r.listDepartureEdits(change))
 	oldStart, start := r.formatStart(oldEvent), r.formatStart(event)
 	switch {
 	case oldStart != start:
@@ -131,6 +131,21 @@ func (r Recipient) listKidEdits(oldEvent, event store.Event) []string {
 	}
 	if removedIDs := r.filterOwnKids(ids.Subtract(oldEvent.KidIds, event.KidIds...)); len(removedIDs) > 0 {
 		sentences = append(sentences, fmt.Sprintf("It no longer includes %s.", r.formatKidNames(removedIDs)))
+	}
+	return sentences
+}
+
+// listNoRideMarks tells guardians of the marks that stop a kid's alerts, which any member can set.
+func (r Recipient) listNoRideMarks(oldEvent, event store.Event) []string {
+	var sentences []string
+	for _, direction := range carpool.Directions {
+		isNewlyMarked := slices.Contains(event.NoRideDirections, direction) && !slices.Contains(oldEvent.NoRideDirections, direction)
+		if isNewlyMarked && r.isGuardianOfAny(event.KidIds) {
+			sentences = append(sentences, fmt.Sprintf("The %s is now marked “No ride needed”.", directionLabels[direction]))
+		}
+		if kidIDs := r.filterOwnKids(ids.Subtract(event.NotRidingKidIds[direction], oldEvent.NotRidingKidIds[direction]...)); len(kidIDs) > 0 {
+			sentences = append(sentences, fmt.Sprintf("The %s now has %s as “Not riding”.", directionLabels[direction], r.formatKidNames(kidIDs)))
+		}
 	}
 	return sentences
 }
