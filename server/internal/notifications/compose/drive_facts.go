@@ -57,7 +57,7 @@ func (r Recipient) listDriveFacts(write Write, change carpool.Change) []fact {
 		hasInheritedStandIn := r.isResponsibleFor(drive.newSlot) && !r.isResponsibleFor(drive.oldSlot)
 		if hasNewDriver || hasInheritedStandIn {
 			if kind, isConcerned := r.classifyDriverChange(write, drive); isConcerned {
-				facts = append(facts, r.describeDriverChange(kind, drive))
+				facts = append(facts, r.describeDriverChange(write, kind, drive))
 			}
 		} else if kind, isConcerned := r.classifyRiderChange(write, drive); isConcerned {
 			facts = append(facts, r.describeRiderChange(kind, drive))
@@ -91,10 +91,11 @@ func isImminent(ride Ride, now time.Time) bool {
 	return ride.getDeadline().Sub(now) <= alertWindow
 }
 
-func (r Recipient) describeDriverChange(kind store.NotificationKind, drive driveChange) fact {
+func (r Recipient) describeDriverChange(write Write, kind store.NotificationKind, drive driveChange) fact {
 	ride, rideName := drive.ride, formatRideName(drive.ride)
 	f := fact{
 		kind: kind, subject: newEventSubject(ride.event), expiresAt: ride.getDeadline().Add(lateDriveGrace),
+		namesActor:        ids.IsEqual(drive.newSlot.DriverUserID, write.ActorID),
 		outdatesReminder:  r.isResponsibleFor(drive.oldSlot),
 		needsConfirmation: r.isResponsibleFor(drive.newSlot) && !drive.newSlot.IsConfirmed,
 	}

@@ -79,6 +79,7 @@ type fact struct {
 	text      string
 	expiresAt time.Time
 
+	namesActor        bool
 	outdatesReminder  bool
 	needsConfirmation bool
 }
@@ -143,7 +144,7 @@ func formatSummaryTitle(facts []fact) string {
 // formatClosing says who made the change, and what the recipient should do about it.
 func (r Recipient) formatClosing(write Write, facts []fact) string {
 	var sentences []string
-	if write.ActorID != uuid.Nil && facts[0].kind != store.NotificationKindCoverageAccepted {
+	if write.ActorID != uuid.Nil && !facts[0].namesActor {
 		sentences = append(sentences, r.getName(write.ActorID)+" made this change.")
 	}
 	if slices.ContainsFunc(facts, func(f fact) bool { return f.outdatesReminder }) {
