@@ -121,7 +121,7 @@ func TestAnUnusableNameIsRefusedBesideItsField(t *testing.T) {
 
 	for name, expectedMessage := range map[string]string{
 		"":                      "Your name Type your name, then tap Claim.",
-		" \t\u200b ":            "Your name Type your name, then tap Claim.",
+		"\t \u200b":             "Your name Type your name, then tap Claim.",
 		strings.Repeat("é", 41): "Your name Your name can have at most 40 characters.",
 	} {
 		claimSlot(f, f.NewBrowser(), name).RequirePage(http.StatusBadRequest, expectedMessage)
