@@ -1391,13 +1391,14 @@ components:
     ScheduleFeed:
       type: object
       additionalProperties: false
-      required: [id, circleId, createdByUserId, name, host, kidIds, color, isSyncing, lastSyncAt, lastError, failingSince, gameCount, practiceCount, otherCount, skippedCount]
+      required: [id, circleId, createdByUserId, name, host, fileName, kidIds, color, isSyncing, lastSyncAt, lastError, failingSince, gameCount, practiceCount, otherCount, skippedCount]
       properties:
         id: { type: string, format: uuid }
         circleId: { type: string, format: uuid }
         createdByUserId: { type: string, format: uuid }
         name: { type: string }
         host: { type: string, nullable: true, description: 'Null for an uploaded file.' }
+        fileName: { type: string, nullable: true, description: 'That of the latest upload. Null for a link.' }
         kidIds: { type: array, items: { type: string, format: uuid } }
         color: { type: string }
         isSyncing: { type: boolean }

@@ -5,6 +5,7 @@ create table schedule_feeds (
     name text not null,
     url text, -- Null for an uploaded file.
     host text,
+    file_name text, -- That of the latest upload. Null for a link.
     kid_ids uuid[] not null,
     color text not null,
     is_syncing boolean not null default false,
@@ -31,7 +32,7 @@ create index schedule_feeds_next_fetch_at_index on schedule_feeds (next_fetch_at
 
 -- It lists the synced columns, so that next_fetch_at can change without the circle's lock.
 create trigger record_sync_change after insert or delete or update of
-    created_by_user_id, name, host, kid_ids, color, is_syncing, last_sync_at, last_error, failing_since,
+    created_by_user_id, name, host, file_name, kid_ids, color, is_syncing, last_sync_at, last_error, failing_since,
     game_count, practice_count, other_count, skipped_count
 on schedule_feeds
 for each row execute function record_sync_change('scheduleFeeds', 'circle_id');

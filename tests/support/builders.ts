@@ -158,6 +158,7 @@ export const buildScheduleFeed = createBuilder<Api.ScheduleFeed>({
   createdByUserId: 'user-1',
   name: 'Tigers schedule',
   host: 'league.example',
+  fileName: null,
   kidIds: ['kid-1'],
   color: '#2563EB',
   isSyncing: false,

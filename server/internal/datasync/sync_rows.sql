@@ -44,7 +44,7 @@ select id, circle_id, created_by_user_id, series_id, feed_id, drivers from rotat
 
 -- name: ListScheduleFeedRows :many
 select
-    id, circle_id, created_by_user_id, name, host, kid_ids, color, is_syncing, last_sync_at, last_error,
+    id, circle_id, created_by_user_id, name, host, file_name, kid_ids, color, is_syncing, last_sync_at, last_error,
     failing_since, game_count, practice_count, other_count, skipped_count
 from schedule_feeds where id = any(@ids::uuid[]);
 

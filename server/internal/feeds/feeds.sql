@@ -15,6 +15,9 @@ returning *;
 -- name: UpdateFeed :exec
 update schedule_feeds set name = $2, kid_ids = $3, color = $4 where id = $1;
 
+-- name: SetFeedFileName :exec
+update schedule_feeds set file_name = @file_name::text where id = @id;
+
 -- name: DeleteFeed :exec
 delete from schedule_feeds where id = $1;
 

@@ -46,6 +46,10 @@ func (s *Service) UploadFeed(ctx context.Context, circleID uuid.UUID, upload Upl
 		if err != nil {
 			return err
 		}
+		fileName := cleanText(upload.FileName, maxTitleLength)
+		if err := tx.SetFeedFileName(ctx, store.SetFeedFileNameParams{ID: feed.ID, FileName: fileName}); err != nil {
+			return err
+		}
 		return importContents(ctx, tx, feed, contents)
 	})
 }

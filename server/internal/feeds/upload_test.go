@@ -38,6 +38,15 @@ func TestUploadWithoutCalendarNameIsNamedAfterFile(t *testing.T) {
 	require.Equal(t, "schedule", f.getFeed().Name)
 }
 
+func TestUploadRecordsFileName(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+
+	f.uploadFile(buildCalendar(firstGame)).RequireSuccess()
+
+	require.Equal(t, "schedule.ics", f.getFeed().FileName.MustGet())
+}
+
 func TestUploadOfOtherFileTypeCreatesNoFeed(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
