@@ -3,7 +3,6 @@ package app
 import (
 	"github.com/gin-gonic/gin"
 
-	"thirdrow/server/api"
 	"thirdrow/server/internal/accounts"
 	"thirdrow/server/internal/auth"
 	"thirdrow/server/internal/circles"
@@ -46,12 +45,8 @@ type (
 	standInsHandler      = standins.Handler
 )
 
-// unimplementedHandler fails the contract's operations that no module implements.
-type unimplementedHandler struct{ api.StrictServerInterface }
-
 // apiHandlers implements api.StrictServerInterface with the methods of every module's handler.
 type apiHandlers struct {
-	unimplementedHandler
 	accountsHandler
 	authHandler
 	circlesHandler
