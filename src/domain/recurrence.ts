@@ -60,13 +60,13 @@ export function getFirstWeekdayDate({ weekdays }: RecurrenceRule, date: Date): D
   return weekDates.find((candidate) => weekdays.includes(getISODay(candidate))) ?? date;
 }
 
-/** `startDate` is a local midnight. Its Monday-to-Sunday week is the first active one. */
-export function listRuleDates(rule: RecurrenceRule, startDate: Date): Date[] {
+/** Lists local midnights from `firstDate` on. The Monday-to-Sunday week of `startDate` is an active one. */
+export function listRuleDates(rule: RecurrenceRule, startDate: Date, firstDate = startDate): Date[] {
   const { weekdays, until, intervalWeeks, skippedRanges } = normalizeRule(rule);
   const untilDate = parseISO(until);
   const maxDate = getMaxUntilDate(startDate);
   const dates = [];
-  for (let date = startDate; date <= untilDate && date <= maxDate; date = addDays(date, 1)) {
+  for (let date = firstDate; date <= untilDate && date <= maxDate; date = addDays(date, 1)) {
     if (!weekdays.includes(getISODay(date))) continue;
     const isoDate = formatIsoDate(date);
     const isActiveWeek = differenceInCalendarISOWeeks(date, startDate) % intervalWeeks === 0;
@@ -102,7 +102,7 @@ export function formatRuleEnd({ until }: RecurrenceRule, referenceDate: Date): s
 
 /** "Skips Mar 15 – Mar 19, Apr 2". Returns undefined when the rule skips nothing. */
 export function formatSkippedRanges({ skippedRanges = [] }: RecurrenceRule): string | undefined {
-  const formatDay = (date: string): string => format(parseISO(date), 'MMM d');
+  const formatDay = (date: string): string => format(parseISO(date), 'MMM\u00A0d');
   const ranges = skippedRanges.map(({ from, to }) =>
     from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`,
   );

@@ -1,17 +1,21 @@
 import {
   addDays,
   addMinutes,
+  addWeeks,
   differenceInCalendarDays,
+  differenceInWeeks,
   format,
   getISODay,
   isSameDay,
+  max,
+  min,
   parseISO,
   startOfDay,
 } from 'date-fns';
 
-import type { Event, UpdateEventInput } from '../services/api/types';
+import type { Event, RecurrenceRule, UpdateEventInput } from '../services/api/types';
 import type { Instant } from './dates';
-import { getMaxUntilDate, listRuleDates } from './recurrence';
+import { formatIsoDate, getMaxUntilDate, listRuleDates } from './recurrence';
 import type { RowView } from './row-view';
 import { formatCount } from './text';
 
@@ -33,12 +37,37 @@ export function listFutureEvents(rows: RowView, event: Event): Event[] {
     .filter((other) => Date.parse(other.start) >= Date.parse(event.start));
 }
 
+/** Replaces the weekday of `oldDate` with that of `newDate`, and extends the rule to fit its last event. */
+function moveWeekday(rule: RecurrenceRule, oldDate: Date, newDate: Date): RecurrenceRule {
+  const untilDate = parseISO(rule.until);
+  const lastMovedDate = addWeeks(newDate, differenceInWeeks(untilDate, oldDate));
+  return {
+    ...rule,
+    weekdays: [...rule.weekdays.filter((weekday) => weekday !== getISODay(oldDate)), getISODay(newDate)],
+    until: formatIsoDate(max([untilDate, lastMovedDate])),
+  };
+}
+
+/** Returns the series' rule once `input` applies to all future events, or undefined if no date changes. */
+function getNextRule(rows: RowView, event: Event, input: UpdateEventInput): RecurrenceRule | undefined {
+  const series = rows.getRow('series', event.seriesId);
+  const oldDate = getDateInEventZone(event);
+  const newDate = getDateInEventZone(event, input.start);
+  if (!series) return undefined;
+  if (input.recurrenceRule) return input.recurrenceRule;
+  const movedRule = moveWeekday(series.rule, oldDate, newDate);
+  if (input.recurrenceRule === null) return { ...movedRule, until: formatIsoDate(newDate) };
+  return isSameDay(oldDate, newDate) ? undefined : movedRule;
+}
+
 /** Returns the events that the server deletes when `input` applies to all future events. */
 export function listDroppedEvents(rows: RowView, event: Event, input: UpdateEventInput): Event[] {
-  if (!event.seriesId || input.recurrenceRule === undefined) return [];
+  const rule = getNextRule(rows, event, input);
+  if (!rule) return [];
+  const oldDate = getDateInEventZone(event);
   const newDate = getDateInEventZone(event, input.start);
-  const shiftDays = differenceInCalendarDays(newDate, getDateInEventZone(event));
-  const ruleDates = input.recurrenceRule ? listRuleDates(input.recurrenceRule, newDate) : [newDate];
+  const shiftDays = differenceInCalendarDays(newDate, oldDate);
+  const ruleDates = listRuleDates(rule, newDate, min([oldDate, newDate]));
   const freeTimes = new Set(ruleDates.map((date) => date.getTime()));
   const takeDate = (date: Date): boolean => freeTimes.delete(date.getTime());
 
@@ -54,14 +83,13 @@ export function listDroppedEvents(rows: RowView, event: Event, input: UpdateEven
     .filter((other) => other.editedFields.length === 0);
 }
 
-/** The server refuses to move a series to a date from which its unchanged rule is over or too long. */
+/** The server refuses to move a series to a date from which its rule is over or too long. */
 export function canApplyToFuture(rows: RowView, event: Event, input: UpdateEventInput): boolean {
-  const series = rows.getRow('series', event.seriesId);
-  const oldDate = getDateInEventZone(event);
+  const rule = getNextRule(rows, event, input);
+  if (!rule) return true;
   const newDate = getDateInEventZone(event, input.start);
-  if (!series || input.recurrenceRule !== undefined || isSameDay(oldDate, newDate)) return true;
-  const untilDate = parseISO(series.rule.until);
-  return oldDate <= untilDate && untilDate <= getMaxUntilDate(newDate);
+  const untilDate = parseISO(rule.until);
+  return newDate <= untilDate && untilDate <= getMaxUntilDate(newDate);
 }
 
 /** Tells the user what applying `input` to all future events does. */

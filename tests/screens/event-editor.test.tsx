@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCircle, buildEvent, buildKid } from '../support/builders';
+import { pickValue } from '../support/pick-value';
 import { getButton, renderApp } from '../support/render-app';
 import { buildErrorReply } from '../support/test-transport';
 
@@ -13,11 +14,6 @@ async function startNewEvent(rows = {}) {
   });
   await app.user.paste(screen.getByLabelText('Title'), 'Swim');
   return app;
-}
-
-async function pickValue(user, label, text) {
-  await user.press(getButton(new RegExp(`^${label}`)));
-  await user.paste(screen.getByLabelText(`${label} picker`), text);
 }
 
 test('creates an event whose end followed its start', async () => {
@@ -58,6 +54,16 @@ test('refuses an end before the start beside the field', async () => {
   await pickValue(user, 'Ends time', '08:00');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('The end must be after the start.');
+});
+
+test('turns an end before the start into an overnight event', async () => {
+  const { user, transport } = await startNewEvent();
+
+  await pickValue(user, 'Ends time', '08:00');
+  await user.press(getButton('It ends the next day'));
+  await user.press(getButton('Save event'));
+
+  expect(transport.listRequests(CREATE_ROUTE)).toMatchObject([{ body: { end: '2027-01-13T14:00:00.000Z' } }]);
 });
 
 test('refuses a blank title', async () => {

@@ -44,7 +44,7 @@ export function ExportButton({ target, children }: ExportButtonProps): ReactElem
       <ActionMenuSheet
         isOpen={menu.isOpen}
         onClose={menu.close}
-        title="Your phone’s calendar"
+        title="Calendar entry"
         subtitle="The entry follows changes each time Thirdrow syncs."
         actions={[
           {

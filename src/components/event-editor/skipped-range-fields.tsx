@@ -1,9 +1,11 @@
 import { max, min, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { formatIsoDate } from '../../domain/recurrence';
 import type { DateRange } from '../../services/api/types';
 import { Column, DateTimeRow, IconButton, IconTile, ListRow } from '../shared';
+import { useStyles } from './skipped-range-fields.styles';
 
 interface SkippedRangeFieldsProps {
   label: string;
@@ -19,6 +21,7 @@ export function SkippedRangeFields({
   onChange,
   onRemove,
 }: SkippedRangeFieldsProps): ReactElement {
+  const styles = useStyles();
   const fromDate = parseISO(range.from);
   const toDate = parseISO(range.to);
   const changeRange = (from: Date, to: Date): void =>
@@ -31,7 +34,7 @@ export function SkippedRangeFields({
         subtitle="No events on these days"
         action={<IconButton icon="close" variant="plain" label={`Remove ${label}`} onPress={onRemove} />}
       />
-      <DateTimeRow
+      <View style={styles.dates}><DateTimeRow
         label="First day"
         modes={['date']}
         value={fromDate}
@@ -43,6 +46,6 @@ export function SkippedRangeFields({
         value={toDate}
         onChange={(date) => changeRange(min([date, fromDate]), date)}
       />
-    </Column>
+</View></Column>
   );
 }
