@@ -3,6 +3,7 @@ import { addDays, format } from 'date-fns';
 
 import { expect, resumeApp, test } from './support';
 import { createFirstCircle, INVITE_CODE_PATTERN, signUp } from './support/onboarding';
+import { pickValue } from './support/pickers';
 
 async function joinFirstCircle(page: Page, inviteCode: string) {
   await page.getByRole('radio', { name: 'I have a code' }).click();
@@ -15,11 +16,6 @@ async function addKid(page: Page, name: string) {
   await page.getByRole('button', { name: 'Add a kid' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await page.getByRole('button', { name: 'Save kid' }).click();
-}
-
-async function pickValue(page: Page, label: string, text: string) {
-  await page.getByRole('button', { name: label }).click();
-  await page.getByLabel(`${label} picker`).fill(text);
 }
 
 async function addPracticeTomorrow(page: Page) {

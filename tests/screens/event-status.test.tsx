@@ -50,6 +50,17 @@ test('setting a time sends a start and an end on the day of the event', async ()
   expect(listUpdates()).toEqual([{ start: '2027-01-16T15:00:00.000Z', end: '2027-01-16T16:00:00.000Z' }]);
 });
 
+test('a time that was set offline stays editable', async () => {
+  const { user, setOnline } = await renderEventRoute('EventDetail', TBD_GAME);
+  await setOnline(false);
+  await user.press(getButton('Set a time'));
+  await user.press(getButton('Save event'));
+
+  await user.press(getButton('Edit event'));
+
+  expect(getButton('Starts time, 4:00 PM')).toBeOnTheScreen();
+});
+
 test('editing another field of an untimed event sets no time', async () => {
   const { user, listUpdates } = await renderEventRoute('EventEditor', TBD_GAME);
 

@@ -34,18 +34,20 @@ export function SkippedRangeFields({
         subtitle="No events on these days"
         action={<IconButton icon="close" variant="plain" label={`Remove ${label}`} onPress={onRemove} />}
       />
-      <View style={styles.dates}><DateTimeRow
-        label="First day"
-        modes={['date']}
-        value={fromDate}
-        onChange={(date) => changeRange(date, max([date, toDate]))}
-      />
-      <DateTimeRow
-        label="Last day"
-        modes={['date']}
-        value={toDate}
-        onChange={(date) => changeRange(min([date, fromDate]), date)}
-      />
-</View></Column>
+      <View style={styles.dates}>
+        <DateTimeRow
+          label="First day"
+          modes={['date']}
+          value={fromDate}
+          onChange={(date) => changeRange(date, max([date, toDate]))}
+        />
+        <DateTimeRow
+          label="Last day"
+          modes={['date']}
+          value={toDate}
+          onChange={(date) => changeRange(min([date, fromDate]), date)}
+        />
+      </View>
+    </Column>
   );
 }

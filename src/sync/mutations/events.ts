@@ -37,6 +37,7 @@ function getDeviceUtcOffsetMinutes(instant: string): number {
 
 function mergeEventInput(event: Event, { recurrenceRule, ...fields }: UpdateEventInput): Event {
   const merged = { ...event, ...fields };
+  if (event.feedId) merged.editedFields = [...new Set([...event.editedFields, ...Object.keys(fields)])];
   if (fields.end) merged.isEndEstimated = false;
   if (Date.parse(merged.start) === Date.parse(event.start)) return merged;
 
