@@ -4,6 +4,9 @@ import { listEventDrives, type Drive } from './drives';
 import { formatNameList } from './names';
 import { listKidsByIds } from './people';
 import type { RowView } from './row-view';
+import { formatCount } from './text';
+
+const MAX_CARS_PER_DIRECTION = 30;
 
 /** Where each kid is for one direction of an event. */
 export interface Seating {
@@ -32,6 +35,10 @@ export function buildSeating(rows: RowView, event: Event, direction: Direction, 
   };
 }
 
+export function canAddCar({ cars }: Seating): boolean {
+  return cars.length > 0 && cars.length < MAX_CARS_PER_DIRECTION;
+}
+
 export function countFreeSeats({ slot }: Drive): number {
   return slot.seats - slot.riderKidIds.length;
 }
@@ -40,6 +47,11 @@ export function countFreeSeats({ slot }: Drive): number {
 export function listSeatCounts({ slot }: Drive): number[] {
   const minimum = Math.max(LIMITS.Seats.minimum, slot.riderKidIds.length);
   return Array.from({ length: LIMITS.Seats.maximum - minimum + 1 }, (_, index) => minimum + index);
+}
+
+/** "3 of 4 seats". */
+export function formatSeatUsage({ slot, riders }: Drive): string {
+  return `${riders.length} of ${formatCount(slot.seats, 'seat')}`;
 }
 
 /** "Car 2". */

@@ -25,7 +25,7 @@ export function WithdrawRequestButton({ drive, request }: WithdrawRequestButtonP
     <Button
       label="Withdraw request"
       aria-label={`Withdraw request: ${formatDriveTitle(drive)}`}
-      variant="outline"
+      variant="text"
       onPress={() =>
         confirm(dialog, () => mutate('withdrawCoverageRequest', { coverageRequestId: request.id }))
       }

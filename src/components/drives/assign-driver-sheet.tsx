@@ -69,7 +69,7 @@ export function AssignDriverSheet({ drive, sheet }: AssignDriverSheetProps): Rea
   return (
     <BottomSheet
       title="Who’s driving?"
-      subtitle={joinDetails(formatDriveTitle(drive), schedule, formatCount(drive.riders.length, 'rider'))}
+      subtitle={`${formatDriveTitle(drive)}\n${joinDetails(schedule, formatCount(drive.riders.length, 'rider'))}`}
       isOpen={sheet.isOpen && isFocused}
       onClose={sheet.close}
     >

@@ -25,7 +25,7 @@ export function DriveMenu({ drive }: { drive: Drive }): ReactElement {
   const actions: (MenuAction | false)[] = [
     {
       label: 'Riders and parents',
-      description: 'Read notes, call a parent, get directions',
+      description: 'Notes, phones and directions',
       icon: 'call-outline',
       onPress: contactsSheet.open,
     },

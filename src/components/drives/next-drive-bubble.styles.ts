@@ -7,14 +7,14 @@ export const useStyles = createThemedStyles(({ colors, radius, sizes, spacing })
   bubble: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     minHeight: MIN_HEIGHT,
     // The overlap is fixed, and less than a tab's bottom padding. A taller bubble shortens the tab instead.
     marginTop: -(MIN_HEIGHT + spacing.sm),
     marginBottom: spacing.sm,
     marginHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    paddingLeft: spacing.lg,
+    paddingLeft: 14,
     paddingRight: 10,
     borderRadius: radius.sheet,
     backgroundColor: colors.inverseSurface,
@@ -24,7 +24,7 @@ export const useStyles = createThemedStyles(({ colors, radius, sizes, spacing })
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
 }));

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatTime } from '../../domain/dates';
 import {
@@ -24,9 +24,13 @@ import { ArrivalTextButton } from './arrival-text-button';
 import { DriveContactsSheet } from './drive-contacts-sheet';
 import { useStyles } from './next-drive-bubble.styles';
 
+/** On a narrower screen the departure time needs the icon's space. */
+const MIN_WIDTH_FOR_ICON = 390;
+
 function NextDriveBubble({ drive }: { drive: Drive }): ReactElement {
   const styles = useStyles();
   const locale = useLocale();
+  const { width } = useWindowDimensions();
   const sheet = useDisclosure();
   const { canTextArrival } = useDrivePermissions(drive);
   const { isPending } = useMutationStatus(drive.slot.id);
@@ -39,7 +43,7 @@ function NextDriveBubble({ drive }: { drive: Drive }): ReactElement {
         onPress={sheet.open}
         style={styles.summary}
       >
-        <Icon name="car" color="onInverseSurface" />
+        {width >= MIN_WIDTH_FOR_ICON && <Icon name="car" color="onInverseSurface" />}
         <Column flex={1} gap="none">
           <Text variant="bodyStrong" color="onInverseSurface" maxFontSizeMultiplier={1.4}>
             Leave by {formatTime(drive.slot.departAt, locale)}

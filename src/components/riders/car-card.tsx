@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { canChangeDriver } from '../../domain/drive-permissions';
 import type { Drive } from '../../domain/drives';
-import { formatCarName, listSeatCounts, type Seating } from '../../domain/riders';
+import { formatCarName, formatSeatUsage, listSeatCounts, type Seating } from '../../domain/riders';
 import { formatCount } from '../../domain/text';
 import { useCurrentUser } from '../../hooks/use-current-user';
 import { useRows } from '../../hooks/use-rows';
@@ -22,7 +22,7 @@ export function CarCard({ seating, car }: { seating: Seating; car: Drive }): Rea
       <ListRow
         leading={<IconTile icon="car" />}
         title={carName}
-        subtitle={`${riders.length} of ${formatCount(slot.seats, 'seat')}`}
+        subtitle={formatSeatUsage(car)}
         trailing={<DriveStatusPill drive={car} />}
       />
       <RejectionList itemId={slot.id} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { canChangeDriver } from '../../domain/drive-permissions';
-import type { Seating } from '../../domain/riders';
+import { canAddCar, type Seating } from '../../domain/riders';
 import { useCurrentUser } from '../../hooks/use-current-user';
 import { useRows } from '../../hooks/use-rows';
 import { useSeatingActions } from '../../hooks/use-seating-actions';
@@ -44,7 +44,7 @@ export function SeatingEditor({ seating }: { seating: Seating }): ReactElement {
       {cars.map((car) => (
         <CarCard key={car.slot.id} seating={seating} car={car} />
       ))}
-      {cars.length > 0 && <Button label="Add a car" icon="add" variant="outline" onPress={addCar} />}
+      {canAddCar(seating) && <Button label="Add a car" icon="add" variant="outline" onPress={addCar} />}
       {isRideNeeded && cars.length === 0 && (
         <Banner tone="warning" icon="time-outline" message="The first car appears once this syncs." />
       )}
