@@ -4,17 +4,7 @@ import { formatDriveStatus, formatRiderNames } from '../../domain/drive-text';
 import type { Drive } from '../../domain/drives';
 import { formatSeatUsage } from '../../domain/riders';
 import { joinDetails } from '../../domain/text';
-import {
-  Avatar,
-  Column,
-  IconTile,
-  ItemPendingPill,
-  KidAvatarStack,
-  ListRow,
-  Row,
-  StatusPill,
-  Text,
-} from '../shared';
+import { Avatar, Column, IconTile, ItemPendingPill, KidAvatarStack, ListRow, Row, Text } from '../shared';
 import { DriveMenu } from './drive-menu';
 
 function formatDriverTitle(drive: Drive): string {
@@ -32,13 +22,15 @@ export function DriverRow({ drive }: { drive: Drive }): ReactElement {
         leading={driverName ? <Avatar name={driverName} /> : <IconTile icon="alert-circle" tone="warning" />}
         title={formatDriverTitle(drive)}
         titleColor={status === 'open' ? 'warning' : 'textPrimary'}
-        trailing={
-          <ItemPendingPill itemId={slot.id}>
-            {isDriverUnsettled && <StatusPill label={formatDriveStatus(drive)} tone="warning" />}
-          </ItemPendingPill>
-        }
+        trailing={<ItemPendingPill itemId={slot.id} />}
         action={<DriveMenu drive={drive} />}
-      />
+      >
+        {isDriverUnsettled && (
+          <Text variant="captionStrong" color="warning">
+            {formatDriveStatus(drive)}
+          </Text>
+        )}
+      </ListRow>
       <Row gap="sm">
         <KidAvatarStack kids={riders} />
         <Column flex={1}>

@@ -2,12 +2,19 @@ import type { ReactElement } from 'react';
 
 import { formatLongDate } from '../../domain/dates';
 import { DIRECTION_LABELS, formatArrivalTime, formatRiderNames } from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
 import type { RecapDay } from '../../domain/week-recap';
 import { useLocale } from '../../hooks/use-locale';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { DriveStatusPill } from '../drives/drive-status-pill';
 import { Banner, Column, ListRow, RowGroup, Text } from '../shared';
 import { useStyles } from './recap-day-section.styles';
+
+/** Names the driver only where the status pill does not. */
+function formatOccupants(drive: Drive): string {
+  if (drive.status === 'open' || drive.status === 'confirmed') return formatRiderNames(drive);
+  return `${formatRiderNames(drive)} with ${drive.isMine ? 'you' : drive.driverName}`;
+}
 
 export function RecapDaySection({ day }: { day: RecapDay }): ReactElement {
   const navigation = useAppNavigation();
@@ -22,7 +29,7 @@ export function RecapDaySection({ day }: { day: RecapDay }): ReactElement {
           <ListRow
             key={drive.slot.id}
             title={drive.event.title}
-            subtitle={`${DIRECTION_LABELS[drive.slot.direction]} ${formatArrivalTime(drive, locale)} · ${formatRiderNames(drive)}`}
+            subtitle={`${DIRECTION_LABELS[drive.slot.direction]} ${formatArrivalTime(drive, locale)}\n${formatOccupants(drive)}`}
             trailing={<DriveStatusPill drive={drive} />}
             onPress={() => navigation.navigate('EventDetail', { eventId: drive.event.id })}
           />
