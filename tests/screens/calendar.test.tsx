@@ -90,3 +90,12 @@ test('marks a double-booked day', async () => {
 
   expect(getRadio('Thursday, January 14, 2 events, double booked')).toBeOnTheScreen();
 });
+
+test('starts a new event on the selected day', async () => {
+  const { user } = await renderCalendar();
+  await user.press(getRadio('Wednesday, January 20'));
+
+  await user.press(getButton('New event'));
+
+  expect(getButton(/^Starts date/)).toHaveTextContent('Wed, Jan 20');
+});

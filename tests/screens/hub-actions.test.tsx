@@ -26,6 +26,14 @@ test('shows the answer buttons of later drives on review', async () => {
   expect(screen.getAllByRole('button', { name: /^I’ll drive/ })).toHaveLength(2);
 });
 
+test('labels a commitment that I have not confirmed', async () => {
+  const plan = buildPlan('Swim', '26 17:00', '26 18:00', { to: { ...MY_DRIVE, isConfirmed: false } });
+
+  await renderApp({ rows: buildScheduleRows(plan) });
+
+  expect(getButton(/Leave by 4:25 PM/)).toHaveTextContent(/Unconfirmed/);
+});
+
 test('names a kid who is in no car', async () => {
   await renderApp({
     rows: buildScheduleRows(buildPlan('Swim', '12 17:00', '12 18:00', { to: { riderKidIds: [] } })),

@@ -1,7 +1,8 @@
 import { createThemedStyles } from '../../theme';
 
-export const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+export const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  laterWeek: { paddingTop: 3, borderTopWidth: 1, borderColor: colors.primaryContainer },
   cell: { flex: 1, alignItems: 'center' },
   markers: { flexDirection: 'row', alignItems: 'center', gap: 1, height: 15 },
 }));

@@ -54,9 +54,10 @@ function splitIntoWeeks(days: CalendarDay[]): CalendarDay[][] {
 }
 
 export function CalendarGrid({ calendar }: { calendar: Calendar }): ReactElement {
+  const styles = useStyles();
   const weeks = splitIntoWeeks(calendar.days);
   return (
-    <Card style={useStyles().card}>
+    <Card style={styles.card}>
       <Row gap="none">
         {weeks[0]?.map(({ date }) => (
           <Column key={date.getDay()} flex={1}>
@@ -67,9 +68,9 @@ export function CalendarGrid({ calendar }: { calendar: Calendar }): ReactElement
       <SwipeArea onSwipe={calendar.shiftPeriod}>
         <View role="radiogroup" aria-label="Day">
           {weeks.map((week, weekIndex) => (
-            <Row key={weekIndex} gap="none">
+            <Row key={weekIndex} gap="none" style={weekIndex > 0 && styles.laterWeek}>
               {week.map((day) => (
-                <DayCell key={day.date.getDay()} day={day} calendar={calendar} />
+                <DayCell key={day.date.getTime()} day={day} calendar={calendar} />
               ))}
             </Row>
           ))}

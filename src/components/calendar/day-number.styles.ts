@@ -15,8 +15,8 @@ export const useStyles = createThemedStyles(({ colors, radius }) => ({
   doubleBooked: { borderColor: colors.danger, backgroundColor: colors.dangerContainer },
   badge: {
     position: 'absolute',
-    top: -5,
-    right: -6,
+    top: -4,
+    right: -5,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },

@@ -7,7 +7,6 @@ export const useStyles = createThemedStyles(({ colors, spacing }) => ({
     justifyContent: 'center',
     columnGap: spacing.md,
     rowGap: spacing.xs,
-    marginHorizontal: spacing.sm,
     paddingTop: 10,
     borderTopWidth: 1,
     borderColor: colors.border,

@@ -6,6 +6,7 @@ import { formatDriveTitle, formatLeaveBy } from '../../domain/drive-text';
 import type { Drive } from '../../domain/drives';
 import { useLocale } from '../../hooks/use-locale';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { DriveStatusPill } from '../drives/drive-status-pill';
 import { DateTile, ItemPendingPill, KidAvatarStack, ListRow, RowGroup, SectionHeader } from '../shared';
 
 function DriveCommitmentRow({ drive, now }: { drive: Drive; now: Date }): ReactElement {
@@ -20,7 +21,11 @@ function DriveCommitmentRow({ drive, now }: { drive: Drive; now: Date }): ReactE
       subtitle={formatLeaveBy(drive, locale)}
       trailing={
         <ItemPendingPill itemId={drive.slot.id}>
-          <KidAvatarStack kids={drive.riders} />
+          {drive.status === 'confirmed' ? (
+            <KidAvatarStack kids={drive.riders} />
+          ) : (
+            <DriveStatusPill drive={drive} />
+          )}
         </ItemPendingPill>
       }
       onPress={() => navigation.navigate('EventDetail', { eventId: drive.event.id })}
