@@ -15,6 +15,11 @@ export function isTimedEvent(event: Event): boolean {
   return !event.allDay && !event.isTimeTbd;
 }
 
+/** A game or practice without a time asks its guardians to set one. */
+export function needsTime(event: Event): boolean {
+  return !isTimedEvent(event) && (event.type === 'game' || event.type === 'practice');
+}
+
 /** Returns a Date whose device-local fields are the wall clock at the event's start, in its own zone. */
 function getWallClockStart(event: Event): Date {
   // An ISO string without its "Z" is parsed as device time.

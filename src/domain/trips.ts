@@ -1,6 +1,6 @@
 import type { Direction, Event, Kid } from '../services/api/types';
 import { DIRECTIONS, type Drive } from './drives';
-import { getEventDate, isTimedEvent } from './events';
+import { getEventDate, isTimedEvent, needsTime } from './events';
 import { listKidsByIds } from './people';
 import { buildSeating, type Seating } from './riders';
 import type { RowView } from './row-view';
@@ -70,7 +70,7 @@ export function listEventTrips(rows: RowView, event: Event, userId: string): Tri
       listDirectionTrips(buildSeating(rows, event, direction, userId)),
     );
   }
-  if (event.type !== 'game' && event.type !== 'practice') return [];
+  if (!needsTime(event)) return [];
   const kids = listKidsByIds(rows, event.kidIds);
   return [
     { kind: 'timeNotSet', id: event.id, event, kids, dueAt: getEventDate(event), endAt: new Date(event.end) },

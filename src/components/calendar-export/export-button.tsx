@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { ExportTarget } from '../../domain/calendar-entries';
 import { useCalendarExport } from '../../hooks/use-calendar-export';
-import { useDevice } from '../../hooks/use-device';
 import { useDisclosure } from '../../hooks/use-disclosure';
+import { useOpenSystemSettings } from '../../hooks/use-open-system-settings';
 import { ActionMenuSheet, Button, ButtonRow, Column, Note, Row } from '../shared';
 
 interface ExportButtonProps {
@@ -13,14 +13,14 @@ interface ExportButtonProps {
 }
 
 function PermissionNotice({ isExported }: { isExported: boolean }): ReactElement {
-  const { linkOpener } = useDevice();
+  const openSystemSettings = useOpenSystemSettings();
   const consequence = isExported ? 'your entry won’t follow changes' : 'we can’t add this';
   return (
     <Row gap="sm">
       <Column flex={1}>
         <Note icon="lock-closed-outline" text={`Calendar access is off, so ${consequence}.`} />
       </Column>
-      <Button label="Open Settings" variant="text" onPress={linkOpener.openSystemSettings} />
+      <Button label="Open Settings" variant="text" onPress={openSystemSettings} />
     </Row>
   );
 }

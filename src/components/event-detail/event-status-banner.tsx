@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { needsTime } from '../../domain/events';
 import { useMutate } from '../../hooks/use-mutate';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Event } from '../../services/api/types';
@@ -32,7 +33,7 @@ export function EventStatusBanner({ event, canEdit }: { event: Event; canEdit: b
     );
   return (
     <Banner
-      tone={event.isTimeTbd || event.type === 'game' || event.type === 'practice' ? 'warning' : 'primary'}
+      tone={needsTime(event) ? 'warning' : 'primary'}
       icon="time-outline"
       message={event.isTimeTbd ? 'The time isn’t set yet.' : 'This is an all-day event.'}
       detail="Drives appear once this event has a time."
