@@ -1,12 +1,12 @@
-import { addDays, format, isSameDay, isSameMonth, startOfISOWeek, endOfISOWeek } from 'date-fns';
+import { format, isSameDay, isSameMonth, startOfISOWeek, endOfISOWeek } from 'date-fns';
 
-import type { Event } from '../services/api/types';
 import { formatShortDate, listWeekDates, type ClockFormat } from './dates';
 import { DIRECTION_LABELS, formatArrivalTime, formatDriveTitle, formatRiderNames } from './drive-text';
-import { DIRECTIONS, listDrivesInRange, type Drive } from './drives';
-import { getEventDate } from './events';
-import { buildSeating, formatRideNeed } from './riders';
+import type { Drive } from './drives';
+import { formatRideNeed } from './riders';
 import type { RowView } from './row-view';
+import { listEntriesNearRange } from './schedule';
+import { compareByDueAt, hasDriver, type Trip } from './trips';
 
 export type RecapScope = 'everyone' | 'mine';
 
@@ -27,27 +27,21 @@ export interface WeekRecap {
   unsettledCount: number;
 }
 
-function listEventWarnings(rows: RowView, event: Event, userId: string): string[] {
-  if (event.isTimeTbd) return [`${event.title}: time not set`];
-  return DIRECTIONS.flatMap((direction) => {
-    const { unseatedKids } = buildSeating(rows, event, direction, userId);
-    if (unseatedKids.length === 0) return [];
-    return `${event.title} ${DIRECTION_LABELS[direction].toLowerCase()}: ${formatRideNeed(unseatedKids)}`;
-  });
+/** An open drive lists only the riders who have no driver in another circle. */
+function listTripDrives(trip: Trip): Drive[] {
+  if (trip.kind !== 'drive') return [];
+  return [hasDriver(trip) ? trip.drive : { ...trip.drive, riders: trip.kids }];
 }
 
-function buildRecapDay(rows: RowView, date: Date, scope: RecapScope, userId: string): RecapDay {
-  const nextDate = addDays(date, 1);
-  const drives = listDrivesInRange(rows, date, nextDate, userId).filter(({ arriveAt }) => arriveAt >= date);
-  if (scope === 'mine') return { date, drives: drives.filter(({ isMine }) => isMine), warnings: [] };
-  return {
-    date,
-    drives: drives.filter(({ status, riders }) => status !== 'open' || riders.length > 0),
-    warnings: rows
-      .listEventsInRange(date, nextDate)
-      .filter((event) => !event.cancelled && isSameDay(getEventDate(event), date))
-      .flatMap((event) => listEventWarnings(rows, event, userId)),
-  };
+function listTripWarnings({ kind, event, direction, kids }: Trip): string[] {
+  if (kind === 'drive') return [];
+  if (kind === 'timeNotSet') return [`${event.title}: time not set`];
+  return [`${event.title} ${DIRECTION_LABELS[direction].toLowerCase()}: ${formatRideNeed(kids)}`];
+}
+
+function buildRecapDay(date: Date, trips: Trip[]): RecapDay {
+  const dayTrips = trips.filter(({ dueAt }) => isSameDay(dueAt, date));
+  return { date, drives: dayTrips.flatMap(listTripDrives), warnings: dayTrips.flatMap(listTripWarnings) };
 }
 
 function formatWeekRange(dateInWeek: Date): string {
@@ -63,8 +57,12 @@ export function buildWeekRecap(
   scope: RecapScope,
   userId: string,
 ): WeekRecap {
+  const trips = listEntriesNearRange(rows, startOfISOWeek(dateInWeek), endOfISOWeek(dateInWeek), userId)
+    .flatMap((entry) => entry.trips)
+    .filter((trip) => scope === 'everyone' || (trip.kind === 'drive' && trip.drive.isMine))
+    .sort(compareByDueAt);
   const days = listWeekDates(dateInWeek, { weekStartsOn: 1 })
-    .map((date) => buildRecapDay(rows, date, scope, userId))
+    .map((date) => buildRecapDay(date, trips))
     .filter(({ drives, warnings }) => drives.length + warnings.length > 0);
   const drives = days.flatMap((day) => day.drives);
   const warningCount = days.flatMap((day) => day.warnings).length;

@@ -1,6 +1,6 @@
 import { buildWeekRecap, formatRecapText, type RecapScope } from '../../src/domain/week-recap';
 import { buildRowView } from '../support/build-row-view';
-import { buildDriveSlot, buildEvent } from '../support/builders';
+import { buildDriveSlot, buildEvent, buildKid } from '../support/builders';
 import { buildCarpoolRows, buildStandInSlot, buildTakenSlot } from '../support/carpool-rows';
 
 const SUNDAY_EVENING = new Date('2027-01-17T20:00:00-06:00');
@@ -64,4 +64,17 @@ test('names an event whose time is not set', () => {
   expect(listRecapLines({ events: [buildEvent({ isTimeTbd: true })] }).at(-1)).toBe(
     'Soccer practice: time not set',
   );
+});
+
+test('does not ask for a driver when the kid has one in another circle', () => {
+  const lines = listRecapLines({
+    kids: [buildKid(), buildKid({ id: 'kid-copy', circleId: 'circle-2' })],
+    events: [buildEvent(), buildEvent({ id: 'event-2', circleId: 'circle-2', kidIds: ['kid-copy'] })],
+    driveSlots: [
+      buildTakenSlot('user-2'),
+      buildDriveSlot({ id: 'slot-2', circleId: 'circle-2', eventId: 'event-2', riderKidIds: ['kid-copy'] }),
+    ],
+  });
+
+  expect(lines.slice(3)).toEqual(['5:00 PM Soccer practice drop-off (Maya): Sam']);
 });
