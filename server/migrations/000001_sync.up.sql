@@ -2,10 +2,11 @@
 create table scopes (
     id uuid primary key,
     revision bigint not null default 1,
-    locked_by_xid bigint not null default txid_current()
+    locked_by_xid bigint not null default txid_current(),
+    pruned_revision bigint not null default 0 -- Tombstones up to this revision have been deleted.
 );
 
--- The latest change of each entity. Only record_sync_change writes here.
+-- The latest change of each entity. Only record_sync_change adds to it.
 create table sync_changes (
     scope_id uuid not null references scopes on delete cascade,
     entity_type text collate "C" not null,

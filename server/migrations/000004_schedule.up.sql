@@ -54,8 +54,7 @@ create table events (
     check ((lat is null) = (lng is null))
 );
 
-create index events_circle_id_end_at_index on events (circle_id, end_at);
-create index events_start_at_index on events (start_at);
+create index events_circle_id_end_at_index on events (circle_id, end_at, start_at);
 create index events_series_id_index on events (series_id, occurrence_date) where series_id is not null;
 create index events_feed_id_index on events (feed_id, start_at) where feed_id is not null;
 create index events_venue_index on events (circle_id, lower(location_text)) where lat is not null;

@@ -22,6 +22,9 @@ type position struct {
 	Revision   int64          `json:"revision"`
 	EntityType api.EntityType `json:"entityType,omitzero"`
 	EntityID   uuid.UUID      `json:"entityId,omitzero"`
+	// PrunedRevision is the scope's, at the time of a page that ended before the log did. The client
+	// holds no row whose tombstone had been pruned by then.
+	PrunedRevision int64 `json:"prunedRevision,omitzero"`
 }
 
 // decodeCursor returns the empty cursor for unreadable text, so that the client recovers with snapshots.
@@ -54,6 +57,9 @@ func (c cursor) findPosition(scope store.ListReadableScopesRow) (position, bool)
 	scopePosition, isKnown := c.Positions[scope.ID]
 	if !isKnown || c.Epoch != scope.Epoch || scopePosition.Revision > getEndPosition(scope).Revision {
 		return position{}, false
+	}
+	if scopePosition.Revision <= scope.PrunedRevision && scopePosition.PrunedRevision != scope.PrunedRevision {
+		return position{}, false // A tombstone was pruned before the client read it.
 	}
 	return scopePosition, true
 }

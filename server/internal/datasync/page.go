@@ -68,7 +68,9 @@ func readChangeLog(
 		return changes, getEndPosition(scope), nil
 	}
 	last := changes[len(changes)-1]
-	return changes, position{Revision: last.Revision, EntityType: api.EntityType(last.EntityType), EntityID: last.EntityID}, nil
+	return changes, position{
+		Revision: last.Revision, EntityType: api.EntityType(last.EntityType), EntityID: last.EntityID, PrunedRevision: scope.PrunedRevision,
+	}, nil
 }
 
 func (s *Service) loadChanges(

@@ -21,6 +21,8 @@ const (
 	// scanLease is how long the scans of a stopped server, or a failed scan, wait for another run.
 	scanLease             = time.Minute
 	notificationRetention = 30 * 24 * time.Hour
+	// maxTombstonesPerUser is small because a phone that misses more only fetches the user's own rows again.
+	maxTombstonesPerUser = 20
 )
 
 // scanner stores the message of its kind that the user is due, if any, and returns when to check
@@ -64,7 +66,15 @@ func scanUser(ctx context.Context, tx *writes.Tx, userID uuid.UUID, kind store.N
 	if err := tx.SetScanDueTime(ctx, store.SetScanDueTimeParams{UserID: userID, Kind: kind, DueAt: nextDueAt}); err != nil {
 		return err
 	}
-	return tx.DeleteOldNotifications(ctx, store.DeleteOldNotificationsParams{UserID: userID, SentBefore: tx.Now.Add(-notificationRetention)})
+	return pruneUserRows(ctx, tx, userID)
+}
+
+func pruneUserRows(ctx context.Context, tx *writes.Tx, userID uuid.UUID) error {
+	err := tx.DeleteOldNotifications(ctx, store.DeleteOldNotificationsParams{UserID: userID, SentBefore: tx.Now.Add(-notificationRetention)})
+	if err != nil {
+		return fmt.Errorf("delete old notifications: %w", err)
+	}
+	return tx.PruneTombstones(ctx, store.PruneTombstonesParams{ScopeID: userID, MaxCount: maxTombstonesPerUser})
 }
 
 // loadUpcomingPlans returns the plans of all of the user's circles that overlap an interval.

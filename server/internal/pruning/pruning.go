@@ -34,6 +34,15 @@ func DeleteExpiredRows(ctx context.Context, queries *store.Queries, now time.Tim
 		queries.DeleteExpiredSignInCodes(ctx, now),
 		queries.DeleteExpiredAuthTokens(ctx, now),
 		queries.DeleteExpiredRateLimits(ctx, now),
-		queries.DeleteOldIdempotencyKeys(ctx, now.Add(-idempotencyKeyRetention)),
+		deleteOldIdempotencyKeys(ctx, queries, now.Add(-idempotencyKeyRetention)),
 	)
+}
+
+// deleteOldIdempotencyKeys commits in batches, so that a backlog shrinks even if the job times out.
+func deleteOldIdempotencyKeys(ctx context.Context, queries *store.Queries, createdBefore time.Time) error {
+	for {
+		if rowCount, err := queries.DeleteOldIdempotencyKeys(ctx, createdBefore); err != nil || rowCount == 0 {
+			return err
+		}
+	}
 }

@@ -37,3 +37,15 @@ func TestExpiredRowsAreDeleted(t *testing.T) {
 
 	require.Equal(t, expected, countRowsAfterPruning(t, 366*24*time.Hour))
 }
+
+func TestABacklogOfSeveralBatchesIsDeleted(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	_, err := server.Pool.Exec(t.Context(), `insert into idempotency_keys (user_id, key, request_hash, created_at)
+		select gen_random_uuid(), 'key', '', '2026-01-01' from generate_series(1, 10001)`)
+	require.NoError(t, err)
+
+	require.NoError(t, pruning.DeleteExpiredRows(t.Context(), store.New(server.Pool), server.Clock.Now()))
+
+	require.Equal(t, 0, server.CountRows("idempotency_keys"))
+}
