@@ -3,7 +3,6 @@ package app
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -14,6 +13,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/klauspost/compress/gzhttp"
 	"github.com/riverqueue/river"
+	"golang.org/x/sync/errgroup"
 
 	"thirdrow/server/internal/config"
 	"thirdrow/server/internal/forecast"
@@ -23,8 +23,6 @@ import (
 	"thirdrow/server/internal/notifications"
 	"thirdrow/server/internal/push"
 )
-
-const jobShutdownTimeout = 15 * time.Second
 
 // Adapters are the outside services that an entry point passes in.
 type Adapters struct {
@@ -37,11 +35,14 @@ type Adapters struct {
 	ForecastSource forecast.Source
 }
 
-// App is the HTTP handler and the job workers of one server process.
+// App is the HTTP handlers and the job workers of one server process.
 type App struct {
-	Handler       http.Handler
-	JobClient     *river.Client[pgx.Tx]
-	Notifications *notifications.Service
+	Handler        http.Handler
+	MetricsHandler http.Handler
+	JobClient      *river.Client[pgx.Tx]
+	Notifications  *notifications.Service
+
+	metricsAddr string
 }
 
 // New wires an App on a migrated database.
@@ -50,7 +51,8 @@ func New(settings config.Config, adapters Adapters) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	router, err := httpserver.NewRouter(adapters.Logger, settings.TrustedProxies)
+	requestHistogram := httpserver.NewRequestHistogram()
+	router, err := httpserver.NewRouter(adapters.Logger, requestHistogram, settings.TrustedProxies)
 	if err != nil {
 		return nil, err
 	}
@@ -63,18 +65,25 @@ func New(settings config.Config, adapters Adapters) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &App{Handler: gzhttp.GzipHandler(router), JobClient: jobClient, Notifications: modules.notifications}, nil
+	return &App{
+		Handler:        gzhttp.GzipHandler(router),
+		MetricsHandler: modules.newMetricsHandler(requestHistogram),
+		JobClient:      jobClient,
+		Notifications:  modules.notifications,
+		metricsAddr:    settings.MetricsAddr,
+	}, nil
 }
 
-// Run serves HTTP and works jobs until ctx is cancelled, then lets both finish what they started.
+// Run serves HTTP and works jobs until ctx is cancelled or a part fails, then lets all finish what they started.
 func (a *App) Run(ctx context.Context, listener net.Listener) error {
-	jobCtx := context.WithoutCancel(ctx)
-	if err := a.JobClient.Start(jobCtx); err != nil {
+	group, ctx := errgroup.WithContext(ctx)
+	if err := a.JobClient.Start(ctx); err != nil {
 		return fmt.Errorf("start jobs: %w", err)
 	}
-	serveErr := httpserver.Serve(ctx, listener, a.Handler)
-
-	stopCtx, cancel := context.WithTimeout(jobCtx, jobShutdownTimeout)
-	defer cancel()
-	return errors.Join(serveErr, a.JobClient.Stop(stopCtx))
+	group.Go(func() error { return httpserver.Serve(ctx, listener, a.Handler) })
+	if a.metricsAddr != "" {
+		group.Go(func() error { return a.serveMetrics(ctx) })
+	}
+	<-a.JobClient.Stopped()
+	return group.Wait()
 }

@@ -59,6 +59,10 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 	limiter := ratelimit.NewLimiter(queries, adapters.Now)
 	tokens := auth.NewTokens(queries, settings.JWTSecret, adapters.Now)
 	feedFetcher := feeds.NewFetcher(settings.FeedAllowedNetworks, feeds.FetchTimeout)
+	notificationService := &notifications.Service{
+		Queries: queries, Writes: runner, Gateway: adapters.PushGateway, Now: adapters.Now, Logger: adapters.Logger,
+		DeliveryCounter: notifications.NewDeliveryCounter(),
+	}
 
 	m := &modules{
 		publicURL: settings.PublicURL,
@@ -75,7 +79,7 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		feeds:         &feeds.Service{Queries: queries, Writes: runner, Fetcher: feedFetcher, Now: adapters.Now},
 		forecast:      &forecast.Service{Queries: queries, Source: adapters.ForecastSource, Limiter: limiter, Now: adapters.Now, Logger: adapters.Logger},
 		kids:          &kids.Service{Writes: runner},
-		notifications: &notifications.Service{Queries: queries, Writes: runner, Gateway: adapters.PushGateway, Now: adapters.Now, Logger: adapters.Logger},
+		notifications: notificationService,
 		packing:       &packing.Service{Writes: runner},
 		rotations:     &rotations.Service{Writes: runner},
 		portal:        &portal.Service{Queries: queries, Writes: runner, Limiter: limiter, Now: adapters.Now},

@@ -16,6 +16,7 @@ const minJWTSecretBytes = 32
 type Config struct {
 	DatabaseURL         string   `env:"DATABASE_URL,notEmpty"`
 	HTTPAddr            string   `env:"HTTP_ADDR" envDefault:":8080"`
+	MetricsAddr         string   `env:"METRICS_ADDR"`
 	PublicURL           string   `env:"PUBLIC_URL,notEmpty"`
 	JWTSecret           string   `env:"JWT_SECRET,notEmpty"`
 	SMTPURL             string   `env:"SMTP_URL,notEmpty"`

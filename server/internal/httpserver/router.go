@@ -8,6 +8,7 @@ import (
 	"net/netip"
 
 	"github.com/gin-gonic/gin"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"thirdrow/server/api"
 	"thirdrow/server/internal/apperror"
@@ -19,7 +20,7 @@ func init() {
 }
 
 // NewRouter returns a router without routes, which reads X-Forwarded-For only from trustedProxies.
-func NewRouter(logger *slog.Logger, trustedProxies []netip.Prefix) (*gin.Engine, error) {
+func NewRouter(logger *slog.Logger, requestHistogram *prometheus.HistogramVec, trustedProxies []netip.Prefix) (*gin.Engine, error) {
 	router := gin.New()
 	router.ContextWithFallback = true // See passRequestContext.
 	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
@@ -30,7 +31,7 @@ func NewRouter(logger *slog.Logger, trustedProxies []netip.Prefix) (*gin.Engine,
 	if err := router.SetTrustedProxies(proxyCIDRs); err != nil {
 		return nil, fmt.Errorf("set TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(logRequest(logger), recoverPanic(), identifyClient)
+	router.Use(logRequest(logger), observeRequest(requestHistogram), recoverPanic(), identifyClient)
 	router.NoRoute(func(c *gin.Context) { abortWithError(c, apperror.ErrNotFound) })
 	return router, nil
 }

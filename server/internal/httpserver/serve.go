@@ -17,16 +17,17 @@ const (
 	maxHeaderBytes  = 32 << 10
 )
 
-// Serve handles requests until ctx is cancelled, then lets those in flight finish.
+// Serve handles requests until ctx is cancelled, then gives those in flight shutdownTimeout to finish.
 func Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	server := &http.Server{
-		Handler:           handler,
+		Handler:           withDeadline(handler),
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       requestTimeout,
 		WriteTimeout:      requestTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
 	}
+	defer server.Close() // Cancels the requests that outlast the shutdown, which frees their database connections.
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- server.Serve(listener) }()
 
@@ -38,4 +39,13 @@ func Serve(ctx context.Context, listener net.Listener, handler http.Handler) err
 		defer cancel()
 		return server.Shutdown(shutdownCtx)
 	}
+}
+
+// withDeadline ends the queries of a request that can no longer be answered. WriteTimeout alone does not.
+func withDeadline(handler http.Handler) http.Handler {
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		ctx, cancel := context.WithTimeout(request.Context(), requestTimeout)
+		defer cancel()
+		handler.ServeHTTP(writer, request.WithContext(ctx))
+	})
 }

@@ -22,12 +22,21 @@ const (
 
 const (
 	jobTimeout = time.Minute
+	// shutdownTimeout is how long a stopping server lets jobs run. It then cancels them, and they are retried.
+	shutdownTimeout = 15 * time.Second
 	// rescueAfter is how long the job of a killed server waits. River's hour is too late for a reminder.
 	rescueAfter        = jobTimeout + 15*time.Second
 	completedRetention = time.Hour
 	// fetchCooldown replaces River's 100 ms, which limits each worker to ten jobs a second.
 	fetchCooldown = 20 * time.Millisecond
 )
+
+var queueConfigs = map[string]river.QueueConfig{
+	river.QueueDefault: {MaxWorkers: 8, FetchCooldown: fetchCooldown},
+	QueueDelivery:      {MaxWorkers: 4, FetchCooldown: fetchCooldown},
+	QueueFeeds:         {MaxWorkers: 4},
+	QueueBulk:          {MaxWorkers: 1},
+}
 
 // Registry collects the modules' workers and schedules.
 type Registry struct {
@@ -57,15 +66,11 @@ func (registry *Registry) AddPeriodicJob(schedule river.PeriodicSchedule, args r
 // NewClient returns a River client that works the registered jobs once it is started.
 func (registry *Registry) NewClient(pool *pgxpool.Pool, logger *slog.Logger) (*river.Client[pgx.Tx], error) {
 	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
-		Workers:      registry.workers,
-		PeriodicJobs: registry.periodicJobs,
-		Queues: map[string]river.QueueConfig{
-			river.QueueDefault: {MaxWorkers: 8, FetchCooldown: fetchCooldown},
-			QueueDelivery:      {MaxWorkers: 4, FetchCooldown: fetchCooldown},
-			QueueFeeds:         {MaxWorkers: 4},
-			QueueBulk:          {MaxWorkers: 1},
-		},
+		Workers:                     registry.workers,
+		PeriodicJobs:                registry.periodicJobs,
+		Queues:                      queueConfigs,
 		JobTimeout:                  jobTimeout,
+		SoftStopTimeout:             shutdownTimeout,
 		RescueStuckJobsAfter:        rescueAfter,
 		CompletedJobRetentionPeriod: completedRetention,
 		Logger:                      logger,

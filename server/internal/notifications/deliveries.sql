@@ -41,3 +41,9 @@ select exists (
 
 -- name: IsCoverageRequestPending :one
 select exists (select from coverage_requests where id = $1 and state = 'pending');
+
+-- name: GetOldestUnsentTime :one
+-- Returns now if no message is overdue. The bound on next_attempt_at skips the reminders of later days.
+select least(min((select send_at from notifications where id = notification_id)), sqlc.arg(now)::timestamptz)::timestamptz
+from notification_deliveries
+where priority = @priority and next_attempt_at <= @latest_retry_at;

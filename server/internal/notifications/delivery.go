@@ -76,11 +76,15 @@ func (s *Service) attemptDelivery(ctx context.Context, d delivery) error {
 	if isCurrent {
 		if err := s.sendUnlessAcknowledged(ctx, d); err != nil {
 			s.Logger.WarnContext(ctx, "notification not delivered", "id", d.Notification.ID, "kind", d.Notification.Kind, "error", err)
+			s.countDelivery(d.Notification, outcomeFailed)
 			return s.postponeDelivery(ctx, d)
 		}
+		s.countDelivery(d.Notification, outcomeSent)
 		if err := s.markSent(ctx, d.Notification); err != nil {
 			return err
 		}
+	} else if d.Notification.SentAt == nil && !d.Notification.ExpiresAt.After(s.Now()) {
+		s.countDelivery(d.Notification, outcomeExpired)
 	}
 	return s.Queries.DeleteDelivery(ctx, store.DeleteDeliveryParams{NotificationID: d.Notification.ID, LeasedUntil: d.leasedUntil})
 }

@@ -38,3 +38,7 @@ where signup_slots.circle_id = any(@circle_ids::uuid[])
     and signup_slots.needed > (select count(*) from claims where slot_id = signup_slots.id)
     and not exists (select from claims where slot_id = signup_slots.id and claimant_user_id = @user_id::uuid)
 order by signup_slots.date, signup_slots.position;
+
+-- name: GetOldestDueScanTime :one
+-- Returns now if no scan is due.
+select least(min(due_at), sqlc.arg(now)::timestamptz)::timestamptz from notification_scans where kind = @kind;

@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"thirdrow/server/api"
 	"thirdrow/server/internal/caller"
@@ -25,6 +26,8 @@ type Service struct {
 	Gateway push.Gateway
 	Now     func() time.Time
 	Logger  *slog.Logger
+
+	DeliveryCounter *prometheus.CounterVec
 }
 
 // RegisterDevice stores or removes the push token of the caller's device.
