@@ -1,10 +1,11 @@
-import { addDays, eachDayOfInterval, formatISO, subDays } from 'date-fns';
+import { addDays, eachDayOfInterval, subDays } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Event, Kid, SignupSlot } from '../services/api/types';
 import { hasOverlap, listConflicts, toTimeInterval, type Conflict, type TimeInterval } from './conflicts';
 import { getEventDate, isTimedEvent } from './events';
 import { listKidsByIds } from './people';
+import { formatIsoDate } from './recurrence';
 import type { RowView } from './row-view';
 import { listEntriesNearRange, type ScheduleEntry } from './schedule';
 import { listUniqueBy } from './unique';
@@ -48,7 +49,7 @@ function listDuties(rows: RowView, date: Date, userId: string): CalendarDuty[] {
   const isClaimedByUser = (slot: SignupSlot): boolean =>
     rows.listRowsBy('claims', 'slotId', slot.id).some((claim) => claim.claimantUserId === userId);
   return rows
-    .listRowsBy('signupSlots', 'date', formatISO(date, { representation: 'date' }))
+    .listRowsBy('signupSlots', 'date', formatIsoDate(date))
     .filter((slot) => !slot.cancelled && isClaimedByUser(slot))
     .sort((first, second) => first.position - second.position)
     .map((slot) => ({ slot, kids: listKidsByIds(rows, rows.getRow('events', slot.eventId)?.kidIds ?? []) }));

@@ -1,4 +1,4 @@
-import { format, formatISO } from 'date-fns';
+import { format } from 'date-fns';
 import { useMemo, useState } from 'react';
 
 import { listAgendaItems, type AgendaItem } from '../domain/agenda';
@@ -12,6 +12,7 @@ import {
 } from '../domain/calendar-period';
 import { formatNameList } from '../domain/names';
 import { listCircles } from '../domain/people';
+import { formatIsoDate } from '../domain/recurrence';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 import type { Kid } from '../services/api/types';
 import { useCurrentUser } from './use-current-user';
@@ -70,7 +71,6 @@ export function useCalendar(): Calendar {
     setProfileId,
     days,
     agendaItems: listAgendaItems(days, selectedDate, period),
-    addEvent: () =>
-      navigation.navigate('EventEditor', { date: formatISO(selectedDate, { representation: 'date' }) }),
+    addEvent: () => navigation.navigate('EventEditor', { date: formatIsoDate(selectedDate) }),
   };
 }

@@ -1,8 +1,8 @@
-import { formatISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import { formatConflictDay, formatDoubleBooking } from '../../domain/conflict-text';
 import type { Conflict } from '../../domain/conflicts';
+import { formatIsoDate } from '../../domain/recurrence';
 import { formatCount } from '../../domain/text';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Banner } from '../shared';
@@ -17,7 +17,7 @@ export function ConflictBanner({ conflicts, now }: ConflictBannerProps): ReactEl
   const navigation = useAppNavigation();
   const [conflict, ...otherConflicts] = conflicts;
   if (!conflict) return null;
-  const date = formatISO(conflict.overlap.startMs, { representation: 'date' });
+  const date = formatIsoDate(new Date(conflict.overlap.startMs));
   return (
     <Banner
       tone="danger"
