@@ -1,9 +1,19 @@
-import { addDays, startOfDay } from 'date-fns';
+import { addDays, endOfDay, parseISO, startOfDay } from 'date-fns';
 
-import type { CoverageRequest, Direction, Event, Kid } from '../services/api/types';
+import type {
+  CoverageRequest,
+  Direction,
+  Event,
+  Kid,
+  ScheduleFeed,
+  SignupSheet,
+} from '../services/api/types';
 import { findDrive, type Drive } from './drives';
+import { listUnclaimedDuties } from './duties';
 import { isTimedEvent } from './events';
+import { listFailingFeeds } from './feeds';
 import type { RowView } from './row-view';
+import type { SlotSummary } from './signups';
 import { compareByDueAt, getTripStatus, isUnsettled, type Trip } from './trips';
 import { listUniqueBy } from './unique';
 
@@ -26,6 +36,8 @@ export type HubAction = ActionFields &
     | { kind: 'unansweredDrives'; drives: Drive[] }
     | { kind: 'unseatedKids'; event: Event; direction: Direction; kids: Kid[] }
     | { kind: 'timeNotSet'; event: Event; kids: Kid[] }
+    | { kind: 'unclaimedDuties'; sheet: SignupSheet; duties: SlotSummary[] }
+    | { kind: 'failingFeed'; feed: ScheduleFeed }
   );
 
 export type HubActionOf<Kind extends HubAction['kind']> = Extract<HubAction, { kind: Kind }>;
@@ -121,7 +133,37 @@ function listTripActions({ weekTrips, userId, now }: ActionContext): HubAction[]
     });
 }
 
-const ACTION_SOURCES = [listCoverageActions, listAnswerActions, listTripActions];
+/** One action for each sheet, so that a potluck's slots do not crowd out the rides. */
+function listDutyActions({ rows, userId, now }: ActionContext): HubAction[] {
+  const duties = listUnclaimedDuties(rows, { userId, today: now });
+  return listUniqueBy(duties, ({ sheet }) => sheet.id).map(({ sheet, slot }) => ({
+    kind: 'unclaimedDuties',
+    id: sheet.id,
+    dueAt: endOfDay(parseISO(slot.date)),
+    isMine: false,
+    sheet,
+    duties: duties.filter((duty) => duty.sheet === sheet),
+  }));
+}
+
+/** These are due at the end of the day, so that today's rides come first. */
+function listFeedActions({ rows, userId, now }: ActionContext): HubAction[] {
+  return listFailingFeeds(rows, userId, now).map((feed) => ({
+    kind: 'failingFeed',
+    id: feed.id,
+    dueAt: endOfDay(now),
+    isMine: true,
+    feed,
+  }));
+}
+
+const ACTION_SOURCES = [
+  listCoverageActions,
+  listAnswerActions,
+  listTripActions,
+  listDutyActions,
+  listFeedActions,
+];
 
 /** Returns the user's own actions before other families', each soonest first. */
 export function listHubActions(context: ActionContext): HubAction[] {

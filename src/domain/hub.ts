@@ -1,23 +1,29 @@
-import { addDays, startOfDay, subDays } from 'date-fns';
+import { addDays, parseISO, startOfDay, subDays } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 
 import type { Event } from '../services/api/types';
 import { listConflicts, type Conflict } from './conflicts';
 import { buildDrive, listEventDriveSlots, type Drive } from './drives';
+import { listClaimedDuties } from './duties';
 import { isResponsibleForTrip, listHubActions, type HubAction } from './hub-actions';
 import type { RowView } from './row-view';
 import { listEntriesNearRange } from './schedule';
+import type { SlotSummary } from './signups';
 import { compareByDueAt, isUnsettled, type Trip } from './trips';
 
 const MAX_COMMITMENT_COUNT = 5;
 /** A search widens through these ranges until it has enough results. The last covers the longest series. */
 const SEARCH_DAY_COUNTS = [14, 90, 732];
 
+export type Commitment = { id: string; dueAt: Date } & (
+  { kind: 'drive'; drive: Drive } | { kind: 'duty'; duty: SlotSummary }
+);
+
 export interface HubSummary {
   actions: HubAction[];
   /** The conflicts of the next seven days that involve an entry of the user's. */
   conflicts: Conflict[];
-  commitments: Drive[];
+  commitments: Commitment[];
   /** The trips of the next seven days that are not over, soonest first. */
   weekTrips: Trip[];
   /** How many of `weekTrips` the user is responsible for and are not settled. */
@@ -41,7 +47,7 @@ function searchUpcomingEvents<Item>(
   return items.slice(0, count);
 }
 
-function listCommitments(rows: RowView, userId: string, now: Date): Drive[] {
+function listNextDrives(rows: RowView, userId: string, now: Date): Drive[] {
   const listMyDrives = (event: Event): Drive[] =>
     listEventDriveSlots(rows, event)
       .filter((slot) => slot.driverUserId === userId)
@@ -53,6 +59,23 @@ function listCommitments(rows: RowView, userId: string, now: Date): Drive[] {
       .filter((drive) => drive.endAt >= now)
       .sort((first, second) => Date.parse(first.slot.departAt) - Date.parse(second.slot.departAt)),
   );
+}
+
+/** A duty comes before the drives of its day, because it must be ready before leaving. */
+function listCommitments(rows: RowView, userId: string, now: Date): Commitment[] {
+  const drives = listNextDrives(rows, userId, now).map((drive): Commitment => ({
+    kind: 'drive',
+    id: drive.slot.id,
+    dueAt: new Date(drive.slot.departAt),
+    drive,
+  }));
+  const duties = listClaimedDuties(rows, { userId, today: now }).map((duty): Commitment => ({
+    kind: 'duty',
+    id: duty.slot.id,
+    dueAt: parseISO(duty.slot.date),
+    duty,
+  }));
+  return [...drives, ...duties].sort(compareByDueAt).slice(0, MAX_COMMITMENT_COUNT);
 }
 
 export function findNextEvent(rows: RowView, now: Date): Event | undefined {

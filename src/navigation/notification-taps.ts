@@ -13,6 +13,7 @@ interface NotificationTarget {
 
 function getTargetRoute({ targetType, targetId }: NotificationTarget): AppRoute {
   if (targetType === 'event' && targetId) return { name: 'EventDetail', params: { eventId: targetId } };
+  if (targetType === 'sheet' && targetId) return { name: 'SignupSheet', params: { sheetId: targetId } };
   if (targetType === 'circle' && targetId) {
     return { name: 'Tabs', params: { screen: 'Circle', params: { circleId: targetId } } };
   }

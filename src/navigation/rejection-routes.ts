@@ -20,6 +20,10 @@ export function getEditRoute(mutation: RejectedMutation): AppRoute | undefined {
         name: 'StandInEditor',
         params: { rejectionId, standInDriverId: mutation.params.standInDriverId },
       };
+    case 'createSheet':
+      return { name: 'SheetEditor', params: { rejectionId } };
+    case 'updateSheet':
+      return { name: 'SheetEditor', params: { rejectionId, sheetId: mutation.params.sheetId } };
     default:
       return undefined;
   }

@@ -8,17 +8,24 @@ import { CoverageRequestScreen } from '../screens/coverage-request-screen';
 import { DeleteAccountScreen } from '../screens/delete-account-screen';
 import { EventDetailScreen } from '../screens/event-detail-screen';
 import { EventEditorScreen } from '../screens/event-editor-screen';
+import { FeedEditorScreen } from '../screens/feed-editor-screen';
 import { FirstSyncScreen } from '../screens/first-sync-screen';
 import { HomeLocationScreen } from '../screens/home-location-screen';
 import { KidEditorScreen } from '../screens/kid-editor-screen';
+import { NewFeedScreen } from '../screens/new-feed-screen';
 import { NotificationSettingsScreen } from '../screens/notification-settings-screen';
 import { NotificationsScreen } from '../screens/notifications-screen';
 import { ProfileEditorScreen } from '../screens/profile-editor-screen';
 import { ProfileSetupScreen } from '../screens/profile-setup-screen';
 import { RidersScreen } from '../screens/riders-screen';
+import { ScheduleFeedsScreen } from '../screens/schedule-feeds-screen';
+import { SeasonImportScreen } from '../screens/season-import-screen';
 import { SettingsScreen } from '../screens/settings-screen';
+import { SheetEditorScreen } from '../screens/sheet-editor-screen';
 import { SignInCodeScreen } from '../screens/sign-in-code-screen';
 import { SignInScreen } from '../screens/sign-in-screen';
+import { SignupSheetScreen } from '../screens/signup-sheet-screen';
+import { SignupSlotScreen } from '../screens/signup-slot-screen';
 import { StandInEditorScreen } from '../screens/stand-in-editor-screen';
 import { WeekRecapScreen } from '../screens/week-recap-screen';
 import type { RootStackParamList } from './routes';
@@ -56,6 +63,13 @@ export function RootStack({ stage }: { stage: AppStage }): ReactElement {
           <Stack.Screen name="CoverageRequest" component={CoverageRequestScreen} />
           <Stack.Screen name="StandInEditor" component={StandInEditorScreen} />
           <Stack.Screen name="WeekRecap" component={WeekRecapScreen} />
+          <Stack.Screen name="ScheduleFeeds" component={ScheduleFeedsScreen} />
+          <Stack.Screen name="NewFeed" component={NewFeedScreen} />
+          <Stack.Screen name="FeedEditor" component={FeedEditorScreen} />
+          <Stack.Screen name="SignupSheet" component={SignupSheetScreen} />
+          <Stack.Screen name="SignupSlot" component={SignupSlotScreen} />
+          <Stack.Screen name="SheetEditor" component={SheetEditorScreen} />
+          <Stack.Screen name="SeasonImport" component={SeasonImportScreen} />
         </>
       )}
       {/* The navigationKey closes this screen when the first circle changes the stage. */}

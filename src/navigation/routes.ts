@@ -6,6 +6,7 @@ import type { Direction } from '../services/api/types';
 export type TabParamList = {
   Hub: undefined;
   Calendar: undefined;
+  Signups: undefined;
   Circle: { circleId?: string } | undefined;
 };
 
@@ -36,6 +37,14 @@ export type RootStackParamList = {
   /** Edits `standInDriverId`, or else adds a stand-in to `circleId`. */
   StandInEditor: { circleId?: string; standInDriverId?: string; rejectionId?: string };
   WeekRecap: { weekOffset?: 0 | 1 } | undefined;
+  ScheduleFeeds: { circleId: string };
+  NewFeed: { circleId: string };
+  FeedEditor: { feedId: string };
+  SignupSheet: { sheetId: string };
+  SignupSlot: { slotId: string };
+  SheetEditor: { sheetId?: string; rejectionId?: string };
+  /** Without `sheetId`, the user chooses or creates the sheet, and `feedId` preselects the feed. */
+  SeasonImport: { circleId: string; sheetId?: string; feedId?: string };
 };
 
 type RouteName = keyof RootStackParamList;

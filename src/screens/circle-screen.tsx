@@ -7,6 +7,7 @@ import { InviteCard } from '../components/circle/invite-card';
 import { KidsSection } from '../components/circle/kids-section';
 import { MembersSection } from '../components/circle/members-section';
 import { StandInsSection } from '../components/circle/stand-ins-section';
+import { FeedsLink } from '../components/feeds/feeds-link';
 import { IconButton, RejectionList, SectionHeader, TabScreen } from '../components/shared';
 import { useCircleTab } from '../hooks/use-circle-tab';
 import { useAppNavigation } from '../navigation/use-app-navigation';
@@ -33,6 +34,7 @@ export function CircleScreen(): ReactElement | null {
       <KidsSection circle={circle} kids={kids} />
       <MembersSection circle={circle} members={members} kids={kids} />
       <StandInsSection circleId={circle.id} />
+      <FeedsLink circleId={circle.id} />
       <SectionHeader title="More" />
       <InviteCard circle={circle} />
       <CircleLinks />

@@ -22,7 +22,7 @@ export function HubScreen(): ReactElement {
       {hub.isEmpty && <HubEmptyState now={hub.now} />}
       {hub.isTodaySettled && <TodaySettledBanner unsettledTripCount={hub.unsettledTripCount} />}
       <ActionsSection actions={hub.actions} />
-      <CommitmentsSection drives={hub.commitments} now={hub.now} />
+      <CommitmentsSection commitments={hub.commitments} now={hub.now} />
       <WeekDrivesSection trips={hub.weekTrips} />
       {hub.circlesToInviteTo.map((circle) => (
         <InviteCard key={circle.id} circle={circle} />

@@ -156,13 +156,13 @@ test('commitments are my next five drives', () => {
 
   const { commitments } = buildSummary(buildScheduleRows(...plans));
 
-  expect(commitments.map(({ slot }) => slot.id)).toEqual(['13 to', '13 from', '14 to', '14 from', '30 to']);
+  expect(commitments.map(({ id }) => id)).toEqual(['13 to', '13 from', '14 to', '14 from', '30 to']);
 });
 
 test('commitments include a drive that is months ahead', () => {
   const { commitments } = buildSummary(buildScheduleRows(buildSoccer({ ...IN_OCTOBER, to: MY_DRIVE })));
 
-  expect(commitments.map(({ slot }) => slot.id)).toEqual(['Soccer to']);
+  expect(commitments.map(({ id }) => id)).toEqual(['Soccer to']);
 });
 
 test('a conflict between look-ahead events stays off the Hub', () => {

@@ -99,6 +99,7 @@ const PARAMS: { [Name in MutationName]: MutationParams<Name> } = {
   createSheet: { teamId: 'team-1', input: { id: 'new', title: 'Potluck', slots: [slotInput] } },
   updateSheet: { sheetId, input: { slots: [slotInput], deletedSlotIds: ['signup-slot-1'] } },
   deleteSheet: { sheetId },
+  importSeason: { sheetId, input: { feedId: 'feed-1', label: 'Snacks', needed: 1 } },
   closeSheet: { sheetId },
   createClaim: { slotId: 'signup-slot-1', input: { id: 'new' } },
   deleteClaim: { claimId: 'claim-1' },

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { CalendarDuty } from '../../domain/calendar';
 import { useRows } from '../../hooks/use-rows';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Card, IconTile, ListRow, StatusPill } from '../shared';
 
 export function DutyCard({ duty: { slot } }: { duty: CalendarDuty }): ReactElement {
+  const navigation = useAppNavigation();
   const sheet = useRows().getRow('signupSheets', slot.sheetId);
   return (
     <Card>
@@ -13,6 +15,7 @@ export function DutyCard({ duty: { slot } }: { duty: CalendarDuty }): ReactEleme
         title={slot.label}
         subtitle={sheet?.title}
         trailing={<StatusPill label="Your duty" />}
+        onPress={() => navigation.navigate('SignupSlot', { slotId: slot.id })}
       />
     </Card>
   );

@@ -12,6 +12,7 @@ import { useRows } from '../../hooks/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Event } from '../../services/api/types';
 import { useTheme } from '../../theme';
+import { FeedTag } from '../feeds/feed-marker';
 import {
   Button,
   Card,
@@ -84,6 +85,7 @@ export function EntryCard({ entry, date, viewer }: EntryCardProps): ReactElement
               }
             />
             <TripLines entry={entry} />
+            <FeedTag feedId={event.feedId} />
           </Column>
         </Pressable>
         {otherCopies.map((copy) => (

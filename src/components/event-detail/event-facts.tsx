@@ -4,6 +4,7 @@ import { formatRuleDays, formatRuleEnd, formatSkippedRanges } from '../../domain
 import { joinDetails } from '../../domain/text';
 import { useRows } from '../../hooks/use-rows';
 import type { Event, EventSetting } from '../../services/api/types';
+import { FeedTag } from '../feeds/feed-marker';
 import { Note } from '../shared';
 import { VenueCard } from './venue-card';
 
@@ -17,7 +18,6 @@ const SETTING_LABELS: Record<EventSetting, string | null> = {
 export function EventFacts({ event }: { event: Event }): ReactElement {
   const rows = useRows();
   const rule = rows.getRow('series', event.seriesId)?.rule;
-  const feed = rows.getRow('scheduleFeeds', event.feedId);
   const details = joinDetails(
     event.sport,
     SETTING_LABELS[event.setting],
@@ -35,7 +35,7 @@ export function EventFacts({ event }: { event: Event }): ReactElement {
           )}
         />
       )}
-      {feed && <Note icon="link-outline" text={`From ${feed.name || 'a schedule feed'}`} />}
+      <FeedTag feedId={event.feedId} />
       {event.locationText === '' && details !== '' && <Note text={details} />}
       <VenueCard event={event} subtitle={details} />
     </>

@@ -4,7 +4,9 @@ import type { HubAction } from '../../domain/hub-actions';
 import { usePagedItems } from '../../hooks/use-paged-items';
 import { CoverageRequestCard, UnansweredDrivesCard, UnsettledDriveCard } from './drive-action-cards';
 import { TimeNotSetCard, UnseatedKidsCard } from './event-action-cards';
+import { FailingFeedCard } from './failing-feed-card';
 import { ShowMoreButton } from './show-more-button';
+import { UnclaimedDutiesCard } from './unclaimed-duties-card';
 
 const PAGE_SIZE = 5;
 
@@ -20,6 +22,10 @@ function HubActionCard({ action }: { action: HubAction }): ReactElement {
       return <UnseatedKidsCard action={action} />;
     case 'timeNotSet':
       return <TimeNotSetCard action={action} />;
+    case 'unclaimedDuties':
+      return <UnclaimedDutiesCard action={action} />;
+    case 'failingFeed':
+      return <FailingFeedCard feed={action.feed} />;
   }
 }
 

@@ -1,22 +1,44 @@
 import type { ReactElement } from 'react';
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 
 import { formatDriveTitle, formatLeaveBy } from '../../domain/drive-text';
 import type { Drive } from '../../domain/drives';
+import type { Commitment } from '../../domain/hub';
+import type { SlotSummary } from '../../domain/signups';
 import { useLocale } from '../../hooks/use-locale';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { DriveStatusPill } from '../drives/drive-status-pill';
-import { DateTile, ItemPendingPill, KidAvatarStack, ListRow, RowGroup, SectionHeader } from '../shared';
+import { DateTile, Icon, ItemPendingPill, KidAvatarStack, ListRow, RowGroup, SectionHeader } from '../shared';
+
+function CommitmentDateTile({ date, now }: { date: Date; now: Date }): ReactElement {
+  const isWithinWeek = differenceInCalendarDays(date, now) < daysInWeek;
+  return <DateTile date={date} caption={isWithinWeek ? 'weekday' : 'month'} />;
+}
+
+function DutyCommitmentRow({ duty: { slot, sheet }, now }: { duty: SlotSummary; now: Date }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      leading={<CommitmentDateTile date={parseISO(slot.date)} now={now} />}
+      title={slot.label}
+      subtitle={sheet.title}
+      trailing={
+        <ItemPendingPill itemId={slot.id}>
+          <Icon name="basket" size={24} />
+        </ItemPendingPill>
+      }
+      onPress={() => navigation.navigate('SignupSlot', { slotId: slot.id })}
+    />
+  );
+}
 
 function DriveCommitmentRow({ drive, now }: { drive: Drive; now: Date }): ReactElement {
   const navigation = useAppNavigation();
   const locale = useLocale();
-  const departAt = new Date(drive.slot.departAt);
-  const isWithinWeek = differenceInCalendarDays(departAt, now) < daysInWeek;
   return (
     <ListRow
-      leading={<DateTile date={departAt} caption={isWithinWeek ? 'weekday' : 'month'} />}
+      leading={<CommitmentDateTile date={new Date(drive.slot.departAt)} now={now} />}
       title={formatDriveTitle(drive)}
       subtitle={formatLeaveBy(drive, locale)}
       trailing={
@@ -33,15 +55,24 @@ function DriveCommitmentRow({ drive, now }: { drive: Drive; now: Date }): ReactE
   );
 }
 
-export function CommitmentsSection({ drives, now }: { drives: Drive[]; now: Date }): ReactElement | null {
-  if (drives.length === 0) return null;
+interface CommitmentsSectionProps {
+  commitments: Commitment[];
+  now: Date;
+}
+
+export function CommitmentsSection({ commitments, now }: CommitmentsSectionProps): ReactElement | null {
+  if (commitments.length === 0) return null;
   return (
     <>
       <SectionHeader title="Coming up" />
       <RowGroup>
-        {drives.map((drive) => (
-          <DriveCommitmentRow key={drive.slot.id} drive={drive} now={now} />
-        ))}
+        {commitments.map((commitment) =>
+          commitment.kind === 'drive' ? (
+            <DriveCommitmentRow key={commitment.id} drive={commitment.drive} now={now} />
+          ) : (
+            <DutyCommitmentRow key={commitment.id} duty={commitment.duty} now={now} />
+          ),
+        )}
       </RowGroup>
     </>
   );

@@ -16,6 +16,9 @@ const FINAL_REJECTION_CODES = [
   'coverage_withdrawn',
   'driver_changed',
   'event_cancelled',
+  'sheet_finished',
+  'slot_cancelled',
+  'slot_full',
 ];
 
 /** Shows the Pending pill while a write to the row `itemId` has not synced, and `children` otherwise. */

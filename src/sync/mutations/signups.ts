@@ -1,6 +1,6 @@
 import type { RowView } from '../../domain/row-view';
 import * as api from '../../services/api/signups';
-import type { SignupSlotInput } from '../../services/api/types';
+import type { ImportSeasonInput, SignupSlotInput } from '../../services/api/types';
 import type { RowDraft } from '../rows/row-overlay';
 import { defineMutation } from './definition';
 import { getNextPosition } from './position';
@@ -88,6 +88,14 @@ export const signupMutations = {
     },
     getItemIds: ({ sheetId }) => [sheetId],
     describe: ({ sheetId }, rows) => `Delete ${describeSheet(rows, sheetId)}`,
+  }),
+
+  importSeason: defineMutation({
+    async send(sendRequest, params: { sheetId: string; input: ImportSeasonInput }) {
+      await api.importSeason(sendRequest, params);
+    },
+    getItemIds: ({ sheetId }) => [sheetId],
+    describe: ({ sheetId }, rows) => `Add game days to ${describeSheet(rows, sheetId)}`,
   }),
 
   closeSheet: defineMutation({

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import { isUploadedFeed } from '../../domain/feeds';
+import { listKidsByIds } from '../../domain/people';
+import { canEditEventOrFeed } from '../../domain/permissions';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { useRows } from '../../hooks/use-rows';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import type { ScheduleFeed } from '../../services/api/types';
+import { Button, ButtonRow, Card, Divider, KidAvatarStack, ListRow, RejectionList, Row } from '../shared';
+import { DeleteFeedButton } from './delete-feed-button';
+import { RefreshFeedButton, UploadAgainButton } from './feed-buttons';
+import { FeedTile } from './feed-marker';
+import { FeedStatus } from './feed-status';
+
+export function FeedCard({ feed }: { feed: ScheduleFeed }): ReactElement {
+  const navigation = useAppNavigation();
+  const rows = useRows();
+  const canEdit = canEditEventOrFeed(rows, feed, useCurrentUser().id);
+  return (
+    <Card>
+      <ListRow
+        leading={<FeedTile feed={feed} />}
+        title={feed.name}
+        subtitle={feed.host ?? feed.fileName ?? undefined}
+        trailing={<KidAvatarStack kids={listKidsByIds(rows, feed.kidIds)} />}
+      />
+      <Divider />
+      <FeedStatus feed={feed} />
+      <RejectionList itemId={feed.id} />
+      <ButtonRow>
+        {!isUploadedFeed(feed) && <RefreshFeedButton feed={feed} />}
+        {isUploadedFeed(feed) && canEdit && <UploadAgainButton feed={feed} />}
+        {feed.gameCount > 0 && (
+          <Button
+            label="Snack sheet"
+            aria-label={`Snack sheet for ${feed.name}`}
+            icon="basket-outline"
+            variant="tonal"
+            onPress={() => navigation.navigate('SeasonImport', { circleId: feed.circleId, feedId: feed.id })}
+          />
+        )}
+      </ButtonRow>
+      {canEdit && (
+        <Row justify="space-around" canWrap>
+          <Button
+            label="Edit"
+            aria-label={`Edit ${feed.name}`}
+            icon="create-outline"
+            variant="text"
+            onPress={() => navigation.navigate('FeedEditor', { feedId: feed.id })}
+          />
+          <DeleteFeedButton feed={feed} />
+        </Row>
+      )}
+    </Card>
+  );
+}

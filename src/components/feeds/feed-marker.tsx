@@ -1,0 +1,39 @@
+// A feed's color always fills a square with an icon, so that it is not mistaken for a kid's round marker.
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { isUploadedFeed } from '../../domain/feeds';
+import { useRows } from '../../hooks/use-rows';
+import type { ScheduleFeed } from '../../services/api/types';
+import { Icon, Row, Text, type IconName } from '../shared';
+import { useStyles } from './feed-marker.styles';
+
+function getFeedIcon(feed: ScheduleFeed): IconName {
+  return isUploadedFeed(feed) ? 'document-text' : 'link';
+}
+
+export function FeedTile({ feed }: { feed: ScheduleFeed }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.marker, styles.tile, { backgroundColor: feed.color }]}>
+      <Icon name={getFeedIcon(feed)} color="onAccent" />
+    </View>
+  );
+}
+
+/** Names the feed that an event came from. It renders nothing for an event without one. */
+export function FeedTag({ feedId }: { feedId: string | null }): ReactElement | null {
+  const styles = useStyles();
+  const feed = useRows().getRow('scheduleFeeds', feedId);
+  if (!feed) return null;
+  return (
+    <Row gap="sm">
+      <View style={[styles.marker, styles.tag, { backgroundColor: feed.color }]}>
+        <Icon name={getFeedIcon(feed)} size={12} color="onAccent" />
+      </View>
+      <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
+        From {feed.name}
+      </Text>
+    </Row>
+  );
+}

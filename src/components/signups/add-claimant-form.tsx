@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { createRequiredTextSchema } from '../../domain/field-schemas';
+import { listMembers } from '../../domain/people';
+import type { SlotSummary } from '../../domain/signups';
+import { useClaimActions } from '../../hooks/use-claim-actions';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { useRows } from '../../hooks/use-rows';
+import { LIMITS } from '../../services/api/limits';
+import { Button, Chip, FormTextField, Row, SectionHeader } from '../shared';
+
+const guestSchema = z.object({ guestName: createRequiredTextSchema(LIMITS.Name, 'Enter their name.') });
+
+export function AddClaimantForm({ summary }: { summary: SlotSummary }): ReactElement {
+  const { slot, claims } = summary;
+  const user = useCurrentUser();
+  const { addClaim } = useClaimActions(summary);
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(guestSchema),
+    defaultValues: { guestName: '' },
+  });
+  const members = listMembers(useRows(), slot.circleId).filter(
+    ({ userId }) => userId !== user.id && !claims.some((claim) => claim.claimantUserId === userId),
+  );
+  const addGuest = handleSubmit((guest) => {
+    addClaim(guest);
+    reset();
+  });
+  return (
+    <>
+      <SectionHeader title="Sign someone up" />
+      {members.length > 0 && (
+        <Row gap="sm" canWrap>
+          {members.map(({ userId, displayName }) => (
+            <Chip
+              key={userId}
+              role="button"
+              icon="add"
+              label={displayName}
+              aria-label={`Sign up ${displayName}`}
+              onPress={() => addClaim({ claimantUserId: userId })}
+            />
+          ))}
+        </Row>
+      )}
+      <FormTextField
+        control={control}
+        name="guestName"
+        label="Guest’s name"
+        icon="person-outline"
+        placeholder="Someone without the app"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={addGuest}
+      />
+      <Button label="Add guest" variant="tonal" onPress={addGuest} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { parseISO } from 'date-fns';
+import type { ReactElement } from 'react';
+
+import { formatSlotClaims } from '../../domain/signup-text';
+import { canClaimOrRelease, type SlotSummary } from '../../domain/signups';
+import { useRows } from '../../hooks/use-rows';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { DateTile, ItemPendingPill, ListRow, Row } from '../shared';
+import { ClaimButton } from './claim-button';
+import { SlotStatusPill } from './slot-status-pill';
+
+export function SlotRow({ summary }: { summary: SlotSummary }): ReactElement {
+  const { slot, isPast } = summary;
+  const navigation = useAppNavigation();
+  const rows = useRows();
+  const hasButton = canClaimOrRelease(summary);
+  return (
+    <ListRow
+      leading={
+        <DateTile
+          date={parseISO(slot.date)}
+          caption="month"
+          tone={isPast || slot.cancelled ? 'neutral' : 'primary'}
+        />
+      }
+      title={slot.label}
+      titleColor={slot.cancelled ? 'textSecondary' : 'textPrimary'}
+      isStruckThrough={slot.cancelled}
+      subtitle={formatSlotClaims(rows, summary)}
+      action={hasButton ? <ClaimButton summary={summary} /> : <SlotStatusPill summary={summary} />}
+      onPress={() => navigation.navigate('SignupSlot', { slotId: slot.id })}
+    >
+      <Row>
+        <ItemPendingPill itemId={slot.id} />
+      </Row>
+    </ListRow>
+  );
+}

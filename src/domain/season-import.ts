@@ -1,0 +1,95 @@
+import { addMinutes } from 'date-fns';
+import { z } from 'zod';
+
+import type { Event, ScheduleFeed, SignupSheet } from '../services/api/types';
+import { listCircleFeeds } from './feeds';
+import { formatIsoDate } from './recurrence';
+import type { RowView } from './row-view';
+import { sheetTitleSchema, slotLabelSchema } from './sheet-form';
+import { canManageSheet, listActiveSheets } from './signups';
+import { findTeamByName, listManagedTeams, NEW_TEAM_ID, teamFieldsSchema } from './team-form';
+
+/** The `sheetId` of a form whose sheet is yet to be created from `title`. */
+export const NEW_SHEET_ID = 'new-sheet';
+
+export const seasonImportSchema = teamFieldsSchema.safeExtend({
+  sheetId: z.string(),
+  title: sheetTitleSchema,
+  label: slotLabelSchema,
+  needed: z.number(),
+});
+
+export type SeasonImportValues = z.infer<typeof seasonImportSchema>;
+
+export interface GameDay {
+  /** `YYYY-MM-DD` at the venue. */
+  date: string;
+  /** More than one for a doubleheader. */
+  games: Event[];
+  hasSlot: boolean;
+  isPast: boolean;
+}
+
+function listGames(rows: RowView, feedId: string): Event[] {
+  return rows
+    .listRowsBy('events', 'feedId', feedId)
+    .filter((event) => event.type === 'game' && !event.cancelled)
+    .sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
+}
+
+function getVenueDate(event: Event): string {
+  return addMinutes(event.start, event.utcOffsetMinutes).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+export function listFeedsWithGames(rows: RowView, circleId: string): ScheduleFeed[] {
+  return listCircleFeeds(rows, circleId).filter((feed) => listGames(rows, feed.id).length > 0);
+}
+
+/** Previews the dates that the server would import. Upcoming days come before past ones. */
+export function listGameDays(rows: RowView, feedId: string, sheetId: string, today: Date): GameDay[] {
+  const slotDates = new Set(rows.listRowsBy('signupSlots', 'sheetId', sheetId).map((slot) => slot.date));
+  const gamesByDate = new Map<string, Event[]>();
+  for (const game of listGames(rows, feedId)) {
+    const date = getVenueDate(game);
+    gamesByDate.set(date, [...(gamesByDate.get(date) ?? []), game]);
+  }
+  return [...gamesByDate]
+    .map(([date, games]) => ({
+      date,
+      games,
+      hasSlot: slotDates.has(date),
+      isPast: date < formatIsoDate(today),
+    }))
+    .sort((first, second) => Number(first.isPast) - Number(second.isPast));
+}
+
+export function listEditableSheets(rows: RowView, circleId: string, userId: string): SignupSheet[] {
+  return listActiveSheets(rows, userId).filter(
+    (sheet) => sheet.circleId === circleId && canManageSheet(rows, sheet, userId),
+  );
+}
+
+/** Proposes the sheet and team of the feed's last import, so that running it again duplicates nothing. */
+export function getDefaultImportTarget(
+  rows: RowView,
+  feed: ScheduleFeed,
+  userId: string,
+): Pick<SeasonImportValues, 'sheetId' | 'teamId' | 'teamName'> {
+  const games = listGames(rows, feed.id);
+  const gameSlots = games.flatMap((game) => rows.listRowsBy('signupSlots', 'eventId', game.id));
+  const sheet = listEditableSheets(rows, feed.circleId, userId).find(({ id }) =>
+    gameSlots.some((slot) => slot.sheetId === id),
+  );
+  const teams = listManagedTeams(rows, feed.circleId, userId);
+  const team =
+    teams.find(({ id }) => games.some((game) => game.teamId === id)) ?? findTeamByName(teams, feed.name);
+  return { sheetId: sheet?.id ?? NEW_SHEET_ID, teamId: team?.id ?? NEW_TEAM_ID, teamName: feed.name };
+}
+
+/** Returns the feed that the team last imported, or else the one with its name. */
+export function findTeamFeed(rows: RowView, feeds: ScheduleFeed[], teamId: string): ScheduleFeed | undefined {
+  return (
+    feeds.find((feed) => listGames(rows, feed.id).some((game) => game.teamId === teamId)) ??
+    feeds.find((feed) => feed.name === rows.getRow('teams', teamId)?.name)
+  );
+}
