@@ -55,6 +55,7 @@ export function createAppServices({ adapters, httpClient }: AppDependencies): Ap
   const queueRunner = createQueueRunner({ stores, queue, poller, send: session.send });
   const calendarExporter = createCalendarExporter(adapters, stores);
   poller.onPollCompleted(calendarExporter.reconcileEntries);
+  session.onSignedOut(calendarExporter.removeAllEntries);
   const notifications = createNotificationService({ adapters, stores, session, poller });
 
   const services: AppServices = {

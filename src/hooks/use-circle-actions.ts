@@ -1,6 +1,10 @@
+import { useStore } from 'zustand';
+
 import { describeLeaving, describeRemoval } from '../domain/membership-end';
 import { isOrganizer } from '../domain/permissions';
 import type { Circle, Member } from '../services/api/types';
+import { isPending, type QueuedMutation } from '../stores/mutation-queue-store';
+import { useAppServices } from './use-app-services';
 import { useConfirm } from './use-confirm';
 import { useCurrentUser } from './use-current-user';
 import { useMutate } from './use-mutate';
@@ -15,9 +19,16 @@ const NEW_CODE_DIALOG = {
 interface CircleActions {
   /** Whether the user may rename the circle, remove members and replace the invite code. */
   canManage: boolean;
+  /** The user has asked to leave, and stays a member until that syncs. */
+  isLeaving: boolean;
   confirmNewInviteCode: () => void;
   confirmLeaving: () => void;
   confirmRemoval: (member: Member, onConfirm: () => void) => void;
+}
+
+function isPendingRemoval(mutation: QueuedMutation, circleId: string, userId: string): boolean {
+  if (mutation.name !== 'removeMember' || !isPending(mutation)) return false;
+  return mutation.params.circleId === circleId && mutation.params.userId === userId;
 }
 
 export function useCircleActions({ id: circleId, name }: Circle): CircleActions {
@@ -25,8 +36,12 @@ export function useCircleActions({ id: circleId, name }: Circle): CircleActions 
   const userId = useCurrentUser().id;
   const mutate = useMutate();
   const confirm = useConfirm();
+  const isLeaving = useStore(useAppServices().stores.mutationQueue, ({ mutations }) =>
+    mutations.some((mutation) => isPendingRemoval(mutation, circleId, userId)),
+  );
   return {
     canManage: isOrganizer(rows, circleId, userId),
+    isLeaving,
     confirmNewInviteCode: () => confirm(NEW_CODE_DIALOG, () => mutate('rotateInviteCode', { circleId })),
     confirmLeaving() {
       const message = describeLeaving(rows, { circleId, userId }, new Date());

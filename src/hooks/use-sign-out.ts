@@ -4,15 +4,17 @@ import { useAppServices } from './use-app-services';
 import { useConfirm } from './use-confirm';
 import { useSyncStatus } from './use-sync-status';
 
+const DEVICE_EFFECT =
+  'Your reminders and exported calendar entries leave this phone. Your drives stay yours.';
+// Offline, the server is not told, so it relies on this device until its acknowledgments expire.
+const OFFLINE_EFFECT = 'Since you’re offline, the next day’s reminders may not come by email either.';
+
 function buildSignOutDialog(unsentCount: number, isOffline: boolean): ConfirmOptions {
-  // Offline, the server is not told, so it relies on this device until its acknowledgments expire.
-  const reminderEffect = isOffline
-    ? 'Reminders on this phone will stop, and since you’re offline, the next day’s may not come by email either.'
-    : 'Reminders on this phone will stop. Your drives stay yours.';
-  if (unsentCount === 0) return { title: 'Sign out?', message: reminderEffect, confirmLabel: 'Sign out' };
+  const effects = isOffline ? `${DEVICE_EFFECT} ${OFFLINE_EFFECT}` : DEVICE_EFFECT;
+  if (unsentCount === 0) return { title: 'Sign out?', message: effects, confirmLabel: 'Sign out' };
   return {
     title: `Sign out and lose ${formatCount(unsentCount, 'unsent change')}?`,
-    message: `What hasn’t synced will never reach your circle. ${reminderEffect}`,
+    message: `What hasn’t synced will never reach your circle. ${effects}`,
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
   };

@@ -5,9 +5,9 @@ import { ConflictBanner } from '../components/conflicts/conflict-banner';
 import { ActionsSection } from '../components/hub/actions-section';
 import { CommitmentsSection } from '../components/hub/commitments-section';
 import { HubEmptyState } from '../components/hub/hub-empty-state';
-import { HubHeaderActions } from '../components/hub/hub-header-actions';
 import { TodaySettledBanner } from '../components/hub/today-settled-banner';
 import { WeekDrivesSection } from '../components/hub/week-drives-section';
+import { NotificationBell } from '../components/notifications/notification-bell';
 import { NotificationPermissionBanner } from '../components/notifications/notification-permission-banner';
 import { RejectionList, TabScreen } from '../components/shared';
 import { useHub } from '../hooks/use-hub';
@@ -15,7 +15,7 @@ import { useHub } from '../hooks/use-hub';
 export function HubScreen(): ReactElement {
   const hub = useHub();
   return (
-    <TabScreen heroSize="tall" overline={hub.overline} title={hub.title} actions={<HubHeaderActions />}>
+    <TabScreen heroSize="tall" overline={hub.overline} title={hub.title} actions={<NotificationBell />}>
       <RejectionList />
       <NotificationPermissionBanner />
       <ConflictBanner conflicts={hub.conflicts} now={hub.now} />

@@ -5,7 +5,13 @@ import type { DeviceAdapters } from '../services/device/adapters';
 import type { CalendarEntry } from '../services/device/calendar';
 import type { AppStores } from '../stores/app-stores';
 import { createEmitter, type Subscribe } from './emitter';
-import { findExportLink, loadExportLinks, saveExportLink, type ExportLink } from './persistence/export-links';
+import {
+  findExportLink,
+  loadExportLinks,
+  removeExportLinks,
+  saveExportLink,
+  type ExportLink,
+} from './persistence/export-links';
 import { createSerialRunner } from './serial-tasks';
 
 /** This long after its end, an entry stays in the calendar but no longer follows its target. */
@@ -19,6 +25,8 @@ export interface CalendarExporter {
   removeEntry(target: ExportTarget): Promise<void>;
   /** Makes each exported entry match the current rows. Never rejects: the next call retries what failed. */
   reconcileEntries(): Promise<void>;
+  /** For a user who has signed out, whose entries would go stale. Never rejects. */
+  removeAllEntries(userId: string): Promise<void>;
   onLinksChanged: Subscribe;
 }
 
@@ -72,6 +80,14 @@ export function createCalendarExporter(
     await saveLink(user.id, target, null);
   }
 
+  async function removeAllEntries(userId: string): Promise<void> {
+    const links = await loadExportLinks(keyValueStorage, userId);
+    await removeExportLinks(keyValueStorage, userId);
+    for (const { deviceEventId } of links) {
+      if (deviceEventId) await calendar.removeEntry(deviceEventId);
+    }
+  }
+
   /** Returns `link` itself when nothing changed, and null when the link has ended. */
   async function reconcileLink(
     link: ExportLink,
@@ -108,6 +124,7 @@ export function createCalendarExporter(
     exportEntry: (target) => runSerially(() => exportEntry(target)),
     removeEntry: (target) => runSerially(() => removeEntry(target)),
     reconcileEntries: () => runSerially(reconcileEntries).catch(() => undefined),
+    removeAllEntries: (userId) => runSerially(() => removeAllEntries(userId)).catch(() => undefined),
     onLinksChanged: linksChanged.subscribe,
   };
 }

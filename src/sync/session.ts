@@ -22,8 +22,8 @@ export interface Session {
   updateDeviceState(changes: Partial<DeviceState>): void;
   /** Sends as the signed-in user, outside the queue. A 401 response sets the status to `expired`. */
   send: SendRequest;
-  /** Fires when a user's data leaves the device: on sign-out, account deletion and a change of user. */
-  onSignedOut: Subscribe;
+  /** Fires with the id of the user who leaves the device: by sign-out, deletion or a change of user. */
+  onSignedOut: Subscribe<string>;
 }
 
 interface SessionDependencies {
@@ -39,7 +39,7 @@ export function createSession({
   persistence,
   sendAnonymously,
 }: SessionDependencies): Session {
-  const signedOut = createEmitter();
+  const signedOut = createEmitter<string>();
   let hydration: Promise<void> | undefined;
 
   async function restoreSession(): Promise<void> {
@@ -58,18 +58,18 @@ export function createSession({
   }
 
   /** Keeps the persisted queue: a user whose token expired was never warned of losing it. */
-  function closeSession(): Promise<void> {
+  function closeSession(userId: string): Promise<void> {
     stores.auth.setState({ status: 'signedOut', user: null, token: null });
     stores.confirmedRows.setState(createEmptyRowsState());
     stores.mutationQueue.setState({ mutations: [] });
     stores.syncStatus.setState({ pollError: null, isStorageFull: false });
-    signedOut.emit();
+    signedOut.emit(userId);
     return persistence.removeSession();
   }
 
   async function eraseSession(): Promise<void> {
     const { user } = stores.auth.getState();
-    await Promise.all([closeSession(), user && persistence.saveQueue(user.id, [])]);
+    if (user) await Promise.all([closeSession(user.id), persistence.saveQueue(user.id, [])]);
   }
 
   function updateDeviceState(changes: Partial<DeviceState>): void {
@@ -84,7 +84,7 @@ export function createSession({
     const previousUser = stores.auth.getState().user;
     const isSameUser = previousUser?.id === user.id;
 
-    if (previousUser && !isSameUser) await closeSession();
+    if (previousUser && !isSameUser) await closeSession(previousUser.id);
     await persistence.saveSession(user, token);
     if (isSameUser) stores.auth.setState({ status: 'signedIn', user, token });
     else await openSession(user, token);

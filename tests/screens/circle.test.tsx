@@ -94,6 +94,15 @@ test('copies the invite link', async () => {
   expect(adapters.clipboard.text).toBe('https://thirdrow.example/join/K7MQ4XWP');
 });
 
+test('shows leaving as pending while offline', async () => {
+  const { user, setOnline } = await renderCircleTab();
+  await setOnline(false);
+
+  await user.press(getButton(/Leave circle/));
+
+  expect(screen.getByText('Your drives stay yours until this syncs.')).toBeOnTheScreen();
+});
+
 test('shows a refused attempt to leave', async () => {
   const { user, transport } = await renderCircleTab();
   transport.reply('DELETE /circles/circle-1/members/user-1', buildErrorReply(404, 'not_found', 'Not found.'));

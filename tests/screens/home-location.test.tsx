@@ -12,10 +12,6 @@ function renderHomeLocation(profile = {}) {
   });
 }
 
-function listAccountUpdates(transport) {
-  return transport.listRequests('PATCH /me').map(({ body }) => body);
-}
-
 test('saves a trimmed address with its coordinates', async () => {
   const { user, adapters, transport } = await renderHomeLocation();
   adapters.location.coordinatesByAddress['12 Elm St'] = { lat: 41.9, lng: -87.6 };
@@ -23,7 +19,7 @@ test('saves a trimmed address with its coordinates', async () => {
   await user.paste(screen.getByLabelText('Home address'), ' 12 Elm St ');
   await user.press(getButton('Save'));
 
-  expect(listAccountUpdates(transport)).toEqual([
+  expect(transport.listBodies('PATCH /me')).toEqual([
     { homeAddress: '12 Elm St', homeLat: 41.9, homeLng: -87.6 },
   ]);
 });
@@ -42,7 +38,9 @@ test('replaces a typed address with the current location', async () => {
 
   await user.press(getButton('Use my current location'));
 
-  expect(listAccountUpdates(transport)).toEqual([{ homeAddress: null, homeLat: 41.9742, homeLng: -87.6684 }]);
+  expect(transport.listBodies('PATCH /me')).toEqual([
+    { homeAddress: null, homeLat: 41.9742, homeLng: -87.6684 },
+  ]);
 });
 
 test('leads to the system settings when the permission is denied', async () => {
@@ -61,7 +59,7 @@ test('clears the home when its address is blanked', async () => {
   await user.clear(screen.getByLabelText('Home address'));
   await user.press(getButton('Save'));
 
-  expect(listAccountUpdates(transport)).toEqual([{ homeAddress: null, homeLat: null, homeLng: null }]);
+  expect(transport.listBodies('PATCH /me')).toEqual([{ homeAddress: null, homeLat: null, homeLng: null }]);
 });
 
 test('keeps a home without an address when the blank form is saved', async () => {
@@ -69,5 +67,5 @@ test('keeps a home without an address when the blank form is saved', async () =>
 
   await user.press(getButton('Save'));
 
-  expect(listAccountUpdates(transport)).toEqual([]);
+  expect(transport.listBodies('PATCH /me')).toEqual([]);
 });

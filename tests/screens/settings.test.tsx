@@ -5,10 +5,6 @@ import { getButton, renderApp } from '../support/render-app';
 
 const route = { name: 'Settings', params: undefined } as const;
 
-function listAccountUpdates(transport) {
-  return transport.listRequests('PATCH /me').map(({ body }) => body);
-}
-
 test('saves the name with the phone as E.164, and no device setting', async () => {
   const { user, transport } = await renderApp({ route });
 
@@ -16,7 +12,7 @@ test('saves the name with the phone as E.164, and no device setting', async () =
   await user.paste(screen.getByLabelText('Mobile number (optional)'), '312.555.0142');
   await user.press(getButton('Save'));
 
-  expect(listAccountUpdates(transport)).toEqual([{ displayName: 'Dana', phone: '+13125550142' }]);
+  expect(transport.listBodies('PATCH /me')).toEqual([{ displayName: 'Dana', phone: '+13125550142' }]);
 });
 
 test('saves the chosen buffer', async () => {
@@ -25,7 +21,7 @@ test('saves the chosen buffer', async () => {
   await user.press(getButton(/Time buffer/));
   await user.press(await screen.findByRole('radio', { name: '30 min' }));
 
-  expect(listAccountUpdates(transport)).toEqual([{ leadBufferMin: 30 }]);
+  expect(transport.listBodies('PATCH /me')).toEqual([{ leadBufferMin: 30 }]);
 });
 
 describe('plan', () => {

@@ -69,6 +69,10 @@ export class TestTransport {
     return this.requests.filter((request) => request.route === route);
   }
 
+  listBodies(route: string) {
+    return this.listRequests(route).map(({ body }) => body);
+  }
+
   /** Returns the requests that carry an idempotency key. */
   listWrites() {
     return this.requests.filter((request) => request.idempotencyKey !== undefined);

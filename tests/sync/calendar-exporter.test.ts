@@ -144,3 +144,12 @@ test('an entry that ended over 30 days ago stays without its link', async () => 
   expect(await exporter.hasEntry(TARGET)).toBe(false);
   expect(listEntries()).toHaveLength(1);
 });
+
+test('a sign-out removes the entry and its link', async () => {
+  const { adapters, services, listEntries } = await createExportFixture();
+
+  await services.signOut();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect([...listEntries(), ...adapters.keyValueStorage.values.keys()]).toEqual([]);
+});

@@ -1,16 +1,14 @@
 import { buildUser } from '../support/builders';
 import { startServices } from '../support/started-services';
 
-function listAccountUpdates(transport) {
-  return transport.listRequests('PATCH /me').map(({ body }) => body);
-}
-
 test('sends the device’s settings after sign-in', async () => {
   const { transport } = await startServices({
     users: [buildUser({ timeZone: 'Europe/Berlin', uses24HourClock: true })],
   });
 
-  expect(listAccountUpdates(transport)).toEqual([{ timeZone: 'America/Chicago', uses24HourClock: false }]);
+  expect(transport.listBodies('PATCH /me')).toEqual([
+    { timeZone: 'America/Chicago', uses24HourClock: false },
+  ]);
 });
 
 test('leaves the time zone that another device stored, across a restart', async () => {
@@ -19,7 +17,7 @@ test('leaves the time zone that another device stored, across a restart', async 
   await publishRows({ users: [buildUser({ timeZone: 'America/Denver' })] });
   await restartApp();
 
-  expect(listAccountUpdates(transport)).toEqual([]);
+  expect(transport.listBodies('PATCH /me')).toEqual([]);
 });
 
 test('sends only the setting that changed on this device', async () => {
@@ -29,5 +27,5 @@ test('sends only the setting that changed on this device', async () => {
 
   await resumeApp();
 
-  expect(listAccountUpdates(transport)).toEqual([{ uses24HourClock: true }]);
+  expect(transport.listBodies('PATCH /me')).toEqual([{ uses24HourClock: true }]);
 });

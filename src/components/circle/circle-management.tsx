@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useCircleActions } from '../../hooks/use-circle-actions';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Circle } from '../../services/api/types';
-import { IconTile, ListRow, RowGroup } from '../shared';
+import { IconTile, ListRow, PendingPill, RowGroup } from '../shared';
 
 export function CircleManagement({ circle }: { circle: Circle }): ReactElement {
   const navigation = useAppNavigation();
-  const { canManage, confirmNewInviteCode, confirmLeaving } = useCircleActions(circle);
+  const { canManage, isLeaving, confirmNewInviteCode, confirmLeaving } = useCircleActions(circle);
   return (
     <RowGroup>
       {canManage && (
@@ -28,7 +28,9 @@ export function CircleManagement({ circle }: { circle: Circle }): ReactElement {
         leading={<IconTile icon="exit-outline" tone="danger" />}
         title="Leave circle"
         titleColor="danger"
-        onPress={confirmLeaving}
+        subtitle={isLeaving ? 'Your drives stay yours until this syncs.' : undefined}
+        trailing={isLeaving && <PendingPill />}
+        onPress={isLeaving ? undefined : confirmLeaving}
       />
     </RowGroup>
   );

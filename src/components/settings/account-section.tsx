@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useSignOut } from '../../hooks/use-sign-out';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { IconTile, ListRow, RowGroup, SectionHeader } from '../shared';
+import { IconTile, ListRow, Note, RowGroup, SectionHeader } from '../shared';
 
 export function AccountSection({ email }: { email: string }): ReactElement {
   const navigation = useAppNavigation();
@@ -14,7 +14,7 @@ export function AccountSection({ email }: { email: string }): ReactElement {
         <ListRow
           leading={<IconTile icon="log-out-outline" />}
           title="Sign out"
-          subtitle={email}
+
           onPress={confirmSignOut}
         />
         <ListRow
@@ -24,6 +24,7 @@ export function AccountSection({ email }: { email: string }): ReactElement {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </RowGroup>
+      <Note icon="mail-outline" text={`Signed in as ${email}`} />
     </>
   );
 }

@@ -22,6 +22,10 @@ export async function loadExportLinks(storage: KeyValueStorage, userId: string):
   return (await readVersionedJson<ExportLink[]>(storage, getStorageKey(userId), FORMAT_VERSION)) ?? [];
 }
 
+export function removeExportLinks(storage: KeyValueStorage, userId: string): Promise<void> {
+  return storage.multiRemove([getStorageKey(userId)]);
+}
+
 export function findExportLink(links: ExportLink[], { type, id }: ExportTarget): ExportLink | undefined {
   return links.find(({ target }) => target.type === type && target.id === id);
 }
