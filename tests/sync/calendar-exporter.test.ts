@@ -92,17 +92,17 @@ test('an entry stays while the rows have not loaded', async () => {
   expect(listEntries()).toHaveLength(1);
 });
 
-test('the sync of another account leaves the entry alone', async () => {
-  const { services, transport, syncRows, listEntries } = await createExportFixture();
+test('the sign-in of another account removes the entry', async () => {
+  const { services, transport, listEntries } = await createExportFixture();
   transport.reply('POST /auth/verify', {
     status: 200,
     body: { token: 'token-sam', user: buildUser({ id: 'user-2' }) },
   });
   await services.signIn('sam@example.com', '123456');
 
-  await syncRows({}, [{ entityType: 'events', id: 'event-1' }]);
+  await services.synchronize();
 
-  expect(listEntries()).toHaveLength(1);
+  expect(listEntries()).toEqual([]);
 });
 
 test('a sync does not recreate an entry that the user deleted', async () => {
