@@ -82,7 +82,8 @@ func (edit seriesEdit) applyToSeries(series *store.Series) error {
 		series.Rule = edit.input.RecurrenceRule.MustGet()
 	}
 	series.StartDate = edit.newDate
-	return validateRule(series.Rule, edit.newDate)
+	// After a move of more than a week, the series still fills the dates from oldDate on.
+	return validateRule(series.Rule, edit.oldDate.Add(min(edit.newDate.Sub(edit.oldDate), week)))
 }
 
 // moveWeekday replaces the weekday of oldDate with that of newDate. It extends the rule where the

@@ -33,5 +33,5 @@ func ValidateForm(schemaName string, values url.Values) error {
 	if err := schema.VisitJSON(body, formatOptions...); err != nil {
 		return explainValidationError(err)
 	}
-	return nil
+	return checkNotNilID("id", values.Get("id"))
 }

@@ -4,12 +4,15 @@ import (
 	"net/netip"
 	"strings"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gin-gonic/gin"
 
 	"thirdrow/server/internal/apperror"
 	"thirdrow/server/internal/auth"
 	"thirdrow/server/internal/caller"
 )
+
+const idempotencyKeyHeader = "Idempotency-Key"
 
 // ipv6SubscriberBits is the prefix that one subscriber controls, which rate limits treat as one address.
 const ipv6SubscriberBits = 64
@@ -50,7 +53,10 @@ func authenticateRequest(routes routeIndex, tokens *auth.Tokens) gin.HandlerFunc
 		requestCaller := caller.FromContext(c.Request.Context())
 		requestCaller.UserID = token.UserID
 		requestCaller.TokenID = token.ID
-		requestCaller.IdempotencyKey = c.GetHeader("Idempotency-Key")
+		// An operation that does not declare the header does not validate it.
+		if route.Operation.Parameters.GetByInAndName(openapi3.ParameterInHeader, idempotencyKeyHeader) != nil {
+			requestCaller.IdempotencyKey = c.GetHeader(idempotencyKeyHeader)
+		}
 		setCaller(c, requestCaller)
 	}
 }

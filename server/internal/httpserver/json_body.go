@@ -37,7 +37,7 @@ func readJSONBody(c *gin.Context) ([]byte, error) {
 	return json.Marshal(value)
 }
 
-// trimStrings also rejects NUL, which JSON allows and PostgreSQL refuses.
+// trimStrings also rejects NUL, which JSON allows and PostgreSQL refuses, and a nil id.
 func trimStrings(fieldName string, value any) (any, error) {
 	var err error
 	switch value := value.(type) {
@@ -45,7 +45,8 @@ func trimStrings(fieldName string, value any) (any, error) {
 		if strings.ContainsRune(value, 0) {
 			return nil, fmt.Errorf("%.100s contains NUL: %w", fieldName, errNULCharacter)
 		}
-		return strings.TrimSpace(value), nil
+		trimmedText := strings.TrimSpace(value)
+		return trimmedText, checkNotNilID(fieldName, trimmedText)
 	case []any:
 		for index, element := range value {
 			if value[index], err = trimStrings(fieldName, element); err != nil {

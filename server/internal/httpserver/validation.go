@@ -37,6 +37,14 @@ func newTimeValidator(layout string) openapi3.StringFormatValidator {
 	})
 }
 
+// checkNotNilID keeps the nil UUID from becoming a row's id, because the server reads it as "no row".
+func checkNotNilID(fieldName, text string) error {
+	if id, err := uuid.Parse(text); fieldName == "id" && err == nil && id == uuid.Nil {
+		return fmt.Errorf("id is the nil UUID: %w", errMalformedRequest)
+	}
+	return nil
+}
+
 // validateRequest checks parameters and JSON bodies against the contract. The handler of a
 // multipart route limits and checks its own body.
 func validateRequest(routes routeIndex) gin.HandlerFunc {

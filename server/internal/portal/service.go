@@ -55,6 +55,8 @@ func (s *Service) releaseClaim(ctx context.Context, token string, claimID uuid.U
 	return s.runGuestWrite(ctx, token, func(tx *writes.Tx, sheetID uuid.UUID) error {
 		claim, err := tx.GetClaimOfSheet(ctx, store.GetClaimOfSheetParams{ID: claimID, SheetID: sheetID})
 		switch {
+		case claimID == uuid.Nil:
+			return apperror.ErrNotFound
 		case errors.Is(err, pgx.ErrNoRows):
 			return nil
 		case err != nil:
