@@ -34,6 +34,8 @@ var (
 // errInvalidCode is one error for every cause, so that it reveals nothing about an address.
 var errInvalidCode = apperror.New(apperror.Invalid, "invalid_code", "That code is wrong or has expired. Check it, or ask for a new one.")
 
+var errMailUnavailable = apperror.New(apperror.Unavailable, "mail_unavailable", "We couldn’t send the email. Check the address, or try again in a few minutes.")
+
 var nonDigit = regexp.MustCompile(`\D`)
 
 // SendCode emails a new code, which replaces the address's previous one.
@@ -68,7 +70,10 @@ func (s *Service) SendCode(ctx context.Context, emailText string) error {
 	if err != nil {
 		return err
 	}
-	return s.Mailer.Send(ctx, message)
+	if err := s.Mailer.Send(ctx, message); err != nil {
+		return fmt.Errorf("%w: %w", err, errMailUnavailable)
+	}
+	return nil
 }
 
 // consumeCode succeeds once for the address's current code.

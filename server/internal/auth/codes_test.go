@@ -178,7 +178,7 @@ func TestMailFailureIsReportedWithoutItsCause(t *testing.T) {
 	server := testserver.Start(t)
 	server.Mailer.SetSendError(errors.New("smtp.internal refused the connection"))
 
-	body := server.NewClient().Post("/auth/code", testserver.JSON{"email": email}).RequireError(http.StatusInternalServerError, "internal")
+	body := server.NewClient().Post("/auth/code", testserver.JSON{"email": email}).RequireError(http.StatusServiceUnavailable, "mail_unavailable")
 
 	require.Nil(t, body.Details)
 }

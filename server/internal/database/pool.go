@@ -15,6 +15,10 @@ import (
 // defaultMaxConnections replaces pgx's default, which is too small to share with River.
 const defaultMaxConnections = 20
 
+// idleTransactionTimeout frees the scope locks of a server that froze or lost its network mid-write.
+// Without it, the circle accepts no write until TCP gives up, which takes hours.
+const idleTransactionTimeout = "20s"
+
 // Connect returns a pool that has reached the database. Instants are scanned in UTC.
 func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config, err := ParseConfig(databaseURL)
@@ -41,6 +45,7 @@ func ParseConfig(databaseURL string) (*pgxpool.Config, error) {
 	if !strings.Contains(databaseURL, "pool_max_conns") {
 		config.MaxConns = defaultMaxConnections
 	}
+	config.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = idleTransactionTimeout
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
 		connection.TypeMap().RegisterType(&pgtype.Type{
 			Name:  "timestamptz",

@@ -31,7 +31,8 @@ func DescribeError(err error) (int, api.Error) {
 		return http.StatusInternalServerError, api.Error{Code: "internal", Message: "Something went wrong on our side. Please try again."}
 	}
 	body := api.Error{Code: appError.Code, Message: appError.Message}
-	if details := err.Error(); details != appError.Code {
+	// The cause of an outage names internal hosts.
+	if details := err.Error(); details != appError.Code && appError.Kind != apperror.Unavailable {
 		body.Details = &details
 	}
 	return statusByKind[appError.Kind], body

@@ -50,6 +50,7 @@ func (scanArgs) InsertOpts() river.InsertOpts { return bulkOptions }
 // RegisterJobs adds the module's workers and schedules.
 func (s *Service) RegisterJobs(registry *jobs.Registry) {
 	jobs.AddWorker(registry, s.publishUpdates)
+	jobs.AddWorker(registry, s.repeatStalledJobs)
 	jobs.AddWorker(registry, func(ctx context.Context, _ deliverArgs) error {
 		return s.deliverDueRows(ctx, priorityReminder, priorityNotice, priorityAlert)
 	})
@@ -59,6 +60,7 @@ func (s *Service) RegisterJobs(registry *jobs.Registry) {
 	jobs.AddWorker(registry, func(ctx context.Context, args scanArgs) error { return s.runDueScans(ctx, args.NotificationKind) })
 
 	registry.AddPeriodicJob(river.PeriodicInterval(deliveryInterval), deliverArgs{})
+	registry.AddPeriodicJob(river.PeriodicInterval(stallCheckInterval), repeatStalledArgs{})
 	for kind := range scannersByKind {
 		registry.AddPeriodicJob(river.PeriodicInterval(bulkInterval), scanArgs{kind})
 	}
