@@ -981,6 +981,14 @@ paths:
   /portal/{token}/claim:
     parameters:
       - $ref: '#/components/parameters/TokenPath'
+    get:
+      operationId: reopenGuestClaim
+      tags: [pages]
+      summary: Leads from the address of a refused form back to its page.
+      security: []
+      responses:
+        '303': { description: Redirects to the page. }
+        default: { $ref: '#/components/responses/Page' }
     post:
       operationId: claimAsGuest
       tags: [pages]
@@ -996,6 +1004,14 @@ paths:
   /portal/{token}/release:
     parameters:
       - $ref: '#/components/parameters/TokenPath'
+    get:
+      operationId: reopenGuestRelease
+      tags: [pages]
+      summary: Leads from the address of a refused form back to its page.
+      security: []
+      responses:
+        '303': { description: Redirects to the page. }
+        default: { $ref: '#/components/responses/Page' }
     post:
       operationId: releaseAsGuest
       tags: [pages]
@@ -1036,6 +1052,14 @@ paths:
   /drives/{token}/answer:
     parameters:
       - $ref: '#/components/parameters/TokenPath'
+    get:
+      operationId: reopenStandInAnswer
+      tags: [pages]
+      summary: Leads from the address of a refused form back to its page.
+      security: []
+      responses:
+        '303': { description: Redirects to the page. }
+        default: { $ref: '#/components/responses/Page' }
     post:
       operationId: answerAsStandIn
       tags: [pages]

@@ -19,18 +19,26 @@ const maxUnreadMessages = 100
 func Start(t testing.TB) (*mailer.SMTPMailer, <-chan string) {
 	t.Helper()
 	messages := make(chan string, maxUnreadMessages)
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return inboxSession{messages}, nil }))
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	go func() { _ = server.Serve(listener) }()
-	t.Cleanup(func() { _ = server.Close() })
+	Serve(t, listener, func(data string) error {
+		messages <- data
+		return nil
+	})
 
 	smtpMailer, err := mailer.NewSMTPMailer("smtp://"+listener.Addr().String(), "Thirdrow <rides@example.com>")
 	require.NoError(t, err)
 	return smtpMailer, messages
 }
 
-type inboxSession struct{ messages chan<- string }
+// Serve passes the data of each message to receiveMessage until the test ends.
+func Serve(t testing.TB, listener net.Listener, receiveMessage func(data string) error) {
+	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return inboxSession{receiveMessage}, nil }))
+	go func() { _ = server.Serve(listener) }()
+	t.Cleanup(func() { _ = server.Close() })
+}
+
+type inboxSession struct{ receiveMessage func(data string) error }
 
 func (inboxSession) Reset()                               {}
 func (inboxSession) Logout() error                        { return nil }
@@ -39,6 +47,8 @@ func (inboxSession) Rcpt(string, *smtp.RcptOptions) error { return nil }
 
 func (session inboxSession) Data(reader io.Reader) error {
 	data, err := io.ReadAll(reader)
-	session.messages <- string(data)
-	return err
+	if err != nil {
+		return err
+	}
+	return session.receiveMessage(string(data))
 }
