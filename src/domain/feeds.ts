@@ -45,6 +45,12 @@ export function listFailingFeeds(rows: RowView, userId: string, now: Date): Sche
     .filter((feed) => canEditEventOrFeed(rows, feed, userId));
 }
 
+/** The file name or the host, unless the host is still the feed's name. */
+export function formatFeedSource({ name, host, fileName }: ScheduleFeed): string {
+  if (host === null) return fileName ?? 'Calendar file';
+  return host === name ? 'Calendar link' : host;
+}
+
 /** "12 games, 20 practices". */
 export function formatFeedContents({ gameCount, practiceCount, otherCount }: ScheduleFeed): string {
   const parts = [

@@ -2,18 +2,21 @@ import type { ReactElement } from 'react';
 
 import { useFeedReupload } from '../../hooks/use-feed-reupload';
 import { useMutate } from '../../hooks/use-mutate';
+import { useSyncStatus } from '../../hooks/use-sync-status';
 import type { ScheduleFeed } from '../../services/api/types';
 import { Button } from '../shared';
 
 export function RefreshFeedButton({ feed }: { feed: ScheduleFeed }): ReactElement {
   const mutate = useMutate();
+  const { isOffline } = useSyncStatus();
   return (
     <Button
       label="Refresh"
       aria-label={`Refresh ${feed.name}`}
       icon="refresh"
       variant="outline"
-      isLoading={feed.isSyncing}
+      isDisabled={feed.isSyncing}
+      isLoading={feed.isSyncing && !isOffline}
       onPress={() => mutate('refreshFeed', { feedId: feed.id })}
     />
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { isUploadedFeed } from '../../domain/feeds';
+import { formatFeedSource, isUploadedFeed } from '../../domain/feeds';
 import { listKidsByIds } from '../../domain/people';
 import { canEditEventOrFeed } from '../../domain/permissions';
 import { useCurrentUser } from '../../hooks/use-current-user';
@@ -22,7 +22,7 @@ export function FeedCard({ feed }: { feed: ScheduleFeed }): ReactElement {
       <ListRow
         leading={<FeedTile feed={feed} />}
         title={feed.name}
-        subtitle={feed.host ?? feed.fileName ?? undefined}
+        subtitle={formatFeedSource(feed)}
         trailing={<KidAvatarStack kids={listKidsByIds(rows, feed.kidIds)} />}
       />
       <Divider />

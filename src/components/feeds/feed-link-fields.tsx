@@ -44,7 +44,7 @@ export function FeedLinkFields(): ReactElement {
         isOpen={help.isOpen}
         onClose={help.close}
         title="Find the link"
-        subtitle="Copy it there, then paste it here. Menus can change."
+        subtitle="Copy it there, then paste it here."
       >
         <RowGroup>
           {LINK_INSTRUCTIONS.map(({ source, steps }) => (

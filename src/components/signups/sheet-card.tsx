@@ -26,7 +26,7 @@ export function SheetCard({ sheet }: { sheet: SignupSheet }): ReactElement {
           subtitle={joinDetails(teamName, formatCount(earlierSlots.length + currentSlots.length, 'slot'))}
           trailing={<SheetStatePill sheet={sheet} />}
         />
-        {neededCount > 0 && <SheetProgress summary={summary} />}
+        {sheet.state !== 'draft' && neededCount > 0 && <SheetProgress summary={summary} />}
         {nextDuty && (
           <Note icon="checkmark-circle-outline" text={`Yours: ${formatSlotName(nextDuty.slot)}`} />
         )}

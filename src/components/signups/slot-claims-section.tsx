@@ -32,7 +32,8 @@ export function SlotClaimsSection({ summary, canRemoveClaims }: SlotClaimsSectio
                 subtitle={claim.guestName ? 'Guest, so no reminder from us' : undefined}
                 trailing={<ItemPendingPill itemId={claim.id} />}
                 action={
-                  canRemoveClaims && (
+                  canRemoveClaims &&
+                  claim !== myClaim && (
                     <IconButton
                       icon="close"
                       variant="plain"

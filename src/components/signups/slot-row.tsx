@@ -5,7 +5,7 @@ import { formatSlotClaims } from '../../domain/signup-text';
 import { canClaimOrRelease, type SlotSummary } from '../../domain/signups';
 import { useRows } from '../../hooks/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { DateTile, ItemPendingPill, ListRow, Row } from '../shared';
+import { DateTile, ItemPendingPill, ListRow, Row, Text } from '../shared';
 import { ClaimButton } from './claim-button';
 import { SlotStatusPill } from './slot-status-pill';
 
@@ -13,6 +13,7 @@ export function SlotRow({ summary }: { summary: SlotSummary }): ReactElement {
   const { slot, isPast } = summary;
   const navigation = useAppNavigation();
   const rows = useRows();
+  const game = rows.getRow('events', slot.eventId);
   const hasButton = canClaimOrRelease(summary);
   return (
     <ListRow
@@ -30,6 +31,11 @@ export function SlotRow({ summary }: { summary: SlotSummary }): ReactElement {
       action={hasButton ? <ClaimButton summary={summary} /> : <SlotStatusPill summary={summary} />}
       onPress={() => navigation.navigate('SignupSlot', { slotId: slot.id })}
     >
+      {game && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {game.title}
+        </Text>
+      )}
       <Row>
         <ItemPendingPill itemId={slot.id} />
       </Row>
