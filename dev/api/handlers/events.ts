@@ -1,0 +1,27 @@
+import type { Handlers } from '../operations';
+import { applyReducer, reuseReducer } from '../reducers';
+import { editEvent, editFutureEvents, expandSeries } from '../rules/series';
+import { requireRow } from '../scopes';
+
+export const eventHandlers = {
+  deleteEvent: reuseReducer('deleteEvent'),
+
+  createEvent(context, params) {
+    const { id, recurrenceRule } = params.input;
+    applyReducer(context, 'createEvent', params);
+    if (recurrenceRule) expandSeries(context, id, recurrenceRule);
+  },
+
+  updateEvent(context, { eventId, applyTo, input }) {
+    const event = requireRow(context.rows, 'events', eventId);
+    if (event.seriesId && applyTo === 'future') return editFutureEvents(context, event, input);
+
+    editEvent(context, event, input);
+    if (event.seriesId) {
+      const editedFields = [...new Set([...event.editedFields, ...Object.keys(input)])];
+      context.rows.updateRow('events', eventId, { editedFields });
+    } else if (input.recurrenceRule) {
+      expandSeries(context, eventId, input.recurrenceRule);
+    }
+  },
+} satisfies Partial<Handlers>;

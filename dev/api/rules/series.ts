@@ -1,0 +1,61 @@
+// Dates and daylight saving follow the device's time zone, whatever the event's is.
+import { addDays, differenceInCalendarDays, getISODay, isSameDay, startOfDay } from 'date-fns';
+
+import type { Instant } from '../../../src/domain/dates';
+import { listRuleDates } from '../../../src/domain/recurrence';
+import { getNextRule, listDroppedEvents, listFutureEvents } from '../../../src/domain/series';
+import type { Event, RecurrenceRule, UpdateEventInput } from '../../../src/services/api/types';
+import type { HandlerContext } from '../operations';
+import { applyReducer } from '../reducers';
+import { requireRow } from '../scopes';
+import { setEventKids } from './drive-slots';
+
+/** Returns the times of `event`, moved to the day of `date`. */
+function moveToDate(event: Event, date: Instant): Pick<Event, 'start' | 'end'> {
+  const dayCount = differenceInCalendarDays(date, event.start);
+  return {
+    start: addDays(event.start, dayCount).toISOString(),
+    end: addDays(event.end, dayCount).toISOString(),
+  };
+}
+
+/** Copies the event to each later date of `rule` on which its series has no event. */
+export function expandSeries({ rows, generateId }: HandlerContext, eventId: string, rule: RecurrenceRule): void {
+  const event = requireRow(rows, 'events', eventId);
+  const existingEvents = listFutureEvents(rows, event);
+  for (const date of listRuleDates(rule, startOfDay(event.start))) {
+    if (existingEvents.some(({ start }) => isSameDay(start, date))) continue;
+    rows.insertRow('events', { ...event, ...moveToDate(event, date), id: generateId(), editedFields: [] });
+  }
+}
+
+export function editEvent(context: HandlerContext, event: Event, input: UpdateEventInput): void {
+  if (input.kidIds) setEventKids(context, event, input.kidIds);
+  applyReducer(context, 'updateEvent', { eventId: event.id, input });
+}
+
+/** Edits `event` and the later events of its series, except those that were edited alone. */
+export function editFutureEvents(context: HandlerContext, event: Event, input: UpdateEventInput): void {
+  const { rows } = context;
+  const nextRule = getNextRule(rows, event, input);
+  const droppedEvents = listDroppedEvents(rows, event, input);
+  const laterEvents = listFutureEvents(rows, event).filter(
+    ({ id, editedFields }) => id !== event.id && editedFields.length === 0,
+  );
+
+  editEvent(context, event, input);
+  const editedEvent = requireRow(rows, 'events', event.id);
+  const shiftDays = differenceInCalendarDays(editedEvent.start, event.start);
+  for (const laterEvent of laterEvents) {
+    const keepsDate = nextRule?.weekdays.includes(getISODay(laterEvent.start)) ?? true;
+    const date = addDays(laterEvent.start, keepsDate ? 0 : shiftDays);
+    const times = input.start || input.end ? moveToDate(editedEvent, date) : {};
+    editEvent(context, laterEvent, { ...input, ...times });
+  }
+
+  if (nextRule && event.seriesId) {
+    rows.updateRow('series', event.seriesId, { rule: nextRule });
+    expandSeries(context, event.id, nextRule);
+  }
+  for (const { id } of droppedEvents) applyReducer(context, 'deleteEvent', { eventId: id });
+}
