@@ -7,6 +7,7 @@ import { registerApp } from '../src/register-app';
 import { createHttpClient } from '../src/services/api/client';
 import { createExpoAdapters } from '../src/services/device/expo';
 import { createBrowserAdapters } from './browser/adapters';
+import { createDemoDependencies } from './demo';
 import { FakeDeviceCalendar } from './fakes/calendar';
 
 const DEV_SERVER_PORT = 8080;
@@ -29,4 +30,8 @@ function createPhoneDependencies(): AppDependencies {
   return { adapters, httpClient: createHttpClient(apiUrl) };
 }
 
-registerApp(Platform.OS === 'web' ? createBrowserDependencies() : createPhoneDependencies());
+const dependencies = Platform.OS === 'web' ? createBrowserDependencies() : createPhoneDependencies();
+// `npm run demo` sets the variable. A development bundle reads it at run time, so Metro does not cache it.
+const isDemo = window.testSettings?.isDemo ?? process.env.EXPO_PUBLIC_DEMO === '1';
+
+registerApp(isDemo ? createDemoDependencies(dependencies.adapters) : dependencies);

@@ -1,9 +1,34 @@
 import type { RowView } from '../../src/domain/row-view';
-import type { EntityType, Row, SyncChanges, SyncPage, SyncScope, Tombstone } from '../../src/services/api/types';
+import type {
+  EntityType,
+  Row,
+  SyncChanges,
+  SyncPage,
+  SyncScope,
+  Tombstone,
+} from '../../src/services/api/types';
 import { getScopeId, listReadableScopeIds } from './scopes';
 
 export const ENTITY_TYPES: readonly EntityType[] = [
-  'circles', 'members', 'kids', 'standInDrivers', 'standInNotices', 'series', 'events', 'driveSlots', 'coverageRequests', 'rotations', 'scheduleFeeds', 'teams', 'signupSheets', 'signupSlots', 'claims', 'users', 'notifications', 'packingLists', 'packingItems',
+  'circles',
+  'members',
+  'kids',
+  'standInDrivers',
+  'standInNotices',
+  'series',
+  'events',
+  'driveSlots',
+  'coverageRequests',
+  'rotations',
+  'scheduleFeeds',
+  'teams',
+  'signupSheets',
+  'signupSlots',
+  'claims',
+  'users',
+  'notifications',
+  'packingLists',
+  'packingItems',
 ];
 
 interface Change {

@@ -1,4 +1,8 @@
-import { getMutationDefinition, type MutationName, type MutationParams } from '../../src/sync/mutations/registry';
+import {
+  getMutationDefinition,
+  type MutationName,
+  type MutationParams,
+} from '../../src/sync/mutations/registry';
 import type { HandlerContext } from './operations';
 
 /** Stores the change that the app shows while the same write is pending. */

@@ -5,6 +5,6 @@ declare global {
     /** For end-to-end tests and the browser's console. */
     fakes: FakeAdapters;
     /** Set by the end-to-end harness before the bundle loads. */
-    testSettings?: { apiUrl: string; configureFakes?(fakes: FakeAdapters): void };
+    testSettings?: { apiUrl?: string; isDemo?: boolean; configureFakes?(fakes: FakeAdapters): void };
   }
 }

@@ -49,7 +49,11 @@ function moveWeekday(rule: RecurrenceRule, oldDate: Date, newDate: Date): Recurr
 }
 
 /** Returns the series' rule once `input` applies to all future events, or undefined if no date changes. */
-function getNextRule(rows: RowView, event: Event, input: UpdateEventInput): RecurrenceRule | undefined {
+export function getNextRule(
+  rows: RowView,
+  event: Event,
+  input: UpdateEventInput,
+): RecurrenceRule | undefined {
   const series = rows.getRow('series', event.seriesId);
   const oldDate = getDateInEventZone(event);
   const newDate = getDateInEventZone(event, input.start);

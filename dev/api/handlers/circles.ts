@@ -13,7 +13,15 @@ function addMember(context: HandlerContext, circle: Circle): void {
   const { displayName, phone } = requireRow(rows, 'users', userId);
   const id = context.generateId();
   const joinedAt = now.toISOString();
-  rows.insertRow('members', { id, circleId: circle.id, userId, role: 'member', joinedAt, displayName, phone });
+  rows.insertRow('members', {
+    id,
+    circleId: circle.id,
+    userId,
+    role: 'member',
+    joinedAt,
+    displayName,
+    phone,
+  });
 
   const recipientIds = listMembers(rows, circle.id).map((member) => member.userId);
   sendNotice(context, recipientIds, {

@@ -29,12 +29,18 @@ function assignDrives(context: HandlerContext, rotationId: string, from?: string
 
 export const rotationHandlers = {
   confirmRotationDrives: reuseReducer('confirmRotationDrives'),
-  previewRotation: planRotation,
+  previewRotation: (context, { input }) => planRotation(context, input),
 
   createRotation(context, { circleId, input }) {
     const { rows, userId } = context;
     if (findRotation(rows, input)) throw createError('rotation_exists');
-    rows.insertRow('rotations', { seriesId: null, feedId: null, ...input, circleId, createdByUserId: userId });
+    rows.insertRow('rotations', {
+      seriesId: null,
+      feedId: null,
+      ...input,
+      circleId,
+      createdByUserId: userId,
+    });
     return assignDrives(context, input.id);
   },
 

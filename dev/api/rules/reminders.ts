@@ -67,6 +67,13 @@ export function reconcileReminders(context: HandlerContext): void {
   }
   for (const reminder of reminders) {
     if (storedRows.some(({ refId }) => refId === reminder.refId)) continue;
-    rows.insertRow('notifications', { ...reminder, id: generateId(), userId, version: 1, sentAt: null, readAt: null });
+    rows.insertRow('notifications', {
+      ...reminder,
+      id: generateId(),
+      userId,
+      version: 1,
+      sentAt: null,
+      readAt: null,
+    });
   }
 }

@@ -2,7 +2,14 @@ import { compareAsc, getISODay, isAfter, max } from 'date-fns';
 
 import { getDriverId, listEventDriveSlots } from '../../../src/domain/drives';
 import type { RowView } from '../../../src/domain/row-view';
-import type { DriveSlot, PreviewRotationInput, Rotation, RotationDriver, RotationPlan, RotationTotal } from '../../../src/services/api/types';
+import type {
+  DriveSlot,
+  PreviewRotationInput,
+  Rotation,
+  RotationDriver,
+  RotationPlan,
+  RotationTotal,
+} from '../../../src/services/api/types';
 import type { HandlerContext } from '../operations';
 
 /** Names either a series or a feed. */

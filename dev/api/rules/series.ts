@@ -20,7 +20,11 @@ function moveToDate(event: Event, date: Instant): Pick<Event, 'start' | 'end'> {
 }
 
 /** Copies the event to each later date of `rule` on which its series has no event. */
-export function expandSeries({ rows, generateId }: HandlerContext, eventId: string, rule: RecurrenceRule): void {
+export function expandSeries(
+  { rows, generateId }: HandlerContext,
+  eventId: string,
+  rule: RecurrenceRule,
+): void {
   const event = requireRow(rows, 'events', eventId);
   const existingEvents = listFutureEvents(rows, event);
   for (const date of listRuleDates(rule, startOfDay(event.start))) {

@@ -6,7 +6,8 @@ import type { SeededCircle } from './people';
 /** Gives Dana a half-checked list for `practice`, which is today, and a template. */
 export function seedPacking({ dana }: SeededCircle, practice: Event): void {
   const { generateId } = dana;
-  const buildItems = (...texts: string[]): PackingItemInput[] => texts.map((text) => ({ id: generateId(), text }));
+  const buildItems = (...texts: string[]): PackingItemInput[] =>
+    texts.map((text) => ({ id: generateId(), text }));
 
   const forecast = runHandler(dana, 'getForecast', { date: formatIsoDate(dana.now), lat: 0, lng: 0 });
   const items = [

@@ -10,7 +10,12 @@ import type { SeededCircle } from './people';
 type Claimant = HandlerContext | string;
 
 /** `weekOffset` counts Saturdays from the coming one. */
-function buildSlot(owner: HandlerContext, weekOffset: number, label: string, needed: number): SignupSlotInput {
+function buildSlot(
+  owner: HandlerContext,
+  weekOffset: number,
+  label: string,
+  needed: number,
+): SignupSlotInput {
   const date = formatIsoDate(addWeeks(nextSaturday(owner.now), weekOffset));
   return { id: owner.generateId(), date, label, needed };
 }
@@ -26,7 +31,8 @@ function publishWithClaims(owner: HandlerContext, sheetId: string, claimantsByPo
   runHandler(owner, 'publishSheet', { sheetId });
   for (const slot of owner.rows.listRowsBy('signupSlots', 'sheetId', sheetId)) {
     for (const claimant of claimantsByPosition[slot.position] ?? []) {
-      const fields = typeof claimant === 'string' ? { guestName: claimant } : { claimantUserId: claimant.userId };
+      const fields =
+        typeof claimant === 'string' ? { guestName: claimant } : { claimantUserId: claimant.userId };
       runHandler(owner, 'createClaim', { slotId: slot.id, input: { id: owner.generateId(), ...fields } });
     }
   }
@@ -40,9 +46,17 @@ export function seedSignups({ circleId, dana, sam, priya, marcus }: SeededCircle
   const potluckId = addSheet(dana, teamId, {
     title: 'Kickoff potluck',
     note: 'Juniper Park pavilion, at noon.',
-    slots: [buildSlot(dana, -3, 'Main dish', 2), buildSlot(dana, -3, 'Salad or side', 3), buildSlot(dana, -3, 'Dessert', 2)],
+    slots: [
+      buildSlot(dana, -3, 'Main dish', 2),
+      buildSlot(dana, -3, 'Salad or side', 3),
+      buildSlot(dana, -3, 'Dessert', 2),
+    ],
   });
-  publishWithClaims(dana, potluckId, [[sam, 'Elena'], [priya, 'Aiko', 'Tom'], [marcus, 'Ben']]);
+  publishWithClaims(dana, potluckId, [
+    [sam, 'Elena'],
+    [priya, 'Aiko', 'Tom'],
+    [marcus, 'Ben'],
+  ]);
   runHandler(dana, 'closeSheet', { sheetId: potluckId });
 
   const snacksId = addSheet(dana, teamId, { title: 'Game-day snacks', note: 'No nuts, please.', slots: [] });

@@ -24,6 +24,13 @@ export interface TestUser {
   listRows<Type extends EntityType>(entityType: Type): Promise<Row<Type>[]>;
 }
 
+/** An implementation of the API: the real server or the in-memory one. */
+export interface Backend {
+  /** Returns a new client without a token. */
+  createSender(): SendRequest;
+  getSignInCode(email: string): Promise<string>;
+}
+
 export function generateEmail(): string {
   return `user-${randomBytes(4).toString('hex')}@example.com`;
 }
@@ -43,12 +50,23 @@ async function listRows<Type extends EntityType>(send: SendRequest, entityType: 
   return rows;
 }
 
-export async function createTestUser(server: ApiServer, profile: UpdateAccountInput): Promise<TestUser> {
+export function createServerBackend(server: ApiServer): Backend {
+  return {
+    createSender: () =>
+      createRequestSender(createHttpClient(server.url).create({ headers: generateForwardingHeaders() })),
+    getSignInCode: (email) => server.getSignInCode(email),
+  };
+}
+
+export function createTestUser(server: ApiServer, profile: UpdateAccountInput): Promise<TestUser> {
+  return signUpTestUser(createServerBackend(server), profile);
+}
+
+export async function signUpTestUser(backend: Backend, profile: UpdateAccountInput): Promise<TestUser> {
   const email = generateEmail();
-  const httpClient = createHttpClient(server.url).create({ headers: generateForwardingHeaders() });
-  const sendAnonymously = createRequestSender(httpClient);
+  const sendAnonymously = backend.createSender();
   await requestSignInCode(sendAnonymously, { input: { email } });
-  const code = await server.getSignInCode(email);
+  const code = await backend.getSignInCode(email);
   const { token, user } = await verifySignInCode(sendAnonymously, { input: { email, code } });
 
   const send: SendRequest = (config) =>
