@@ -6,7 +6,8 @@ import { listCircleFeeds } from './feeds';
 import { formatIsoDate } from './recurrence';
 import type { RowView } from './row-view';
 import { sheetTitleSchema, slotLabelSchema } from './sheet-form';
-import { canManageSheet, listActiveSheets } from './signups';
+import { SNACK_SHEET } from './sheet-starters';
+import { canManageSheet, listActiveSheets, listSheetSlots } from './signups';
 import { findTeamByName, listManagedTeams, NEW_TEAM_ID, teamFieldsSchema } from './team-form';
 
 /** The `sheetId` of a form whose sheet is yet to be created from `title`. */
@@ -84,6 +85,16 @@ export function getDefaultImportTarget(
   const team =
     teams.find(({ id }) => games.some((game) => game.teamId === id)) ?? findTeamByName(teams, feed.name);
   return { sheetId: sheet?.id ?? NEW_SHEET_ID, teamId: team?.id ?? NEW_TEAM_ID, teamName: feed.name };
+}
+
+/** Repeats the sheet's last game slot, so that games added later match the earlier ones. */
+export function getDefaultSlotFields(
+  rows: RowView,
+  sheetId: string,
+): Pick<SeasonImportValues, 'label' | 'needed'> {
+  const gameSlots = listSheetSlots(rows, sheetId).filter((slot) => slot.eventId !== null);
+  const { label, needed } = gameSlots.at(-1) ?? SNACK_SHEET;
+  return { label, needed };
 }
 
 /** Returns the feed that the team last imported, or else the one with its name. */

@@ -70,7 +70,12 @@ export function useNewFeedForm(circleId: string): NewFeedForm {
     const pickedFile = await pickCalendarFile();
     if (!pickedFile) return;
     form.setValue('file', pickedFile, { shouldValidate: true });
-    selectUploadTarget((listFeedsOfFile(rows, circleId, pickedFile.name, user.id)[0] ?? newFeed).id);
+    // Two schools can both send a calendar.ics, so another kid's feed is not the default.
+    const kidIds = form.getValues('kidIds');
+    const matchingFeed = listFeedsOfFile(rows, circleId, pickedFile.name, user.id).find((feed) =>
+      kidIds.every((kidId) => feed.kidIds.includes(kidId)),
+    );
+    selectUploadTarget((matchingFeed ?? newFeed).id);
   }
 
   async function addFeed({ id, kidIds, color, ...values }: NewFeedValues): Promise<void> {

@@ -4,6 +4,7 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import {
   getDefaultImportTarget,
+  getDefaultSlotFields,
   listGameDays,
   NEW_SHEET_ID,
   seasonImportSchema,
@@ -39,7 +40,14 @@ export function useSeasonImport(initialFeed: ScheduleFeed, fixedSheetId: string 
 
   function buildDefaultValues(source: ScheduleFeed): SeasonImportValues {
     const target = getDefaultImportTarget(rows, source, userId);
-    return { ...SNACK_SHEET, ...target, circleId: source.circleId, sheetId: fixedSheetId ?? target.sheetId };
+    const targetSheetId = fixedSheetId ?? target.sheetId;
+    return {
+      ...target,
+      ...getDefaultSlotFields(rows, targetSheetId),
+      circleId: source.circleId,
+      sheetId: targetSheetId,
+      title: SNACK_SHEET.title,
+    };
   }
 
   const [defaultValues] = useState(() => buildDefaultValues(initialFeed));

@@ -1,4 +1,4 @@
-import { getDefaultImportTarget, listGameDays } from '../../src/domain/season-import';
+import { getDefaultImportTarget, getDefaultSlotFields, listGameDays } from '../../src/domain/season-import';
 import { buildRowView } from '../support/build-row-view';
 import { buildScheduleFeed, buildSignupSlot } from '../support/builders';
 import { buildGame, buildSignupRows, MANAGED_BY_SAM } from '../support/signup-rows';
@@ -49,4 +49,12 @@ test('an import does not propose a sheet or team that the user cannot manage', (
     teamId: 'new-team',
     teamName: 'Tigers schedule',
   });
+});
+
+test('a second import proposes the label and quantity of the first', () => {
+  const rows = buildRowView({
+    signupSlots: [buildSignupSlot({ eventId: 'game', label: 'Oranges', needed: 3 })],
+  });
+
+  expect(getDefaultSlotFields(rows, 'sheet-1')).toEqual({ label: 'Oranges', needed: 3 });
 });

@@ -82,6 +82,19 @@ test('uploads a file again under its feed’s id', async () => {
   ]);
 });
 
+test('a file for another kid is added as new, although its name matches a feed', async () => {
+  const kids = [buildKid(), buildKid({ id: 'kid-2', profileId: 'profile-2', name: 'Leo' })];
+  const { user, adapters } = await renderFeed(UPLOADED_FEED, { kids });
+  adapters.documentPicker.document = buildDocument('school.ics');
+  await user.press(getButton('Add a schedule'));
+  await user.press(screen.getByRole('radio', { name: 'Upload a file' }));
+
+  await user.press(screen.getByRole('checkbox', { name: 'Leo' }));
+  await user.press(getButton('Choose a file'));
+
+  expect(screen.getByRole('radio', { name: 'Add as new' })).toBeChecked();
+});
+
 test('does not upload a file with another name unless the user confirms', async () => {
   const { user, adapters, transport } = await renderFeed(UPLOADED_FEED);
   adapters.documentPicker.document = buildDocument('swim.ics');

@@ -28,7 +28,8 @@ export function SlotRow({ summary }: { summary: SlotSummary }): ReactElement {
       titleColor={slot.cancelled ? 'textSecondary' : 'textPrimary'}
       isStruckThrough={slot.cancelled}
       subtitle={formatSlotClaims(rows, summary)}
-      action={hasButton ? <ClaimButton summary={summary} /> : <SlotStatusPill summary={summary} />}
+      trailing={!hasButton && <SlotStatusPill summary={summary} />}
+      action={hasButton && <ClaimButton summary={summary} />}
       onPress={() => navigation.navigate('SignupSlot', { slotId: slot.id })}
     >
       {game && (
