@@ -1,0 +1,67 @@
+package faults_test
+
+import (
+	"math/rand/v2"
+	"net/http"
+	"sync"
+
+	"github.com/stretchr/testify/assert"
+)
+
+// unreliableNetwork loses responses and duplicates writes. Every repeat must get the first response.
+type unreliableNetwork struct {
+	*cluster
+	mutex     sync.Mutex
+	random    *rand.Rand
+	exchanges []exchange
+}
+
+type exchange struct {
+	request  recordedRequest
+	response recordedResponse
+}
+
+// Each fault affects one write in networkFaultPeriod.
+const (
+	lostResponse = iota
+	concurrentDuplicate
+	delayedDuplicate
+	networkFaultPeriod = 10
+)
+
+func (n *unreliableNetwork) forwardRequest(request recordedRequest) recordedResponse {
+	if request.method == http.MethodGet {
+		return n.sendUntilAnswered(request)
+	}
+	fault := n.chooseFault()
+	duplicateResponses := make(chan recordedResponse, 1)
+	if fault == concurrentDuplicate {
+		go func() { duplicateResponses <- n.sendUntilAnswered(request) }()
+	}
+	response := n.sendUntilAnswered(request)
+	earlier := n.recordExchange(exchange{request, response})
+
+	switch fault {
+	case lostResponse:
+		assert.Equal(n.T, response, n.sendUntilAnswered(request), request.uri)
+	case concurrentDuplicate:
+		assert.Equal(n.T, response, <-duplicateResponses, request.uri)
+	case delayedDuplicate:
+		assert.Equal(n.T, earlier.response, n.sendUntilAnswered(earlier.request), earlier.request.uri)
+	}
+	return response
+}
+
+func (n *unreliableNetwork) chooseFault() int {
+	n.mutex.Lock()
+	defer n.mutex.Unlock()
+	return n.random.IntN(networkFaultPeriod)
+}
+
+// recordExchange returns a random one of all exchanges so far.
+func (n *unreliableNetwork) recordExchange(latest exchange) exchange {
+	n.mutex.Lock()
+	defer n.mutex.Unlock()
+	n.exchanges = append(n.exchanges, latest)
+	return n.exchanges[n.random.IntN(len(n.exchanges))]
+}
