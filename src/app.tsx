@@ -11,6 +11,7 @@ import { ErrorBoundary } from './components/shared/error-boundary';
 import { showToast, ToastHost } from './components/shared/toast';
 import { AppServicesProvider } from './hooks/use-app-services';
 import { AppNavigator } from './navigation/app-navigator';
+import { useTheme } from './theme';
 import { FONT_ASSETS } from './theme/fonts';
 
 // The splash screen stays until the fonts and the stored session have loaded.
@@ -18,6 +19,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function App(dependencies: AppDependencies): ReactElement | null {
   const services = getAppServices(dependencies);
+  const { colors } = useTheme();
   const [hasLoadedFonts, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
 
   useEffect(() => services.start(), [services]);
@@ -25,7 +27,7 @@ export function App(dependencies: AppDependencies): ReactElement | null {
 
   if (!hasLoadedFonts && !fontError) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppServicesProvider services={services}>
           <ErrorBoundary onError={SplashScreen.hide}>

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { parseISO } from 'date-fns';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { showToast } from '../components/shared';
 import {
@@ -80,7 +79,6 @@ export function useEventForm(params: RootStackParamList['EventEditor']): EventFo
     const hasChanges = Object.keys(toUpdateInput(savedValues, values)).length > 0;
     if (!event?.seriesId || !hasChanges)
       return saveAndClose({ values, applyTo: values.recurrenceRule ? 'future' : undefined });
-    Keyboard.dismiss();
     setSubmittedValues(values);
     sheet.open();
   }

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { signInSchema } from '../domain/sign-in';
 import { useAppNavigation } from '../navigation/use-app-navigation';
@@ -22,6 +23,8 @@ export function useSignInForm(): SignInForm {
   });
 
   const submitForm = handleSubmit(async ({ email }) => {
+    // The next screen's KeyboardAvoidingView would miss a keyboard that is already open when it mounts.
+    Keyboard.dismiss();
     try {
       await requestSignInCode(email);
       navigation.navigate('SignInCode', { email });

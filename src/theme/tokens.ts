@@ -1,6 +1,7 @@
+/** Under a lineHeight of 1.33 times the fontSize, iOS clips Poppins's accented capitals. */
 export const typography = {
-  display: { fontSize: 30, lineHeight: 38, fontFamily: 'Poppins_800ExtraBold' },
-  title: { fontSize: 22, lineHeight: 28, fontFamily: 'Poppins_700Bold' },
+  display: { fontSize: 30, lineHeight: 40, fontFamily: 'Poppins_800ExtraBold' },
+  title: { fontSize: 22, lineHeight: 30, fontFamily: 'Poppins_700Bold' },
   heading: { fontSize: 17, lineHeight: 24, fontFamily: 'Poppins_700Bold' },
   bodyStrong: { fontSize: 15, lineHeight: 22, fontFamily: 'Poppins_600SemiBold' },
   body: { fontSize: 15, lineHeight: 22, fontFamily: 'Poppins_400Regular' },

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { formatDriveSchedule, formatDriveTitle } from '../../domain/drive-text';
@@ -64,13 +63,12 @@ function DriverOptions({ drive, sheet }: AssignDriverSheetProps): ReactElement {
 
 /** Hides while the stand-in editor covers its screen, and returns with the new stand-in listed. */
 export function AssignDriverSheet({ drive, sheet }: AssignDriverSheetProps): ReactElement {
-  const isFocused = useIsFocused();
   const schedule = formatDriveSchedule(drive, useNow(), useLocale());
   return (
     <BottomSheet
       title="Who’s driving?"
       subtitle={`${formatDriveTitle(drive)}\n${joinDetails(schedule, formatCount(drive.riders.length, 'rider'))}`}
-      isOpen={sheet.isOpen && isFocused}
+      isOpen={sheet.isOpen}
       onClose={sheet.close}
     >
       <DriverOptions drive={drive} sheet={sheet} />

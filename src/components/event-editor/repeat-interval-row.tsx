@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { ActionMenuSheet, IconTile, ListRow, type IconName } from '../shared';
@@ -26,11 +25,6 @@ export function RepeatIntervalRow({
   ];
   const selectedLabel = options.find(({ value }) => value === intervalWeeks)?.label ?? '';
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    menu.open();
-  }
-
   return (
     <>
       <ListRow
@@ -38,7 +32,7 @@ export function RepeatIntervalRow({
         leading={<IconTile icon="repeat-outline" />}
         title={selectedLabel}
         subtitle={summary}
-        onPress={openMenu}
+        onPress={menu.open}
       />
       <ActionMenuSheet
         isOpen={menu.isOpen}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import type { NewFeedValues } from '../../domain/feed-form';
 import { useDisclosure } from '../../hooks/use-disclosure';
@@ -21,11 +20,6 @@ export function FeedLinkFields(): ReactElement {
   const { control } = useFormContext<NewFeedValues>();
   const help = useDisclosure();
 
-  function openHelp(): void {
-    Keyboard.dismiss();
-    help.open();
-  }
-
   return (
     <>
       <FormTextField
@@ -39,7 +33,7 @@ export function FeedLinkFields(): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Banner icon="help-circle-outline" message="Where do I find the link?" onPress={openHelp} />
+      <Banner icon="help-circle-outline" message="Where do I find the link?" onPress={help.open} />
       <BottomSheet
         isOpen={help.isOpen}
         onClose={help.close}

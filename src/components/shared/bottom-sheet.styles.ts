@@ -1,6 +1,7 @@
 import { createThemedStyles } from '../../theme';
 
 export const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
   background: {
     pointerEvents: 'none',

@@ -5,8 +5,9 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from './bottom-sheet.styles';
@@ -20,6 +21,15 @@ export interface BottomSheetProps {
   onClose: () => void;
   title: string;
   subtitle?: string;
+}
+
+/** Keeps VoiceOver out of the screen behind. A View ignores `aria-modal` on a phone. */
+function Container({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={useStyles().container}>
+      {children}
+    </View>
+  );
 }
 
 function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactElement {
@@ -44,7 +54,10 @@ function Handle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
 
-/** As tall as its content, which scrolls when it must. Text inputs belong on a screen, not here. */
+/**
+ * As tall as its content, which scrolls when it must. It closes the keyboard, and hides while another screen
+ * covers its own. Text inputs belong on a screen, not here.
+ */
 export function BottomSheet({
   isOpen,
   onClose,
@@ -57,21 +70,26 @@ export function BottomSheet({
   const { height: windowHeight } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const isVisible = useIsFocused() && isOpen;
 
   useEffect(() => {
-    if (isOpen) modalRef.current?.present();
+    if (isVisible) modalRef.current?.present();
     else if (isPresentedRef.current) modalRef.current?.dismiss();
-    isPresentedRef.current = isOpen;
-  }, [isOpen]);
+    isPresentedRef.current = isVisible;
+  }, [isVisible]);
 
   useEffect(() => {
-    if (!isOpen) return;
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
+  useEffect(() => {
+    if (!isVisible) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen, onClose]);
+  }, [isVisible, onClose]);
 
   function handleDismiss(): void {
     if (isPresentedRef.current) onClose();
@@ -85,6 +103,7 @@ export function BottomSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO}
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { Column, Row } from './flex';
 import { Icon } from './icon';
@@ -11,12 +12,17 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  // On a phone, the alert role alone announces nothing.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start">
       <Icon name="alert-circle" size={16} color="danger" />
       <Column flex={1}>
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {message}
         </Text>
       </Column>

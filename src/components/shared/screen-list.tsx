@@ -24,7 +24,6 @@ export function ScreenList<Item>({
 }: ScreenListProps<Item> & FlashListProps<Item>): ReactElement {
   return (
     <FlashList
-      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={POSITION_OPTIONS}
       ListEmptyComponent={emptyState}
       {...listProps}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../theme';
 import { IconButton } from './icon-button';
+import { KeyboardAwareScrollView } from './keyboard-aware-scroll-view';
 import { ScreenList, type ScreenListProps } from './screen-list';
 import { useStyles } from './stack-screen.styles';
 import { SyncBanner } from './sync-banner';
@@ -79,13 +80,12 @@ export function StackScreen({ isRefreshable, children, ...frameProps }: StackScr
   const padding = useScrollPadding(Boolean(frameProps.footer));
   return (
     <StackFrame {...frameProps}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <KeyboardAwareScrollView
         refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
         contentContainerStyle={padding}
       >
         <StackContent>{children}</StackContent>
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </StackFrame>
   );
 }
@@ -103,6 +103,7 @@ export function StackListScreen<Item>({
   return (
     <StackFrame title={title} action={action} footer={footer}>
       <ScreenList
+        renderScrollComponent={KeyboardAwareScrollView}
         ListHeaderComponent={<StackContent>{children}</StackContent>}
         refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
         contentContainerStyle={padding}

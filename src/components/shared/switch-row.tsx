@@ -23,7 +23,8 @@ export function SwitchRow({ title, subtitle, icon, value, onChange }: SwitchRowP
       leading={icon && <IconTile icon={icon} />}
       action={
         <Switch
-          aria-label={title}
+          // Switch ignores aria-label on a phone.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.inputBorder, true: colors.primary }}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../theme';
 import { Field, type FieldProps } from './field';
@@ -31,7 +31,10 @@ export function TextField({
           aria-label={label}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.placeholder}
-          selectionColor={colors.primary}
+          // Android draws the selection opaque behind the text, and takes the cursor's color separately.
+          selectionColor={Platform.OS === 'android' ? colors.border : colors.primary}
+          cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -8,6 +8,7 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
   align?: 'center' | 'right';
   isStruckThrough?: boolean;
+  'aria-live'?: 'polite';
 }
 
 export function Text({
@@ -23,6 +24,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      // Text ignores aria-live on a phone.
+      accessibilityLiveRegion={textProps['aria-live']}
       style={[typography[variant], { color: colors[color], textAlign: align, textDecorationLine }, style]}
       {...textProps}
     />
