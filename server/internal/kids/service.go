@@ -78,6 +78,7 @@ func (s *Service) UpdateKid(ctx context.Context, kidID uuid.UUID, input api.Upda
 		patch.Apply(&kid.Color, input.Color)
 		patch.Apply(&kid.DriverNotes, input.DriverNotes)
 		if input.GuardianUserIds != nil {
+			tx.Changes.ReminderUserIDs = ids.Subtract(input.GuardianUserIds, kid.GuardianUserIds...)
 			kid.GuardianUserIds = input.GuardianUserIds
 		}
 		if err := access.CheckMembers(ctx, tx, kid.CircleID, kid.GuardianUserIds...); err != nil {

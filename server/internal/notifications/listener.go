@@ -3,6 +3,7 @@ package notifications
 import (
 	"context"
 	"fmt"
+	"maps"
 	"reflect"
 	"slices"
 	"time"
@@ -83,6 +84,11 @@ func (box *outbox) addScheduleChanges(ctx context.Context, tx *writes.Tx) error 
 	if err != nil {
 		return err
 	}
+	formerMemberIDs, err := findEarlierFormerMembers(ctx, tx, write, plans)
+	if err != nil {
+		return err
+	}
+	maps.DeleteFunc(recipients, func(userID uuid.UUID, _ compose.Recipient) bool { return formerMemberIDs[userID] })
 	for userID, recipient := range recipients {
 		box.setNotice(tx, recipient.User, recipient.ComposeNotice(write))
 		if slices.ContainsFunc(plans, recipient.HasDriveIn) {

@@ -21,6 +21,9 @@ func saveChanges(ctx context.Context, tx *writes.Tx, changes []carpool.Change) e
 		return err
 	}
 	for _, change := range changes {
+		if err := reopenDrivesOfFormerDrivers(ctx, tx, change); err != nil {
+			return err
+		}
 		carpool.ReconcilePlan(change, driversByID, tx.ActorID)
 	}
 	if err := reconcileCoverage(ctx, tx, changes); err != nil {
