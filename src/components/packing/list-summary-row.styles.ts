@@ -1,0 +1,5 @@
+import { createThemedStyles } from '../../theme';
+
+export const useStyles = createThemedStyles(({ spacing }) => ({
+  summary: { paddingVertical: spacing.xs },
+}));

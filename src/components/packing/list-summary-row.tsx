@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { getEventDate } from '../../domain/events';
+import { formatEventStart, getPackingProgress, isFullyPacked } from '../../domain/packing-lists';
+import { formatCount } from '../../domain/text';
+import { useLocale } from '../../hooks/use-locale';
+import { useRowSelector } from '../../hooks/use-row-selector';
+import { useToday } from '../../hooks/use-today';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import type { PackingList } from '../../services/api/types';
+import { Button, Column, DateTile, IconTile, ItemPendingPill, ListRow, ProgressBar, StatusPill } from '../shared';
+import { useStyles } from './list-summary-row.styles';
+
+export function ListSummaryRow({ list }: { list: PackingList }): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const locale = useLocale();
+  const event = useRowSelector((rows) => rows.getRow('events', list.eventId));
+  const progress = useRowSelector((rows) => getPackingProgress(rows, list.id));
+  const { checkedCount, itemCount } = progress;
+  return (
+    <Column gap="sm" style={styles.summary}>
+      <ListRow
+        leading={event ? <DateTile date={getEventDate(event)} /> : <IconTile icon="bag-outline" />}
+        title={list.title}
+        subtitle={event ? formatEventStart(event, today, locale) : formatCount(itemCount, 'item')}
+        trailing={
+          <ItemPendingPill itemId={list.id}>
+            {isFullyPacked(progress) ? (
+              <StatusPill label="Packed" icon="checkmark" />
+            ) : (
+              <StatusPill label={`${checkedCount} of ${itemCount}`} tone="neutral" />
+            )}
+          </ItemPendingPill>
+        }
+        onPress={() => navigation.navigate('PackingList', { listId: list.id })}
+      />
+      <ProgressBar label={`Items packed for ${list.title}`} value={checkedCount} max={itemCount} />
+    </Column>
+  );
+}
+
+export function TemplateSummaryRow({ template }: { template: PackingList }): ReactElement {
+  const navigation = useAppNavigation();
+  const { itemCount } = useRowSelector((rows) => getPackingProgress(rows, template.id));
+  return (
+    <ListRow
+      leading={<IconTile icon="bookmark-outline" />}
+      title={template.title}
+      subtitle={formatCount(itemCount, 'item')}
+      trailing={<ItemPendingPill itemId={template.id} />}
+      action={
+        <Button
+          label="Use"
+          aria-label={`Use ${template.title}`}
+          variant="tonal"
+          onPress={() => navigation.navigate('PackingEventPicker', { templateId: template.id })}
+        />
+      }
+      onPress={() => navigation.navigate('PackingList', { listId: template.id })}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { findEventList } from '../../domain/packing-lists';
+import { usePackableEvents } from '../../hooks/use-packable-events';
+import { useRows } from '../../hooks/use-rows';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { Button, Card } from '../shared';
+import { PackingEventRow } from './packing-event-row';
+
+/** Offers the wizard for the user's next event that has no list. */
+export function NextEventCard(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const rows = useRows();
+  const event = usePackableEvents().find(({ id }) => !findEventList(rows, id));
+  if (!event) return null;
+  return (
+    <Card>
+      <PackingEventRow event={event} note="No list yet" />
+      <Button
+        label="Build packing list"
+        icon="sparkles-outline"
+        variant="tonal"
+        onPress={() => navigation.navigate('PackingWizard', { eventId: event.id })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { getEventDate } from '../../domain/events';
+import { formatEventStart } from '../../domain/packing-lists';
+import { listKidsByIds } from '../../domain/people';
+import { joinDetails } from '../../domain/text';
+import { useLocale } from '../../hooks/use-locale';
+import { useRowSelector } from '../../hooks/use-row-selector';
+import { useToday } from '../../hooks/use-today';
+import type { Event } from '../../services/api/types';
+import { DateTile, KidAvatarStack, ListRow } from '../shared';
+
+interface PackingEventRowProps {
+  event: Event;
+  note?: string;
+  onPress?: () => void;
+}
+
+export function PackingEventRow({ event, note, onPress }: PackingEventRowProps): ReactElement {
+  const kids = useRowSelector((rows) => listKidsByIds(rows, event.kidIds));
+  return (
+    <ListRow
+      leading={<DateTile date={getEventDate(event)} />}
+      title={event.title}
+      subtitle={joinDetails(formatEventStart(event, useToday(), useLocale()), note)}
+      trailing={<KidAvatarStack kids={kids} />}
+      onPress={onPress}
+    />
+  );
+}

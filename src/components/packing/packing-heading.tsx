@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { SETTING_LABELS } from '../../domain/events';
+import { formatEventStart } from '../../domain/packing-lists';
+import { listKidsByIds } from '../../domain/people';
+import { joinDetails } from '../../domain/text';
+import { useLocale } from '../../hooks/use-locale';
+import { useRowSelector } from '../../hooks/use-row-selector';
+import { useToday } from '../../hooks/use-today';
+import type { Event } from '../../services/api/types';
+import { KidAvatarStack, PageHeading } from '../shared';
+
+interface PackingHeadingProps {
+  title: string;
+  event: Event | undefined;
+  trailing?: ReactNode;
+}
+
+export function PackingHeading({ title, event, trailing }: PackingHeadingProps): ReactElement {
+  const today = useToday();
+  const locale = useLocale();
+  const kids = useRowSelector((rows) => listKidsByIds(rows, event?.kidIds ?? []));
+  return (
+    <PageHeading
+      title={title}
+      subtitle={event && joinDetails(formatEventStart(event, today, locale), event.sport, SETTING_LABELS[event.setting])}
+      leading={<KidAvatarStack kids={kids} size={kids.length === 1 ? 'large' : 'small'} />}
+      trailing={trailing}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+
+import { ListSummaryRow, TemplateSummaryRow } from '../components/packing/list-summary-row';
+import { NextEventCard } from '../components/packing/next-event-card';
+import { Button, EmptyState, GroupedRow, IconButton, SegmentedControl, TabListScreen } from '../components/shared';
+import { listPackingLists } from '../domain/packing-lists';
+import { useNow } from '../hooks/use-now';
+import { useRowSelector } from '../hooks/use-row-selector';
+import { useAppNavigation } from '../navigation/use-app-navigation';
+
+const SECTION_OPTIONS = [
+  { value: 'lists', label: 'My lists' },
+  { value: 'templates', label: 'Templates' },
+] as const;
+
+const EMPTY_STATES = {
+  lists: {
+    icon: 'bag-check-outline',
+    title: 'Nothing left behind',
+    message: 'Pick an event and get a list that knows the sport and the weather.',
+  },
+  templates: {
+    icon: 'bookmark-outline',
+    title: 'No templates yet',
+    message: 'Tap the bookmark on any list to reuse it for the next game.',
+  },
+} as const;
+
+export function PackingScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const [section, setSection] = useState<keyof typeof EMPTY_STATES>('lists');
+  const showsTemplates = section === 'templates';
+  const lists = useRowSelector((rows) => listPackingLists(rows, now).filter(({ isTemplate }) => isTemplate === showsTemplates));
+  const startList = (): void => navigation.navigate('PackingEventPicker', {});
+  return (
+    <TabListScreen
+      overline="Just for you"
+      title="Packing lists"
+      actions={<IconButton icon="add" label="New packing list" onPress={startList} />}
+      data={lists}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <GroupedRow index={index} rowCount={lists.length}>
+          {item.isTemplate ? <TemplateSummaryRow template={item} /> : <ListSummaryRow list={item} />}
+        </GroupedRow>
+      )}
+      emptyState={
+        <EmptyState {...EMPTY_STATES[section]}>
+          <Button label="New list" size="large" onPress={startList} />
+        </EmptyState>
+      }
+    >
+      <SegmentedControl label="Show" options={SECTION_OPTIONS} value={section} onChange={setSection} />
+      {!showsTemplates && <NextEventCard />}
+    </TabListScreen>
+  );
+}
