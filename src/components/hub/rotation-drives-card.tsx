@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { formatDriveSchedule } from '../../domain/drive-text';
+import type { HubActionOf } from '../../domain/hub-actions';
+import { getSourceTitle } from '../../domain/rotations';
+import { useLocale } from '../../hooks/use-locale';
+import { useRows } from '../../hooks/use-rows';
+import { useToday } from '../../hooks/use-today';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { ConfirmDrivesButton } from '../rotations/confirm-drives-button';
+import { Button, ButtonRow, Card, IconTile, ListRow, Text } from '../shared';
+
+export function RotationDrivesCard({ action }: { action: HubActionOf<'rotationDrives'> }): ReactElement {
+  const navigation = useAppNavigation();
+  const { target, firstDrive, driveCount } = action;
+  return (
+    <Card variant="warning">
+      <ListRow
+        leading={<IconTile icon="repeat" tone="warning" />}
+        title={getSourceTitle(useRows(), firstDrive.event)}
+        subtitle={`First drive: ${formatDriveSchedule(firstDrive, useToday(), useLocale())}`}
+      >
+        <Text variant="captionStrong" color="warning">
+          {firstDrive.isMine ? 'Do your turns work for you?' : `Did ${firstDrive.driverName} say yes?`}
+        </Text>
+      </ListRow>
+      <ButtonRow>
+        <ConfirmDrivesButton target={target} driveCount={driveCount} />
+        <Button label="See dates" variant="outline" onPress={() => navigation.navigate('RotationDrives', target)} />
+      </ButtonRow>
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { listDrivesByIds } from '../../domain/rotations';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { usePagedItems } from '../../hooks/use-paged-items';
+import { useRows } from '../../hooks/use-rows';
+import { ShowMoreButton } from '../hub/show-more-button';
+import { Note, RowGroup, SectionHeader } from '../shared';
+import { RotationDriveRow } from './rotation-drive-row';
+
+const PAGE_SIZE = 10;
+
+export function PlanOpenDrives({ driveSlotIds }: { driveSlotIds: string[] }): ReactElement | null {
+  const drives = usePagedItems(listDrivesByIds(useRows(), driveSlotIds, useCurrentUser().id), PAGE_SIZE);
+  if (driveSlotIds.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Still needs a driver" />
+      <Note text="Everyone you chose ruled these out or is already driving then." />
+      <RowGroup>
+        {drives.visibleItems.map((drive) => (
+          <RotationDriveRow key={drive.slot.id} drive={drive} />
+        ))}
+      </RowGroup>
+      <ShowMoreButton items={drives} pluralNoun="open drives" />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { format } from 'date-fns';
+import type { ReactElement, ReactNode } from 'react';
+
+import { DIRECTION_LABELS, formatArrivalTime } from '../../domain/drive-text';
+import type { Drive } from '../../domain/drives';
+import { joinDetails } from '../../domain/text';
+import { useLocale } from '../../hooks/use-locale';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { DateTile, ListRow } from '../shared';
+
+/** A series' drives share one title, so only a feed's rows show it. */
+export function RotationDriveRow({ drive, action }: { drive: Drive; action?: ReactNode }): ReactElement {
+  const navigation = useAppNavigation();
+  const { event, slot, arriveAt } = drive;
+  return (
+    <ListRow
+      leading={<DateTile date={arriveAt} caption="month" />}
+      title={`${format(arriveAt, 'EEE')} ${DIRECTION_LABELS[slot.direction].toLowerCase()}`}
+      subtitle={joinDetails(formatArrivalTime(drive, useLocale()), event.feedId && event.title)}
+      action={action}
+      onPress={() => navigation.push('EventDetail', { eventId: event.id })}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { format, setISODay } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
+
+import type { Direction, RotationDriver } from '../services/api/types';
+import { DIRECTION_LABELS } from './drive-text';
+import { listKidsByIds, listMembers, listStandInDrivers } from './people';
+import type { RowView } from './row-view';
+import { joinDetails } from './text';
+
+export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+/** A member or a stand-in. `id` is the member's user id, or the stand-in's id. */
+export interface CircleDriver {
+  id: string;
+  name: string;
+  isStandIn: boolean;
+}
+
+/** Returns the user, then the other members, then the stand-ins. */
+export function listCircleDrivers(rows: RowView, circleId: string, userId: string): CircleDriver[] {
+  const members = listMembers(rows, circleId).sort(
+    (first, second) => Number(second.userId === userId) - Number(first.userId === userId),
+  );
+  return [
+    ...members.map((member) => ({ id: member.userId, name: member.displayName, isStandIn: false })),
+    ...listStandInDrivers(rows, circleId).map(({ id, name }) => ({ id, name, isStandIn: true })),
+  ];
+}
+
+/** Returns one guardian for each family among `kidIds`, so that a family with two accounts does not drive double. */
+export function listDefaultDrivers(rows: RowView, kidIds: string[], userId: string): RotationDriver[] {
+  const driverIds: string[] = [];
+  for (const { guardianUserIds } of listKidsByIds(rows, kidIds)) {
+    if (guardianUserIds.some((id) => driverIds.includes(id))) continue;
+    driverIds.push(...(guardianUserIds.includes(userId) ? [userId] : guardianUserIds.slice(0, 1)));
+  }
+  return driverIds.length > 0 ? driverIds.map((id) => ({ userId: id })) : [{ userId }];
+}
+
+export function getRotationDriverId(driver: RotationDriver): string | undefined {
+  return driver.userId ?? driver.standInDriverId;
+}
+
+export function buildRotationDriver({ id, isStandIn }: CircleDriver): RotationDriver {
+  return isStandIn ? { standInDriverId: id } : { userId: id };
+}
+
+/** Returns undefined for a driver who does both directions. */
+export function getOnlyDirection({ directions }: RotationDriver): Direction | undefined {
+  return directions?.length === 1 ? directions[0] : undefined;
+}
+
+/** "Any day" or "Mon, Wed · Pick-ups only". */
+export function formatAvailability(driver: RotationDriver): string {
+  const weekdays = [...(driver.weekdays ?? ALL_WEEKDAYS)].sort();
+  const dayNames = weekdays.map((weekday) => format(setISODay(new Date(), weekday), 'EEE')).join(', ');
+  const direction = getOnlyDirection(driver);
+  return joinDetails(weekdays.length === daysInWeek ? 'Any day' : dayNames, direction && `${DIRECTION_LABELS[direction]}s only`);
+}

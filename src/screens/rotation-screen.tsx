@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { DrivingTally } from '../components/rotations/driving-tally';
+import { RotationPlanner } from '../components/rotations/rotation-planner';
+import { SourceHeading } from '../components/rotations/source-heading';
+import { Note, StackScreen } from '../components/shared';
+import { canManageRotation, findRotation, listSourceEvents } from '../domain/rotations';
+import { useCurrentUser } from '../hooks/use-current-user';
+import { useRowSelector } from '../hooks/use-row-selector';
+import { useRows } from '../hooks/use-rows';
+import type { ScreenProps } from '../navigation/routes';
+
+export function RotationScreen({ route: { params } }: ScreenProps<'Rotation'>): ReactElement {
+  const rows = useRows();
+  const userId = useCurrentUser().id;
+  const events = useRowSelector((view) => listSourceEvents(view, params.source));
+  const rotation = findRotation(rows, params.source);
+  const lastEvent = events.at(-1);
+  const heading = lastEvent && <SourceHeading lastEvent={lastEvent} />;
+
+  if (rotation && !canManageRotation(rows, rotation, events, userId)) {
+    return (
+      <StackScreen title="Share the driving" isRefreshable>
+        {heading}
+        <DrivingTally circleId={params.circleId} events={events} />
+        <Note icon="lock-closed-outline" text="Only the riders’ parents, the organizer and whoever started this rotation can change it." />
+      </StackScreen>
+    );
+  }
+  return (
+    <RotationPlanner params={params} events={events} rotation={rotation}>
+      {heading}
+    </RotationPlanner>
+  );
+}
