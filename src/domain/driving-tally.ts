@@ -20,7 +20,13 @@ export function getTallyTotal({ doneCount, plannedCount }: DriverTally): number 
 }
 
 /** A drive is done once it has ended. Cancelled events do not count. */
-export function buildDrivingTally(rows: RowView, circleId: string, events: Event[], userId: string, now: Date): DrivingTally {
+export function buildDrivingTally(
+  rows: RowView,
+  circleId: string,
+  events: Event[],
+  userId: string,
+  now: Date,
+): DrivingTally {
   const drives = events
     .filter((event) => event.circleId === circleId && !event.cancelled)
     .flatMap((event) => listEventDrives(rows, event, userId));

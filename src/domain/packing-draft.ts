@@ -14,7 +14,8 @@ export interface DraftEdits {
   removedKeys: string[];
 }
 
-export type DraftAction = { type: 'add' | 'rename'; key: string; text: string } | { type: 'remove'; item: DraftItem };
+export type DraftAction =
+  { type: 'add' | 'rename'; key: string; text: string } | { type: 'remove'; item: DraftItem };
 
 export const NO_EDITS: DraftEdits = { addedItems: [], renamedTexts: new Map(), removedKeys: [] };
 

@@ -18,7 +18,10 @@ export const packingFormSchema = z.object({
 export type PackingFormValues = z.infer<typeof packingFormSchema>;
 
 /** An event without a sport gets the one that its title names. */
-export function buildPackingFormValues(event: Event | undefined, template: PackingList | undefined): PackingFormValues {
+export function buildPackingFormValues(
+  event: Event | undefined,
+  template: PackingList | undefined,
+): PackingFormValues {
   return {
     title: event?.title ?? template?.title ?? '',
     sport: event?.sport ?? findActivity(event?.title ?? '')?.name ?? '',

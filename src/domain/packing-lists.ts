@@ -15,7 +15,9 @@ interface PackingProgress {
 }
 
 export function listPackingItems(rows: RowView, listId: string): PackingItem[] {
-  return rows.listRowsBy('packingItems', 'listId', listId).sort((first, second) => first.position - second.position);
+  return rows
+    .listRowsBy('packingItems', 'listId', listId)
+    .sort((first, second) => first.position - second.position);
 }
 
 export function getPackingProgress(rows: RowView, listId: string): PackingProgress {
@@ -35,7 +37,9 @@ function compareNewestFirst(first: PackingList, second: PackingList): number {
 export function listPackingLists(rows: RowView, now: Date): PackingList[] {
   function getDueTime(list: PackingList): number {
     const event = rows.getRow('events', list.eventId);
-    return event && !event.cancelled && new Date(event.end) > now ? Date.parse(event.start) : Number.MAX_SAFE_INTEGER;
+    return event && !event.cancelled && new Date(event.end) > now
+      ? Date.parse(event.start)
+      : Number.MAX_SAFE_INTEGER;
   }
   return rows
     .listRows('packingLists')

@@ -55,5 +55,8 @@ export function formatAvailability(driver: RotationDriver): string {
   const weekdays = [...(driver.weekdays ?? ALL_WEEKDAYS)].sort();
   const dayNames = weekdays.map((weekday) => format(setISODay(new Date(), weekday), 'EEE')).join(', ');
   const direction = getOnlyDirection(driver);
-  return joinDetails(weekdays.length === daysInWeek ? 'Any day' : dayNames, direction && `${DIRECTION_LABELS[direction]}s only`);
+  return joinDetails(
+    weekdays.length === daysInWeek ? 'Any day' : dayNames,
+    direction && `${DIRECTION_LABELS[direction]}s only`,
+  );
 }

@@ -32,7 +32,9 @@ export function listSourceEvents(rows: RowView, source: RotationSource): Event[]
     'feedId' in source
       ? rows.listRowsBy('events', 'feedId', source.feedId)
       : rows.listRowsBy('events', 'seriesId', source.seriesId);
-  return events.filter((event) => !event.cancelled).sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
+  return events
+    .filter((event) => !event.cancelled)
+    .sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
 }
 
 /** Returns the name of the event's feed, or else its own title. */
@@ -44,7 +46,12 @@ export function listEventKidIds(events: Event[]): string[] {
   return [...new Set(events.flatMap((event) => event.kidIds))];
 }
 
-export function canManageRotation(rows: RowView, rotation: Rotation, events: Event[], userId: string): boolean {
+export function canManageRotation(
+  rows: RowView,
+  rotation: Rotation,
+  events: Event[],
+  userId: string,
+): boolean {
   return (
     rotation.createdByUserId === userId ||
     isGuardianOfAny(rows, listEventKidIds(events), userId) ||
@@ -87,8 +94,14 @@ export function listDrivesToConfirm(
   now: Date,
 ): Drive[] {
   const slots = standInDriverId
-    ? rows.listRowsBy('driveSlots', 'rotationId', rotationId).filter((slot) => slot.standInDriverId === standInDriverId)
+    ? rows
+        .listRowsBy('driveSlots', 'rotationId', rotationId)
+        .filter((slot) => slot.standInDriverId === standInDriverId)
     : rows.listUnconfirmedDriveSlots(userId).filter((slot) => slot.rotationId === rotationId);
-  const slotIds = slots.filter((slot) => isAwaitingRotationAnswer(rows, slot, userId, now)).map(({ id }) => id);
-  return listDrivesByIds(rows, slotIds, userId).filter(({ event }) => isTimedEvent(event) && !event.cancelled);
+  const slotIds = slots
+    .filter((slot) => isAwaitingRotationAnswer(rows, slot, userId, now))
+    .map(({ id }) => id);
+  return listDrivesByIds(rows, slotIds, userId).filter(
+    ({ event }) => isTimedEvent(event) && !event.cancelled,
+  );
 }

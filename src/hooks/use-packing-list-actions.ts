@@ -38,12 +38,17 @@ export function usePackingListActions(list: PackingList): PackingListActions {
       mutate('updatePackingItem', { itemId, input: { text } });
     },
     removeItem({ id, text }) {
-      void confirm({ title: `Remove ${text}?`, confirmLabel: 'Remove' }, () => mutate('deletePackingItem', { itemId: id }));
+      void confirm({ title: `Remove ${text}?`, confirmLabel: 'Remove' }, () =>
+        mutate('deletePackingItem', { itemId: id }),
+      );
     },
     moveItem(fromIndex, toIndex) {
       const itemIds = listPackingItems(getRows(), listId).map(({ id }) => id);
       if (toIndex < 0 || toIndex >= itemIds.length) return;
-      mutate('updatePackingList', { listId, input: { itemIds: listReorderedIds(itemIds, fromIndex, toIndex) } });
+      mutate('updatePackingList', {
+        listId,
+        input: { itemIds: listReorderedIds(itemIds, fromIndex, toIndex) },
+      });
       haptics.playFeedback('selection');
       AccessibilityInfo.announceForAccessibility(`Moved to ${toIndex + 1} of ${itemIds.length}`);
     },
@@ -51,18 +56,28 @@ export function usePackingListActions(list: PackingList): PackingListActions {
       mutate('updatePackingList', { listId, input: { title } });
     },
     uncheckItems() {
-      void confirm({ title: 'Uncheck every item?', confirmLabel: 'Uncheck all' }, () => mutate('uncheckPackingList', { listId }));
+      void confirm({ title: 'Uncheck every item?', confirmLabel: 'Uncheck all' }, () =>
+        mutate('uncheckPackingList', { listId }),
+      );
     },
     deleteList() {
-      void confirm({ title: `Delete ${list.title}?`, message: 'This can’t be undone.', confirmLabel: 'Delete' }, () => {
-        navigation.goBack();
-        mutate('deletePackingList', { listId });
-      });
+      void confirm(
+        { title: `Delete ${list.title}?`, message: 'This can’t be undone.', confirmLabel: 'Delete' },
+        () => {
+          navigation.goBack();
+          mutate('deletePackingList', { listId });
+        },
+      );
     },
     saveTemplate(title) {
       // Reasons describe one day's conditions, so a template has none.
-      const items = listPackingItems(getRows(), listId).map(({ text }) => ({ id: idGenerator.generateId(), text }));
-      mutate('createPackingList', { input: { id: idGenerator.generateId(), title, isTemplate: true, items } });
+      const items = listPackingItems(getRows(), listId).map(({ text }) => ({
+        id: idGenerator.generateId(),
+        text,
+      }));
+      mutate('createPackingList', {
+        input: { id: idGenerator.generateId(), title, isTemplate: true, items },
+      });
       showToast('Saved to your templates.');
     },
     textMissingItems() {

@@ -40,7 +40,10 @@ interface PackingWizard {
   submitForm: () => void;
 }
 
-export function usePackingWizard({ eventId, templateId }: RootStackParamList['PackingWizard']): PackingWizard {
+export function usePackingWizard({
+  eventId,
+  templateId,
+}: RootStackParamList['PackingWizard']): PackingWizard {
   const navigation = useAppNavigation();
   const mutate = useMutate();
   const rows = useRows();
@@ -62,7 +65,10 @@ export function usePackingWizard({ eventId, templateId }: RootStackParamList['Pa
   const { allowLeaving } = useUnsavedChangesGuard(isEdited);
 
   const templateTexts = template && listPackingItems(rows, template.id).map(({ text }) => text);
-  const items = listDraftItems(listSuggestedItems({ sport, setting, event, forecast, templateTexts }, locale), edits);
+  const items = listDraftItems(
+    listSuggestedItems({ sport, setting, event, forecast, templateTexts }, locale),
+    edits,
+  );
 
   function buildPrompt(target: DraftItem | 'newItem'): TextPromptProps {
     const item = target === 'newItem' ? undefined : target;
@@ -71,7 +77,8 @@ export function usePackingWizard({ eventId, templateId }: RootStackParamList['Pa
       initialText: item?.text,
       schema: createItemTextSchema(items.filter(({ key }) => key !== item?.key)),
       isScreenGuarded: isEdited,
-      onSubmit: (text) => dispatchEdit({ type: item ? 'rename' : 'add', key: item?.key ?? idGenerator.generateId(), text }),
+      onSubmit: (text) =>
+        dispatchEdit({ type: item ? 'rename' : 'add', key: item?.key ?? idGenerator.generateId(), text }),
       onClose: () => setPromptTarget(undefined),
     };
   }
@@ -80,7 +87,13 @@ export function usePackingWizard({ eventId, templateId }: RootStackParamList['Pa
     const id = idGenerator.generateId();
     const itemInputs = items.map(({ text, reason }) => ({ id: idGenerator.generateId(), text, reason }));
     mutate('createPackingList', {
-      input: { id, title, items: itemInputs, ...(event && { eventId: event.id }), ...(forecast && { forecast }) },
+      input: {
+        id,
+        title,
+        items: itemInputs,
+        ...(event && { eventId: event.id }),
+        ...(forecast && { forecast }),
+      },
     });
     allowLeaving();
     navigation.replace('PackingList', { listId: id });
@@ -88,7 +101,8 @@ export function usePackingWizard({ eventId, templateId }: RootStackParamList['Pa
 
   function submitValues({ title }: PackingFormValues): void {
     const excessCount = items.length - MAX_ITEM_COUNT;
-    if (excessCount > 0) showToast(`A list holds up to ${MAX_ITEM_COUNT} items. Remove ${excessCount}.`, 'error');
+    if (excessCount > 0)
+      showToast(`A list holds up to ${MAX_ITEM_COUNT} items. Remove ${excessCount}.`, 'error');
     else saveList(title);
   }
 

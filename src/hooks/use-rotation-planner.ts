@@ -56,7 +56,9 @@ export function useRotationPlanner(
   const creation = useOnlineAction(createRotation);
   const rebalance = useOnlineAction(rebalanceRotation);
   const [newRotationId] = useState(() => adapters.idGenerator.generateId());
-  const [initialDrivers] = useState(() => rotation?.drivers ?? listDefaultDrivers(getRows(), listEventKidIds(events), userId));
+  const [initialDrivers] = useState(
+    () => rotation?.drivers ?? listDefaultDrivers(getRows(), listEventKidIds(events), userId),
+  );
   const [drivers, setDrivers] = useState(initialDrivers);
   const [fromDate, setFromDate] = useState(from && new Date(from) > now ? new Date(from) : now);
   const { allowLeaving } = useUnsavedChangesGuard(!isEqualJson(drivers, initialDrivers));

@@ -20,7 +20,9 @@ export function DrivingTallyScreen({ route }: ScreenProps<'DrivingTally'>): Reac
   const [period, setPeriod] = useState<Period>('allTime');
   const circle = useRowSelector((rows) => rows.getRow('circles', circleId));
   const events = useRowSelector((rows) =>
-    period === 'month' ? rows.listEventsInRange(startOfMonth(today), endOfMonth(today)) : rows.listRowsBy('events', 'circleId', circleId),
+    period === 'month'
+      ? rows.listEventsInRange(startOfMonth(today), endOfMonth(today))
+      : rows.listRowsBy('events', 'circleId', circleId),
   );
   if (!circle) return <MissingItemScreen itemId={circleId} itemName="circle" />;
   return (

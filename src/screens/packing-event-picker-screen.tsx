@@ -1,13 +1,25 @@
 import type { ReactElement } from 'react';
 
 import { PackingEventRow } from '../components/packing/packing-event-row';
-import { GroupedRow, IconTile, ListRow, Note, PageHeading, RowGroup, SectionHeader, StackListScreen } from '../components/shared';
+import {
+  GroupedRow,
+  IconTile,
+  ListRow,
+  Note,
+  PageHeading,
+  RowGroup,
+  SectionHeader,
+  StackListScreen,
+} from '../components/shared';
 import { findEventList, PACKABLE_DAY_COUNT } from '../domain/packing-lists';
 import { usePackableEvents } from '../hooks/use-packable-events';
 import { useRows } from '../hooks/use-rows';
 import type { ScreenProps } from '../navigation/routes';
 
-export function PackingEventPickerScreen({ route, navigation }: ScreenProps<'PackingEventPicker'>): ReactElement {
+export function PackingEventPickerScreen({
+  route,
+  navigation,
+}: ScreenProps<'PackingEventPicker'>): ReactElement {
   const { templateId } = route.params;
   const rows = useRows();
   const events = usePackableEvents();
@@ -20,14 +32,30 @@ export function PackingEventPickerScreen({ route, navigation }: ScreenProps<'Pac
       keyExtractor={({ id }) => id}
       renderItem={({ item: event, index }) => (
         <GroupedRow index={index} rowCount={events.length}>
-          <PackingEventRow event={event} note={findEventList(rows, event.id) && 'Has a list'} onPress={() => openWizard(event.id)} />
+          <PackingEventRow
+            event={event}
+            note={findEventList(rows, event.id) && 'Has a list'}
+            onPress={() => openWizard(event.id)}
+          />
         </GroupedRow>
       )}
-      emptyState={<Note icon="calendar-outline" text={`Your family has no events in the next ${PACKABLE_DAY_COUNT} days.`} />}
+      emptyState={
+        <Note
+          icon="calendar-outline"
+          text={`Your family has no events in the next ${PACKABLE_DAY_COUNT} days.`}
+        />
+      }
     >
-      <PageHeading title="What’s it for?" subtitle="An event fills in the sport, the place and the weather." />
+      <PageHeading
+        title="What’s it for?"
+        subtitle="An event fills in the sport, the place and the weather."
+      />
       <RowGroup>
-        <ListRow leading={<IconTile icon="bag-outline" />} title="Start without an event" onPress={() => openWizard()} />
+        <ListRow
+          leading={<IconTile icon="bag-outline" />}
+          title="Start without an event"
+          onPress={() => openWizard()}
+        />
       </RowGroup>
       <SectionHeader title="Coming up" />
     </StackListScreen>

@@ -9,7 +9,15 @@ import { ListPrompt } from '../components/packing/list-prompt';
 import { PackingHeading } from '../components/packing/packing-heading';
 import { ProgressCard } from '../components/packing/progress-card';
 import type { PromptPurpose } from '../components/packing/text-prompt';
-import { EmptyState, GroupedRow, ItemPendingPill, MissingItemScreen, Note, RejectionList, StackListScreen } from '../components/shared';
+import {
+  EmptyState,
+  GroupedRow,
+  ItemPendingPill,
+  MissingItemScreen,
+  Note,
+  RejectionList,
+  StackListScreen,
+} from '../components/shared';
 import { listPackingItems } from '../domain/packing-lists';
 import { useForecast } from '../hooks/use-forecast';
 import { usePackingListActions } from '../hooks/use-packing-list-actions';
@@ -44,7 +52,14 @@ function PackingListContent({ list }: { list: PackingList }): ReactElement {
 
   function renderFooter(): ReactElement {
     if (prompt) {
-      return <ListPrompt list={list} purpose={prompt} selectedItemId={selectedItemId} onClose={() => setPrompt(undefined)} />;
+      return (
+        <ListPrompt
+          list={list}
+          purpose={prompt}
+          selectedItemId={selectedItemId}
+          onClose={() => setPrompt(undefined)}
+        />
+      );
     }
     if (!editing) return <ListMainActions list={list} onSaveTemplate={() => setPrompt('saveTemplate')} />;
     return (
@@ -61,7 +76,14 @@ function PackingListContent({ list }: { list: PackingList }): ReactElement {
   return (
     <StackListScreen
       title={list.isTemplate ? 'Template' : 'Packing list'}
-      action={<ListMenu list={list} onAddItem={startAdding} onEditItems={startEditing} onRename={() => setPrompt('renameList')} />}
+      action={
+        <ListMenu
+          list={list}
+          onAddItem={startAdding}
+          onEditItems={startEditing}
+          onRename={() => setPrompt('renameList')}
+        />
+      }
       footer={renderFooter()}
       isRefreshable
       data={itemIds}
@@ -72,7 +94,9 @@ function PackingListContent({ list }: { list: PackingList }): ReactElement {
           <RejectionList itemId={itemId} />
         </GroupedRow>
       )}
-      emptyState={<EmptyState icon="bag-outline" title="Nothing here yet" message="Add what goes in the bag." />}
+      emptyState={
+        <EmptyState icon="bag-outline" title="Nothing here yet" message="Add what goes in the bag." />
+      }
       ListFooterComponent={
         <ItemsFooter
           hasForecast={forecast !== undefined}
@@ -84,7 +108,10 @@ function PackingListContent({ list }: { list: PackingList }): ReactElement {
       <PackingHeading title={list.title} event={event} trailing={<ItemPendingPill itemId={list.id} />} />
       <RejectionList itemId={list.id} />
       {list.isTemplate ? (
-        <Note icon="bookmark-outline" text="New lists start with these items, plus that day’s weather items." />
+        <Note
+          icon="bookmark-outline"
+          text="New lists start with these items, plus that day’s weather items."
+        />
       ) : (
         <ProgressCard
           listId={list.id}

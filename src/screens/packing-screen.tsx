@@ -2,7 +2,14 @@ import { useState, type ReactElement } from 'react';
 
 import { ListSummaryRow, TemplateSummaryRow } from '../components/packing/list-summary-row';
 import { NextEventCard } from '../components/packing/next-event-card';
-import { Button, EmptyState, GroupedRow, IconButton, SegmentedControl, TabListScreen } from '../components/shared';
+import {
+  Button,
+  EmptyState,
+  GroupedRow,
+  IconButton,
+  SegmentedControl,
+  TabListScreen,
+} from '../components/shared';
 import { listPackingLists } from '../domain/packing-lists';
 import { useNow } from '../hooks/use-now';
 import { useRowSelector } from '../hooks/use-row-selector';
@@ -31,7 +38,9 @@ export function PackingScreen(): ReactElement {
   const now = useNow();
   const [section, setSection] = useState<keyof typeof EMPTY_STATES>('lists');
   const showsTemplates = section === 'templates';
-  const lists = useRowSelector((rows) => listPackingLists(rows, now).filter(({ isTemplate }) => isTemplate === showsTemplates));
+  const lists = useRowSelector((rows) =>
+    listPackingLists(rows, now).filter(({ isTemplate }) => isTemplate === showsTemplates),
+  );
   const startList = (): void => navigation.navigate('PackingEventPicker', {});
   return (
     <TabListScreen

@@ -17,7 +17,13 @@ export function PackingWizardScreen({ route }: ScreenProps<'PackingWizard'>): Re
   return (
     <StackListScreen
       title="New packing list"
-      footer={prompt ? <TextPrompt {...prompt} /> : <Button label="Save list" size="large" onPress={wizard.submitForm} />}
+      footer={
+        prompt ? (
+          <TextPrompt {...prompt} />
+        ) : (
+          <Button label="Save list" size="large" onPress={wizard.submitForm} />
+        )
+      }
       data={items}
       keyExtractor={({ key }) => key}
       renderItem={({ item, index }) => (
@@ -25,7 +31,9 @@ export function PackingWizardScreen({ route }: ScreenProps<'PackingWizard'>): Re
           <DraftItemRow item={item} onRename={wizard.startRenaming} onRemove={wizard.removeItem} />
         </GroupedRow>
       )}
-      ListFooterComponent={<ItemsFooter hasForecast={forecastState.status === 'ready'} onAddItem={wizard.startAdding} />}
+      ListFooterComponent={
+        <ItemsFooter hasForecast={forecastState.status === 'ready'} onAddItem={wizard.startAdding} />
+      }
     >
       <ForecastCard state={forecastState}>
         {event && (

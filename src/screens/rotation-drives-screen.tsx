@@ -2,14 +2,24 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDrivesButton } from '../components/rotations/confirm-drives-button';
 import { UnconfirmedDriveRow } from '../components/rotations/unconfirmed-drive-row';
-import { Button, EmptyState, GroupedRow, PageHeading, RejectionList, StackListScreen } from '../components/shared';
+import {
+  Button,
+  EmptyState,
+  GroupedRow,
+  PageHeading,
+  RejectionList,
+  StackListScreen,
+} from '../components/shared';
 import { getSourceTitle, listDrivesToConfirm } from '../domain/rotations';
 import { useCurrentUser } from '../hooks/use-current-user';
 import { useNow } from '../hooks/use-now';
 import { useRows } from '../hooks/use-rows';
 import type { ScreenProps } from '../navigation/routes';
 
-export function RotationDrivesScreen({ route: { params }, navigation }: ScreenProps<'RotationDrives'>): ReactElement {
+export function RotationDrivesScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'RotationDrives'>): ReactElement {
   const rows = useRows();
   const drives = listDrivesToConfirm(rows, params, useCurrentUser().id, useNow());
   const standIn = rows.getRow('standInDrivers', params.standInDriverId);
@@ -27,13 +37,20 @@ export function RotationDrivesScreen({ route: { params }, navigation }: ScreenPr
         </GroupedRow>
       )}
       emptyState={
-        <EmptyState icon="checkmark-done" title="All answered" message="No drive here is waiting for an answer.">
+        <EmptyState
+          icon="checkmark-done"
+          title="All answered"
+          message="No drive here is waiting for an answer."
+        >
           <Button label="Done" size="large" onPress={navigation.goBack} />
         </EmptyState>
       }
     >
       {firstDrive && (
-        <PageHeading title={getSourceTitle(rows, firstDrive.event)} subtitle="Turn down any that don’t work, then confirm the rest." />
+        <PageHeading
+          title={getSourceTitle(rows, firstDrive.event)}
+          subtitle="Turn down any that don’t work, then confirm the rest."
+        />
       )}
       <RejectionList itemId={params.rotationId} />
     </StackListScreen>

@@ -23,7 +23,10 @@ export function RotationScreen({ route: { params } }: ScreenProps<'Rotation'>): 
       <StackScreen title="Share the driving" isRefreshable>
         {heading}
         <DrivingTally circleId={params.circleId} events={events} />
-        <Note icon="lock-closed-outline" text="Only the riders’ parents, the organizer and whoever started this rotation can change it." />
+        <Note
+          icon="lock-closed-outline"
+          text="Only the riders’ parents, the organizer and whoever started this rotation can change it."
+        />
       </StackScreen>
     );
   }

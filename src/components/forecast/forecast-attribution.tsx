@@ -18,7 +18,10 @@ export function ForecastAttribution(): ReactElement {
   return (
     <Pressable role="link" onPress={openSource} style={styles.link}>
       <Text variant="caption" color="textSecondary" align="center">
-        Weather data by <Text variant="caption" color="primary">Open-Meteo.com</Text>
+        Weather data by{' '}
+        <Text variant="caption" color="primary">
+          Open-Meteo.com
+        </Text>
       </Text>
     </Pressable>
   );

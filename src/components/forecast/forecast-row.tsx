@@ -15,7 +15,13 @@ const SUMMARY_ICONS: { pattern: RegExp; icon: IconName }[] = [
   { pattern: /clear/i, icon: 'sunny-outline' },
 ];
 
-export function ForecastRow({ forecast, trailing }: { forecast: Forecast; trailing?: ReactNode }): ReactElement {
+export function ForecastRow({
+  forecast,
+  trailing,
+}: {
+  forecast: Forecast;
+  trailing?: ReactNode;
+}): ReactElement {
   const locale = useLocale();
   const { summary, highC, lowC } = forecast;
   const icon = SUMMARY_ICONS.find(({ pattern }) => pattern.test(summary))?.icon ?? 'partly-sunny-outline';

@@ -26,7 +26,11 @@ export function RotationDrivesCard({ action }: { action: HubActionOf<'rotationDr
       </ListRow>
       <ButtonRow>
         <ConfirmDrivesButton target={target} driveCount={driveCount} />
-        <Button label="See dates" variant="outline" onPress={() => navigation.navigate('RotationDrives', target)} />
+        <Button
+          label="See dates"
+          variant="outline"
+          onPress={() => navigation.navigate('RotationDrives', target)}
+        />
       </ButtonRow>
     </Card>
   );

@@ -57,7 +57,12 @@ interface SelectableItemRowProps {
   onMove: (offset: -1 | 1) => void;
 }
 
-export function SelectableItemRow({ itemId, isSelected, onSelect, onMove }: SelectableItemRowProps): ReactElement | null {
+export function SelectableItemRow({
+  itemId,
+  isSelected,
+  onSelect,
+  onMove,
+}: SelectableItemRowProps): ReactElement | null {
   const styles = useStyles();
   const item = useRowSelector((rows) => rows.getRow('packingItems', itemId));
   if (!item) return null;
@@ -71,7 +76,11 @@ export function SelectableItemRow({ itemId, isSelected, onSelect, onMove }: Sele
       onPress={onSelect}
       style={[styles.row, styles.selectableRow, isSelected && styles.selectedRow]}
     >
-      <Icon name={isSelected ? 'radio-button-on' : 'radio-button-off'} size={26} color={isSelected ? 'primary' : 'inputBorder'} />
+      <Icon
+        name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+        size={26}
+        color={isSelected ? 'primary' : 'inputBorder'}
+      />
       <Text style={styles.fill}>{item.text}</Text>
       <ItemPendingPill itemId={itemId} />
     </Pressable>
@@ -97,7 +106,12 @@ export function DraftItemRow({ item, onRename, onRemove }: DraftItemRowProps): R
         <Text style={styles.fill}>{item.text}</Text>
         <ItemReason reason={item.reason} />
       </Pressable>
-      <IconButton icon="remove-circle-outline" variant="plain" label={`Remove ${item.text}`} onPress={() => onRemove(item)} />
+      <IconButton
+        icon="remove-circle-outline"
+        variant="plain"
+        label={`Remove ${item.text}`}
+        onPress={() => onRemove(item)}
+      />
     </Row>
   );
 }

@@ -17,7 +17,9 @@ export function ItemsFooter({ hasForecast, onAddItem, onEditItems }: ItemsFooter
     <View style={useStyles().footer}>
       <ButtonRow>
         <Button label="Add an item" icon="add" variant="tonal" onPress={onAddItem} />
-        {onEditItems && <Button label="Edit items" icon="swap-vertical" variant="outline" onPress={onEditItems} />}
+        {onEditItems && (
+          <Button label="Edit items" icon="swap-vertical" variant="outline" onPress={onEditItems} />
+        )}
       </ButtonRow>
       {hasForecast && <ForecastAttribution />}
     </View>

@@ -15,13 +15,22 @@ export function ListMainActions({ list, onSaveTemplate }: ListMainActionsProps):
   const { textMissingItems } = usePackingListActions(list);
   if (list.isTemplate) {
     return (
-      <Button label="Start a list from this" size="large" onPress={() => navigation.replace('PackingEventPicker', { templateId: list.id })} />
+      <Button
+        label="Start a list from this"
+        size="large"
+        onPress={() => navigation.replace('PackingEventPicker', { templateId: list.id })}
+      />
     );
   }
   return (
     <Row gap="sm">
       <Column flex={1}>
-        <Button label="Text missing items" icon="chatbubble-outline" size="large" onPress={textMissingItems} />
+        <Button
+          label="Text missing items"
+          icon="chatbubble-outline"
+          size="large"
+          onPress={textMissingItems}
+        />
       </Column>
       <IconButton icon="bookmark-outline" label="Save as template" onPress={onSaveTemplate} />
     </Row>

@@ -30,8 +30,22 @@ export function ListPrompt({ list, selectedItemId, ...promptProps }: ListPromptP
         />
       );
     case 'renameList':
-      return <TextPrompt {...promptProps} initialText={list.title} schema={listTitleSchema} onSubmit={renameList} />;
+      return (
+        <TextPrompt
+          {...promptProps}
+          initialText={list.title}
+          schema={listTitleSchema}
+          onSubmit={renameList}
+        />
+      );
     case 'saveTemplate':
-      return <TextPrompt {...promptProps} initialText={list.title} schema={listTitleSchema} onSubmit={saveTemplate} />;
+      return (
+        <TextPrompt
+          {...promptProps}
+          initialText={list.title}
+          schema={listTitleSchema}
+          onSubmit={saveTemplate}
+        />
+      );
   }
 }

@@ -8,7 +8,16 @@ import { useRowSelector } from '../../hooks/use-row-selector';
 import { useToday } from '../../hooks/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { PackingList } from '../../services/api/types';
-import { Button, Column, DateTile, IconTile, ItemPendingPill, ListRow, ProgressBar, StatusPill } from '../shared';
+import {
+  Button,
+  Column,
+  DateTile,
+  IconTile,
+  ItemPendingPill,
+  ListRow,
+  ProgressBar,
+  StatusPill,
+} from '../shared';
 import { useStyles } from './list-summary-row.styles';
 
 export function ListSummaryRow({ list }: { list: PackingList }): ReactElement {

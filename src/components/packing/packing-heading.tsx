@@ -23,7 +23,10 @@ export function PackingHeading({ title, event, trailing }: PackingHeadingProps):
   return (
     <PageHeading
       title={title}
-      subtitle={event && joinDetails(formatEventStart(event, today, locale), event.sport, SETTING_LABELS[event.setting])}
+      subtitle={
+        event &&
+        joinDetails(formatEventStart(event, today, locale), event.sport, SETTING_LABELS[event.setting])
+      }
       leading={<KidAvatarStack kids={kids} size={kids.length === 1 ? 'large' : 'small'} />}
       trailing={trailing}
     />

@@ -26,7 +26,14 @@ export interface TextPromptProps {
   onClose: () => void;
 }
 
-function PromptForm({ purpose, initialText = '', schema, isScreenGuarded, onSubmit, onClose }: TextPromptProps): ReactElement {
+function PromptForm({
+  purpose,
+  initialText = '',
+  schema,
+  isScreenGuarded,
+  onSubmit,
+  onClose,
+}: TextPromptProps): ReactElement {
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: initialText },
@@ -54,7 +61,11 @@ function PromptForm({ purpose, initialText = '', schema, isScreenGuarded, onSubm
         onSubmitEditing={() => submitForm()}
       />
       <ButtonRow>
-        <Button label={addedText && !formState.isDirty ? 'Done' : 'Cancel'} variant="outline" onPress={onClose} />
+        <Button
+          label={addedText && !formState.isDirty ? 'Done' : 'Cancel'}
+          variant="outline"
+          onPress={onClose}
+        />
         <Button label={LABELS[purpose].submit} isDisabled={formState.isSubmitting} onPress={submitForm} />
       </ButtonRow>
     </>

@@ -20,12 +20,24 @@ export function WizardFields({ control, template }: WizardFieldsProps): ReactEle
   const settingField = <SettingField value={setting.value} onChange={setting.onChange} />;
   return (
     <>
-      <FormTextField control={control} name="title" label="List name" placeholder="Tournament bag" returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="title"
+        label="List name"
+        placeholder="Tournament bag"
+        returnKeyType="done"
+      />
       {template ? (
         settingField
       ) : (
         <FieldPair>
-          <FormTextField control={control} name="sport" label="Sport or activity" placeholder="Swim, piano…" returnKeyType="done" />
+          <FormTextField
+            control={control}
+            name="sport"
+            label="Sport or activity"
+            placeholder="Swim, piano…"
+            returnKeyType="done"
+          />
           {settingField}
         </FieldPair>
       )}

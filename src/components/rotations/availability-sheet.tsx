@@ -26,7 +26,12 @@ export function AvailabilitySheet({ sheet, title, driver, onChange }: Availabili
   }
 
   return (
-    <BottomSheet isOpen={sheet.isOpen} onClose={sheet.close} title={title} subtitle="Turn off what never works.">
+    <BottomSheet
+      isOpen={sheet.isOpen}
+      onClose={sheet.close}
+      title={title}
+      subtitle="Turn off what never works."
+    >
       <Field label="Days">
         <WeekdayPicker label="Days" weekdays={driver.weekdays ?? ALL_WEEKDAYS} onChange={setWeekdays} />
       </Field>
@@ -35,7 +40,9 @@ export function AvailabilitySheet({ sheet, title, driver, onChange }: Availabili
           label="Drives"
           options={DIRECTION_OPTIONS}
           value={getOnlyDirection(driver) ?? 'both'}
-          onChange={(value) => onChange({ ...driver, directions: value === 'both' ? ['to', 'from'] : [value] })}
+          onChange={(value) =>
+            onChange({ ...driver, directions: value === 'both' ? ['to', 'from'] : [value] })
+          }
         />
       </Field>
       <Button label="Done" size="large" onPress={sheet.close} />

@@ -15,13 +15,20 @@ export function DrivingTally({ circleId, events }: { circleId: string; events: E
   const rows = useRows();
   const now = useNow();
   const userId = useCurrentUser().id;
-  const { drivers, openCount } = useMemo(() => buildDrivingTally(rows, circleId, events, userId, now), [rows, circleId, events, userId, now]);
+  const { drivers, openCount } = useMemo(
+    () => buildDrivingTally(rows, circleId, events, userId, now),
+    [rows, circleId, events, userId, now],
+  );
   const maxTotal = Math.max(0, ...drivers.map(getTallyTotal));
   const openCalendar = (): void => navigation.popTo('Tabs', { screen: 'Calendar' });
 
   if (maxTotal === 0) {
     return (
-      <EmptyState icon="car-outline" title="No drives yet" message="Drives count here as soon as someone takes them.">
+      <EmptyState
+        icon="car-outline"
+        title="No drives yet"
+        message="Drives count here as soon as someone takes them."
+      >
         <Button label="Open the calendar" size="large" variant="tonal" onPress={openCalendar} />
       </EmptyState>
     );
@@ -45,7 +52,11 @@ export function DrivingTally({ circleId, events }: { circleId: string; events: E
               subtitle={joinDetails(`${driver.doneCount} done`, `${driver.plannedCount} planned`)}
               trailing={<Text variant="heading">{getTallyTotal(driver)}</Text>}
             />
-            <DriveCountBar existingCount={driver.doneCount} plannedCount={driver.plannedCount} maxTotal={maxTotal} />
+            <DriveCountBar
+              existingCount={driver.doneCount}
+              plannedCount={driver.plannedCount}
+              maxTotal={maxTotal}
+            />
           </Column>
         ))}
       </RowGroup>

@@ -23,7 +23,13 @@ function formatTotal({ existingCount, plannedCount }: RotationTotal): string {
   return formatCount(plannedCount, 'drive') + (existingCount > 0 ? ` + ${existingCount} already` : '');
 }
 
-export function PlanDriverRow({ circleDriver, driver, total, maxTotal, onChange }: PlanDriverRowProps): ReactElement {
+export function PlanDriverRow({
+  circleDriver,
+  driver,
+  total,
+  maxTotal,
+  onChange,
+}: PlanDriverRowProps): ReactElement {
   const sheet = useDisclosure();
   const isMe = circleDriver.id === useCurrentUser().id;
   const question = `When can ${isMe ? 'you' : circleDriver.name} drive?`;
@@ -46,7 +52,11 @@ export function PlanDriverRow({ circleDriver, driver, total, maxTotal, onChange 
       </Row>
       {driver && (
         <>
-          <DriveCountBar existingCount={total?.existingCount ?? 0} plannedCount={total?.plannedCount ?? 0} maxTotal={maxTotal} />
+          <DriveCountBar
+            existingCount={total?.existingCount ?? 0}
+            plannedCount={total?.plannedCount ?? 0}
+            maxTotal={maxTotal}
+          />
           <AvailabilitySheet sheet={sheet} title={question} driver={driver} onChange={onChange} />
         </>
       )}

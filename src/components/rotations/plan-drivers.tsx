@@ -32,7 +32,9 @@ export function PlanDrivers({ circleId, drivers, totals, onChange }: PlanDrivers
     <>
       <SectionHeader
         title="Who drives"
-        action={isOnlyDriver ? undefined : { label: 'I always drive this', onPress: () => onChange([{ userId }]) }}
+        action={
+          isOnlyDriver ? undefined : { label: 'I always drive this', onPress: () => onChange([{ userId }]) }
+        }
       />
       <RowGroup>
         {circleDrivers.map((circleDriver) => (
@@ -45,9 +47,16 @@ export function PlanDrivers({ circleId, drivers, totals, onChange }: PlanDrivers
             onChange={(driver) => replaceDriver(circleDriver.id, driver)}
           />
         ))}
-        <Button label="Add a stand-in" icon="add" variant="text" onPress={() => navigation.navigate('StandInEditor', { circleId })} />
+        <Button
+          label="Add a stand-in"
+          icon="add"
+          variant="text"
+          onPress={() => navigation.navigate('StandInEditor', { circleId })}
+        />
       </RowGroup>
-      {totals.some((total) => total.existingCount > 0) && <DriveCountLegend existing="Already theirs" planned="This plan" />}
+      {totals.some((total) => total.existingCount > 0) && (
+        <DriveCountLegend existing="Already theirs" planned="This plan" />
+      )}
     </>
   );
 }

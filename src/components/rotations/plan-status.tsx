@@ -17,8 +17,10 @@ interface PlanStatusProps {
 export function PlanStatus({ preview, hasDrivers, isRebalance }: PlanStatusProps): ReactElement {
   const rows = useRows();
   const { result: plan, error, isOffline, retry } = preview;
-  if (!hasDrivers) return <Banner tone="warning" icon="people-outline" message="Choose at least one driver." />;
-  if (isOffline) return <Banner tone="warning" icon="cloud-offline-outline" message="Planning needs a connection." />;
+  if (!hasDrivers)
+    return <Banner tone="warning" icon="people-outline" message="Choose at least one driver." />;
+  if (isOffline)
+    return <Banner tone="warning" icon="cloud-offline-outline" message="Planning needs a connection." />;
   if (error) {
     return (
       <Banner tone="danger" icon="alert-circle-outline" message={error.message}>
@@ -29,11 +31,14 @@ export function PlanStatus({ preview, hasDrivers, isRebalance }: PlanStatusProps
   if (!plan) return <Banner icon="hourglass-outline" message="Working out the turns…" />;
 
   const openCount = plan.openDriveSlotIds.length;
-  const detail = isRebalance ? `${formatCount(countChangedDrives(rows, plan), 'drive changes', 'drives change')} hands.` : undefined;
+  const detail = isRebalance
+    ? `${formatCount(countChangedDrives(rows, plan), 'drive changes', 'drives change')} hands.`
+    : undefined;
   if (openCount > 0) {
     const message = `${formatCount(openCount, 'drive stays', 'drives stay')} open.`;
     return <Banner tone="warning" icon="alert-circle-outline" message={message} detail={detail} />;
   }
-  const message = plan.assignments.length > 0 ? 'Every drive gets a driver.' : 'No drive is open. New ones will be shared.';
+  const message =
+    plan.assignments.length > 0 ? 'Every drive gets a driver.' : 'No drive is open. New ones will be shared.';
   return <Banner icon="checkmark-circle-outline" message={message} detail={detail} />;
 }

@@ -34,10 +34,18 @@ export function RotationPlanner({ params, events, rotation, children }: Rotation
       title="Share the driving"
       footer={
         <>
-          <PlanStatus preview={preview} hasDrivers={drivers.length > 0} isRebalance={rotation !== undefined} />
+          <PlanStatus
+            preview={preview}
+            hasDrivers={drivers.length > 0}
+            isRebalance={rotation !== undefined}
+          />
           <FieldError message={planner.applyError} />
           <Button
-            label={rotation ? 'Rebalance from here' : formatCreateLabel(plan?.assignments.length ?? 0, isOnlyDriver)}
+            label={
+              rotation
+                ? 'Rebalance from here'
+                : formatCreateLabel(plan?.assignments.length ?? 0, isOnlyDriver)
+            }
             size="large"
             isDisabled={!preview.result || preview.isOffline}
             isLoading={planner.isApplying}
@@ -51,15 +59,38 @@ export function RotationPlanner({ params, events, rotation, children }: Rotation
         <>
           <RejectionList itemId={rotation.id} />
           <RowGroup>
-            <DateTimeRow label="From" icon="calendar-outline" modes={['date']} value={planner.fromDate} minimumDate={today} onChange={planner.setFromDate} />
+            <DateTimeRow
+              label="From"
+              icon="calendar-outline"
+              modes={['date']}
+              value={planner.fromDate}
+              minimumDate={today}
+              onChange={planner.setFromDate}
+            />
           </RowGroup>
         </>
       )}
-      <PlanDrivers circleId={params.circleId} drivers={drivers} totals={plan?.totals ?? []} onChange={planner.setDrivers} />
+      <PlanDrivers
+        circleId={params.circleId}
+        drivers={drivers}
+        totals={plan?.totals ?? []}
+        onChange={planner.setDrivers}
+      />
       <Note icon="hand-left-outline" text="Drives that someone took or assigned by hand stay as they are." />
-      {!isOnlyDriver && <Note icon="notifications-outline" text="Each driver is asked once, and confirms all their turns together." />}
+      {!isOnlyDriver && (
+        <Note
+          icon="notifications-outline"
+          text="Each driver is asked once, and confirms all their turns together."
+        />
+      )}
       <PlanOpenDrives driveSlotIds={plan?.openDriveSlotIds ?? []} />
-      {rotation && <Button label="Stop rotation" variant="dangerText" onPress={() => planner.stopRotation(rotation.id)} />}
+      {rotation && (
+        <Button
+          label="Stop rotation"
+          variant="dangerText"
+          onPress={() => planner.stopRotation(rotation.id)}
+        />
+      )}
     </StackScreen>
   );
 }

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildDriveSlot, buildRotation, buildStandInNotice } from '../support/builders';
+import { buildCarpoolRows } from '../support/carpool-rows';
+import { getButton, renderApp } from '../support/render-app';
+
+const CONFIRM_ROUTE = 'POST /rotations/rotation-1/confirm';
+
+/** Renders the Hub with both of today's drives unconfirmed. */
+function renderRotationHub(driverFields, rotations = [buildRotation()]) {
+  const driveSlots = (['to', 'from'] as const).map((direction) =>
+    buildDriveSlot({ id: direction, direction, state: 'assigned', rotationId: 'rotation-1', ...driverFields }),
+  );
+  return renderApp({ rows: buildCarpoolRows({ rotations, driveSlots }) });
+}
+
+function renderNoticeHub(userId: string) {
+  return renderApp({ rows: buildCarpoolRows({ standInNotices: [buildStandInNotice({ userId })] }) });
+}
+
+test('a rotation’s drives are one action', async () => {
+  await renderRotationHub({ driverUserId: 'user-1' });
+
+  expect(screen.getByRole('heading', { name: '1 thing needs you' })).toBeOnTheScreen();
+});
+
+test('one tap confirms the user’s drives', async () => {
+  const { user, transport } = await renderRotationHub({ driverUserId: 'user-1' });
+
+  await user.press(getButton('Confirm 2 drives'));
+
+  expect(transport.listRequests(CONFIRM_ROUTE).map(({ body }) => body)).toEqual([{}]);
+});
+
+test('whoever assigned a stand-in confirms for them', async () => {
+  const { user, transport } = await renderRotationHub({ standInDriverId: 'stand-in-1', assignedByUserId: 'user-1' });
+
+  await user.press(getButton('Confirm 2 drives'));
+
+  expect(transport.listRequests(CONFIRM_ROUTE)).toMatchObject([{ body: { standInDriverId: 'stand-in-1' } }]);
+});
+
+test('nobody else confirms for a stand-in', async () => {
+  await renderRotationHub({ standInDriverId: 'stand-in-1', assignedByUserId: 'user-2' });
+
+  expect(screen.queryByText('Confirm 2 drives')).toBeNull();
+});
+
+test('a drive that is turned down leaves the confirmation', async () => {
+  const { user, setOnline } = await renderRotationHub({ driverUserId: 'user-1' });
+  await setOnline(false);
+  await user.press(getButton('See dates'));
+
+  await user.press(getButton('I can’t: Soccer practice pick-up, Tue, Jan 12'));
+
+  expect(getButton('Confirm 1 drive')).toBeOnTheScreen();
+});
+
+test('a stopped rotation’s drives are answered one by one', async () => {
+  await renderRotationHub({ driverUserId: 'user-1' }, []);
+
+  expect(screen.getAllByRole('button', { name: /^I’ll drive/ })).toHaveLength(2);
+});
+
+test('a stand-in notice texts its message and the link', async () => {
+  const { user, adapters } = await renderNoticeHub('user-1');
+
+  await user.press(getButton('Send the text to Grandma Jo'));
+
+  expect(adapters.smsComposer.drafts).toEqual([
+    { recipients: ['+13125550142'], body: 'Soccer practice moved to 5:30 PM.\nhttps://thirdrow.example/drives/stand-in-token' },
+  ]);
+});
+
+test('marking a stand-in as told dismisses the notice', async () => {
+  const { user, setOnline } = await renderNoticeHub('user-1');
+  await setOnline(false);
+
+  await user.press(getButton('Mark as told: Grandma Jo'));
+
+  expect(screen.queryByText('Tell Grandma Jo')).toBeNull();
+});
+
+test('another member’s notice is not shown', async () => {
+  await renderNoticeHub('user-2');
+
+  expect(screen.queryByText('Tell Grandma Jo')).toBeNull();
+});
