@@ -1,4 +1,4 @@
-import type { Member, StandInDriver, User } from '../services/api/types';
+import type { Member, StandInDriver, StandInNotice, User } from '../services/api/types';
 import type { LocaleSettings } from '../services/device/runtime';
 import type { SmsDraft } from '../services/device/sharing';
 import { formatShortDate } from './dates';
@@ -62,6 +62,10 @@ export function buildStandInDraft(
     standIn.linkUrl && `Answer and see the latest details: ${standIn.linkUrl}`,
   ];
   return { recipients: [standIn.phone], body: lines.filter(Boolean).join('\n') };
+}
+
+export function buildStandInNoticeDraft({ phone, linkUrl }: StandInDriver, notice: StandInNotice): SmsDraft {
+  return { recipients: [phone], body: `${notice.text}\n${linkUrl}` };
 }
 
 export function buildStandInLinkDraft({ name, phone, linkUrl }: StandInDriver): SmsDraft {

@@ -1,6 +1,6 @@
 import { addMinutes, startOfDay } from 'date-fns';
 
-import type { Event, EventType } from '../services/api/types';
+import type { Event, EventSetting, EventType } from '../services/api/types';
 import { formatTime, formatTimeRange, type ClockFormat } from './dates';
 import { joinDetails } from './text';
 
@@ -9,6 +9,12 @@ export const EVENT_TYPE_LABELS: Record<EventType, string> = {
   game: 'Game',
   school: 'School',
   other: 'Other',
+};
+
+export const SETTING_LABELS: Record<EventSetting, string | null> = {
+  indoor: 'Indoor',
+  outdoor: 'Outdoor',
+  unknown: null,
 };
 
 export function isTimedEvent(event: Event): boolean {

@@ -7,11 +7,15 @@ import type {
   Kid,
   ScheduleFeed,
   SignupSheet,
+  StandInDriver,
+  StandInNotice,
 } from '../services/api/types';
 import { findDrive, type Drive } from './drives';
 import { listUnclaimedDuties } from './duties';
 import { isTimedEvent } from './events';
 import { listFailingFeeds } from './feeds';
+import { listStandInDrivers } from './people';
+import { isAwaitingRotationAnswer, listDrivesToConfirm, type ConfirmationTarget } from './rotations';
 import type { RowView } from './row-view';
 import type { SlotSummary } from './signups';
 import { compareByDueAt, getTripStatus, isUnsettled, type Trip } from './trips';
@@ -34,6 +38,8 @@ export type HubAction = ActionFields &
     | { kind: 'coverageRequest'; drive: Drive; request: CoverageRequest }
     | { kind: 'unsettledDrive'; drive: Drive }
     | { kind: 'unansweredDrives'; drives: Drive[] }
+    | { kind: 'rotationDrives'; target: ConfirmationTarget; firstDrive: Drive; driveCount: number }
+    | { kind: 'standInNotice'; notice: StandInNotice; standIn: StandInDriver }
     | { kind: 'unseatedKids'; event: Event; direction: Direction; kids: Kid[] }
     | { kind: 'timeNotSet'; event: Event; kids: Kid[] }
     | { kind: 'unclaimedDuties'; sheet: SignupSheet; duties: SlotSummary[] }
@@ -84,6 +90,7 @@ function listCoverageActions(context: ActionContext): HubAction[] {
 function listAnswerActions(context: ActionContext): HubAction[] {
   const drives = context.rows
     .listUnconfirmedDriveSlots(context.userId)
+    .filter((slot) => !isAwaitingRotationAnswer(context.rows, slot, context.userId, context.now))
     .flatMap((slot) => findUpcomingDrive(context, slot.id) ?? [])
     .sort((first, second) => first.arriveAt.getTime() - second.arriveAt.getTime());
   const laterDrives = drives.filter((drive) => !isDueSoon(drive.arriveAt, context.now));
@@ -100,6 +107,34 @@ function listAnswerActions(context: ActionContext): HubAction[] {
       drives: laterDrives,
     },
   ];
+}
+
+/** One action for each rotation and each driver whom the user answers for. It replaces those drives' own actions. */
+function listRotationActions({ rows, userId, now }: ActionContext): HubAction[] {
+  const targets = rows
+    .listRows('rotations')
+    .flatMap(({ id: rotationId, circleId }): ConfirmationTarget[] => [
+      { rotationId },
+      ...listStandInDrivers(rows, circleId).map(({ id }) => ({ rotationId, standInDriverId: id })),
+    ]);
+  return targets.flatMap((target): HubAction[] => {
+    const drives = listDrivesToConfirm(rows, target, userId, now);
+    const [firstDrive] = drives;
+    if (!firstDrive) return [];
+    const id = `${target.rotationId}:${target.standInDriverId ?? userId}`;
+    const dueAt = firstDrive.arriveAt;
+    return [
+      { kind: 'rotationDrives', id, dueAt, isMine: true, target, firstDrive, driveCount: drives.length },
+    ];
+  });
+}
+
+function listNoticeActions({ rows, userId }: ActionContext): HubAction[] {
+  return rows.listRowsBy('standInNotices', 'userId', userId).flatMap((notice): HubAction[] => {
+    const standIn = rows.getRow('standInDrivers', notice.standInDriverId);
+    const dueAt = new Date(notice.createdAt);
+    return standIn ? [{ kind: 'standInNotice', id: notice.id, dueAt, isMine: true, notice, standIn }] : [];
+  });
 }
 
 export function isResponsibleForTrip(trip: Trip, userId: string): boolean {
@@ -123,9 +158,10 @@ function buildTripAction(trip: Trip, isMine: boolean): HubAction {
  * The unsettled trips of today and tomorrow. Every member sees an open drive or a kid in no car. A missing
  * time shows all week, because no drive can be arranged until it is set.
  */
-function listTripActions({ weekTrips, userId, now }: ActionContext): HubAction[] {
+function listTripActions({ rows, weekTrips, userId, now }: ActionContext): HubAction[] {
   return weekTrips
     .filter((trip) => isUnsettled(trip) && (trip.kind === 'timeNotSet' || isDueSoon(trip.dueAt, now)))
+    .filter((trip) => trip.kind !== 'drive' || !isAwaitingRotationAnswer(rows, trip.drive.slot, userId, now))
     .flatMap((trip) => {
       const isMine = isResponsibleForTrip(trip, userId);
       const needsVolunteer = getTripStatus(trip) === 'open' || trip.kind === 'unseated';
@@ -160,6 +196,8 @@ function listFeedActions({ rows, userId, now }: ActionContext): HubAction[] {
 const ACTION_SOURCES = [
   listCoverageActions,
   listAnswerActions,
+  listRotationActions,
+  listNoticeActions,
   listTripActions,
   listDutyActions,
   listFeedActions,

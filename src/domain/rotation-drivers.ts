@@ -1,5 +1,4 @@
 import { format, setISODay } from 'date-fns';
-import { daysInWeek } from 'date-fns/constants';
 
 import type { Direction, RotationDriver } from '../services/api/types';
 import { DIRECTION_LABELS } from './drive-text';
@@ -50,13 +49,23 @@ export function getOnlyDirection({ directions }: RotationDriver): Direction | un
   return directions?.length === 1 ? directions[0] : undefined;
 }
 
-/** "Any day" or "Mon, Wed · Pick-ups only". */
+function formatWeekdays(weekdays: number[]): string {
+  return weekdays.map((weekday) => format(setISODay(new Date(), weekday), 'EEE')).join(', ');
+}
+
+/** Names the allowed days or the excluded ones, whichever are fewer. */
+function formatAllowedDays(weekdays: number[]): string {
+  const excludedDays = ALL_WEEKDAYS.filter((weekday) => !weekdays.includes(weekday));
+  if (excludedDays.length === 0) return 'Any day';
+  if (excludedDays.length < weekdays.length) return `Not ${formatWeekdays(excludedDays)}`;
+  return formatWeekdays([...weekdays].sort());
+}
+
+/** "Any day", "Not Tue" or "Mon, Wed · Pick-ups only". */
 export function formatAvailability(driver: RotationDriver): string {
-  const weekdays = [...(driver.weekdays ?? ALL_WEEKDAYS)].sort();
-  const dayNames = weekdays.map((weekday) => format(setISODay(new Date(), weekday), 'EEE')).join(', ');
   const direction = getOnlyDirection(driver);
   return joinDetails(
-    weekdays.length === daysInWeek ? 'Any day' : dayNames,
+    formatAllowedDays(driver.weekdays ?? ALL_WEEKDAYS),
     direction && `${DIRECTION_LABELS[direction]}s only`,
   );
 }

@@ -1,8 +1,7 @@
-import { showToast } from '../components/shared/toast';
 import { formatInvitation } from '../domain/invites';
 import type { Circle } from '../services/api/types';
 import { useComposeText, useShareText } from './use-compose-text';
-import { useDevice } from './use-device';
+import { useCopyText } from './use-copy-text';
 
 interface InviteActions {
   copyCode: () => void;
@@ -12,20 +11,13 @@ interface InviteActions {
 }
 
 export function useInviteActions(circle: Circle): InviteActions {
-  const { clipboard } = useDevice();
+  const copyText = useCopyText();
   const shareText = useShareText();
   const composeText = useComposeText();
 
-  function copyText(text: string, noun: string): void {
-    clipboard.copyText(text).then(
-      () => showToast(`Invite ${noun} copied`),
-      () => showToast(`We couldn’t copy the ${noun}.`, 'error'),
-    );
-  }
-
   return {
-    copyCode: () => copyText(circle.inviteCode, 'code'),
-    copyLink: () => copyText(circle.inviteUrl, 'link'),
+    copyCode: () => copyText(circle.inviteCode, 'Invite code'),
+    copyLink: () => copyText(circle.inviteUrl, 'Invite link'),
     shareInvitation: () => shareText(formatInvitation(circle)),
     textInvitation: () => composeText({ recipients: [], body: formatInvitation(circle) }),
   };

@@ -1,8 +1,7 @@
-import { showToast } from '../components/shared/toast';
 import { formatOpenSlotsMessage, formatSheetInvitation } from '../domain/signup-text';
 import type { SheetSummary } from '../domain/signups';
 import { useComposeText, useShareText } from './use-compose-text';
-import { useDevice } from './use-device';
+import { useCopyText } from './use-copy-text';
 
 interface SheetSharing {
   textLink: () => void;
@@ -12,17 +11,13 @@ interface SheetSharing {
 }
 
 export function useSheetSharing(summary: SheetSummary): SheetSharing {
-  const { clipboard } = useDevice();
+  const copyText = useCopyText();
   const composeText = useComposeText();
   const shareText = useShareText();
   return {
     textLink: () => composeText({ recipients: [], body: formatSheetInvitation(summary) }),
     textOpenSlots: () => composeText({ recipients: [], body: formatOpenSlotsMessage(summary) }),
     shareLink: () => shareText(formatSheetInvitation(summary)),
-    copyLink: () =>
-      clipboard.copyText(summary.sheet.portalUrl).then(
-        () => showToast('Link copied'),
-        () => showToast('We couldn’t copy the link.', 'error'),
-      ),
+    copyLink: () => copyText(summary.sheet.portalUrl, 'Link'),
   };
 }

@@ -6,6 +6,7 @@ import { CircleSetupScreen } from '../screens/circle-setup-screen';
 import { ConflictsScreen } from '../screens/conflicts-screen';
 import { CoverageRequestScreen } from '../screens/coverage-request-screen';
 import { DeleteAccountScreen } from '../screens/delete-account-screen';
+import { DrivingTallyScreen } from '../screens/driving-tally-screen';
 import { EventDetailScreen } from '../screens/event-detail-screen';
 import { EventEditorScreen } from '../screens/event-editor-screen';
 import { FeedEditorScreen } from '../screens/feed-editor-screen';
@@ -15,9 +16,14 @@ import { KidEditorScreen } from '../screens/kid-editor-screen';
 import { NewFeedScreen } from '../screens/new-feed-screen';
 import { NotificationSettingsScreen } from '../screens/notification-settings-screen';
 import { NotificationsScreen } from '../screens/notifications-screen';
+import { PackingEventPickerScreen } from '../screens/packing-event-picker-screen';
+import { PackingListScreen } from '../screens/packing-list-screen';
+import { PackingWizardScreen } from '../screens/packing-wizard-screen';
 import { ProfileEditorScreen } from '../screens/profile-editor-screen';
 import { ProfileSetupScreen } from '../screens/profile-setup-screen';
 import { RidersScreen } from '../screens/riders-screen';
+import { RotationDrivesScreen } from '../screens/rotation-drives-screen';
+import { RotationScreen } from '../screens/rotation-screen';
 import { ScheduleFeedsScreen } from '../screens/schedule-feeds-screen';
 import { SeasonImportScreen } from '../screens/season-import-screen';
 import { SettingsScreen } from '../screens/settings-screen';
@@ -63,6 +69,12 @@ export function RootStack({ stage }: { stage: AppStage }): ReactElement {
           <Stack.Screen name="CoverageRequest" component={CoverageRequestScreen} />
           <Stack.Screen name="StandInEditor" component={StandInEditorScreen} />
           <Stack.Screen name="WeekRecap" component={WeekRecapScreen} />
+          <Stack.Screen name="PackingEventPicker" component={PackingEventPickerScreen} />
+          <Stack.Screen name="PackingWizard" component={PackingWizardScreen} />
+          <Stack.Screen name="PackingList" component={PackingListScreen} />
+          <Stack.Screen name="Rotation" component={RotationScreen} />
+          <Stack.Screen name="RotationDrives" component={RotationDrivesScreen} />
+          <Stack.Screen name="DrivingTally" component={DrivingTallyScreen} />
           <Stack.Screen name="ScheduleFeeds" component={ScheduleFeedsScreen} />
           <Stack.Screen name="NewFeed" component={NewFeedScreen} />
           <Stack.Screen name="FeedEditor" component={FeedEditorScreen} />

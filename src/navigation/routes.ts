@@ -1,12 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ConfirmationTarget, RotationSource } from '../domain/rotations';
 import type { Direction } from '../services/api/types';
 
 export type TabParamList = {
   Hub: undefined;
   Calendar: undefined;
   Signups: undefined;
+  Packing: undefined;
   Circle: { circleId?: string } | undefined;
 };
 
@@ -36,6 +38,13 @@ export type RootStackParamList = {
   CoverageRequest: { driveSlotId: string; coverageRequestId?: string; targetUserIds?: string[] };
   /** Edits `standInDriverId`, or else adds a stand-in to `circleId`. */
   StandInEditor: { circleId?: string; standInDriverId?: string; rejectionId?: string };
+  PackingEventPicker: { templateId?: string };
+  PackingWizard: { eventId?: string; templateId?: string };
+  PackingList: { listId: string };
+  /** A rebalance starts on the day of the instant `from`, if that is in the future. */
+  Rotation: { circleId: string; source: RotationSource; from?: string };
+  RotationDrives: ConfirmationTarget;
+  DrivingTally: { circleId: string };
   WeekRecap: { weekOffset?: 0 | 1 } | undefined;
   ScheduleFeeds: { circleId: string };
   NewFeed: { circleId: string };

@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../components/shared';
 import { CalendarScreen } from '../screens/calendar-screen';
 import { CircleScreen } from '../screens/circle-screen';
 import { HubScreen } from '../screens/hub-screen';
+import { PackingScreen } from '../screens/packing-screen';
 import { SignupsScreen } from '../screens/signups-screen';
 import type { TabParamList } from './routes';
 import { TabBar } from './tab-bar';
@@ -37,6 +38,11 @@ export function TabNavigator(): ReactElement {
         name="Signups"
         component={SignupsScreen}
         options={buildOptions('basket', 'basket-outline')}
+      />
+      <Tab.Screen
+        name="Packing"
+        component={PackingScreen}
+        options={buildOptions('bag-check', 'bag-check-outline')}
       />
       <Tab.Screen name="Circle" component={CircleScreen} options={buildOptions('people', 'people-outline')} />
     </Tab.Navigator>

@@ -37,7 +37,7 @@ export function CircleScreen(): ReactElement | null {
       <FeedsLink circleId={circle.id} />
       <SectionHeader title="More" />
       <InviteCard circle={circle} />
-      <CircleLinks />
+      <CircleLinks circleId={circle.id} />
       <CircleManagement circle={circle} />
     </TabScreen>
   );

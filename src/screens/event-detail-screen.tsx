@@ -6,31 +6,44 @@ import { EventFacts } from '../components/event-detail/event-facts';
 import { EventHeading } from '../components/event-detail/event-heading';
 import { EventRemovalActions } from '../components/event-detail/event-removal-actions';
 import { EventStatusBanner } from '../components/event-detail/event-status-banner';
+import { ForecastAttribution } from '../components/forecast/forecast-attribution';
+import { PackingListButton } from '../components/packing/packing-list-button';
+import { EventRotationLink } from '../components/rotations/event-rotation-link';
 import { IconButton, MissingItemScreen, RejectionList, StackScreen } from '../components/shared';
 import { EVENT_TYPE_LABELS, isTimedEvent } from '../domain/events';
 import { useEventDetail } from '../hooks/use-event-detail';
+import { useForecast } from '../hooks/use-forecast';
 import type { ScreenProps } from '../navigation/routes';
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
   const detail = useEventDetail(route.params.eventId);
+  const { forecast } = useForecast(detail?.event);
   if (!detail) return <MissingItemScreen itemId={route.params.eventId} itemName="event" />;
   const { event, kids, scheduleText, canEdit, editEvent } = detail;
   return (
     <StackScreen
       title={EVENT_TYPE_LABELS[event.type]}
       action={canEdit && <IconButton icon="create-outline" label="Edit event" onPress={editEvent} />}
-      footer={!event.cancelled && <ExportButton target={{ type: 'event', id: event.id }} />}
+      footer={
+        !event.cancelled && (
+          <ExportButton target={{ type: 'event', id: event.id }}>
+            <PackingListButton eventId={event.id} />
+          </ExportButton>
+        )
+      }
       isRefreshable
     >
       <EventHeading event={event} kids={kids} scheduleText={scheduleText} />
       <RejectionList itemId={event.id} />
-      <EventFacts event={event} />
+      <EventFacts event={event} forecast={forecast} />
       {isTimedEvent(event) && !event.cancelled ? (
         <EventDrives event={event} />
       ) : (
         <EventStatusBanner event={event} canEdit={canEdit} />
       )}
+      <EventRotationLink event={event} />
       {canEdit && <EventRemovalActions event={event} />}
+      {forecast && <ForecastAttribution />}
     </StackScreen>
   );
 }

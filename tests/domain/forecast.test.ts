@@ -4,11 +4,15 @@ import { buildEvent } from '../support/builders';
 const EVENT = buildEvent({ lat: 41.88, lng: -87.63 });
 
 test('queries an event 7 days ahead', () => {
-  expect(buildForecastLookup(EVENT, new Date('2027-01-05T00:00:00-06:00'))).toEqual({ query: { date: '2027-01-12', lat: 41.88, lng: -87.63 } });
+  expect(buildForecastLookup(EVENT, new Date('2027-01-05T00:00:00-06:00'))).toEqual({
+    query: { date: '2027-01-12', lat: 41.88, lng: -87.63 },
+  });
 });
 
 test('does not query an event 8 days ahead', () => {
-  expect(buildForecastLookup(EVENT, new Date('2027-01-04T23:59:00-06:00'))).toEqual({ reason: 'tooFarAhead' });
+  expect(buildForecastLookup(EVENT, new Date('2027-01-04T23:59:00-06:00'))).toEqual({
+    reason: 'tooFarAhead',
+  });
 });
 
 test('does not query a past day', () => {
@@ -16,13 +20,17 @@ test('does not query a past day', () => {
 });
 
 test('does not query an event without coordinates', () => {
-  expect(buildForecastLookup(buildEvent(), new Date('2027-01-12T09:00:00-06:00'))).toEqual({ reason: 'noCoordinates' });
+  expect(buildForecastLookup(buildEvent(), new Date('2027-01-12T09:00:00-06:00'))).toEqual({
+    reason: 'noCoordinates',
+  });
 });
 
 test('queries the date at the venue', () => {
   const tokyoEvent = { ...EVENT, utcOffsetMinutes: 540 };
 
-  expect(buildForecastLookup(tokyoEvent, new Date('2027-01-12T09:00:00-06:00')).query?.date).toBe('2027-01-13');
+  expect(buildForecastLookup(tokyoEvent, new Date('2027-01-12T09:00:00-06:00')).query?.date).toBe(
+    '2027-01-13',
+  );
 });
 
 test.each([

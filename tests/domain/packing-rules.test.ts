@@ -13,11 +13,17 @@ function listExtraItems(conditions) {
 }
 
 function findFlashlight(eventFields, setting = 'outdoor') {
-  return listExtraItems({ setting, event: buildEvent(eventFields) }).find(({ text }) => text === 'Flashlight');
+  return listExtraItems({ setting, event: buildEvent(eventFields) }).find(
+    ({ text }) => text === 'Flashlight',
+  );
 }
 
 test('starts from the base items', () => {
-  expect(listSuggestedItems({ sport: '', setting: 'unknown' }, LOCALE)).toEqual([{ text: 'Water bottle' }, { text: 'Uniform' }, { text: 'Shoes' }]);
+  expect(listSuggestedItems({ sport: '', setting: 'unknown' }, LOCALE)).toEqual([
+    { text: 'Water bottle' },
+    { text: 'Uniform' },
+    { text: 'Shoes' },
+  ]);
 });
 
 test('adds the items of the sport', () => {
@@ -25,7 +31,10 @@ test('adds the items of the sport', () => {
 });
 
 test('adds sunscreen and a chair outdoors', () => {
-  expect(listExtraItems({ setting: 'outdoor' })).toEqual([{ text: 'Sunscreen', reason: 'Outdoor' }, { text: 'Chair', reason: 'Outdoor' }]);
+  expect(listExtraItems({ setting: 'outdoor' })).toEqual([
+    { text: 'Sunscreen', reason: 'Outdoor' },
+    { text: 'Chair', reason: 'Outdoor' },
+  ]);
 });
 
 test.each([
@@ -67,12 +76,15 @@ describe('flashlight', () => {
   test('is absent on an evening whose sunset is after midnight', () => {
     const reykjavik = { lat: 64.15, lng: -21.94, utcOffsetMinutes: 0 };
 
-    expect(findFlashlight({ ...reykjavik, start: '2027-06-21T19:00:00Z', end: '2027-06-21T21:00:00Z' })).toBeUndefined();
+    expect(
+      findFlashlight({ ...reykjavik, start: '2027-06-21T19:00:00Z', end: '2027-06-21T21:00:00Z' }),
+    ).toBeUndefined();
   });
 });
 
 describe('findActivity', () => {
-  const FEED_SPORTS = 'Soccer,Baseball,Softball,Basketball,Football,Field hockey,Hockey,Lacrosse,Volleyball,Swimming,Tennis,Track,Gymnastics,Dance,Wrestling,Martial arts,Golf,Rugby';
+  const FEED_SPORTS =
+    'Soccer,Baseball,Softball,Basketball,Football,Field hockey,Hockey,Lacrosse,Volleyball,Swimming,Tennis,Track,Gymnastics,Dance,Wrestling,Martial arts,Golf,Rugby';
 
   test.each([...FEED_SPORTS.split(','), 'Music', 'Daycare'])('finds %s by its name', (name) => {
     expect(findActivity(name)?.name).toBe(name);

@@ -7,16 +7,27 @@ import { buildCarpoolRows, buildTakenSlot } from '../support/carpool-rows';
 
 describe('listDefaultDrivers', () => {
   function listDriversOfGuardians(...guardianLists: string[][]) {
-    const kids = guardianLists.map((guardianUserIds, index) => buildKid({ id: `kid-${index}`, guardianUserIds }));
-    return listDefaultDrivers(buildRowView({ kids }), kids.map(({ id }) => id), 'user-1');
+    const kids = guardianLists.map((guardianUserIds, index) =>
+      buildKid({ id: `kid-${index}`, guardianUserIds }),
+    );
+    return listDefaultDrivers(
+      buildRowView({ kids }),
+      kids.map(({ id }) => id),
+      'user-1',
+    );
   }
 
   test('picks one guardian of each family, and the user for their own', () => {
-    expect(listDriversOfGuardians(['user-2', 'user-1'], ['user-3', 'user-4'])).toEqual([{ userId: 'user-1' }, { userId: 'user-3' }]);
+    expect(listDriversOfGuardians(['user-2', 'user-1'], ['user-3', 'user-4'])).toEqual([
+      { userId: 'user-1' },
+      { userId: 'user-3' },
+    ]);
   });
 
   test('counts siblings as one family', () => {
-    expect(listDriversOfGuardians(['user-3', 'user-4'], ['user-4', 'user-3'])).toEqual([{ userId: 'user-3' }]);
+    expect(listDriversOfGuardians(['user-3', 'user-4'], ['user-4', 'user-3'])).toEqual([
+      { userId: 'user-3' },
+    ]);
   });
 
   test('picks the user when there is no kid', () => {
@@ -27,7 +38,9 @@ describe('listDefaultDrivers', () => {
 describe('buildDrivingTally', () => {
   function getSamTally(now: string, event = buildEvent()) {
     const rows = buildRowView(buildCarpoolRows({ driveSlots: [buildTakenSlot('user-2')] }));
-    return buildDrivingTally(rows, 'circle-1', [event], 'user-1', new Date(now)).drivers.find(({ name }) => name === 'Sam');
+    return buildDrivingTally(rows, 'circle-1', [event], 'user-1', new Date(now)).drivers.find(
+      ({ name }) => name === 'Sam',
+    );
   }
 
   test('counts a drive as planned until it ends', () => {
@@ -39,7 +52,9 @@ describe('buildDrivingTally', () => {
   });
 
   test('ignores a cancelled event', () => {
-    expect(getSamTally('2027-01-12T23:01:00Z', buildEvent({ cancelled: true }))).toMatchObject({ doneCount: 0 });
+    expect(getSamTally('2027-01-12T23:01:00Z', buildEvent({ cancelled: true }))).toMatchObject({
+      doneCount: 0,
+    });
   });
 });
 
@@ -49,6 +64,10 @@ test('a pending series is not a rotation source', () => {
 
 test('formats a driver’s weekdays in order, then their direction', () => {
   expect(formatAvailability({ weekdays: [3, 1], directions: ['from'] })).toBe('Mon, Wed · Pick-ups only');
+});
+
+test('names the excluded weekdays when they are fewer', () => {
+  expect(formatAvailability({ weekdays: [1, 3, 4, 5, 6, 7] })).toBe('Not Tue');
 });
 
 test.each([

@@ -3,7 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { createPackingList } from '../../src/services/api/packing';
 import { arrangeCircle, arrangeEvent, arrangeKid, expect, setOffline, test } from './support';
 
-test('a list made and checked offline survives a restart and syncs in order', async ({ createUser, openApp }) => {
+test('a list made and checked offline survives a restart and syncs in order', async ({
+  createUser,
+  openApp,
+}) => {
   const dana = await createUser('Dana');
   await arrangeEvent(dana, await arrangeKid(dana, await arrangeCircle(dana)), { lat: 42.03, lng: -87.75 });
   const page = await openApp(dana);
@@ -19,7 +22,8 @@ test('a list made and checked offline survives a restart and syncs in order', as
   await pressButton('Add');
   await pressButton('Done');
   // Uniform is checked and then unchecked, so its final state depends on the order of the writes.
-  for (const name of ['Uniform', 'Orange slices', 'Uniform']) await page.getByRole('checkbox', { name }).click();
+  for (const name of ['Uniform', 'Orange slices', 'Uniform'])
+    await page.getByRole('checkbox', { name }).click();
   await pressButton('Edit items');
   await page.getByRole('radio', { name: 'Orange slices' }).click();
   await pressButton('Move to top');
@@ -31,7 +35,9 @@ test('a list made and checked offline survives a restart and syncs in order', as
 
   await setOffline(page, false);
   await expect(page.getByText('Pending')).toHaveCount(0);
-  const items = (await dana.listRows('packingItems')).sort((first, second) => first.position - second.position);
+  const items = (await dana.listRows('packingItems')).sort(
+    (first, second) => first.position - second.position,
+  );
   expect(items.map(({ text, checked }) => [text, checked])).toEqual([
     ['Orange slices', true],
     ['Water bottle', false],
@@ -42,11 +48,16 @@ test('a list made and checked offline survives a restart and syncs in order', as
   ]);
 });
 
-test('another member gets the wizard, not the list that the owner made for the event', async ({ createUser, openApp }) => {
+test('another member gets the wizard, not the list that the owner made for the event', async ({
+  createUser,
+  openApp,
+}) => {
   const dana = await createUser('Dana');
   const sam = await createUser('Sam');
   const { event } = await arrangeEvent(dana, await arrangeKid(dana, await arrangeCircle(dana, [sam])));
-  await createPackingList(dana.send, { input: { id: randomUUID(), title: 'Soccer bag', eventId: event.id, items: [] } });
+  await createPackingList(dana.send, {
+    input: { id: randomUUID(), title: 'Soccer bag', eventId: event.id, items: [] },
+  });
   const page = await openApp(sam, { path: `/events/${event.id}` });
 
   await page.getByRole('button', { name: 'Packing list' }).click();

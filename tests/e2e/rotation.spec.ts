@@ -44,7 +44,9 @@ test('four families share a 360-drive school year in 2 taps, and a driver confir
     await page.getByRole('button', { name: 'Confirm 90 drives' }).click();
 
     // Dana's own 90 drives start confirmed.
-    await expect.poll(async () => (await sam.listRows('driveSlots')).filter((slot) => slot.isConfirmed).length).toBe(180);
+    await expect
+      .poll(async () => (await sam.listRows('driveSlots')).filter((slot) => slot.isConfirmed).length)
+      .toBe(180);
     await page.getByRole('tab', { name: 'Circle' }).click();
     await page.getByRole('button', { name: 'Driving tally' }).click();
     await expect(page.getByText('0 done · 90 planned')).toHaveCount(4);

@@ -11,7 +11,11 @@ function getLastText(page: Page) {
   return evaluateFakes(page, (fakes) => fakes.smsComposer.drafts.at(-1)?.body ?? '');
 }
 
-test('a stand-in is texted a drive and its change, and their “I can’t” reaches the Hub', async ({ createUser, openApp, openPage }) => {
+test('a stand-in is texted a drive and its change, and their “I can’t” reaches the Hub', async ({
+  createUser,
+  openApp,
+  openPage,
+}) => {
   const dana = await createUser('Dana');
   const circle = await arrangeCircle(dana);
   const { event } = await arrangeEvent(dana, await arrangeKid(dana, circle));
@@ -30,7 +34,10 @@ test('a stand-in is texted a drive and its change, and their “I can’t” rea
   });
 
   await test.step('a moved drive stays on the Hub until it is marked as told', async () => {
-    const times = { start: addHours(event.start, 1).toISOString(), end: addHours(event.end, 1).toISOString() };
+    const times = {
+      start: addHours(event.start, 1).toISOString(),
+      end: addHours(event.end, 1).toISOString(),
+    };
     await updateEvent(dana.send, { eventId: event.id, input: times });
     await resumeApp(page);
 

@@ -9,7 +9,13 @@ const CONFIRM_ROUTE = 'POST /rotations/rotation-1/confirm';
 /** Renders the Hub with both of today's drives unconfirmed. */
 function renderRotationHub(driverFields, rotations = [buildRotation()]) {
   const driveSlots = (['to', 'from'] as const).map((direction) =>
-    buildDriveSlot({ id: direction, direction, state: 'assigned', rotationId: 'rotation-1', ...driverFields }),
+    buildDriveSlot({
+      id: direction,
+      direction,
+      state: 'assigned',
+      rotationId: 'rotation-1',
+      ...driverFields,
+    }),
   );
   return renderApp({ rows: buildCarpoolRows({ rotations, driveSlots }) });
 }
@@ -33,7 +39,10 @@ test('one tap confirms the user’s drives', async () => {
 });
 
 test('whoever assigned a stand-in confirms for them', async () => {
-  const { user, transport } = await renderRotationHub({ standInDriverId: 'stand-in-1', assignedByUserId: 'user-1' });
+  const { user, transport } = await renderRotationHub({
+    standInDriverId: 'stand-in-1',
+    assignedByUserId: 'user-1',
+  });
 
   await user.press(getButton('Confirm 2 drives'));
 
@@ -68,7 +77,10 @@ test('a stand-in notice texts its message and the link', async () => {
   await user.press(getButton('Send the text to Grandma Jo'));
 
   expect(adapters.smsComposer.drafts).toEqual([
-    { recipients: ['+13125550142'], body: 'Soccer practice moved to 5:30 PM.\nhttps://thirdrow.example/drives/stand-in-token' },
+    {
+      recipients: ['+13125550142'],
+      body: 'Soccer practice moved to 5:30 PM.\nhttps://thirdrow.example/drives/stand-in-token',
+    },
   ]);
 });
 

@@ -5,7 +5,8 @@ import { renderPackingList } from '../support/render-packing-list';
 import { buildErrorReply } from '../support/test-transport';
 
 const getCheckbox = (name: string) => screen.getByRole('checkbox', { name });
-const listLabels = (role: 'checkbox' | 'radio') => screen.getAllByRole(role).map((element) => element.props.accessibilityLabel);
+const listLabels = (role: 'checkbox' | 'radio') =>
+  screen.getAllByRole(role).map((element) => element.props.accessibilityLabel);
 
 async function selectItem(user, name: string) {
   await user.press(getButton('Edit items'));
@@ -46,7 +47,9 @@ test('texts only the unchecked items', async () => {
 
   await user.press(getButton('Text missing items'));
 
-  expect(adapters.smsComposer.drafts).toEqual([{ recipients: [], body: 'Still to pack for Soccer bag:\n- Cleats\n- Ball' }]);
+  expect(adapters.smsComposer.drafts).toEqual([
+    { recipients: [], body: 'Still to pack for Soccer bag:\n- Cleats\n- Ball' },
+  ]);
 });
 
 test('adds a trimmed item last', async () => {
@@ -79,7 +82,9 @@ test('moves an item through a screen reader action', async () => {
   const { user } = await renderPackingList();
   await user.press(getButton('Edit items'));
 
-  fireEvent(screen.getByRole('radio', { name: 'Ball' }), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+  fireEvent(screen.getByRole('radio', { name: 'Ball' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
   await user.press(screen.getByRole('radio', { name: 'Ball' }));
 
   expect(screen.getByText('Item 2 of 3')).toBeOnTheScreen();
@@ -121,7 +126,9 @@ test('renames the list', async () => {
 
   await user.press(getButton('Save'));
 
-  expect(transport.listRequests('PATCH /packing-lists/packing-list-1')).toMatchObject([{ body: { title: 'Away bag' } }]);
+  expect(transport.listRequests('PATCH /packing-lists/packing-list-1')).toMatchObject([
+    { body: { title: 'Away bag' } },
+  ]);
 });
 
 test('deletes the list', async () => {
@@ -138,5 +145,7 @@ test('saves a copy as a template', async () => {
 
   await user.press(getButton('Save template'));
 
-  expect(transport.listRequests('POST /packing-lists')).toMatchObject([{ body: { title: 'Soccer bag', isTemplate: true, items: [{ text: 'Cleats' }] } }]);
+  expect(transport.listRequests('POST /packing-lists')).toMatchObject([
+    { body: { title: 'Soccer bag', isTemplate: true, items: [{ text: 'Cleats' }] } },
+  ]);
 });

@@ -25,13 +25,19 @@ function buildItemTexts(itemCount: number) {
 test.each([
   [10, ['Item 2', 'Pending', '9 to pack', '1 of 10']],
   [500, ['Item 2', 'Pending', '499 to pack', '1 of 500']],
-])('checking one of %d items renders its row and the progress header once', async (itemCount, expectedTexts) => {
-  const { user, transport } = await renderPackingList({ itemTexts: buildItemTexts(itemCount), isOnline: true });
-  deferReply(transport, 'PATCH /packing-items/item-1');
-  await act(() => jest.advanceTimersByTimeAsync(1_000));
-  mockRenderedTexts.length = 0;
+])(
+  'checking one of %d items renders its row and the progress header once',
+  async (itemCount, expectedTexts) => {
+    const { user, transport } = await renderPackingList({
+      itemTexts: buildItemTexts(itemCount),
+      isOnline: true,
+    });
+    deferReply(transport, 'PATCH /packing-items/item-1');
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    mockRenderedTexts.length = 0;
 
-  await user.press(screen.getByLabelText('Item 2'));
+    await user.press(screen.getByLabelText('Item 2'));
 
-  expect(mockRenderedTexts.sort()).toEqual(expectedTexts.sort());
-});
+    expect(mockRenderedTexts.sort()).toEqual(expectedTexts.sort());
+  },
+);

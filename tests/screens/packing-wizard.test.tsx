@@ -7,7 +7,10 @@ import { getButton, renderApp } from '../support/render-app';
 import { buildErrorReply } from '../support/test-transport';
 
 const EVENT = buildEvent({ lat: 41.88, lng: -87.63, locationText: 'Juniper Park' });
-const RAIN_REPLY = { status: 200, body: { date: '2027-01-12', highC: 8, lowC: 3, precipProb: 60, summary: 'Rain' } };
+const RAIN_REPLY = {
+  status: 200,
+  body: { date: '2027-01-12', highC: 8, lowC: 3, precipProb: 60, summary: 'Rain' },
+};
 
 function renderHub(rows = {}, isOnline = true) {
   return renderApp({ rows: { kids: [buildKid()], events: [EVENT], ...rows }, isOnline });
@@ -41,7 +44,14 @@ test('a late forecast adds its items and keeps the edits', async () => {
 
   await act(async () => respond(RAIN_REPLY));
 
-  expect(await saveList({ user, transport })).toEqual(['Water bottle', 'Cleats', 'Shin guards', 'Soccer ball', 'Rain jacket', 'Warm layer']);
+  expect(await saveList({ user, transport })).toEqual([
+    'Water bottle',
+    'Cleats',
+    'Shin guards',
+    'Soccer ball',
+    'Rain jacket',
+    'Warm layer',
+  ]);
 });
 
 test('asks again for a forecast that the server was still fetching', async () => {

@@ -37,11 +37,26 @@ test('shares a series among the riders’ families by default', async () => {
 
   await user.press(getButton('Share 1 drive'));
 
-  expect(transport.listRequests(CREATE_ROUTE)).toMatchObject([{ body: { seriesId: 'series-1', drivers: [{ userId: 'user-1' }, { userId: 'user-2' }] } }]);
+  expect(transport.listRequests(CREATE_ROUTE)).toMatchObject([
+    { body: { seriesId: 'series-1', drivers: [{ userId: 'user-1' }, { userId: 'user-2' }] } },
+  ]);
 });
 
 test('plans the feed of a feed event', async () => {
-  const { transport } = await openPlanner({ rows: { scheduleFeeds: [buildScheduleFeed()], events: [buildEvent({ feedId: 'feed-1' })] } });
+  const { transport } = await openPlanner({
+    rows: { scheduleFeeds: [buildScheduleFeed()], events: [buildEvent({ feedId: 'feed-1' })] },
+  });
+
+  expect(transport.listRequests(PREVIEW_ROUTE)).toMatchObject([{ body: { feedId: 'feed-1' } }]);
+});
+
+test('opens from a feed’s card', async () => {
+  const { user, transport } = await renderApp({
+    rows: { scheduleFeeds: [buildScheduleFeed({ lastSyncAt: '2027-01-12T14:00:00Z' })] },
+    route: { name: 'ScheduleFeeds', params: { circleId: 'circle-1' } },
+  });
+
+  await user.press(getButton(/Share the driving/));
 
   expect(transport.listRequests(PREVIEW_ROUTE)).toMatchObject([{ body: { feedId: 'feed-1' } }]);
 });
@@ -81,7 +96,7 @@ test('ignores a late preview of an earlier choice', async () => {
 test('lists the drives that stay open', async () => {
   await openPlanner({ plan: UNFILLED_PLAN });
 
-  expect(getButton(/Tue drop-off/)).toBeOnTheScreen();
+  expect(getButton('Drop-off')).toHaveTextContent(/Tue 5:00 PM/);
 });
 
 test('says that planning needs a connection', async () => {
@@ -104,7 +119,10 @@ test('rebalances from the day of the event', async () => {
 
   await user.press(getButton('Rebalance from here'));
 
-  expect(transport.listRequests(REBALANCE_ROUTE)[0]?.body).toEqual({ drivers: [{ userId: 'user-1' }], from: '2027-01-12T06:00:00.000Z' });
+  expect(transport.listRequests(REBALANCE_ROUTE)[0]?.body).toEqual({
+    drivers: [{ userId: 'user-1' }],
+    from: '2027-01-12T06:00:00.000Z',
+  });
 });
 
 test('stops a rotation', async () => {
@@ -117,7 +135,10 @@ test('stops a rotation', async () => {
 
 test('is read-only for a member without a kid in the rotation', async () => {
   await openPlanner({
-    rows: { events: [buildEvent({ seriesId: 'series-1', kidIds: ['kid-2'] })], rotations: [buildRotation({ createdByUserId: 'user-2' })] },
+    rows: {
+      events: [buildEvent({ seriesId: 'series-1', kidIds: ['kid-2'] })],
+      rotations: [buildRotation({ createdByUserId: 'user-2' })],
+    },
   });
 
   expect(screen.getByText(/^Only the riders’ parents/)).toBeOnTheScreen();

@@ -52,3 +52,11 @@ test('does not offer the old link while a new one is pending', async () => {
 
   expect(screen.queryByText('Text the link')).not.toBeOnTheScreen();
 });
+
+test('copies the link', async () => {
+  const { user, adapters } = await renderEditor({ standInDriverId: 'stand-in-1' });
+
+  await user.press(getButton(/Copy the link/));
+
+  expect(adapters.clipboard.text).toBe('https://thirdrow.example/drives/stand-in-token');
+});

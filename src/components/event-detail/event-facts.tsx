@@ -1,26 +1,31 @@
 import type { ReactElement } from 'react';
 
+import { SETTING_LABELS } from '../../domain/events';
+import { formatForecastLine } from '../../domain/forecast';
 import { formatRuleDays, formatRuleEnd, formatSkippedRanges } from '../../domain/recurrence';
 import { joinDetails } from '../../domain/text';
+import { useLocale } from '../../hooks/use-locale';
 import { useRows } from '../../hooks/use-rows';
-import type { Event, EventSetting } from '../../services/api/types';
+import type { Event, Forecast } from '../../services/api/types';
 import { FeedTag } from '../feeds/feed-marker';
 import { Note } from '../shared';
 import { VenueCard } from './venue-card';
 
-const SETTING_LABELS: Record<EventSetting, string | null> = {
-  indoor: 'Indoor',
-  outdoor: 'Outdoor',
-  unknown: null,
-};
-
 /** The venue, and the series or feed that the event belongs to. */
-export function EventFacts({ event }: { event: Event }): ReactElement {
+export function EventFacts({
+  event,
+  forecast,
+}: {
+  event: Event;
+  forecast: Forecast | undefined;
+}): ReactElement {
   const rows = useRows();
+  const locale = useLocale();
   const rule = rows.getRow('series', event.seriesId)?.rule;
   const details = joinDetails(
     event.sport,
     SETTING_LABELS[event.setting],
+    forecast && formatForecastLine(forecast, locale),
     event.arrivalOffsetMinutes > 0 && `Arrive ${event.arrivalOffsetMinutes} min early`,
   );
   return (

@@ -8,17 +8,23 @@ import { Pressable, Text } from '../shared';
 import { useStyles } from './weekday-picker.styles';
 
 interface WeekdayPickerProps {
+  /** Read by screen readers. */
+  label?: string;
   /** 1 is Monday. */
   weekdays: number[];
   onChange: (weekdays: number[]) => void;
 }
 
 /** One row of seven days at any screen width, from the device's first weekday. */
-export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactElement {
+export function WeekdayPicker({
+  label = 'Repeats on',
+  weekdays,
+  onChange,
+}: WeekdayPickerProps): ReactElement {
   const styles = useStyles();
   const locale = useLocale();
   return (
-    <View role="group" aria-label="Repeats on" style={styles.row}>
+    <View role="group" aria-label={label} style={styles.row}>
       {listWeekDates(new Date(), locale).map((date) => {
         const weekday = getISODay(date);
         const isSelected = weekdays.includes(weekday);

@@ -7,6 +7,7 @@ import { useCurrentUser } from '../../hooks/use-current-user';
 import { useRows } from '../../hooks/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { ScheduleFeed } from '../../services/api/types';
+import { RotationLink } from '../rotations/rotation-link';
 import { Button, ButtonRow, Card, Divider, KidAvatarStack, ListRow, RejectionList, Row } from '../shared';
 import { DeleteFeedButton } from './delete-feed-button';
 import { RefreshFeedButton, UploadAgainButton } from './feed-buttons';
@@ -41,6 +42,7 @@ export function FeedCard({ feed }: { feed: ScheduleFeed }): ReactElement {
           />
         )}
       </ButtonRow>
+      {feed.lastSyncAt !== null && <RotationLink circleId={feed.circleId} source={{ feedId: feed.id }} />}
       {canEdit && (
         <Row justify="space-around" canWrap>
           <Button

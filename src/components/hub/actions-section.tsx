@@ -5,7 +5,9 @@ import { usePagedItems } from '../../hooks/use-paged-items';
 import { CoverageRequestCard, UnansweredDrivesCard, UnsettledDriveCard } from './drive-action-cards';
 import { TimeNotSetCard, UnseatedKidsCard } from './event-action-cards';
 import { FailingFeedCard } from './failing-feed-card';
+import { RotationDrivesCard } from './rotation-drives-card';
 import { ShowMoreButton } from './show-more-button';
+import { StandInNoticeCard } from './stand-in-notice-card';
 import { UnclaimedDutiesCard } from './unclaimed-duties-card';
 
 const PAGE_SIZE = 5;
@@ -18,6 +20,10 @@ function HubActionCard({ action }: { action: HubAction }): ReactElement {
       return <UnsettledDriveCard drive={action.drive} isMine={action.isMine} />;
     case 'unansweredDrives':
       return <UnansweredDrivesCard drives={action.drives} dueAt={action.dueAt} />;
+    case 'rotationDrives':
+      return <RotationDrivesCard action={action} />;
+    case 'standInNotice':
+      return <StandInNoticeCard action={action} />;
     case 'unseatedKids':
       return <UnseatedKidsCard action={action} />;
     case 'timeNotSet':

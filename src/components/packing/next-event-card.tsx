@@ -7,15 +7,15 @@ import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Button, Card } from '../shared';
 import { PackingEventRow } from './packing-event-row';
 
-/** Offers the wizard for the user's next event that has no list. */
+/** Offers the wizard for the user's next event, until it has a list. */
 export function NextEventCard(): ReactElement | null {
   const navigation = useAppNavigation();
   const rows = useRows();
-  const event = usePackableEvents().find(({ id }) => !findEventList(rows, id));
-  if (!event) return null;
+  const [event] = usePackableEvents();
+  if (!event || findEventList(rows, event.id)) return null;
   return (
     <Card>
-      <PackingEventRow event={event} note="No list yet" />
+      <PackingEventRow event={event} />
       <Button
         label="Build packing list"
         icon="sparkles-outline"

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { getEventDate } from '../../domain/events';
 import { formatEventStart } from '../../domain/packing-lists';
 import { listKidsByIds } from '../../domain/people';
-import { joinDetails } from '../../domain/text';
 import { useLocale } from '../../hooks/use-locale';
 import { useRowSelector } from '../../hooks/use-row-selector';
 import { useToday } from '../../hooks/use-today';
 import type { Event } from '../../services/api/types';
-import { DateTile, KidAvatarStack, ListRow } from '../shared';
+import { DateTile, KidAvatarStack, ListRow, Text } from '../shared';
 
 interface PackingEventRowProps {
   event: Event;
@@ -22,9 +21,15 @@ export function PackingEventRow({ event, note, onPress }: PackingEventRowProps):
     <ListRow
       leading={<DateTile date={getEventDate(event)} />}
       title={event.title}
-      subtitle={joinDetails(formatEventStart(event, useToday(), useLocale()), note)}
+      subtitle={formatEventStart(event, useToday(), useLocale())}
       trailing={<KidAvatarStack kids={kids} />}
       onPress={onPress}
-    />
+    >
+      {note ? (
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {note}
+        </Text>
+      ) : null}
+    </ListRow>
   );
 }

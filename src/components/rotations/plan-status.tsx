@@ -13,6 +13,11 @@ interface PlanStatusProps {
   isRebalance: boolean;
 }
 
+function formatChangedCount(driveCount: number): string {
+  if (driveCount === 0) return 'Nobody’s turns change.';
+  return `${formatCount(driveCount, 'drive changes', 'drives change')} hands.`;
+}
+
 /** Says what applying the plan would do, or why there is no plan. */
 export function PlanStatus({ preview, hasDrivers, isRebalance }: PlanStatusProps): ReactElement {
   const rows = useRows();
@@ -31,9 +36,7 @@ export function PlanStatus({ preview, hasDrivers, isRebalance }: PlanStatusProps
   if (!plan) return <Banner icon="hourglass-outline" message="Working out the turns…" />;
 
   const openCount = plan.openDriveSlotIds.length;
-  const detail = isRebalance
-    ? `${formatCount(countChangedDrives(rows, plan), 'drive changes', 'drives change')} hands.`
-    : undefined;
+  const detail = isRebalance ? formatChangedCount(countChangedDrives(rows, plan)) : undefined;
   if (openCount > 0) {
     const message = `${formatCount(openCount, 'drive stays', 'drives stay')} open.`;
     return <Banner tone="warning" icon="alert-circle-outline" message={message} detail={detail} />;

@@ -12,11 +12,12 @@ import { DateTile, ListRow } from '../shared';
 export function RotationDriveRow({ drive, action }: { drive: Drive; action?: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
   const { event, slot, arriveAt } = drive;
+  const arrivalText = `${format(arriveAt, 'EEE')} ${formatArrivalTime(drive, useLocale())}`;
   return (
     <ListRow
       leading={<DateTile date={arriveAt} caption="month" />}
-      title={`${format(arriveAt, 'EEE')} ${DIRECTION_LABELS[slot.direction].toLowerCase()}`}
-      subtitle={joinDetails(formatArrivalTime(drive, useLocale()), event.feedId && event.title)}
+      title={DIRECTION_LABELS[slot.direction]}
+      subtitle={joinDetails(arrivalText, event.feedId && event.title)}
       action={action}
       onPress={() => navigation.push('EventDetail', { eventId: event.id })}
     />

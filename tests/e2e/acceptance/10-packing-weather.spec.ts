@@ -12,7 +12,12 @@ test('acceptance 10: outdoor soccer at 60% rain and 8°C packs a rain jacket, a 
   await expect(await request.put(`${server.url}/dev/forecast`, { data: weather })).toBeOK();
   const dana = await createUser('Dana');
   const maya = await arrangeKid(dana, await arrangeCircle(dana));
-  const { event } = await arrangeEvent(dana, maya, { ...VENUE, locationText: 'Juniper Park', sport: 'Soccer', setting: 'outdoor' });
+  const { event } = await arrangeEvent(dana, maya, {
+    ...VENUE,
+    locationText: 'Juniper Park',
+    sport: 'Soccer',
+    setting: 'outdoor',
+  });
   const page = await openApp(dana, { path: `/events/${event.id}` });
   await page.getByRole('button', { name: 'Packing list' }).click();
   await expect(page.getByText('Rain, 46°F')).toBeVisible();

@@ -3,7 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { createPackingList } from '../../../src/services/api/packing';
 import { arrangeCircle, expect, setOffline, test } from '../support';
 
-test('acceptance 12: an item checked in airplane mode is pending, and syncs when back online', async ({ createUser, openApp }) => {
+test('acceptance 12: an item checked in airplane mode is pending, and syncs when back online', async ({
+  createUser,
+  openApp,
+}) => {
   const dana = await createUser('Dana');
   await arrangeCircle(dana);
   const items = [{ id: randomUUID(), text: 'Shin guards' }];
