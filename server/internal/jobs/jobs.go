@@ -35,7 +35,7 @@ var queueConfigs = map[string]river.QueueConfig{
 	river.QueueDefault: {MaxWorkers: 8, FetchCooldown: fetchCooldown},
 	QueueDelivery:      {MaxWorkers: 4, FetchCooldown: fetchCooldown},
 	QueueFeeds:         {MaxWorkers: 4},
-	QueueBulk:          {MaxWorkers: 1},
+	QueueBulk:          {MaxWorkers: 1, FetchCooldown: fetchCooldown},
 }
 
 // Registry collects the modules' workers and schedules.

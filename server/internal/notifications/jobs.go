@@ -17,6 +17,8 @@ const (
 	bulkInterval     = 5 * time.Second
 	// maxJobDuration is when a job stops starting batches, so that the others on its queue get a turn.
 	maxJobDuration = 5 * time.Second
+	// bulkCopyCount is how many servers can work on one backlog. Each runs one bulk job at a time.
+	bulkCopyCount = 4
 )
 
 // bulkOptions keeps one unfinished job for each set of arguments, so that a long backlog piles up no
@@ -37,12 +39,15 @@ func (deliverArgs) InsertOpts() river.InsertOpts {
 	return river.InsertOpts{Queue: jobs.QueueDelivery, MaxAttempts: 1}
 }
 
-type deliverOverviewsArgs struct{}
+type deliverOverviewsArgs struct{ CopyIndex int }
 
 func (deliverOverviewsArgs) Kind() string                 { return "deliver_overviews" }
 func (deliverOverviewsArgs) InsertOpts() river.InsertOpts { return bulkOptions }
 
-type scanArgs struct{ NotificationKind store.NotificationKind }
+type scanArgs struct {
+	NotificationKind store.NotificationKind
+	CopyIndex        int
+}
 
 func (scanArgs) Kind() string                 { return "scan_for_notifications" }
 func (scanArgs) InsertOpts() river.InsertOpts { return bulkOptions }
@@ -61,10 +66,12 @@ func (s *Service) RegisterJobs(registry *jobs.Registry) {
 
 	registry.AddPeriodicJob(river.PeriodicInterval(deliveryInterval), deliverArgs{})
 	registry.AddPeriodicJob(river.PeriodicInterval(stallCheckInterval), repeatStalledArgs{})
-	for kind := range scannersByKind {
-		registry.AddPeriodicJob(river.PeriodicInterval(bulkInterval), scanArgs{kind})
+	for copyIndex := range bulkCopyCount {
+		for kind := range scannersByKind {
+			registry.AddPeriodicJob(river.PeriodicInterval(bulkInterval), scanArgs{kind, copyIndex})
+		}
+		registry.AddPeriodicJob(river.PeriodicInterval(bulkInterval), deliverOverviewsArgs{copyIndex})
 	}
-	registry.AddPeriodicJob(river.PeriodicInterval(bulkInterval), deliverOverviewsArgs{})
 }
 
 // RunDueWork does one run of each periodic job without waiting for its schedule. It is safe beside them.
