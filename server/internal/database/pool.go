@@ -46,6 +46,9 @@ func ParseConfig(databaseURL string) (*pgxpool.Config, error) {
 		config.MaxConns = defaultMaxConnections
 	}
 	config.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = idleTransactionTimeout
+	// No query reads enough rows to repay compilation or parallel workers, but the planner chooses them for large circles.
+	config.ConnConfig.RuntimeParams["jit"] = "off"
+	config.ConnConfig.RuntimeParams["max_parallel_workers_per_gather"] = "0"
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
 		connection.TypeMap().RegisterType(&pgtype.Type{
 			Name:  "timestamptz",

@@ -6,11 +6,8 @@ select
     scopes.pruned_revision,
     (extract(epoch from pg_postmaster_start_time()) || '-' || 'sync_changes'::regclass::oid)::text as epoch
 from scopes
-where scopes.id = any(array(
-    select auth_tokens.user_id from auth_tokens where auth_tokens.id = @token_id
-    union all
-    select members.circle_id from members join auth_tokens using (user_id) where auth_tokens.id = @token_id
-))
+where scopes.id = any(@user_id::uuid || array(select members.circle_id from members where members.user_id = @user_id::uuid))
+    and exists (select from auth_tokens where auth_tokens.id = @token_id)
 order by scopes.id;
 
 -- name: ListSyncChanges :many

@@ -50,7 +50,8 @@ func (s *Service) GetPage(ctx context.Context, cursorText string) (Page, error) 
 }
 
 func listReadableScopes(ctx context.Context, queries *store.Queries) ([]store.ListReadableScopesRow, error) {
-	scopes, err := queries.ListReadableScopes(ctx, caller.FromContext(ctx).TokenID)
+	reader := caller.FromContext(ctx)
+	scopes, err := queries.ListReadableScopes(ctx, store.ListReadableScopesParams{UserID: reader.UserID, TokenID: reader.TokenID})
 	if err != nil {
 		return nil, fmt.Errorf("list readable scopes: %w", err)
 	}

@@ -15,10 +15,11 @@ delete from kids where id = $1;
 
 -- name: ListEventsOfKid :many
 select * from events
-where events.circle_id = @circle_id and (
-    @kid_id::uuid = any(kid_ids)
-    or exists (select from drive_slots where event_id = events.id and @kid_id::uuid = any(rider_kid_ids))
-);
+where events.id = any(array(
+    select own_events.id from events own_events where own_events.kid_ids @> array[@kid_id::uuid]
+    union
+    select event_id from drive_slots where rider_kid_ids @> array[@kid_id::uuid]
+));
 
 -- name: DeleteFeedsOfOnlyKid :exec
 delete from schedule_feeds where circle_id = @circle_id and kid_ids = array[@kid_id::uuid];

@@ -33,7 +33,7 @@ func RemoveGuardian(ctx context.Context, tx *writes.Tx, member writes.FormerMemb
 
 // deleteKid also removes the kid's rides, and the feeds that served no other kid. Events stay.
 func deleteKid(ctx context.Context, tx *writes.Tx, kid store.Kid) error {
-	events, err := tx.ListEventsOfKid(ctx, store.ListEventsOfKidParams{CircleID: kid.CircleID, KidID: kid.ID})
+	events, err := tx.ListEventsOfKid(ctx, kid.ID)
 	if err != nil {
 		return err
 	}

@@ -120,10 +120,10 @@ func scanForOverview(ctx context.Context, tx *writes.Tx, user store.User) (time.
 	if err != nil || len(circleIDs) == 0 {
 		return week.NextSendAt, err
 	}
-	return week.NextSendAt, insertOverview(ctx, tx, user.ID, circleIDs, week)
+	return week.NextSendAt, insertOverview(ctx, tx, user.ID, week)
 }
 
-func insertOverview(ctx context.Context, tx *writes.Tx, userID uuid.UUID, circleIDs []uuid.UUID, week compose.Week) error {
+func insertOverview(ctx context.Context, tx *writes.Tx, userID uuid.UUID, week compose.Week) error {
 	recipient, plans, err := loadUpcomingPlans(ctx, tx, userID, week.StartAt, week.EndAt)
 	if err != nil {
 		return err
@@ -132,9 +132,7 @@ func insertOverview(ctx context.Context, tx *writes.Tx, userID uuid.UUID, circle
 	if err != nil {
 		return err
 	}
-	openRows, err := tx.ListOpenDuties(ctx, store.ListOpenDutiesParams{
-		UserID: userID, CircleIds: circleIDs, FirstDate: week.FirstDate, LastDate: week.LastDate,
-	})
+	openRows, err := tx.ListOpenDuties(ctx, store.ListOpenDutiesParams{UserID: userID, FirstDate: week.FirstDate, LastDate: week.LastDate})
 	if err != nil {
 		return fmt.Errorf("list open duties: %w", err)
 	}

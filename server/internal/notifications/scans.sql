@@ -32,7 +32,7 @@ delete from notifications where user_id = $1 and kind = 'needs_driver' and sent_
 -- name: ListOpenDuties :many
 select sqlc.embed(signup_slots), sqlc.embed(signup_sheets)
 from signup_slots join signup_sheets on signup_sheets.id = signup_slots.sheet_id
-where signup_slots.circle_id = any(@circle_ids::uuid[])
+where signup_slots.circle_id = any(array(select members.circle_id from members where members.user_id = @user_id::uuid))
     and signup_slots.date >= @first_date and signup_slots.date <= @last_date
     and signup_sheets.state = 'published' and not signup_slots.cancelled
     and signup_slots.needed > (select count(*) from claims where slot_id = signup_slots.id)

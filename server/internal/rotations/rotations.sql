@@ -33,9 +33,11 @@ where (series_id = sqlc.narg(series_id)::uuid or feed_id = sqlc.narg(feed_id)::u
 order by start_at, id;
 
 -- name: ListEventsDrivenBy :many
+-- Travel and buffer last under two days, so the bound on depart_at skips only drives that end before ends_after.
 select * from events
 where events.circle_id = @circle_id and end_at > @ends_after and start_at < @starts_before and not cancelled
-    and exists (
-        select from drive_slots
-        where event_id = events.id and coalesce(driver_user_id, stand_in_driver_id) = any(@driver_ids::uuid[])
+    and id in (
+        select event_id from drive_slots
+        where depart_at > sqlc.arg(ends_after)::timestamptz - interval '2 days'
+            and (driver_user_id = any(@driver_ids::uuid[]) or stand_in_driver_id = any(@driver_ids::uuid[]))
     );

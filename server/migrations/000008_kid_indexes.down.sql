@@ -1,0 +1,1 @@
+drop index events_kid_ids_index, drive_slots_rider_kid_ids_index;
