@@ -3,6 +3,7 @@ package feeds_test
 import (
 	"fmt"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -35,6 +36,16 @@ func TestInvalidURLIsRejectedWithoutBeingQuoted(t *testing.T) {
 	response := f.postFeed(f.Guardian, JSON{"url": f.site.URL + "/secret-token/%zz"})
 
 	response.RequireError(http.StatusBadRequest, "invalid_feed_url")
+	require.NotContains(t, response.Body, "secret-token")
+}
+
+func TestOverlongURLIsRejectedWithoutBeingQuoted(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+
+	response := f.postFeed(f.Guardian, JSON{"url": f.site.URL + "/secret-token/" + strings.Repeat("a", 2000)})
+
+	response.RequireError(http.StatusBadRequest, "invalid_input")
 	require.NotContains(t, response.Body, "secret-token")
 }
 

@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 
@@ -14,6 +15,9 @@ import (
 )
 
 var upperCaseLetter = regexp.MustCompile(`[A-Z]`)
+
+// secretFields are the request fields whose values grant access, so no error quotes them.
+var secretFields = []string{"url", "code", "inviteCode", "pushToken"}
 
 // explainValidationError gives the validator's error a message for users, and details that name the
 // parameter and its value.
@@ -33,6 +37,9 @@ func explainValidationError(err error) error {
 	cause := apperror.NewInvalidInput(describeViolation(formatFieldLabel(path), schemaError))
 	if schemaError.SchemaField == "required" {
 		return fmt.Errorf("%s is missing: %w", strings.Join(path, "."), cause)
+	}
+	if slices.Contains(secretFields, path[0]) {
+		return fmt.Errorf("%s: %.200s: %w", path[0], schemaError.Reason, cause)
 	}
 	return fmt.Errorf("%s=%.100q: %.200s: %w", strings.Join(path, "."), fmt.Sprint(schemaError.Value), schemaError.Reason, cause)
 }
