@@ -12,6 +12,7 @@ var typeRules = []struct {
 	eventType store.EventType
 	phrases   []string
 }{
+	{store.EventTypeOther, []string{"no practice", "no practices", "no training", "no rehearsal", "no game", "no games"}},
 	{store.EventTypePractice, []string{"practice", "practices"}},
 	{store.EventTypeGame, []string{"vs", "versus", "scrimmage"}},
 	{store.EventTypePractice, []string{"training", "workout", "conditioning", "clinic", "skills", "tryout", "tryouts", "rehearsal", "open gym"}},
@@ -21,8 +22,8 @@ var typeRules = []struct {
 	}},
 	{store.EventTypeOther, []string{
 		"party", "meeting", "photo", "photos", "picture", "pictures", "banquet", "dinner", "lunch", "breakfast", "picnic",
-		"fundraiser", "lesson", "class", "camp", "concert", "recital", "registration", "pickup", "game night", "no game",
-		"no games", "bye", "meet the", "meet and greet",
+		"fundraiser", "lesson", "class", "camp", "concert", "recital", "registration", "pickup", "game night",
+		"bye", "meet the", "meet and greet",
 	}},
 	{store.EventTypeGame, []string{
 		"game", "games", "match", "meet", "tournament", "playoff", "playoffs", "semifinal", "championship", "championships",

@@ -76,7 +76,8 @@ func convertOccurrence(occurrence ical.Occurrence, calendarName string) store.Ev
 	occurrence.Location = cleanText(joinLines(occurrence.Location), maxLocationLength)
 	occurrence.Description = truncateText(occurrence.Description, maxDescriptionLength)
 
-	event := store.Event{Title: occurrence.Title, LocationText: occurrence.Location, Cancelled: occurrence.IsCancelled}
+	event := store.Event{Title: occurrence.Title, LocationText: occurrence.Location}
+	event.Cancelled = occurrence.IsCancelled || cancelledSuffixPattern.MatchString(event.Title)
 	setTimes(&event, occurrence)
 	classifyEvent(&event, occurrence.Description, calendarName)
 	if occurrence.Coordinates != nil {
@@ -93,6 +94,7 @@ func convertOccurrence(occurrence ical.Occurrence, calendarName string) store.Ev
 		Date:              carpool.GetLocalDate(event).Format(time.DateOnly),
 		Location:          event.LocationText,
 		HasGeo:            occurrence.Coordinates != nil,
+		IsCancelled:       event.Cancelled,
 	}
 	return event
 }

@@ -29,7 +29,7 @@ func TestTypeIsReadFromTitle(t *testing.T) {
 		},
 		"practice": {"Practice: Otters", "Otters - PRACTICE", "Practice at Field 2", "Weekly Training", "Dress rehearsal"},
 		"school":   {"No school", "Meet the teacher", "Early dismissal at 1", "School play"},
-		"other":    {"Team party at Luigi’s", "Parent meeting", "Family game night", "Skate sharpening", ""},
+		"other":    {"Team party at Luigi’s", "Parent meeting", "Family game night", "NO PRACTICE", "No game vs Herons", "Skate sharpening", ""},
 	} {
 		for _, title := range titles {
 			assert.Equal(t, expected, convertText(eventText{title: title}).Type, title)
@@ -76,6 +76,7 @@ func TestArrivalOffsetIsReadFromTitleOrDescription(t *testing.T) {
 		{title: "Game: Otters vs Herons (Arrive 5 minutes early)"}:    5,
 		{description: "Please arrive at least 20 min. before"}:        20,
 		{description: "arrival: 1.5 hrs prior"}:                       90,
+		{description: "Arrive 1 hour 15 minutes early"}:               75,
 		{description: "Arrive by 2:45 PM"}:                            15,
 		{description: "Home (Arrival Time:  2:30 PM (Central Time))"}: 30,
 		{description: "Arrive 14:20"}:                                 40,
@@ -101,5 +102,20 @@ func TestOnlyTBDStartMakesEventUntimed(t *testing.T) {
 		{title: "Practice", location: "TBD"}:        false,
 	} {
 		assert.Equal(t, expected, convertText(text).IsTimeTBD, text)
+	}
+}
+
+func TestMarkAtEndOfTitleCancelsEvent(t *testing.T) {
+	t.Parallel()
+	for title, expected := range map[string]bool{
+		"vs Herons (CANCELLED)":            true,
+		"Practice - Canceled":              true,
+		"Practice **cancelled**":           true,
+		"Practice (not cancelled)":         false,
+		"Practice un-cancelled":            false,
+		"Practice - cancelled?":            false,
+		"Practice - cancelled if it rains": false,
+	} {
+		assert.Equal(t, expected, convertText(eventText{title: title}).Cancelled, title)
 	}
 }

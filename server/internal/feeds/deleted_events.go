@@ -12,12 +12,14 @@ import (
 )
 
 // RecordDeletedEvents is a writes.Listener. It adds deleted events to their feed's list, so that no
-// import creates them again.
+// import creates them again unchanged.
 func RecordDeletedEvents(ctx context.Context, tx *writes.Tx) error {
 	statesByFeedID := map[uuid.UUID][]store.FeedEventState{}
 	for _, change := range tx.Changes.Plans {
 		if event := change.GetEvent(); change.New == nil && event.FeedID != nil {
-			statesByFeedID[*event.FeedID] = append(statesByFeedID[*event.FeedID], *event.FeedState)
+			state := *event.FeedState
+			state.IsCancelled = event.Cancelled // An event that is missing from the feed is cancelled too.
+			statesByFeedID[*event.FeedID] = append(statesByFeedID[*event.FeedID], state)
 		}
 	}
 	for feedID, states := range statesByFeedID {
@@ -26,6 +28,24 @@ func RecordDeletedEvents(ctx context.Context, tx *writes.Tx) error {
 		}
 	}
 	return nil
+}
+
+// dropOutdatedDeletions returns stored without the deleted events that the feed has since restored or
+// moved to another date. It unmatches them, so that the import creates them again.
+func dropOutdatedDeletions(stored []*candidate) []*candidate {
+	var remaining []*candidate
+	for _, current := range stored {
+		if current.event == nil && current.match != nil && isRescheduled(current.state, current.match.state) {
+			current.match.match = nil
+		} else {
+			remaining = append(remaining, current)
+		}
+	}
+	return remaining
+}
+
+func isRescheduled(oldState, newState store.FeedEventState) bool {
+	return oldState.Date != newState.Date || (oldState.IsCancelled && !newState.IsCancelled)
 }
 
 // listDeletedEvents returns the feed's list after an import: each entry follows its event in the feed,

@@ -34,7 +34,8 @@ func importContents(ctx context.Context, tx *writes.Tx, feed store.ScheduleFeed,
 	}
 
 	stored, incoming := newCandidates(storedEvents, feed.DeletedEvents...), newCandidates(contents.events)
-	matchCandidates(stored, incoming, matchRules...)
+	matchFeedEvents(stored, incoming)
+	stored = dropOutdatedDeletions(stored)
 	adopted, err := adoptKeptEvents(ctx, tx, feed, incoming, contents.since)
 	if err != nil {
 		return err

@@ -19,21 +19,18 @@ const (
 	byLocation
 )
 
-// matchRules are tried in order. Title and start precede the bare UID, because some feeds number their
-// events anew on every export. The last rule follows a change of time where no UID can.
-var matchRules = []matchFields{
-	byUID | byTitle,
-	byTitle | byStart | byLocation,
-	byTitle | byStart,
-	byUID,
-	byTitle | byDate,
-}
+// minRenumberedCount is above two, because two events can swap their dates.
+const minRenumberedCount = 3
 
-var cancelledWordPattern = regexp.MustCompile(`(?i)^\W*cancell?ed\b`)
+var (
+	cancelledPrefixPattern = regexp.MustCompile(`(?i)^\W*cancell?ed\b`)
+	// cancelledSuffixPattern matches "Game (CANCELED)" and "Practice - Cancelled", but not "Game (not cancelled)".
+	cancelledSuffixPattern = regexp.MustCompile(`(?i)(?:[\[(*:–—]| -|- ) ?cancell?ed[\])*!. ]*$`)
+)
 
 // normalizeTitle drops case, punctuation and the notes that a feed adds to the title of an existing event.
 func normalizeTitle(title string) string {
-	for _, pattern := range []*regexp.Regexp{cancelledWordPattern, titleTBDPattern, arrivalLeadPattern} {
+	for _, pattern := range []*regexp.Regexp{cancelledPrefixPattern, cancelledSuffixPattern, titleTBDPattern, arrivalLeadPattern} {
 		title = pattern.ReplaceAllString(title, "")
 	}
 	return strings.TrimSpace(string(splitWords(title)))
@@ -90,6 +87,36 @@ func (c *candidate) getKey(fields matchFields) store.FeedEventState {
 
 func (c *candidate) canMatch(fields matchFields) bool {
 	return c.match == nil && (fields&byUID == 0 || c.hasUniqueUID)
+}
+
+// matchFeedEvents pairs a feed's stored and incoming events. Title and start precede the bare UID,
+// because some feeds number their events anew on every export. The last rule follows a change of time
+// where no UID can.
+func matchFeedEvents(stored, incoming []*candidate) {
+	if countRenumberedEvents(stored, incoming) < minRenumberedCount {
+		matchCandidates(stored, incoming, byUID|byTitle)
+	}
+	matchCandidates(stored, incoming, byTitle|byStart|byLocation, byTitle|byStart, byUID, byTitle|byDate)
+}
+
+// countRenumberedEvents counts the incoming events whose title and start are stored, while their UID
+// names a stored event on another date.
+func countRenumberedEvents(stored, incoming []*candidate) int {
+	isStoredByKey, datesByKey := map[store.FeedEventState]bool{}, map[store.FeedEventState]string{}
+	for _, current := range stored {
+		isStoredByKey[current.getKey(byTitle|byStart)] = true
+		if current.hasUniqueUID {
+			datesByKey[current.getKey(byUID)] = current.state.Date
+		}
+	}
+	count := 0
+	for _, current := range incoming {
+		date, isKnownUID := datesByKey[current.getKey(byUID)]
+		if isKnownUID && date != current.state.Date && isStoredByKey[current.getKey(byTitle|byStart)] {
+			count++
+		}
+	}
+	return count
 }
 
 // matchCandidates pairs unmatched candidates, in linear time. Those with equal keys pair in list order.

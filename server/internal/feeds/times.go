@@ -22,8 +22,10 @@ var (
 	titleTBDPattern = regexp.MustCompile(`(?i)\b(?:(end|arrival|return)\W+)?times?\W+(?:is\W+)?(?:tb[acd]\b|to be (?:announced|confirmed|determined))|\btb[ad] time\b`)
 	// descriptionTBDPattern must start a line, because a description also mentions other times.
 	descriptionTBDPattern = regexp.MustCompile(`(?im)^(?:(?:start|game|event) )?time\W+(?:is )?tb[acd]\b`)
-	// arrivalLeadPattern matches "Arrive 30 minutes early" and "arrival: 1.5 hrs before".
-	arrivalLeadPattern = regexp.MustCompile(`(?i)\barriv(?:e|al)\b[^\d\n.]{0,20}(\d{1,3}(?:\.\d+)?) ?(m|h)(?:in|inute|r|our)?s?\.? (?:early|before|prior|ahead)`)
+	// arrivalLeadPattern matches "Arrive 30 minutes early", "arrival: 1.5 hrs before" and "Arrive 1 hour 15 minutes early".
+	// Its groups are the leading hours, the last amount and that amount's unit.
+	arrivalLeadPattern = regexp.MustCompile(`(?i)\barriv(?:e|al)\b[^\d\n.]{0,20}(?:(\d) ?h(?:r|our)?s?,? (?:and )?)?` +
+		`(\d{1,3}(?:\.\d+)?) ?(m|h)(?:in|inute|r|our)?s?\.? (?:early|before|prior|ahead)`)
 	// arrivalClockPattern matches "Arrive by 2:45 PM", "Arrival time: 14:45" and "arrive at 9am".
 	arrivalClockPattern = regexp.MustCompile(`(?i)\barriv(?:e|al)\b[^\d\n.]{0,20}([01]?\d|2[0-3])(?:[:.]([0-5]\d)| ?[ap]\.?m\b)`)
 )
@@ -60,11 +62,12 @@ func isTimeTBD(occurrence ical.Occurrence) bool {
 // readArrivalOffset returns how many minutes before localStart the text asks to arrive, or 0.
 func readArrivalOffset(text string, localStart time.Time) int {
 	if match := arrivalLeadPattern.FindStringSubmatch(text); match != nil {
-		amount, _ := strconv.ParseFloat(match[1], 64)
-		if strings.EqualFold(match[2], "h") {
+		leadingHours, _ := strconv.Atoi(match[1])
+		amount, _ := strconv.ParseFloat(match[2], 64)
+		if strings.EqualFold(match[3], "h") {
 			amount *= 60
 		}
-		return int(amount)
+		return leadingHours*60 + int(amount)
 	}
 	if match := arrivalClockPattern.FindStringSubmatch(text); match != nil {
 		hour, _ := strconv.Atoi(match[1])
