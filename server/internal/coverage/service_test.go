@@ -116,6 +116,16 @@ func TestRequestEndsWhenTheEventIsCancelled(t *testing.T) {
 	require.Equal(t, api.CoverageStateWithdrawn, f.getRequest().State)
 }
 
+func TestRestoredDriveThatNeededCoverIsUnconfirmed(t *testing.T) {
+	t.Parallel()
+	f := startWithRequest(t)
+	f.Guardian.Patch("/events/"+f.EventID.String(), testserver.JSON{"cancelled": true}).RequireSuccess()
+
+	f.Guardian.Patch("/events/"+f.EventID.String(), testserver.JSON{"cancelled": false}).RequireSuccess()
+
+	require.False(t, f.Guardian.SyncRows().GetSlot(f.ToSlotID).IsConfirmed)
+}
+
 func TestRequestOfAFormerMemberIsWithdrawn(t *testing.T) {
 	t.Parallel()
 	f := startWithRequest(t)

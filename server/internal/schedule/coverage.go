@@ -56,6 +56,7 @@ func reconcileRequest(ctx context.Context, tx *writes.Tx, request store.Coverage
 	slot := change.New.FindSlot(request.DriveSlotID)
 	switch {
 	case change.New.Event.Cancelled:
+		slot.IsConfirmed = false // If the event is restored, its driver may still need cover.
 		return EndCoverageRequest(ctx, tx, store.EndCoverageRequestParams{ID: request.ID, State: store.CoverageStateWithdrawn})
 	case slot.State == store.DriveStateOpen:
 		return nil
