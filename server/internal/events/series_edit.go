@@ -53,7 +53,7 @@ func updateFutureEvents(ctx context.Context, tx *writes.Tx, oldEvent, newEvent s
 	if err := schedule.DeleteEvents(ctx, tx, allocation.droppedEvents); err != nil {
 		return err
 	}
-	if err := schedule.CreateEvents(ctx, tx, buildOccurrences(newEvent, series, allocation.freeDates)); err != nil {
+	if err := schedule.CreateEvents(ctx, tx, edit.buildAddedOccurrences(series, events, allocation.freeDates)); err != nil {
 		return err
 	}
 	return tx.DeleteSeriesIfEmpty(ctx, series.ID)
@@ -116,6 +116,29 @@ func (edit seriesEdit) applyToOccurrence(event *store.Event, series store.Series
 	if edit.hasNewTimes() {
 		setOccurrenceTimes(event, series)
 	}
+}
+
+// buildAddedOccurrences copies each new date from the regular occurrence before it. The template can
+// hold values for one day only, or values that an earlier edit replaced from a later date on.
+func (edit seriesEdit) buildAddedOccurrences(series store.Series, events []store.Event, dates []time.Time) []store.Event {
+	regularEvents := slices.DeleteFunc(slices.Clone(events), isEditedAlone)
+	if len(regularEvents) == 0 {
+		return buildOccurrences(edit.template, series, dates)
+	}
+	var addedEvents []store.Event
+	for _, date := range dates {
+		source := regularEvents[0]
+		for _, event := range regularEvents {
+			if event.OccurrenceDate.Before(date) || event.ID == edit.template.ID {
+				source = event
+			}
+		}
+		edit.applyToOccurrence(&source, series, date)
+		sourceSeries := series
+		setSeriesTimes(&sourceSeries, source)
+		addedEvents = append(addedEvents, buildOccurrences(source, sourceSeries, []time.Time{date})...)
+	}
+	return addedEvents
 }
 
 func isEditedAlone(event store.Event) bool {

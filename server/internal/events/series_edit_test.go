@@ -92,6 +92,36 @@ func TestNewRuleAddsAndDropsDates(t *testing.T) {
 	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-18 17:00", "2027-03-25 17:00"}, f.SyncRows().ListEventStarts())
 }
 
+func TestAddedDateIgnoresAnEditOfOneOccurrence(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+	f.Patch(f.getEventPath(3), testserver.JSON{"kidIds": []any{}}).RequireSuccess()
+
+	f.updateFuture(3, testserver.JSON{"recurrenceRule": buildRule("2027-04-06", 2)})
+
+	require.Len(t, f.SyncRows().Events[4].KidIds, 1)
+}
+
+func TestAddedDateHasTheVenueOfTheOccurrenceBeforeIt(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+	f.updateFuture(2, testserver.JSON{"locationText": "Lakeview Gym"})
+
+	f.updateFuture(0, testserver.JSON{"recurrenceRule": buildRule("2027-04-06", 2)})
+
+	require.Equal(t, "Lakeview Gym", f.SyncRows().Events[4].LocationText)
+}
+
+func TestAddedDateHasTheTimeOfTheOccurrenceBeforeIt(t *testing.T) {
+	t.Parallel()
+	f := startWithSeries(t, buildRule("2027-03-18", 2))
+	f.updateFuture(1, buildTimes("2027-03-16 18:00", "2027-03-16 19:00"))
+
+	f.updateFuture(0, testserver.JSON{"recurrenceRule": buildRule("2027-03-18", 2, 4)})
+
+	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-11 17:00", "2027-03-16 18:00", "2027-03-18 18:00"}, f.SyncRows().ListEventStarts())
+}
+
 func TestNewWeekdayMovesOnlyTheEventsOfTheOldWeekday(t *testing.T) {
 	t.Parallel()
 	f := startWithSeries(t, buildRule("2027-03-18", 2, 4))
