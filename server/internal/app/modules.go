@@ -103,6 +103,8 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		writes.ForEachFormerMember(standins.TransferNotices),
 		writes.ForEachFormerMember(standins.ReplaceLinksAfterRemoval),
 		standins.UpdateNotices,
+		standins.RewordNoticesAfterRename,
+		notifications.RewordRemindersAfterRename,
 		notifications.EnqueueNotices,
 	)
 	return m, nil

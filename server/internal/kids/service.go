@@ -74,6 +74,7 @@ func (s *Service) UpdateKid(ctx context.Context, kidID uuid.UUID, input api.Upda
 		if err != nil {
 			return err
 		}
+		recordEdit(tx, kid, input)
 		patch.Apply(&kid.Name, input.Name)
 		patch.Apply(&kid.Color, input.Color)
 		patch.Apply(&kid.DriverNotes, input.DriverNotes)
@@ -86,6 +87,16 @@ func (s *Service) UpdateKid(ctx context.Context, kidID uuid.UUID, input api.Upda
 		}
 		return saveKid(ctx, tx, kid)
 	})
+}
+
+// recordEdit tells the listeners which stored texts, and whose alerts, the edit affects.
+func recordEdit(tx *writes.Tx, kid store.Kid, input api.UpdateKidInput) {
+	if input.Name != nil && *input.Name != kid.Name {
+		tx.Changes.RenameCircleID = kid.CircleID
+	}
+	if input.GuardianUserIds != nil {
+		tx.Changes.ReminderUserIDs = slices.Concat(tx.Changes.ReminderUserIDs, kid.GuardianUserIds, input.GuardianUserIds)
+	}
 }
 
 // DeleteKid is for the kid's guardians.

@@ -69,6 +69,18 @@ func TestCancellationIsListedBeforeNewEvents(t *testing.T) {
 	require.Regexp(t, "^• Game vs Eagles on Sat, Mar 13 at 9:00 AM is cancelled", f.Guardian.ListPushItems("schedule_changed")[1].Body)
 }
 
+func TestTomorrowsMoveIsListedBeforeDistantCancellations(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+	feedID := uuid.New()
+	uploadFeed(f, feedID, append(buildDailyPractices(5), buildGame("2027-03-09 12:00"))...)
+	f.WaitForJobs()
+
+	uploadFeed(f, feedID, buildGame("2027-03-09 10:00"))
+
+	require.Regexp(t, "^• Game vs Eagles moved", f.Guardian.ListPushItems("schedule_changed")[1].Body)
+}
+
 func TestCancellationStopsTheReminderAndTellsTheDriver(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)

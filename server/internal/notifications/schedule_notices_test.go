@@ -31,7 +31,6 @@ func TestEditGivesTheGuardianTheOldAndNewValue(t *testing.T) {
 		"It now ends at 7:00 PM, not at 6:30 PM.":  {"end": testserver.ParseLocalTime("2027-03-09 19:00")},
 		"It’s now at Oak Field, not Lincoln Park.": {"locationText": "Oak Field"},
 		"Arrive by 4:30 PM, not 5:00 PM.":          {"arrivalOffsetMinutes": 30},
-		"It used to be called “Soccer practice”.":  {"title": "Scrimmage"},
 		"It no longer includes Maya.":              {"kidIds": []uuid.UUID{}},
 	} {
 		t.Run(expectedSentence, func(t *testing.T) {
@@ -145,4 +144,26 @@ func TestGuardianHearsThatAnotherMemberMarkedTheirKidNotRiding(t *testing.T) {
 	f.Member.Put(path, JSON{"driveSlotId": nil, "isNotRiding": true}).RequireSuccess()
 
 	require.Contains(t, requireOne(t, listNotices(f.Guardian)).Body, "The pick-up now has Maya as “Not riding”.")
+}
+
+func TestNoticeOfANewTitleDoesNotSayThatTheEventIsStillOn(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+
+	updateEvent(f.Organizer, f.EventID, JSON{"title": "POSTPONED: Soccer"})
+
+	require.Equal(t, "POSTPONED: Soccer (Tue, Mar 9 at 5:00 PM) has a new title. It used to be called “Soccer practice”.\nOlga made this change.",
+		requireOne(t, listNotices(f.Guardian)).Body)
+}
+
+func TestGuardianHearsThatAKidWhoRodeAlongLostTheSeat(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+	eventID := createPractice(f, "2027-03-23 17:00", nil)
+	ridePath := fmt.Sprintf("/events/%s/directions/to/rides/%s", eventID, f.Member.CreateKid(f.CircleID, "Leo"))
+	f.Member.Put(ridePath, JSON{"driveSlotId": getDropOffID(f.Member, eventID)}).RequireSuccess()
+
+	f.Guardian.Put(ridePath, JSON{"driveSlotId": nil}).RequireSuccess()
+
+	require.Contains(t, requireOne(t, listNotices(f.Member)).Body, "The drop-off no longer has a seat for Leo.")
 }

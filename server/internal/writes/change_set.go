@@ -25,6 +25,8 @@ type ChangeSet struct {
 	Duties         []DutyChange
 	// ReminderUserIDs names users whose reminders are affected by something other than Plans.
 	ReminderUserIDs []uuid.UUID
+	// RenameCircleID is the circle in which a kid or stand-in got a new name, or uuid.Nil.
+	RenameCircleID uuid.UUID
 	// ClaimantIDsByEventID names the members who held a claim on an event when it changed.
 	ClaimantIDsByEventID map[uuid.UUID][]uuid.UUID
 

@@ -6,6 +6,8 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/google/uuid"
+
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/ids"
 	"thirdrow/server/internal/store"
@@ -59,6 +61,10 @@ func hasMoved(change carpool.Change) bool {
 		!slices.EqualFunc(change.Old.Slots, change.New.Slots, func(a, b store.DriveSlot) bool { return a.DepartAt.Equal(b.DepartAt) })
 }
 
+func hasNewTitle(oldEvent, event store.Event) bool {
+	return !strings.EqualFold(oldEvent.Title, event.Title)
+}
+
 func hasNewVenue(oldEvent, event store.Event) bool {
 	return !strings.EqualFold(oldEvent.LocationText, event.LocationText)
 }
@@ -78,11 +84,17 @@ func (r Recipient) formatRestoration(plan *carpool.Plan) string {
 // formatEdit gives the old and the new value of what changed, or "" if none of it affects the recipient.
 func (r Recipient) formatEdit(change carpool.Change) string {
 	oldEvent, event := change.Old.Event, change.New.Event
-	details := slices.Concat(r.listFieldEdits(oldEvent, event), r.listKidEdits(oldEvent, event), r.listNoRideMarks(oldEvent, event), r.listDepartureEdits(change))
+	details := slices.Concat(
+		r.listFieldEdits(oldEvent, event), r.listKidEdits(oldEvent, event), r.listNoRideMarks(oldEvent, event),
+		r.listLostSeats(change), r.listDepartureEdits(change),
+	)
 	oldStart, start := r.formatStart(oldEvent), r.formatStart(event)
 	switch {
 	case oldStart != start:
 		return joinNonEmpty(" ", fmt.Sprintf("%s moved from %s to %s.", event.Title, oldStart, start), strings.Join(details, " "))
+	case hasNewTitle(oldEvent, event):
+		// A title such as "POSTPONED: Game" can mean that the event is not still on.
+		return fmt.Sprintf("%s (%s) has a new title. %s", event.Title, start, strings.Join(details, " "))
 	case len(details) > 0:
 		return fmt.Sprintf("%s is still on %s. %s", event.Title, start, strings.Join(details, " "))
 	default:
@@ -103,7 +115,7 @@ func (r Recipient) listFieldEdits(oldEvent, event store.Event) []string {
 	if oldEvent.ArrivalOffsetMinutes != event.ArrivalOffsetMinutes {
 		sentences = append(sentences, fmt.Sprintf("Arrive by %s, not %s.", r.formatArrival(event), r.formatArrival(oldEvent)))
 	}
-	if !strings.EqualFold(oldEvent.Title, event.Title) {
+	if hasNewTitle(oldEvent, event) {
 		sentences = append(sentences, fmt.Sprintf("It used to be called “%s”.", oldEvent.Title))
 	}
 	return sentences
@@ -148,6 +160,27 @@ func (r Recipient) listNoRideMarks(oldEvent, event store.Event) []string {
 		}
 	}
 	return sentences
+}
+
+// listLostSeats tells guardians of a kid who only rode along and is now in no car. No alert follows,
+// because the kid is not on the event.
+func (r Recipient) listLostSeats(change carpool.Change) []string {
+	var sentences []string
+	for _, direction := range carpool.Directions {
+		ignoredIDs := slices.Concat(listRiderIDs(change.New, direction), change.Old.Event.KidIds, change.New.Event.KidIds)
+		if kidIDs := r.filterOwnKids(ids.Subtract(listRiderIDs(change.Old, direction), ignoredIDs...)); len(kidIDs) > 0 {
+			sentences = append(sentences, fmt.Sprintf("The %s no longer has a seat for %s.", directionLabels[direction], r.formatKidNames(kidIDs)))
+		}
+	}
+	return sentences
+}
+
+func listRiderIDs(plan *carpool.Plan, direction store.Direction) []uuid.UUID {
+	var kidIDs []uuid.UUID
+	for _, slot := range plan.ListSlots(direction) {
+		kidIDs = append(kidIDs, slot.RiderKidIds...)
+	}
+	return kidIDs
 }
 
 func (r Recipient) listDepartureEdits(change carpool.Change) []string {

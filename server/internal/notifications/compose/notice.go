@@ -27,8 +27,8 @@ type Write struct {
 	FormerMemberIDs      []uuid.UUID
 }
 
-// topic classifies a fact. A notice lists its facts in this order, so that a cancellation is not
-// cut off behind new events.
+// topic classifies a fact. A notice lists facts of equal priority in this order, so that a
+// cancellation is not cut off behind new events.
 type topic int
 
 const (
@@ -124,9 +124,17 @@ func (r Recipient) listFacts(write Write) []fact {
 		return !r.User.NotifyPrefs.IsEnabled(f.kind) || !f.expiresAt.After(write.Now)
 	})
 	slices.SortStableFunc(facts, func(a, b fact) int {
-		return cmp.Or(cmp.Compare(a.topic, b.topic), a.expiresAt.Compare(b.expiresAt))
+		return cmp.Or(cmp.Compare(a.getPriority(write.Now), b.getPriority(write.Now)), cmp.Compare(a.topic, b.topic), a.expiresAt.Compare(b.expiresAt))
 	})
 	return facts
+}
+
+// getPriority sorts a change within alertWindow first, so that it is not cut off behind distant ones.
+func (f fact) getPriority(now time.Time) int {
+	if f.topic != topicAdded && f.expiresAt.Sub(now) <= alertWindow {
+		return 0
+	}
+	return 1
 }
 
 func formatSummaryTitle(facts []fact) string {
