@@ -1,6 +1,5 @@
 import { isRunningInExpoGo } from 'expo';
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import type { AppDependencies } from '../src/app-services';
 import { registerApp } from '../src/register-app';
@@ -13,7 +12,7 @@ import { FakeDeviceCalendar } from './fakes/calendar';
 const DEV_SERVER_PORT = 8080;
 
 /** By default the dev server runs on `bundleHostname`, the computer that serves the bundle. */
-function getApiUrl(bundleHostname = 'localhost'): string {
+function getApiUrl(bundleHostname: string): string {
   return process.env.EXPO_PUBLIC_API_URL ?? `http://${bundleHostname}:${DEV_SERVER_PORT}`;
 }
 
@@ -23,7 +22,9 @@ function createBrowserDependencies(): AppDependencies {
 }
 
 function createPhoneDependencies(): AppDependencies {
-  const apiUrl = getApiUrl(Constants.expoConfig?.hostUri?.split(':')[0]);
+  // Expo's `hostUri` is set only in Expo Go. The bundle's URL is known to a debug build too.
+  const bundleUrl = new URL(NativeModules.SourceCode.getConstants().scriptURL);
+  const apiUrl = getApiUrl(bundleUrl.hostname);
   const adapters = createExpoAdapters(apiUrl);
   // Expo Go has no calendar module.
   if (isRunningInExpoGo()) adapters.calendar = new FakeDeviceCalendar();

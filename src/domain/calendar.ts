@@ -9,6 +9,7 @@ import { formatIsoDate } from './recurrence';
 import type { RowView } from './row-view';
 import { listEntriesNearRange, type ScheduleEntry } from './schedule';
 import { listUniqueBy } from './unique';
+import { compareByName } from './text';
 
 /** A signup slot that the user has claimed, with the kids of its game. */
 export interface CalendarDuty {
@@ -87,6 +88,6 @@ export function listFilterKids(rows: RowView, userId: string): Kid[] {
   const getRank = (kid: Kid): number => (kid.guardianUserIds.includes(userId) ? 0 : 1);
   const kids = rows
     .listRows('kids')
-    .sort((first, second) => getRank(first) - getRank(second) || first.name.localeCompare(second.name));
+    .sort((first, second) => getRank(first) - getRank(second) || compareByName(first, second));
   return listUniqueBy(kids, (kid) => kid.profileId);
 }

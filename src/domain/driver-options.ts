@@ -12,7 +12,7 @@ import { formatTime, type ClockFormat } from './dates';
 import { getDriverId, listDrivesInRange, type Drive } from './drives';
 import { listMembers } from './people';
 import type { RowView } from './row-view';
-import { formatCount } from './text';
+import { compareByName, formatCount } from './text';
 
 interface Candidate {
   /** A member's user id, or a stand-in's id. */
@@ -42,7 +42,7 @@ function compareOptions(first: DriverOption, second: DriverOption): number {
   return (
     Number(Boolean(first.busyUntil)) - Number(Boolean(second.busyUntil)) ||
     first.monthDriveCount - second.monthDriveCount ||
-    first.name.localeCompare(second.name)
+    compareByName(first, second)
   );
 }
 

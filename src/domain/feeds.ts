@@ -3,14 +3,12 @@ import { differenceInHours, differenceInMinutes, formatDistanceStrict } from 'da
 import type { ScheduleFeed } from '../services/api/types';
 import { canEditEventOrFeed } from './permissions';
 import type { RowView } from './row-view';
-import { formatCount, joinDetails } from './text';
+import { compareByName, formatCount, joinDetails } from './text';
 
 const FAILURE_ALERT_HOURS = 24;
 
 export function listCircleFeeds(rows: RowView, circleId: string): ScheduleFeed[] {
-  return rows
-    .listRowsBy('scheduleFeeds', 'circleId', circleId)
-    .sort((first, second) => first.name.localeCompare(second.name));
+  return rows.listRowsBy('scheduleFeeds', 'circleId', circleId).sort(compareByName);
 }
 
 export function isUploadedFeed(feed: ScheduleFeed): boolean {

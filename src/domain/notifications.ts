@@ -2,6 +2,7 @@ import { compareAsc, compareDesc, isAfter } from 'date-fns';
 
 import type { Notification, NotificationKind, User } from '../services/api/types';
 import type { RowView } from './row-view';
+import { compareText } from './text';
 
 /** iOS keeps at most 64 pending notifications. */
 const MAX_LOCAL_REMINDER_COUNT = 60;
@@ -20,7 +21,7 @@ export function listLocalReminders(rows: RowView, user: User, now: Date): Notifi
   return REMINDER_KINDS.filter((kind) => isKindEnabled(user, kind))
     .flatMap((kind) => rows.listRowsBy('notifications', 'kind', kind))
     .filter((reminder) => isAfter(reminder.expiresAt, now))
-    .sort((first, second) => compareAsc(first.sendAt, second.sendAt) || first.id.localeCompare(second.id))
+    .sort((first, second) => compareAsc(first.sendAt, second.sendAt) || compareText(first.id, second.id))
     .slice(0, MAX_LOCAL_REMINDER_COUNT);
 }
 

@@ -1,10 +1,7 @@
 import type { Circle, Kid, Member, StandInDriver } from '../services/api/types';
 import { FORMER_MEMBER_NAME } from './names';
 import type { RowView } from './row-view';
-
-function compareByName(first: { name: string }, second: { name: string }): number {
-  return first.name.localeCompare(second.name);
-}
+import { compareByName } from './text';
 
 export function listCircles(rows: RowView): Circle[] {
   return rows.listRows('circles').sort(compareByName);

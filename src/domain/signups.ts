@@ -2,6 +2,7 @@ import type { Claim, SignupSheet, SignupSlot } from '../services/api/types';
 import { canManageTeam } from './permissions';
 import { formatIsoDate } from './recurrence';
 import type { RowView } from './row-view';
+import { compareText } from './text';
 
 export interface SignupViewer {
   userId: string;
@@ -35,7 +36,7 @@ export interface SheetSummary {
 export function listSheetSlots(rows: RowView, sheetId: string): SignupSlot[] {
   return rows
     .listRowsBy('signupSlots', 'sheetId', sheetId)
-    .sort((first, second) => first.date.localeCompare(second.date) || first.position - second.position);
+    .sort((first, second) => compareText(first.date, second.date) || first.position - second.position);
 }
 
 export function canManageSheet(rows: RowView, sheet: SignupSheet, userId: string): boolean {

@@ -5,6 +5,7 @@ import type { Team } from '../services/api/types';
 import { createTextSchema } from './field-schemas';
 import { canManageTeam } from './permissions';
 import type { RowView } from './row-view';
+import { compareByName } from './text';
 
 /** The `teamId` of a form whose team is yet to be created from `teamName`. */
 export const NEW_TEAM_ID = 'new-team';
@@ -22,7 +23,7 @@ export function listManagedTeams(rows: RowView, circleId: string, userId: string
   return rows
     .listRowsBy('teams', 'circleId', circleId)
     .filter((team) => canManageTeam(rows, team, userId))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort(compareByName);
 }
 
 export function getDefaultTeamId(rows: RowView, circleId: string, userId: string): string {

@@ -1,8 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createConnectivity } from '../../src/services/device/expo/connectivity';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+  refresh: jest.fn(),
+}));
 
 function getReportedStates(reachabilityValues) {
   const states = [];
@@ -24,6 +29,16 @@ test.each(['https://api.example.com', 'https://api.example.com/'])('probes /heal
 
 test('reports nothing while the first probe is in flight', () => {
   expect(getReportedStates([undefined, null])).toEqual([]);
+});
+
+test('probes again when the app resumes', () => {
+  createConnectivity('https://api.example.com');
+  const [, emitStatus] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+  emitStatus('background');
+  emitStatus('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test('reports each change once', () => {

@@ -1,3 +1,5 @@
+import { getLocales } from 'expo-localization';
+
 import { locale } from '../../src/services/device/expo/locale';
 
 jest.mock('expo-localization', () => {
@@ -5,7 +7,7 @@ jest.mock('expo-localization', () => {
   return {
     Weekday,
     getCalendars: () => [{ timeZone: 'Europe/Berlin', uses24hourClock: true, firstWeekday: Weekday.MONDAY }],
-    getLocales: () => [{ temperatureUnit: 'celsius', regionCode: 'DE' }],
+    getLocales: jest.fn(() => [{ temperatureUnit: 'celsius', regionCode: 'DE' }]),
   };
 });
 
@@ -17,4 +19,22 @@ test("reads the device's settings, with Monday as weekday 1", () => {
     temperatureUnit: 'celsius',
     regionCode: 'DE',
   });
+});
+
+test('synchronous calls share one read of the device', () => {
+  jest.mocked(getLocales).mockClear();
+
+  locale.getSettings();
+  locale.getSettings();
+
+  expect(getLocales).toHaveBeenCalledTimes(1);
+});
+
+test('a later call returns a changed setting', async () => {
+  locale.getSettings();
+  jest.mocked(getLocales).mockReturnValueOnce([{ regionCode: 'AT' }]);
+
+  await Promise.resolve();
+
+  expect(locale.getSettings().regionCode).toBe('AT');
 });

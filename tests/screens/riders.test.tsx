@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildDriveSlot } from '../support/builders';
 import { buildCarpoolRows, buildTakenSlot } from '../support/carpool-rows';
@@ -51,7 +52,8 @@ test('does not offer a move to a full car', async () => {
 });
 
 test('the smallest seat count on offer is the number of riders', async () => {
-  const { transport } = await renderRiders([buildDriveSlot({ riderKidIds: ['kid-1', 'kid-2'] })]);
+  const { user, transport } = await renderRiders([buildDriveSlot({ riderKidIds: ['kid-1', 'kid-2'] })]);
+  if (Platform.OS === 'ios') await user.press(getButton(/^Seats, not counting the driver: /));
 
   fireEvent(screen.getByLabelText('Seats, not counting the driver'), 'valueChange', undefined, 0);
 

@@ -19,7 +19,7 @@ interface WeekStripProps {
 export function WeekStrip({ days, weekStart, today, onShift }: WeekStripProps): ReactElement {
   return (
     <Card style={useStyles().card}>
-      <Row justify="space-between">
+      <Row gap="none">
         <IconButton
           variant="plain"
           icon="chevron-back"
@@ -27,9 +27,11 @@ export function WeekStrip({ days, weekStart, today, onShift }: WeekStripProps): 
           isDisabled={weekStart <= today}
           onPress={() => onShift(-1)}
         />
-        <Text variant="bodyStrong" aria-live="polite" maxFontSizeMultiplier={1.4}>
-          {formatWeekRange(weekStart)}
-        </Text>
+        <Column flex={1}>
+          <Text variant="bodyStrong" align="center" aria-live="polite" maxFontSizeMultiplier={1.4}>
+            {formatWeekRange(weekStart)}
+          </Text>
+        </Column>
         <IconButton variant="plain" icon="chevron-forward" label="Next week" onPress={() => onShift(1)} />
       </Row>
       <Row gap="none">

@@ -1,11 +1,9 @@
 import { max, min, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { formatIsoDate } from '../../domain/recurrence';
 import type { DateRange } from '../../services/api/types';
 import { Column, DateTimeRow, IconButton, IconTile, ListRow } from '../shared';
-import { useStyles } from './skipped-range-fields.styles';
 
 interface SkippedRangeFieldsProps {
   label: string;
@@ -21,7 +19,6 @@ export function SkippedRangeFields({
   onChange,
   onRemove,
 }: SkippedRangeFieldsProps): ReactElement {
-  const styles = useStyles();
   const fromDate = parseISO(range.from);
   const toDate = parseISO(range.to);
   const changeRange = (from: Date, to: Date): void =>
@@ -34,20 +31,18 @@ export function SkippedRangeFields({
         subtitle="No events on these days"
         action={<IconButton icon="close" variant="plain" label={`Remove ${label}`} onPress={onRemove} />}
       />
-      <View style={styles.dates}>
-        <DateTimeRow
-          label="First day"
-          modes={['date']}
-          value={fromDate}
-          onChange={(date) => changeRange(date, max([date, toDate]))}
-        />
-        <DateTimeRow
-          label="Last day"
-          modes={['date']}
-          value={toDate}
-          onChange={(date) => changeRange(min([date, fromDate]), date)}
-        />
-      </View>
+      <DateTimeRow
+        label="First day"
+        modes={['date']}
+        value={fromDate}
+        onChange={(date) => changeRange(date, max([date, toDate]))}
+      />
+      <DateTimeRow
+        label="Last day"
+        modes={['date']}
+        value={toDate}
+        onChange={(date) => changeRange(min([date, fromDate]), date)}
+      />
     </Column>
   );
 }

@@ -7,6 +7,8 @@ export const useStyles = createThemedStyles(({ colors, radius, sizes }) => ({
   day: {
     width: '88%',
     maxWidth: 38,
+    // Yoga derives the height from the width before it applies maxWidth.
+    maxHeight: 38,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -9,6 +9,13 @@ export const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, t
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
+  wheelButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.input,
+    paddingHorizontal: 6,
+  },
+  wheelButtonText: { flex: 1 },
   picker: {
     ...typography.body,
     minHeight: sizes.input,

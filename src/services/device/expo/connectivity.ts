@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 
 import type { Connectivity } from '../runtime';
+import { appLifecycle } from './app-lifecycle';
 
 /** The device is online when the server at `apiUrl` answers. NetInfo's default would probe Google. */
 export function createConnectivity(apiUrl: string): Connectivity {
@@ -9,6 +10,10 @@ export function createConnectivity(apiUrl: string): Connectivity {
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
     useNativeReachability: false,
+  });
+  // iOS reports no network change to a suspended app, and suspension fails a probe that is in flight.
+  appLifecycle.subscribe((isForeground) => {
+    if (isForeground) void NetInfo.refresh();
   });
 
   return {

@@ -5,12 +5,14 @@ import { Platform } from 'react-native';
 import type { DateTimePickerProps } from '../interaction';
 import { locale } from './locale';
 
+/** The picker has a fixed width. Centered, it overflows a narrow card into the padding on both sides. */
 function InlinePicker({ onChange, onClose: _onClose, ...pickerProps }: DateTimePickerProps): ReactElement {
   return (
     <NativeDateTimePicker
       {...pickerProps}
       display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
       onValueChange={(_event, value) => onChange(value)}
+      style={{ alignSelf: 'center' }}
     />
   );
 }

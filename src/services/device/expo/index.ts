@@ -18,9 +18,11 @@ import { location } from './location';
 import { createLocalNotifications } from './notifications';
 import { createSmsComposer } from './sms-composer';
 import { keyValueStorage, secureStorage } from './storage';
+import { reloadOnTimeZoneChange } from './time-zone-reload';
 
-/** Call once: it sets NetInfo's configuration and the foreground notification handler. */
+/** Call once: it configures NetInfo, sets the foreground notification handler and adds resume listeners. */
 export function createExpoAdapters(apiUrl: string): DeviceAdapters {
+  reloadOnTimeZoneChange(appLifecycle, locale);
   return {
     secureStorage,
     keyValueStorage,
