@@ -1847,6 +1847,15 @@ components:
         label: { $ref: '#/components/schemas/Title' }
         needed: { $ref: '#/components/schemas/Quantity' }
 
+    SignupSlotPatch:
+      type: object
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        date: { type: string, format: date }
+        label: { $ref: '#/components/schemas/Title' }
+        needed: { $ref: '#/components/schemas/Quantity' }
+
     CreateSheetInput:
       type: object
       required: [id, title, slots]
@@ -1862,6 +1871,7 @@ components:
         title: { $ref: '#/components/schemas/Title' }
         note: { $ref: '#/components/schemas/LongNote' }
         slots: { type: array, items: { $ref: '#/components/schemas/SignupSlotInput' }, maxItems: 500, description: 'Slots to add or replace, by id.' }
+        slotPatches: { type: array, items: { $ref: '#/components/schemas/SignupSlotPatch' }, maxItems: 500, description: 'Changed fields of stored slots. An id that is not on the sheet is ignored.' }
         deletedSlotIds: { type: array, items: { type: string, format: uuid }, maxItems: 500, uniqueItems: true }
 
     ImportSeasonInput:

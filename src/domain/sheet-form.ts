@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../services/api/limits';
-import type { SignupSheet, UpdateSheetInput } from '../services/api/types';
+import type { SignupSheet, SignupSlotPatch, UpdateSheetInput } from '../services/api/types';
 import { pickChangedFields } from './changed-fields';
 import { createRequiredTextSchema, createTextSchema } from './field-schemas';
 import { listCircles } from './people';
@@ -45,27 +45,27 @@ export function toSheetFormValues(rows: RowView, sheet: SignupSheet): SheetFormV
   return { circleId, teamId, teamName: '', title, note, slots };
 }
 
-/** Names only what was edited. An untouched slot is left out, so that it keeps following its game. */
+/** Names only the edited fields, so that a slot keeps following a game that moved in the meantime. */
 export function buildSheetUpdate(saved: SheetFormValues, edited: SheetFormValues): UpdateSheetInput {
   const savedSlotsById = new Map(saved.slots.map((slot) => [slot.id, slot]));
   const keptSlotIds = new Set(edited.slots.map((slot) => slot.id));
-  const slots = edited.slots.filter(({ id, date, label, needed }) => {
-    const savedSlot = savedSlotsById.get(id);
-    return date !== savedSlot?.date || label !== savedSlot.label || needed !== savedSlot.needed;
+  const slots = edited.slots.filter(({ id }) => !savedSlotsById.has(id));
+  const slotPatches = edited.slots.flatMap((slot): SignupSlotPatch[] => {
+    const changedFields = pickChangedFields(savedSlotsById.get(slot.id) ?? slot, slot);
+    return Object.keys(changedFields).length > 0 ? [{ id: slot.id, ...changedFields }] : [];
   });
   const deletedSlotIds = saved.slots.map((slot) => slot.id).filter((id) => !keptSlotIds.has(id));
   return pickChangedFields<UpdateSheetInput>(
-    { title: saved.title, note: saved.note, slots: [], deletedSlotIds: [] },
-    { title: edited.title, note: edited.note, slots, deletedSlotIds },
+    { title: saved.title, note: saved.note, slots: [], slotPatches: [], deletedSlotIds: [] },
+    { title: edited.title, note: edited.note, slots, slotPatches, deletedSlotIds },
   );
 }
 
 /** The inverse of `buildSheetUpdate`, which refills the form from a rejected write. */
-export function applySheetUpdate(
-  saved: SheetFormValues,
-  { title = saved.title, note = saved.note, slots = [], deletedSlotIds = [] }: UpdateSheetInput,
-): SheetFormValues {
-  const slotsById = new Map([...saved.slots, ...slots].map((slot) => [slot.id, slot]));
-  for (const slotId of deletedSlotIds) slotsById.delete(slotId);
-  return { ...saved, title, note, slots: [...slotsById.values()] };
+export function applySheetUpdate(saved: SheetFormValues, input: UpdateSheetInput): SheetFormValues {
+  const { title = saved.title, note = saved.note, slots = [], slotPatches = [], deletedSlotIds = [] } = input;
+  const patchedSlots = saved.slots
+    .filter(({ id }) => !deletedSlotIds.includes(id))
+    .map((slot) => ({ ...slot, ...slotPatches.find(({ id }) => id === slot.id) }));
+  return { ...saved, title, note, slots: [...patchedSlots, ...slots] };
 }

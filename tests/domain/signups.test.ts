@@ -79,7 +79,7 @@ test('a sheet update names only the changed and the deleted slots', () => {
   });
 
   expect(update).toEqual({
-    slots: [{ id: 'slot-14', date: '2027-01-14', label: 'Snacks', needed: 3 }],
+    slotPatches: [{ id: 'slot-14', needed: 3 }],
     deletedSlotIds: ['slot-15'],
   });
 });

@@ -121,3 +121,26 @@ test('Season Import excludes past days, days with a slot and unticked days', asy
     { body: { excludedDates: ['2027-01-16', '2027-01-30', '2027-01-09'] } },
   ]);
 });
+
+test('keeps the new date of a slot whose game moved while the editor was open', async () => {
+  const { user, publishRows, setOnline } = await renderEditor({ sheetId: 'sheet-1' });
+  await user.press(getButton('Edit Snacks, Sat, Jan 16'));
+  await user.paste(screen.getByLabelText('What to bring or do'), 'Oranges');
+
+  await publishRows({ signupSlots: [buildSignupSlot({ date: '2027-01-17' })] });
+  await setOnline(false);
+  await user.press(getButton('Save sheet'));
+
+  expect(getButton('Claim Oranges, Sun, Jan 17')).toBeOnTheScreen();
+});
+
+test('does not offer to edit a sheet that was closed in the meantime', async () => {
+  const { user, transport } = await renderEditor({ sheetId: 'sheet-1' });
+  transport.reply('PATCH /sheets/sheet-1', buildErrorReply(409, 'sheet_finished', 'This sheet is finished.'));
+
+  await user.paste(screen.getByLabelText('Note'), 'No nuts');
+  await user.press(getButton('Save sheet'));
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
+});

@@ -100,3 +100,24 @@ func TestASlotThatWasGivenAnotherDateNoLongerFollowsItsGame(t *testing.T) {
 
 	require.Equal(t, []string{"03-12 claimed"}, describeSlots(f.Sheet))
 }
+
+func TestAPatchWithoutADateLeavesASlotOnItsMovedGame(t *testing.T) {
+	t.Parallel()
+	f := startClaimedSeason(t, morningGame)
+	f.uploadGames(buildGame("a", "03-20 09:00"))
+
+	f.Guardian.Patch(f.SheetPath, JSON{"slotPatches": []JSON{{"id": f.SlotID, "label": "Oranges"}}}).RequireSuccess()
+
+	require.Equal(t, []string{"03-20 claimed"}, describeSlots(f.Sheet))
+	require.Equal(t, "Oranges", f.Member.SyncRows().SignupSlots[0].Label)
+}
+
+func TestAPatchDoesNotRestoreTheSlotOfADeletedGame(t *testing.T) {
+	t.Parallel()
+	f := startClaimedSeason(t, morningGame)
+	f.deleteGame("a")
+
+	f.Guardian.Patch(f.SheetPath, JSON{"slotPatches": []JSON{{"id": f.SlotID, "label": "Oranges"}}}).RequireSuccess()
+
+	require.Empty(t, describeSlots(f.Sheet))
+}

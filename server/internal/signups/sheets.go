@@ -48,7 +48,7 @@ func (s *Service) CreateSheet(ctx context.Context, teamID uuid.UUID, input api.C
 		if err != nil {
 			return err
 		}
-		return editSlots(ctx, tx, sheet, input.Slots, nil)
+		return editSlots(ctx, tx, sheet, api.UpdateSheetInput{Slots: input.Slots})
 	})
 }
 
@@ -64,7 +64,7 @@ func (s *Service) UpdateSheet(ctx context.Context, sheetID uuid.UUID, input api.
 		if err := saveSheet(ctx, tx, sheet); err != nil {
 			return err
 		}
-		return editSlots(ctx, tx, sheet, input.Slots, input.DeletedSlotIds)
+		return editSlots(ctx, tx, sheet, input)
 	})
 }
 

@@ -8,6 +8,7 @@ import (
 
 	"thirdrow/server/api"
 	"thirdrow/server/internal/apperror"
+	"thirdrow/server/internal/patch"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/writes"
 )
@@ -39,21 +40,28 @@ func loadSlotEditor(ctx context.Context, tx *writes.Tx, sheet store.SignupSheet)
 	return editor, nil
 }
 
-// editSlots adds or replaces slots by id. It ignores a deleted id that is not on the sheet.
-func editSlots(ctx context.Context, tx *writes.Tx, sheet store.SignupSheet, inputs []api.SignupSlotInput, deletedIDs []uuid.UUID) error {
+// editSlots adds, replaces, patches and deletes slots by id. It ignores a patched or deleted id that is not on the sheet.
+func editSlots(ctx context.Context, tx *writes.Tx, sheet store.SignupSheet, edits api.UpdateSheetInput) error {
 	editor, err := loadSlotEditor(ctx, tx, sheet)
 	if err != nil {
 		return err
 	}
-	for _, input := range inputs {
+	for _, input := range edits.Slots {
 		row, isStored := editor.rowsByID[input.ID]
 		if !isStored {
 			editor.addSlot(store.SignupSlot{ID: input.ID, Date: input.Date.Time, Label: input.Label, Needed: input.Needed})
-		} else if err := editor.replaceSlot(row, input); err != nil {
+		} else if err := editor.patchSlot(row, api.SignupSlotPatch{Date: &input.Date, Label: &input.Label, Needed: &input.Needed}); err != nil {
 			return err
 		}
 	}
-	for _, slotID := range deletedIDs {
+	for _, slotPatch := range edits.SlotPatches {
+		if row, isStored := editor.rowsByID[slotPatch.ID]; isStored {
+			if err := editor.patchSlot(row, slotPatch); err != nil {
+				return err
+			}
+		}
+	}
+	for _, slotID := range edits.DeletedSlotIds {
 		if row, isStored := editor.rowsByID[slotID]; isStored {
 			editor.deleteSlot(row.SignupSlot)
 		}
@@ -73,18 +81,19 @@ func (editor *slotEditor) deleteSlot(slot store.SignupSlot) {
 	editor.changes.addDeletion(slot)
 }
 
-// replaceSlot detaches a slot from its game when it gets another date.
-func (editor *slotEditor) replaceSlot(row store.ListSignupSlotsOfSheetRow, input api.SignupSlotInput) error {
+// patchSlot detaches a slot from its game when it gets another date.
+func (editor *slotEditor) patchSlot(row store.ListSignupSlotsOfSheetRow, input api.SignupSlotPatch) error {
 	slot := row.SignupSlot
-	if input.Needed < int(row.ClaimCount) {
+	patch.Apply(&slot.Needed, input.Needed)
+	if slot.Needed < int(row.ClaimCount) {
 		message := fmt.Sprintf("%d people have claimed “%s” on %s. Remove a claim first.", row.ClaimCount, slot.Label, slot.Date.Format("January 2"))
 		cause := apperror.New(apperror.Conflict, "needed_below_claims", message)
-		return fmt.Errorf("update slot %s: needed=%d is below claimCount=%d: %w", slot.ID, input.Needed, row.ClaimCount, cause)
+		return fmt.Errorf("update slot %s: needed=%d is below claimCount=%d: %w", slot.ID, slot.Needed, row.ClaimCount, cause)
 	}
-	if !slot.Date.Equal(input.Date.Time) {
+	if input.Date != nil && !slot.Date.Equal(input.Date.Time) {
 		slot.Date, slot.EventID, slot.Cancelled = input.Date.Time, nil, false
 	}
-	slot.Label, slot.Needed = input.Label, input.Needed
+	patch.Apply(&slot.Label, input.Label)
 	editor.changes.addUpdate(row.SignupSlot, slot)
 	return nil
 }

@@ -9,7 +9,7 @@ import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { PendingPill } from './status-pill';
 
-/** The item has changed since the user saw it, so a retry would be refused again. */
+/** The item has changed since the user saw it, so a retry or an edit would be refused again. */
 const FINAL_REJECTION_CODES = [
   'already_covered',
   'coverage_already_requested',
@@ -28,6 +28,7 @@ export function ItemPendingPill({ itemId, children }: PropsWithChildren<{ itemId
 
 function RejectionBanner({ rejection }: { rejection: Rejection }): ReactElement {
   const editRoute = getEditRoute(rejection.mutation);
+  const canResend = !FINAL_REJECTION_CODES.includes(rejection.code);
   return (
     <Banner
       tone="danger"
@@ -36,10 +37,10 @@ function RejectionBanner({ rejection }: { rejection: Rejection }): ReactElement 
       detail={`Not saved: ${rejection.description}`}
     >
       <ButtonRow>
-        {editRoute && <Button label="Edit" variant="outline" onPress={() => openRoute(editRoute)} />}
-        {!editRoute && !FINAL_REJECTION_CODES.includes(rejection.code) && (
-          <Button label="Retry" variant="outline" onPress={rejection.retry} />
+        {canResend && editRoute && (
+          <Button label="Edit" variant="outline" onPress={() => openRoute(editRoute)} />
         )}
+        {canResend && !editRoute && <Button label="Retry" variant="outline" onPress={rejection.retry} />}
         <Button label="Discard" variant="outline" onPress={rejection.discard} />
       </ButtonRow>
     </Banner>

@@ -80,6 +80,7 @@ export type UpdateFeedInput = Schemas['UpdateFeedInput'];
 export type FeedResult = Schemas['FeedResult'];
 export type CreateTeamInput = Schemas['CreateTeamInput'];
 export type SignupSlotInput = Schemas['SignupSlotInput'];
+export type SignupSlotPatch = Schemas['SignupSlotPatch'];
 export type CreateSheetInput = Schemas['CreateSheetInput'];
 export type UpdateSheetInput = Schemas['UpdateSheetInput'];
 export type ImportSeasonInput = Schemas['ImportSeasonInput'];

@@ -69,11 +69,12 @@ export const signupMutations = {
 
   updateSheet: defineMutation({
     send: api.updateSheet,
-    reduce(draft, { sheetId, input: { slots = [], deletedSlotIds = [], ...fields } }) {
+    reduce(draft, { sheetId, input: { slots = [], slotPatches = [], deletedSlotIds = [], ...fields } }) {
       const sheet = draft.getRow('signupSheets', sheetId);
       if (!sheet) return;
       draft.updateRow('signupSheets', sheetId, fields);
       upsertSlots(draft, sheet.circleId, sheetId, slots);
+      for (const patch of slotPatches) draft.updateRow('signupSlots', patch.id, patch);
       for (const slotId of deletedSlotIds) deleteSlot(draft, slotId);
     },
     getItemIds: ({ sheetId }) => [sheetId],
