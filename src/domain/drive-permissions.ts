@@ -1,13 +1,11 @@
-import { isSameDay } from 'date-fns';
-
 import type { DriveSlot } from '../services/api/types';
 import { findPendingRequest, listAskableUserIds } from './coverage';
 import type { Drive } from './drives';
-import { isDepartureImminent } from './next-drive';
+import { isDriveToday } from './next-drive';
 import { canReplaceDriver } from './permissions';
 import type { RowView } from './row-view';
 
-/** What the server would accept from one user. A finished or cancelled drive allows nothing. */
+/** What the server would accept from one user. A finished or cancelled drive allows no write. */
 export interface DrivePermissions {
   canTake: boolean;
   /** Covers assigning, replacing and removing the driver. */
@@ -16,6 +14,7 @@ export interface DrivePermissions {
   canAskForCover: boolean;
   canAnswerCover: boolean;
   canWithdrawCover: boolean;
+  /** Holds after the drive's planned end too, because the driver may be late. */
   canTextArrival: boolean;
 }
 
@@ -37,7 +36,6 @@ export function getDrivePermissions(
   const { slot, event, status, isMine, riders } = drive;
   const request = findPendingRequest(rows, slot.id);
   const isActive = !event.cancelled && drive.endAt >= now;
-  const isSoon = isSameDay(drive.arriveAt, now) || isDepartureImminent(drive, now);
   const canAssign = isActive && canChangeDriver(rows, slot, userId);
   return {
     canTake: isActive && status === 'open',
@@ -46,6 +44,6 @@ export function getDrivePermissions(
     canAskForCover: canAssign && !request && listAskableUserIds(rows, slot, userId).length > 0,
     canAnswerCover: isActive && request !== undefined && request.targetUserIds.includes(userId),
     canWithdrawCover: isActive && request?.fromUserId === userId,
-    canTextArrival: isActive && isMine && isSoon && riders.length > 0,
+    canTextArrival: !event.cancelled && isMine && isDriveToday(drive, now) && riders.length > 0,
   };
 }

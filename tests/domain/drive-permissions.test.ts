@@ -65,6 +65,12 @@ test('the driver can text their arrival on the day of the drive', () => {
   expect(listGranted(rows, { now: '2027-01-12T15:00:00Z' })).toContain('canTextArrival');
 });
 
+test('a driver who is an hour late can still text their arrival', () => {
+  const rows = { driveSlots: [buildTakenSlot('user-1')] };
+
+  expect(listGranted(rows, { now: '2027-01-13T00:00:00Z' })).toEqual(['canTextArrival']);
+});
+
 test('a finished drive allows nothing', () => {
   expect(listGranted({}, { now: '2027-01-12T23:01:00Z' })).toEqual([]);
 });

@@ -5,9 +5,9 @@ import { getButton, renderApp } from '../support/render-app';
 
 const BUBBLE_LABEL = 'Leave by 4:25 PM (a guess) · Soccer practice drop-off';
 
-function renderBubble() {
+function renderBubble(now = '2027-01-12T22:00:00Z') {
   const driveSlots = [buildTakenSlot('user-1', { riderKidIds: ['kid-1', 'kid-2', 'kid-3'] })];
-  return renderApp({ rows: buildCarpoolRows({ driveSlots }), now: '2027-01-12T22:00:00Z' });
+  return renderApp({ rows: buildCarpoolRows({ driveSlots }), now });
 }
 
 test('opens the share sheet when the composer cannot open', async () => {
@@ -53,4 +53,11 @@ test('opens the venue in the maps app', async () => {
   await user.press(await screen.findByText('Juniper Park'));
 
   expect(adapters.linkOpener.mapDestinations).toEqual([{ locationText: 'Juniper Park' }]);
+});
+
+test('offers the text to a driver who is late', async () => {
+  await renderBubble('2027-01-12T23:10:00Z');
+
+  expect(getButton('Running late? · Soccer practice drop-off')).toBeOnTheScreen();
+  expect(getButton('5 min away')).toBeOnTheScreen();
 });

@@ -35,10 +35,15 @@ function NextDriveBubble({ drive }: { drive: Drive }): ReactElement {
   const { canTextArrival } = useDrivePermissions(drive);
   const { isPending } = useMutationStatus(drive.slot.id);
   const warning = isPending ? 'Pending' : drive.status !== 'confirmed' && formatDriveStatus(drive);
+  const overdueText = drive.endAt < useNow() && 'Running late?';
   return (
     <View role="region" aria-label="Next drive" style={styles.bubble}>
       <Pressable
-        aria-label={joinDetails(formatLeaveBy(drive, locale), warning, formatDriveTitle(drive))}
+        aria-label={joinDetails(
+          overdueText || formatLeaveBy(drive, locale),
+          warning,
+          formatDriveTitle(drive),
+        )}
         accessibilityHint="Shows the riders, their parents and directions"
         onPress={sheet.open}
         style={styles.summary}
@@ -46,8 +51,8 @@ function NextDriveBubble({ drive }: { drive: Drive }): ReactElement {
         {width >= MIN_WIDTH_FOR_ICON && <Icon name="car" color="onInverseSurface" />}
         <Column flex={1} gap="none">
           <Text variant="bodyStrong" color="onInverseSurface" maxFontSizeMultiplier={1.4}>
-            Leave by {formatTime(drive.slot.departAt, locale)}
-            {isDepartureGuess(drive) && (
+            {overdueText || `Leave by ${formatTime(drive.slot.departAt, locale)}`}
+            {!overdueText && isDepartureGuess(drive) && (
               <Text variant="caption" color="onInverseSurface" maxFontSizeMultiplier={1.4}>
                 {' (a\u00A0guess)'}
               </Text>
