@@ -17,6 +17,7 @@ import { createPoller, type Poller } from './sync/poller';
 import { createQueueRunner } from './sync/queue-runner';
 import { startScheduler } from './sync/scheduler';
 import { createSession, type Session } from './sync/session';
+import { createVenueGeocoder, type VenueGeocoder } from './sync/venue-geocoder';
 
 export interface AppDependencies {
   adapters: DeviceAdapters;
@@ -29,6 +30,7 @@ export interface AppServices extends Session, Poller {
   stores: AppStores;
   calendarExporter: CalendarExporter;
   notifications: NotificationService;
+  venueGeocoder: VenueGeocoder;
   getRows(): RowView;
   /** Hydrates, then polls, retries and reconciles reminders until the returned function is called. */
   start(): Unsubscribe;
@@ -57,6 +59,11 @@ export function createAppServices({ adapters, httpClient }: AppDependencies): Ap
   poller.onPollCompleted(calendarExporter.reconcileEntries);
   session.onSignedOut(calendarExporter.removeAllEntries);
   const notifications = createNotificationService({ adapters, stores, session, poller });
+  const mutate: Mutate = (name, params) => {
+    queue.enqueue(name, params);
+    void queueRunner.drain();
+  };
+  const venueGeocoder = createVenueGeocoder({ location: adapters.location, stores, session, mutate });
 
   const services: AppServices = {
     ...session,
@@ -65,6 +72,7 @@ export function createAppServices({ adapters, httpClient }: AppDependencies): Ap
     stores,
     calendarExporter,
     notifications,
+    venueGeocoder,
     getRows: () => stores.rowView.getState().rows,
     start() {
       void session.hydrate();
@@ -73,6 +81,7 @@ export function createAppServices({ adapters, httpClient }: AppDependencies): Ap
         startBackgroundRegistration(adapters.backgroundTask, stores),
         notifications.start(),
         poller.onPollCompleted(() => reportDeviceLocale(services)),
+        poller.onPollCompleted(venueGeocoder.runLookups),
       ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
@@ -83,10 +92,7 @@ export function createAppServices({ adapters, httpClient }: AppDependencies): Ap
       // The system can suspend a background task as soon as it resolves.
       await calendarExporter.reconcileEntries();
     },
-    mutate(name, params) {
-      queue.enqueue(name, params);
-      void queueRunner.drain();
-    },
+    mutate,
     discardMutation: (mutationId) => queue.remove([mutationId]),
     onMutationRejected: queueRunner.onRejected,
     async runOnline(write) {

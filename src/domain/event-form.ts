@@ -2,7 +2,7 @@ import { addHours, isSameDay, setHours, startOfDay, startOfHour } from 'date-fns
 import { z } from 'zod';
 
 import { LIMITS } from '../services/api/limits';
-import type { Event, RecurrenceRule, UpdateEventInput } from '../services/api/types';
+import type { Circle, Event, Kid, RecurrenceRule, UpdateEventInput } from '../services/api/types';
 import type { LocationResult } from '../services/device/location';
 import { getEventDate, isTimedEvent } from './events';
 import { createRequiredTextSchema, createTextSchema } from './field-schemas';
@@ -80,9 +80,19 @@ export function createEventFormSchema(editedRows: EditedRows): typeof fieldsSche
     );
 }
 
+function listOwnKids(rows: RowView, circleId: string, userId: string): Kid[] {
+  return listCircleKids(rows, circleId).filter((kid) => kid.guardianUserIds.includes(userId));
+}
+
+/** Returns the circle in which the user has the most kids. */
+function getDefaultCircleId(rows: RowView, userId: string): string {
+  const countOwnKids = ({ id }: Circle): number => listOwnKids(rows, id, userId).length;
+  return listCircles(rows).sort((first, second) => countOwnKids(second) - countOwnKids(first))[0]?.id ?? '';
+}
+
 /** Preselects the user's kid when they have exactly one in the circle. */
 export function getDefaultKidIds(rows: RowView, circleId: string, userId: string): string[] {
-  const ownKids = listCircleKids(rows, circleId).filter((kid) => kid.guardianUserIds.includes(userId));
+  const ownKids = listOwnKids(rows, circleId, userId);
   return ownKids.length === 1 ? ownKids.map((kid) => kid.id) : [];
 }
 
@@ -113,7 +123,7 @@ export function toEventFormValues(
 
 /** The event starts at the next full hour, or in the afternoon when `date` is not today. */
 export function buildNewEventValues(rows: RowView, userId: string, date: Date, now: Date): EventFormValues {
-  const circleId = listCircles(rows)[0]?.id ?? '';
+  const circleId = getDefaultCircleId(rows, userId);
   const start = isSameDay(date, now) ? addHours(startOfHour(now), 1) : setHours(date, DEFAULT_START_HOUR);
   const kidIds = getDefaultKidIds(rows, circleId, userId);
   return { ...toEventFormValues(circleId, { kidIds }, start), hasTime: true };

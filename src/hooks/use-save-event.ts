@@ -4,7 +4,7 @@ import { toNewEventFields, toUpdateInput } from '../domain/event-inputs';
 import { listDroppedEvents } from '../domain/series';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 import type { ApplyTo, Event } from '../services/api/types';
-import { useDeferredGeocoding } from './use-deferred-geocoding';
+import { useAppServices } from './use-app-services';
 import { useDevice } from './use-device';
 import { useLocale } from './use-locale';
 import { useMutate } from './use-mutate';
@@ -27,7 +27,7 @@ export function useSaveEvent(
   const navigation = useAppNavigation();
   const rows = useRows();
   const mutate = useMutate();
-  const geocodeEvent = useDeferredGeocoding();
+  const { venueGeocoder } = useAppServices();
   const { idGenerator } = useDevice();
   const { timeZone } = useLocale();
 
@@ -37,7 +37,7 @@ export function useSaveEvent(
       circleId: values.circleId,
       input: { id, timeZone, ...toNewEventFields(values) },
     });
-    if (needsGeocoding(values)) void geocodeEvent(id, applyTo);
+    if (needsGeocoding(values)) venueGeocoder.enqueueLookup(id, applyTo);
     // This replaces the editor, or returns to the detail screen of the rejected attempt.
     navigation.popTo('EventDetail', { eventId: id });
   }
@@ -47,12 +47,18 @@ export function useSaveEvent(
     const input = toUpdateInput(savedValues, values);
     const isDropped = listDroppedEvents(rows, savedEvent, input).some(({ id }) => id === eventId);
     if (Object.keys(input).length > 0) mutate('updateEvent', { eventId, applyTo, input });
-    if (input.locationText && needsGeocoding(values)) void geocodeEvent(eventId, applyTo);
+    if (input.locationText && needsGeocoding(values)) venueGeocoder.enqueueLookup(eventId, applyTo);
     if (!isDropped) return navigation.goBack();
     // The new rule deletes this event, so its detail screen closes too.
     navigation.popToTop();
     showToast('The series is updated.');
   }
 
-  return (submission) => (event ? updateEvent(event, submission) : createEvent(submission));
+  return ({ values, applyTo }) => {
+    // A kid who was removed while the editor was open has no chip to deselect.
+    const kidIds = values.kidIds.filter((kidId) => rows.getRow('kids', kidId));
+    const submission = { values: { ...values, kidIds }, applyTo };
+    if (event) updateEvent(event, submission);
+    else createEvent(submission);
+  };
 }

@@ -86,3 +86,15 @@ test.each(['0', '1441', '1.5'])('refuses the travel time %s', async (text) => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter 1 to 1440 minutes.');
 });
+
+test('locates the venue of a feed event on request', async () => {
+  const { user, adapters, transport } = await renderApp({
+    rows: { events: [buildEvent({ feedId: 'feed-1', locationText: 'Juniper Park' })] },
+    route: { name: 'EventDetail', params: { eventId: 'event-1' } },
+  });
+  adapters.location.coordinatesByAddress['Juniper Park'] = { lat: 41.9, lng: -87.6 };
+
+  await user.press(getButton('Locate for travel time and weather'));
+
+  expect(transport.listWrites()).toMatchObject([{ body: { lat: 41.9, lng: -87.6 } }]);
+});

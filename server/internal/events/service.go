@@ -3,6 +3,7 @@ package events
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -58,7 +59,10 @@ func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, applyTo ap
 		if err := recordEditedFields(oldEvent, &newEvent); err != nil {
 			return err
 		}
-		return saveEvent(ctx, tx, newEvent)
+		if err := saveEvent(ctx, tx, newEvent); err != nil || !input.Lat.IsSpecified() {
+			return err
+		}
+		return copyCoordinatesWithinFeed(ctx, tx, newEvent)
 	})
 }
 
@@ -91,6 +95,25 @@ func lockEventForEditing(ctx context.Context, tx *writes.Tx, eventID uuid.UUID) 
 func saveEvent(ctx context.Context, tx *writes.Tx, event store.Event) error {
 	return schedule.UpdatePlan(ctx, tx, event.ID, func(plan *carpool.Plan) error {
 		plan.Event = event
+		return nil
+	})
+}
+
+// copyCoordinatesWithinFeed gives source's coordinates to its feed's upcoming events that have the same
+// location text and no coordinates.
+func copyCoordinatesWithinFeed(ctx context.Context, tx *writes.Tx, source store.Event) error {
+	if source.FeedID == nil || source.Lat == nil {
+		return nil
+	}
+	events, err := tx.ListEventsOfFeed(ctx, store.ListEventsOfFeedParams{FeedID: *source.FeedID, EndsAfter: tx.Now})
+	if err != nil {
+		return err
+	}
+	events = slices.DeleteFunc(events, func(event store.Event) bool {
+		return event.Lat != nil || event.LocationText != source.LocationText
+	})
+	return schedule.UpdatePlans(ctx, tx, events, func(plan *carpool.Plan) error {
+		plan.Event.Lat, plan.Event.Lng = source.Lat, source.Lng
 		return nil
 	})
 }

@@ -144,3 +144,19 @@ func TestFeedLocationReplacesLocationTypedByUser(t *testing.T) {
 
 	require.Equal(t, "Juniper Park", f.getFirstEvent().LocationText)
 }
+
+func TestCoordinatesFromPhoneReachTheFeedsEventsAtTheSameVenue(t *testing.T) {
+	t.Parallel()
+	f := startWithFeed(t,
+		buildEvent("a", "First", "2027-03-10 17:00", "LOCATION:Juniper Park"),
+		buildEvent("b", "Same venue", "2027-03-11 17:00", "LOCATION:Juniper Park"),
+		buildEvent("c", "Other venue", "2027-03-12 17:00", "LOCATION:Larkmoor Gym"))
+
+	f.editFirstEvent(JSON{"lat": 42.03, "lng": -87.75})
+
+	hasCoordinatesByTitle := map[string]bool{}
+	for _, event := range f.Guardian.SyncRows().Events {
+		hasCoordinatesByTitle[event.Title] = !event.Lat.IsNull()
+	}
+	require.Equal(t, map[string]bool{"First": true, "Same venue": true, "Other venue": false}, hasCoordinatesByTitle)
+}

@@ -9,6 +9,7 @@ import { useRows } from '../../hooks/use-rows';
 import type { Event, Forecast } from '../../services/api/types';
 import { FeedTag } from '../feeds/feed-marker';
 import { Note } from '../shared';
+import { LocateVenueButton } from './locate-venue-button';
 import { VenueCard } from './venue-card';
 
 /** The venue, and the series or feed that the event belongs to. */
@@ -40,9 +41,13 @@ export function EventFacts({
           )}
         />
       )}
+      {rows.listRows('circles').length > 1 && (
+        <Note icon="people-outline" text={`Shared with ${rows.getRow('circles', event.circleId)?.name}`} />
+      )}
       <FeedTag feedId={event.feedId} />
       {event.locationText === '' && details !== '' && <Note text={details} />}
       <VenueCard event={event} subtitle={details} />
+      <LocateVenueButton event={event} />
     </>
   );
 }

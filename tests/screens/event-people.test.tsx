@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCircle, buildEvent, buildKid } from '../support/builders';
+import { getButton, renderApp } from '../support/render-app';
+
+const NEW_EVENT = { name: 'EventEditor', params: {} } as const;
+const circles = [buildCircle(), buildCircle({ id: 'circle-2', name: 'Aquatics' })];
+
+test('a new event starts in the circle that has the user’s kids', async () => {
+  await renderApp({ rows: { circles, kids: [buildKid()] }, route: NEW_EVENT });
+
+  expect(screen.getByRole('radio', { name: 'Northside' })).toBeChecked();
+});
+
+test('Event Detail names the circle for a member of several', async () => {
+  const route = { name: 'EventDetail', params: { eventId: 'event-1' } } as const;
+
+  await renderApp({ rows: { circles, events: [buildEvent()] }, route });
+
+  expect(screen.getByText('Shared with Northside')).toBeOnTheScreen();
+});
+
+test('leaves out a kid who was removed while the editor was open', async () => {
+  const { user, transport, publishRows } = await renderApp({
+    rows: { kids: [buildKid()] },
+    route: NEW_EVENT,
+  });
+  await user.paste(screen.getByLabelText('Title'), 'Piano');
+
+  await publishRows({}, [{ entityType: 'kids', id: 'kid-1' }]);
+  await user.press(getButton('Save event'));
+
+  expect(transport.listRequests('POST /circles/circle-1/events')).toMatchObject([{ body: { kidIds: [] } }]);
+});

@@ -1,0 +1,43 @@
+import { buildEvent } from '../support/builders';
+import { flushPromises, startServices } from '../support/started-services';
+
+const COORDINATES = { lat: 41.9, lng: -87.6 };
+
+async function startWithFailedLookup() {
+  const app = await startServices({ events: [buildEvent({ locationText: 'Juniper Park' })] });
+  app.adapters.location.coordinatesByAddress['Juniper Park'] = COORDINATES;
+  app.adapters.location.failure = 'unavailable';
+  app.services.venueGeocoder.enqueueLookup('event-1', undefined);
+  await flushPromises();
+  const listUpdates = () => app.transport.listRequests('PATCH /events/event-1').map(({ body }) => body);
+  return { ...app, listUpdates };
+}
+
+test('retries a lookup after a restart, and sends its coordinates once', async () => {
+  const { adapters, restartApp, poll, listUpdates } = await startWithFailedLookup();
+  adapters.location.failure = null;
+
+  await restartApp();
+  await poll();
+
+  expect(listUpdates()).toEqual([COORDINATES]);
+});
+
+test('keeps the coordinates that someone else stored in the meantime', async () => {
+  const { adapters, publishRows, listUpdates } = await startWithFailedLookup();
+  adapters.location.failure = null;
+
+  await publishRows({ events: [buildEvent({ locationText: 'Juniper Park', lat: 42, lng: -88 })] });
+
+  expect(listUpdates()).toEqual([]);
+});
+
+test('stops after 10 attempts', async () => {
+  const { adapters, poll, listUpdates } = await startWithFailedLookup();
+  for (let attemptCount = 1; attemptCount < 10; attemptCount += 1) await poll();
+  adapters.location.failure = null;
+
+  await poll();
+
+  expect(listUpdates()).toEqual([]);
+});
