@@ -53,8 +53,15 @@ export function createSession({
     const mutations = await persistence.loadQueue(user.id);
     stores.deviceState.setState({ ...INITIAL_DEVICE_STATE, ...(await persistence.loadDeviceState()) });
     stores.confirmedRows.setState({ ...createEmptyRowsState(), ...cachedRows });
-    stores.mutationQueue.setState({ mutations });
+    stores.mutationQueue.setState({ mutations: mutations ?? [] });
+    if (!mutations) discardUnreadableQueue(user.id);
     stores.auth.setState({ status: token ? 'signedIn' : 'expired', user, token });
+  }
+
+  function discardUnreadableQueue(userId: string): void {
+    updateDeviceState({ hasLostMutations: true });
+    // If it cannot be removed, the next start warns again.
+    persistence.saveQueue(userId, []).catch(() => undefined);
   }
 
   /** Keeps the persisted queue: a user whose token expired was never warned of losing it. */

@@ -30,7 +30,8 @@ export interface Persistence {
   saveDeviceState(state: DeviceState): Promise<void>;
   loadRows(userId: string): Promise<CachedRows | null>;
   saveRows(userId: string, changes: RowChange[], cursor: string): Promise<void>;
-  loadQueue(userId: string): Promise<QueuedMutation[]>;
+  /** Resolves to null if a queue is stored but unreadable. */
+  loadQueue(userId: string): Promise<QueuedMutation[] | null>;
   saveQueue(userId: string, mutations: QueuedMutation[]): Promise<void>;
 }
 
@@ -73,10 +74,11 @@ export function createPersistence({ keyValueStorage, secureStorage }: DeviceAdap
     await keyValueStorage.multiRemove([USER_KEY, DEVICE_STATE_KEY]);
   }
 
-  async function loadQueue(userId: string): Promise<QueuedMutation[]> {
-    return (
-      (await readVersionedJson<QueuedMutation[]>(keyValueStorage, getQueueKey(userId), FORMAT_VERSION)) ?? []
-    );
+  async function loadQueue(userId: string): Promise<QueuedMutation[] | null> {
+    const key = getQueueKey(userId);
+    if (!(await keyValueStorage.getAllKeys()).includes(key)) return [];
+    // Android rejects the read of a value over 2 MB.
+    return readVersionedJson<QueuedMutation[]>(keyValueStorage, key, FORMAT_VERSION).catch(() => null);
   }
 
   function saveQueue(userId: string, mutations: QueuedMutation[]): Promise<void> {
