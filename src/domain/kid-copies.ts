@@ -21,3 +21,8 @@ export function buildKidCopy(rows: RowView, kid: Kid, circleId: string): Omit<Cr
     guardianUserIds: kid.guardianUserIds.filter((userId) => findMember(rows, circleId, userId)),
   };
 }
+
+/** Ignores case and surrounding spaces. */
+export function findKidByName(kids: Kid[], name: string): Kid | undefined {
+  return kids.find((kid) => kid.name.toLowerCase() === name.trim().toLowerCase());
+}

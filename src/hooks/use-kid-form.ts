@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
 import { pickChangedFields } from '../domain/changed-fields';
+import { findKidByName, listCopyableKids } from '../domain/kid-copies';
 import { kidFormSchema, type KidFormValues } from '../domain/kid-form';
 import { listCircleKids, listCircles } from '../domain/people';
 import type { RowView } from '../domain/row-view';
@@ -50,6 +51,7 @@ export function useKidForm(params: RootStackParamList['KidEditor']): KidForm {
   const mutate = useMutate();
   const confirm = useConfirm();
   const { idGenerator } = useDevice();
+  const [newKidId] = useState(() => idGenerator.generateId());
   const kid = rows.getRow('kids', params.kidId);
   const rejection = useRejections().find(({ id }) => id === params.rejectionId);
   const [savedValues] = useState<KidFormValues>(
@@ -67,12 +69,31 @@ export function useKidForm(params: RootStackParamList['KidEditor']): KidForm {
     navigation.goBack();
   }
 
+  /** A kid with the name of the user's kid in another circle is that kid, so their conflicts are found. */
+  function createKid({ circleId, ...fields }: KidFormValues): void {
+    const sourceKidId = findKidByName(listCopyableKids(rows, circleId, user.id), fields.name)?.id;
+    mutate('createKid', { circleId, input: { id: newKidId, sourceKidId, ...fields } });
+  }
+
   const saveKid = useOnce(({ circleId, ...fields }: KidFormValues) => {
     const input = pickChangedFields<UpdateKidInput>(savedValues, fields);
-    if (!kid) mutate('createKid', { circleId, input: { id: idGenerator.generateId(), ...fields } });
+    if (!kid) createKid({ circleId, ...fields });
     else if (Object.keys(input).length > 0) mutate('updateKid', { kidId: kid.id, input });
     closeEditor();
   });
+
+  function submitValues(values: KidFormValues): void {
+    const otherKids = listCircleKids(rows, values.circleId).filter(({ id }) => id !== newKidId);
+    const sameNameKid = findKidByName(otherKids, values.name);
+    if (kid || !sameNameKid) return saveKid(values);
+    const dialog = {
+      title: `Add another ${sameNameKid.name}?`,
+      message: 'This circle already has a kid with that name. The two won’t share rides or alerts.',
+      confirmLabel: 'It’s a different kid',
+      isDestructive: false,
+    };
+    void confirm(dialog, () => saveKid(values));
+  }
 
   function removeKid({ id, name }: Kid): void {
     const message = 'Their rides and schedule feeds in this circle are removed too.';
@@ -82,5 +103,5 @@ export function useKidForm(params: RootStackParamList['KidEditor']): KidForm {
     });
   }
 
-  return { kid, control, submitForm: handleSubmit(saveKid), removeKid };
+  return { kid, control, submitForm: handleSubmit(submitValues), removeKid };
 }

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { InviteCard } from '../components/circle/invite-card';
 import { ConflictBanner } from '../components/conflicts/conflict-banner';
 import { ActionsSection } from '../components/hub/actions-section';
+import { CoParentBanner } from '../components/hub/co-parent-banner';
 import { CommitmentsSection } from '../components/hub/commitments-section';
 import { HubEmptyState } from '../components/hub/hub-empty-state';
+import { LostMutationsBanner } from '../components/hub/lost-mutations-banner';
 import { TodaySettledBanner } from '../components/hub/today-settled-banner';
 import { WeekDrivesSection } from '../components/hub/week-drives-section';
 import { NotificationBell } from '../components/notifications/notification-bell';
@@ -16,8 +18,10 @@ export function HubScreen(): ReactElement {
   const hub = useHub();
   return (
     <TabScreen heroSize="tall" overline={hub.overline} title={hub.title} actions={<NotificationBell />}>
+      <LostMutationsBanner />
       <RejectionList />
       <NotificationPermissionBanner />
+      <CoParentBanner now={hub.now} />
       <ConflictBanner conflicts={hub.conflicts} now={hub.now} />
       {hub.isEmpty && <HubEmptyState now={hub.now} />}
       {hub.isTodaySettled && <TodaySettledBanner unsettledTripCount={hub.unsettledTripCount} />}

@@ -5,6 +5,7 @@ import { getMemberName } from '../../domain/people';
 import { useRows } from '../../hooks/use-rows';
 import type { Kid } from '../../services/api/types';
 import { BottomSheet, IconTile, ListRow, RowGroup } from '../shared';
+import { GuardianRequestButton } from './guardian-request-button';
 
 interface KidSheetProps {
   kid: Kid;
@@ -29,6 +30,7 @@ export function KidSheet({ kid, isOpen, onClose }: KidSheetProps): ReactElement 
           subtitle={kid.driverNotes || 'None yet'}
         />
       </RowGroup>
+      <GuardianRequestButton kid={kid} />
     </BottomSheet>
   );
 }

@@ -8,6 +8,7 @@ import { useComposeText } from '../../hooks/use-compose-text';
 import { useLocale } from '../../hooks/use-locale';
 import type { Circle, Member } from '../../services/api/types';
 import { Button, ButtonRow, Card, IconTile, ListRow } from '../shared';
+import { SharedKidsField } from './shared-kids-field';
 
 function ContactCard({ member: { displayName, phone } }: { member: Member }): ReactElement {
   const { regionCode } = useLocale();
@@ -57,6 +58,7 @@ export function MemberActions({ circle, member, onRemove }: MemberActionsProps):
   return (
     <>
       <ContactCard member={member} />
+      <SharedKidsField member={member} />
       {canManage && (
         <Button
           label="Remove from circle"

@@ -7,6 +7,7 @@ import { useCurrentUser } from '../../hooks/use-current-user';
 import { useRows } from '../../hooks/use-rows';
 import { CircleSelect } from '../circle/circle-select';
 import { ChipMultiSelect, ColorField, FormTextField } from '../shared';
+import { DuplicateKidBanner } from './duplicate-kid-banner';
 
 interface KidFieldsProps {
   control: Control<KidFormValues>;
@@ -42,6 +43,7 @@ export function KidFields({ control, isNewKid }: KidFieldsProps): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
       />
+      {isNewKid && <DuplicateKidBanner control={control} />}
       <ColorField value={colorField.value} onChange={colorField.onChange} />
       {isNewKid && <CircleSelect circleId={circleField.value} onChange={selectCircle} />}
       <FormTextField

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { getFirstName } from '../../domain/names';
+import { listCircleKids } from '../../domain/people';
+import { canEditKid } from '../../domain/permissions';
+import { useConfirm } from '../../hooks/use-confirm';
+import { useCurrentUser } from '../../hooks/use-current-user';
+import { useMutate } from '../../hooks/use-mutate';
+import { useRows } from '../../hooks/use-rows';
+import type { Kid, Member } from '../../services/api/types';
+import { Chip, Field, Row } from '../shared';
+
+/** Makes `member` a guardian of the user's own kids. Each tap is saved at once, and a removal asks first. */
+export function SharedKidsField({ member }: { member: Member }): ReactElement | null {
+  const mutate = useMutate();
+  const confirm = useConfirm();
+  const userId = useCurrentUser().id;
+  const ownKids = listCircleKids(useRows(), member.circleId).filter((kid) => canEditKid(kid, userId));
+  const firstName = getFirstName(member.displayName);
+  if (ownKids.length === 0) return null;
+
+  function toggleGuardian({ id: kidId, name, guardianUserIds }: Kid): void {
+    const saveGuardians = (userIds: string[]): void =>
+      mutate('updateKid', { kidId, input: { guardianUserIds: userIds } });
+    if (!guardianUserIds.includes(member.userId)) return saveGuardians([...guardianUserIds, member.userId]);
+    const dialog = {
+      title: `Remove ${firstName} as ${name}’s parent?`,
+      message: `${firstName} will stop getting ${name}’s alerts.`,
+      confirmLabel: 'Remove',
+    };
+    void confirm(dialog, () => saveGuardians(guardianUserIds.filter((id) => id !== member.userId)));
+  }
+
+  return (
+    <Field
+      label={`Is ${firstName} your co-parent?`}
+      hint="Tap the kids you share. Parents get their alerts and can edit their plans."
+    >
+      <Row gap="sm" canWrap>
+        {ownKids.map((kid) => (
+          <Chip
+            key={kid.id}
+            label={kid.name}
+            dotColor={kid.color}
+            isSelected={kid.guardianUserIds.includes(member.userId)}
+            onPress={() => toggleGuardian(kid)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
