@@ -1,4 +1,4 @@
-import { addDays, endOfDay, parseISO, startOfDay } from 'date-fns';
+import { addDays, addHours, endOfDay, parseISO, startOfDay, subMinutes } from 'date-fns';
 
 import type {
   CoverageRequest,
@@ -17,12 +17,18 @@ import { listFailingFeeds } from './feeds';
 import { listStandInDrivers } from './people';
 import { isAwaitingRotationAnswer, listDrivesToConfirm, type ConfirmationTarget } from './rotations';
 import type { RowView } from './row-view';
+import { listEditableSheets, listNewGames } from './season-import';
 import type { SlotSummary } from './signups';
 import { compareByDueAt, getTripStatus, isUnsettled, type Trip } from './trips';
 import { listUniqueBy } from './unique';
 
 /** Today and tomorrow. */
 const ACTION_DAY_COUNT = 2;
+/** The window of the server's `needs_driver` alert. */
+const ALERT_WINDOW_HOURS = 48;
+/** The server alerts about a pick-up together with a drop-off that is at most this much earlier. */
+const MAX_PAIRED_ALERT_HOURS = 12;
+const NEW_GAME_DAY_COUNT = 30;
 
 interface ActionFields {
   /** Of the actions that share an id, the Hub shows the one from the first source. */
@@ -43,6 +49,7 @@ export type HubAction = ActionFields &
     | { kind: 'unseatedKids'; event: Event; direction: Direction; kids: Kid[] }
     | { kind: 'timeNotSet'; event: Event; kids: Kid[] }
     | { kind: 'unclaimedDuties'; sheet: SignupSheet; duties: SlotSummary[] }
+    | { kind: 'newGames'; sheet: SignupSheet; games: Event[] }
     | { kind: 'failingFeed'; feed: ScheduleFeed }
   );
 
@@ -58,6 +65,12 @@ interface ActionContext {
 
 function isDueSoon(dueAt: Date, now: Date): boolean {
   return dueAt < addDays(startOfDay(now), ACTION_DAY_COUNT);
+}
+
+function isInAlertWindow(event: Event, dueAt: Date, now: Date): boolean {
+  const dropOffAt = subMinutes(event.start, event.arrivalOffsetMinutes);
+  const isPaired = dueAt <= addHours(dropOffAt, MAX_PAIRED_ALERT_HOURS);
+  return (isPaired ? dropOffAt : dueAt) <= addHours(now, ALERT_WINDOW_HOURS);
 }
 
 function findUpcomingDrive({ rows, userId, now }: ActionContext, driveSlotId: string): Drive | undefined {
@@ -86,14 +99,14 @@ function listCoverageActions(context: ActionContext): HubAction[] {
     });
 }
 
-/** The drives that await the user's answer, however far ahead. Those after tomorrow share one action. */
+/** The drives that await the user's answer, however far ahead. Those after the alert window share one action. */
 function listAnswerActions(context: ActionContext): HubAction[] {
   const drives = context.rows
     .listUnconfirmedDriveSlots(context.userId)
     .filter((slot) => !isAwaitingRotationAnswer(context.rows, slot, context.userId, context.now))
     .flatMap((slot) => findUpcomingDrive(context, slot.id) ?? [])
     .sort((first, second) => first.arriveAt.getTime() - second.arriveAt.getTime());
-  const laterDrives = drives.filter((drive) => !isDueSoon(drive.arriveAt, context.now));
+  const laterDrives = drives.filter((drive) => !isInAlertWindow(drive.event, drive.arriveAt, context.now));
   const [firstLaterDrive] = laterDrives;
   if (!firstLaterDrive || laterDrives.length === 1)
     return drives.map((drive) => buildDriveAction(drive, true));
@@ -155,17 +168,20 @@ function buildTripAction(trip: Trip, isMine: boolean): HubAction {
 }
 
 /**
- * The unsettled trips of today and tomorrow. Every member sees an open drive or a kid in no car. A missing
- * time shows all week, because no drive can be arranged until it is set.
+ * The user's unsettled trips in the alert window, and other families' open drives and kids in no car of
+ * today and tomorrow. A missing time shows all week, because no drive can be arranged until it is set.
  */
 function listTripActions({ rows, weekTrips, userId, now }: ActionContext): HubAction[] {
   return weekTrips
-    .filter((trip) => isUnsettled(trip) && (trip.kind === 'timeNotSet' || isDueSoon(trip.dueAt, now)))
+    .filter(isUnsettled)
     .filter((trip) => trip.kind !== 'drive' || !isAwaitingRotationAnswer(rows, trip.drive.slot, userId, now))
     .flatMap((trip) => {
       const isMine = isResponsibleForTrip(trip, userId);
       const needsVolunteer = getTripStatus(trip) === 'open' || trip.kind === 'unseated';
-      return isMine || needsVolunteer ? buildTripAction(trip, isMine) : [];
+      const isShown = isMine
+        ? trip.kind === 'timeNotSet' || isInAlertWindow(trip.event, trip.dueAt, now)
+        : needsVolunteer && isDueSoon(trip.dueAt, now);
+      return isShown ? buildTripAction(trip, isMine) : [];
     });
 }
 
@@ -193,6 +209,18 @@ function listFeedActions({ rows, userId, now }: ActionContext): HubAction[] {
   }));
 }
 
+function listNewGameActions({ rows, userId, now }: ActionContext): HubAction[] {
+  return rows
+    .listRows('circles')
+    .flatMap((circle) => listEditableSheets(rows, circle.id, userId))
+    .flatMap((sheet): HubAction[] => {
+      const games = listNewGames(rows, sheet.id, now, NEW_GAME_DAY_COUNT);
+      if (!games[0]) return [];
+      const dueAt = new Date(games[0].start);
+      return [{ kind: 'newGames', id: `${sheet.id}/newGames`, dueAt, isMine: true, sheet, games }];
+    });
+}
+
 const ACTION_SOURCES = [
   listCoverageActions,
   listAnswerActions,
@@ -201,6 +229,7 @@ const ACTION_SOURCES = [
   listTripActions,
   listDutyActions,
   listFeedActions,
+  listNewGameActions,
 ];
 
 /** Returns the user's own actions before other families', each soonest first. */

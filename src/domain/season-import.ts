@@ -1,7 +1,7 @@
-import { addMinutes } from 'date-fns';
+import { addDays, addMinutes } from 'date-fns';
 import { z } from 'zod';
 
-import type { Event, ScheduleFeed, SignupSheet } from '../services/api/types';
+import type { Event, ScheduleFeed, SignupSheet, SignupSlot } from '../services/api/types';
 import { listCircleFeeds } from './feeds';
 import { formatIsoDate } from './recurrence';
 import type { RowView } from './row-view';
@@ -9,6 +9,7 @@ import { sheetTitleSchema, slotLabelSchema } from './sheet-form';
 import { SNACK_SHEET } from './sheet-starters';
 import { canManageSheet, listActiveSheets, listSheetSlots } from './signups';
 import { findTeamByName, listManagedTeams, NEW_TEAM_ID, teamFieldsSchema } from './team-form';
+import { listUniqueBy } from './unique';
 
 /** The `sheetId` of a form whose sheet is yet to be created from `title`. */
 export const NEW_SHEET_ID = 'new-sheet';
@@ -29,12 +30,18 @@ export interface GameDay {
   games: Event[];
   hasSlot: boolean;
   isPast: boolean;
+  /** Whether the sheet's last import of the feed offered this day. Undefined before the first import. */
+  wasOffered: boolean | undefined;
+}
+
+function isActiveGame(event: Event): boolean {
+  return event.type === 'game' && !event.cancelled;
 }
 
 function listGames(rows: RowView, feedId: string): Event[] {
   return rows
     .listRowsBy('events', 'feedId', feedId)
-    .filter((event) => event.type === 'game' && !event.cancelled)
+    .filter(isActiveGame)
     .sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
 }
 
@@ -42,13 +49,42 @@ function getVenueDate(event: Event): string {
   return addMinutes(event.start, event.utcOffsetMinutes).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
+/** Season Import gives every game of the feed a `teamId`, so a game without one was added since. */
+function isNewGame(event: Event): boolean {
+  return isActiveGame(event) && event.teamId === null;
+}
+
+function listImportedFeedIds(rows: RowView, slots: SignupSlot[]): string[] {
+  return [...new Set(slots.flatMap((slot) => rows.getRow('events', slot.eventId)?.feedId ?? []))];
+}
+
+/** Returns the games that the sheet's feeds added after their import: one for each date that has no slot. */
+export function listNewGames(rows: RowView, sheetId: string, from: Date, dayCount: number): Event[] {
+  const slots = rows.listRowsBy('signupSlots', 'sheetId', sheetId);
+  const feedIds = listImportedFeedIds(rows, slots);
+  if (feedIds.length === 0) return [];
+  const games = rows
+    .listEventsInRange(from, addDays(from, dayCount))
+    .filter((event) => isNewGame(event) && feedIds.some((feedId) => feedId === event.feedId))
+    .filter((game) => slots.every((slot) => slot.date !== getVenueDate(game)));
+  return listUniqueBy(games, getVenueDate);
+}
+
 export function listFeedsWithGames(rows: RowView, circleId: string): ScheduleFeed[] {
-  return listCircleFeeds(rows, circleId).filter((feed) => listGames(rows, feed.id).length > 0);
+  return listCircleFeeds(rows, circleId).filter((feed) =>
+    rows.listRowsBy('events', 'feedId', feed.id).some(isActiveGame),
+  );
+}
+
+export function isNewGameDay({ wasOffered, hasSlot, isPast }: GameDay): boolean {
+  return wasOffered === false && !hasSlot && !isPast;
 }
 
 /** Previews the dates that the server would import. Upcoming days come before past ones. */
 export function listGameDays(rows: RowView, feedId: string, sheetId: string, today: Date): GameDay[] {
-  const slotDates = new Set(rows.listRowsBy('signupSlots', 'sheetId', sheetId).map((slot) => slot.date));
+  const slots = rows.listRowsBy('signupSlots', 'sheetId', sheetId);
+  const slotDates = new Set(slots.map((slot) => slot.date));
+  const wasImported = listImportedFeedIds(rows, slots).includes(feedId);
   const gamesByDate = new Map<string, Event[]>();
   for (const game of listGames(rows, feedId)) {
     const date = getVenueDate(game);
@@ -60,6 +96,7 @@ export function listGameDays(rows: RowView, feedId: string, sheetId: string, tod
       games,
       hasSlot: slotDates.has(date),
       isPast: date < formatIsoDate(today),
+      wasOffered: wasImported ? !games.some(isNewGame) : undefined,
     }))
     .sort((first, second) => Number(first.isPast) - Number(second.isPast));
 }

@@ -10,11 +10,11 @@ export interface GameDaySelection {
   setSelected: (gameDay: GameDay, isSelected: boolean) => void;
 }
 
-/** Upcoming days start selected. A day that has a slot cannot be selected. */
+/** Upcoming days start selected, unless an earlier import skipped them. A day that has a slot cannot be selected. */
 export function useGameDaySelection(gameDays: GameDay[]): GameDaySelection {
   const [choicesByDate, setChoicesByDate] = useState<Record<string, boolean>>({});
-  const isSelected = ({ date, hasSlot, isPast }: GameDay): boolean =>
-    !hasSlot && (choicesByDate[date] ?? !isPast);
+  const isSelected = ({ date, hasSlot, isPast, wasOffered }: GameDay): boolean =>
+    !hasSlot && (choicesByDate[date] ?? !(isPast || wasOffered));
   return {
     gameDays,
     selectedCount: gameDays.filter(isSelected).length,

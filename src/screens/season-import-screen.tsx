@@ -13,9 +13,8 @@ export function SeasonImportScreen({ navigation, route }: ScreenProps<'SeasonImp
   if (sheetId && !sheet) return <MissingItemScreen itemId={sheetId} itemName="sheet" />;
 
   const feeds = listFeedsWithGames(rows, circleId);
-  const preferredFeed = sheet
-    ? findTeamFeed(rows, feeds, sheet.teamId)
-    : feeds.find(({ id }) => id === feedId);
+  const preferredFeed =
+    feeds.find(({ id }) => id === feedId) ?? (sheet && findTeamFeed(rows, feeds, sheet.teamId));
   const initialFeed = preferredFeed ?? feeds[0];
   if (initialFeed) return <SeasonImportForm feeds={feeds} initialFeed={initialFeed} sheet={sheet} />;
   return (

@@ -56,6 +56,19 @@ describe('a ride that is not settled', () => {
     expect(listActions(buildScheduleRows(buildSoccer()), '12 17:01')).toEqual([]);
   });
 
+  test.each([
+    ['12 16:59', []],
+    ['12 17:00', ['unsettledDrive: Swim to', 'unsettledDrive: Swim from']],
+  ])('of my kid is an action from 48 hours before its drop-off: %s', (now, expected) => {
+    expect(listActions(buildScheduleRows(buildPlan('Swim', '14 17:00', '14 18:00')), now)).toEqual(expected);
+  });
+
+  test('of another family is no action until the day before', () => {
+    const gym = buildPlan('Gym', '14 08:00', '14 09:00', { kidIds: ['zoe'] });
+
+    expect(listActions(buildScheduleRows(gym))).toEqual([]);
+  });
+
   test('of another family comes after my own', () => {
     const gym = buildPlan('Gym', '12 10:00', '12 11:00', { kidIds: ['zoe'], from: SAM_DRIVE });
 

@@ -64,8 +64,9 @@ test('keeps cached drives on screen when a poll fails', async () => {
   expect(getButton('Take it')).toBeOnTheScreen();
 });
 
-test('adds an open drive at the midnight that makes it tomorrow', async () => {
-  await renderApp({ rows, now: '2027-01-10T23:59:30-06:00' });
+test('adds another family’s open drive at the midnight that makes it tomorrow', async () => {
+  const kids = [buildKid({ guardianUserIds: ['user-2'] })];
+  await renderApp({ rows: { ...rows, kids }, now: '2027-01-10T23:59:30-06:00' });
   expect(screen.queryByText('Take it')).not.toBeOnTheScreen();
 
   await act(() => jest.advanceTimersByTimeAsync(30_000));

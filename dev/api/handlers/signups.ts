@@ -22,9 +22,9 @@ export const signupHandlers = {
     const { rows } = context;
     const { teamId } = requireRow(rows, 'signupSheets', sheetId);
     const slotDates = rows.listRowsBy('signupSlots', 'sheetId', sheetId).map((slot) => slot.date);
-    const games = rows
-      .listRowsBy('events', 'feedId', feedId)
-      .filter((event) => event.type === 'game' && !event.cancelled)
+    const feedGames = rows.listRowsBy('events', 'feedId', feedId).filter((event) => event.type === 'game');
+    const games = feedGames
+      .filter((event) => !event.cancelled)
       .map((event) => ({ eventId: event.id, date: formatIsoDate(getEventDate(event)) }))
       .filter(({ date }) => !slotDates.includes(date) && !excludedDates.includes(date));
 
@@ -32,8 +32,8 @@ export const signupHandlers = {
       const slot = { id: context.generateId(), date, label, needed };
       applyReducer(context, 'updateSheet', { sheetId, input: { slots: [slot] } });
       rows.updateRow('signupSlots', slot.id, { eventId });
-      rows.updateRow('events', eventId, { teamId });
     }
+    for (const { id } of feedGames) rows.updateRow('events', id, { teamId });
     return { createdSlotCount: games.length };
   },
 

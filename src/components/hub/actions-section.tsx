@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { HubAction } from '../../domain/hub-actions';
+import { useHasJustChanged } from '../../hooks/use-has-just-changed';
 import { usePagedItems } from '../../hooks/use-paged-items';
+import { Column } from '../shared';
+import { NewGamesBanner } from '../signups/new-games-banner';
 import { CoverageRequestCard, UnansweredDrivesCard, UnsettledDriveCard } from './drive-action-cards';
 import { TimeNotSetCard, UnseatedKidsCard } from './event-action-cards';
 import { FailingFeedCard } from './failing-feed-card';
@@ -11,6 +14,7 @@ import { StandInNoticeCard } from './stand-in-notice-card';
 import { UnclaimedDutiesCard } from './unclaimed-duties-card';
 
 const PAGE_SIZE = 5;
+const DOUBLE_TAP_MS = 400;
 
 function HubActionCard({ action }: { action: HubAction }): ReactElement {
   switch (action.kind) {
@@ -30,19 +34,30 @@ function HubActionCard({ action }: { action: HubAction }): ReactElement {
       return <TimeNotSetCard action={action} />;
     case 'unclaimedDuties':
       return <UnclaimedDutiesCard action={action} />;
+    case 'newGames':
+      return <NewGamesBanner sheet={action.sheet} games={action.games} />;
     case 'failingFeed':
       return <FailingFeedCard feed={action.feed} />;
   }
 }
 
-export function ActionsSection({ actions }: { actions: HubAction[] }): ReactElement {
+/** Returns an id for each row of the card that has its own buttons. */
+function listRowIds(action: HubAction): string[] {
+  if (action.kind === 'unclaimedDuties') return action.duties.map(({ slot }) => slot.id);
+  return action.kind === 'unansweredDrives' ? action.drives.map(({ slot }) => slot.id) : [action.id];
+}
+
+/** Ignores taps just after its rows move, so that a double tap cannot also take the next drive. */
+export function ActionsSection({ actions }: { actions: HubAction[] }): ReactElement | null {
   const pagedActions = usePagedItems(actions, PAGE_SIZE);
+  const hasJustMoved = useHasJustChanged(actions.flatMap(listRowIds).join(), DOUBLE_TAP_MS);
+  if (actions.length === 0) return null;
   return (
-    <>
+    <Column style={{ pointerEvents: hasJustMoved ? 'none' : 'auto' }}>
       {pagedActions.visibleItems.map((action) => (
         <HubActionCard key={action.id} action={action} />
       ))}
       <ShowMoreButton items={pagedActions} pluralNoun="things" />
-    </>
+    </Column>
   );
 }

@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import { formatShortDate } from '../../domain/dates';
-import type { GameDay } from '../../domain/season-import';
+import { isNewGameDay, type GameDay } from '../../domain/season-import';
 import { joinDetails } from '../../domain/text';
 import type { GameDaySelection } from '../../hooks/use-game-day-selection';
 import { Checkbox, ListRow, StatusPill } from '../shared';
@@ -31,7 +31,13 @@ export function GameDayRow({ gameDay, selection }: GameDayRowProps): ReactElemen
       subtitle={gameTitles}
       isChecked={selection.isSelected(gameDay)}
       onChange={(isChecked) => selection.setSelected(gameDay, isChecked)}
-      trailing={gameDay.isPast && <StatusPill label="Past" tone="neutral" />}
+      trailing={
+        gameDay.isPast ? (
+          <StatusPill label="Past" tone="neutral" />
+        ) : (
+          isNewGameDay(gameDay) && <StatusPill label="New" tone="warning" />
+        )
+      }
     />
   );
 }

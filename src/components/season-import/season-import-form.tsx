@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 
+import { isNewGameDay } from '../../domain/season-import';
 import { formatCount } from '../../domain/text';
 import { useSeasonImport } from '../../hooks/use-season-import';
 import type { ScheduleFeed, SignupSheet } from '../../services/api/types';
@@ -29,15 +30,17 @@ interface SeasonImportFormProps {
 export function SeasonImportForm({ feeds, initialFeed, sheet }: SeasonImportFormProps): ReactElement {
   const { form, feed, selectFeed, selection, submitForm } = useSeasonImport(initialFeed, sheet?.id);
   const { gameDays, selectedCount } = selection;
+  const hasNewDays = gameDays.some(isNewGameDay);
+  const emptySelectionLabel = hasNewDays ? 'Skip the new games' : 'No new slots to add';
   return (
     <FormProvider {...form}>
       <StackListScreen
         title="Season import"
         footer={
           <Button
-            label={selectedCount > 0 ? `Add ${formatCount(selectedCount, 'slot')}` : 'No new slots to add'}
+            label={selectedCount > 0 ? `Add ${formatCount(selectedCount, 'slot')}` : emptySelectionLabel}
             size="large"
-            isDisabled={selectedCount === 0}
+            isDisabled={selectedCount === 0 && !hasNewDays}
             onPress={submitForm}
           />
         }

@@ -1,20 +1,29 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { formatCount } from '../../domain/text';
+import { listNewGames } from '../../domain/season-import';
 import { useIsSeasonImportPending } from '../../hooks/use-is-season-import-pending';
+import { useRows } from '../../hooks/use-rows';
 import { useSheetSummary } from '../../hooks/use-sheet-summary';
+import { useToday } from '../../hooks/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { SignupSheet } from '../../services/api/types';
 import { Banner, Button, EmptyState, GroupedRow, RejectionList, StackListScreen } from '../shared';
+import { NewGamesBanner } from './new-games-banner';
 import { PublishFooter, ShareFooter } from './sheet-footer';
 import { SheetHeading } from './sheet-heading';
 import { SheetMenu } from './sheet-menu';
 import { SlotListFooter } from './slot-list-footer';
 import { SlotRow } from './slot-row';
 
+/** Feeds are imported up to 18 months ahead. */
+const NEW_GAME_DAY_COUNT = 550;
+
 export function SheetDetail({ sheet }: { sheet: SignupSheet }): ReactElement {
   const { id: sheetId, circleId } = sheet;
   const navigation = useAppNavigation();
+  const rows = useRows();
+  const today = useToday();
   const summary = useSheetSummary(sheet);
   const isImportPending = useIsSeasonImportPending(sheetId);
   const [showsEarlierSlots, setShowsEarlierSlots] = useState(false);
@@ -52,6 +61,9 @@ export function SheetDetail({ sheet }: { sheet: SignupSheet }): ReactElement {
       }
     >
       <SheetHeading summary={summary} />
+      {canEdit && !isImportPending && (
+        <NewGamesBanner sheet={sheet} games={listNewGames(rows, sheetId, today, NEW_GAME_DAY_COUNT)} />
+      )}
       {isImportPending && (
         <Banner
           icon="sparkles-outline"
