@@ -1,7 +1,15 @@
+import { addYears, endOfMonth, startOfMonth, subYears } from 'date-fns';
+
 import type { Event } from '../services/api/types';
 import { getDriverId, listEventDrives } from './drives';
 import { listCircleDrivers, type CircleDriver } from './rotation-drivers';
 import type { RowView } from './row-view';
+
+/** Exceeds the longest series. */
+const PLANNED_YEAR_COUNT = 3;
+
+/** `year` is the past 12 months and everything planned. */
+export type TallyPeriod = 'month' | 'year';
 
 export interface DriverTally extends CircleDriver {
   doneCount: number;
@@ -17,6 +25,12 @@ export interface DrivingTally {
 
 export function getTallyTotal({ doneCount, plannedCount }: DriverTally): number {
   return doneCount + plannedCount;
+}
+
+export function listTallyEvents(rows: RowView, period: TallyPeriod, today: Date): Event[] {
+  return period === 'month'
+    ? rows.listEventsInRange(startOfMonth(today), endOfMonth(today))
+    : rows.listEventsInRange(subYears(today, 1), addYears(today, PLANNED_YEAR_COUNT));
 }
 
 /** A drive is done once it has ended. Cancelled events do not count. */

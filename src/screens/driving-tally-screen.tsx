@@ -1,29 +1,23 @@
-import { endOfMonth, startOfMonth } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 
 import { DrivingTally } from '../components/rotations/driving-tally';
 import { MissingItemScreen, PageHeading, SegmentedControl, StackScreen } from '../components/shared';
+import { listTallyEvents, type TallyPeriod } from '../domain/driving-tally';
 import { useRowSelector } from '../hooks/use-row-selector';
 import { useToday } from '../hooks/use-today';
 import type { ScreenProps } from '../navigation/routes';
 
-type Period = 'allTime' | 'month';
-
-const PERIOD_OPTIONS: { value: Period; label: string }[] = [
-  { value: 'allTime', label: 'All time' },
+const PERIOD_OPTIONS: { value: TallyPeriod; label: string }[] = [
+  { value: 'year', label: 'Since a year ago' },
   { value: 'month', label: 'This month' },
 ];
 
 export function DrivingTallyScreen({ route }: ScreenProps<'DrivingTally'>): ReactElement {
   const { circleId } = route.params;
   const today = useToday();
-  const [period, setPeriod] = useState<Period>('allTime');
+  const [period, setPeriod] = useState<TallyPeriod>('year');
   const circle = useRowSelector((rows) => rows.getRow('circles', circleId));
-  const events = useRowSelector((rows) =>
-    period === 'month'
-      ? rows.listEventsInRange(startOfMonth(today), endOfMonth(today))
-      : rows.listRowsBy('events', 'circleId', circleId),
-  );
+  const events = useRowSelector((rows) => listTallyEvents(rows, period, today));
   if (!circle) return <MissingItemScreen itemId={circleId} itemName="circle" />;
   return (
     <StackScreen title="Driving tally" isRefreshable>
