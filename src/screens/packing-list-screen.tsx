@@ -19,6 +19,7 @@ import {
   StackListScreen,
 } from '../components/shared';
 import { listPackingItems } from '../domain/packing-lists';
+import { useCenteredRow } from '../hooks/use-centered-row';
 import { useForecast } from '../hooks/use-forecast';
 import { usePackingListActions } from '../hooks/use-packing-list-actions';
 import { useRowSelector } from '../hooks/use-row-selector';
@@ -35,6 +36,7 @@ function PackingListContent({ list }: { list: PackingList }): ReactElement {
   const [editing, setEditing] = useState<{ selectedItemId?: string }>();
   const [prompt, setPrompt] = useState<PromptPurpose>();
   const selectedItemId = editing?.selectedItemId;
+  const listRef = useCenteredRow(itemIds, selectedItemId);
   const startAdding = (): void => setPrompt('addItem');
   const startEditing = (): void => setEditing({});
 
@@ -86,6 +88,7 @@ function PackingListContent({ list }: { list: PackingList }): ReactElement {
       }
       footer={renderFooter()}
       isRefreshable
+      listRef={listRef}
       data={itemIds}
       keyExtractor={(itemId) => itemId}
       renderItem={({ item: itemId, index }) => (

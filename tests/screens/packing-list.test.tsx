@@ -4,6 +4,9 @@ import { getButton } from '../support/render-app';
 import { renderPackingList } from '../support/render-packing-list';
 import { buildErrorReply } from '../support/test-transport';
 
+/** Jest has no layout, so a closed menu stays mounted, and as a modal it hides the screen from queries. */
+const BEHIND_MENU = { includeHiddenElements: true };
+
 const getCheckbox = (name: string) => screen.getByRole('checkbox', { name });
 const listLabels = (role: 'checkbox' | 'radio') =>
   screen.getAllByRole(role).map((element) => element.props.accessibilityLabel);
@@ -116,15 +119,15 @@ test('unchecks all items', async () => {
 
   await pressMenuAction(user, 'Uncheck all');
 
-  expect(await screen.findByText('0 of 3')).toBeOnTheScreen();
+  expect(await screen.findByText('0 of 3', BEHIND_MENU)).toBeOnTheScreen();
 });
 
 test('renames the list', async () => {
   const { user, transport } = await renderPackingList({ isOnline: true });
   await pressMenuAction(user, 'Rename list');
-  await user.paste(await screen.findByLabelText('Name'), 'Away bag');
+  await user.paste(await screen.findByLabelText('Name', BEHIND_MENU), 'Away bag');
 
-  await user.press(getButton('Save'));
+  await user.press(screen.getByLabelText('Save', BEHIND_MENU));
 
   expect(transport.listRequests('PATCH /packing-lists/packing-list-1')).toMatchObject([
     { body: { title: 'Away bag' } },

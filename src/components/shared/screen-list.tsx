@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 
 /** The list props that the list screens accept. `emptyState` shows while `data` is empty. */
 export interface ScreenListProps<Item> extends Pick<
@@ -13,6 +13,7 @@ export interface ScreenListProps<Item> extends Pick<
   | 'ListFooterComponent'
 > {
   emptyState?: ReactElement;
+  listRef?: Ref<FlashListRef<Item>>;
 }
 
 // By default FlashList keeps its first visible row in place, which would scroll a new header banner out of view.
@@ -20,10 +21,12 @@ const POSITION_OPTIONS = { disabled: true };
 
 export function ScreenList<Item>({
   emptyState,
+  listRef,
   ...listProps
 }: ScreenListProps<Item> & FlashListProps<Item>): ReactElement {
   return (
     <FlashList
+      ref={listRef}
       maintainVisibleContentPosition={POSITION_OPTIONS}
       ListEmptyComponent={emptyState}
       {...listProps}
