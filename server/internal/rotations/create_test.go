@@ -125,6 +125,32 @@ func TestRotationAvoidsDriversOtherDriveInCircle(t *testing.T) {
 	require.Equal(t, "S-S-", f.describeDrivers())
 }
 
+// takeDriveInOtherCircle gives Sam a drive that overlaps the school run's first pick-up.
+func (f rotationFixture) takeDriveInOtherCircle() {
+	eventID := f.sam.CreateEvent(f.sam.CreateCircle("Otters"), buildTimes("2027-03-15 15:45", "2027-03-15 17:00"))
+	f.sam.TakeSlot(f.sam.SyncRows().ListSlots(eventID, api.DirectionTo)[0].ID).RequireSuccess()
+}
+
+func TestRotationAvoidsDriversDriveInAnotherCircle(t *testing.T) {
+	t.Parallel()
+	f := startWithSchoolRun(t, "2027-03-15")
+	f.takeDriveInOtherCircle()
+
+	f.createRotation(buildDrivers(f.sam))
+
+	require.Equal(t, "S-", f.describeDrivers())
+}
+
+func TestPlanDoesNotCountDriveInAnotherCircle(t *testing.T) {
+	t.Parallel()
+	f := startWithSchoolRun(t, "2027-03-15")
+	f.takeDriveInOtherCircle()
+
+	plan := f.previewRotation(JSON{"drivers": buildDrivers(f.sam)})
+
+	require.Equal(t, []api.RotationTotal{{DriverID: f.sam.UserID, ExistingCount: 0, PlannedCount: 1}}, plan.Totals)
+}
+
 func TestDriverGetsOneCarOfADirection(t *testing.T) {
 	t.Parallel()
 	f := startWithSchoolRun(t, "2027-03-15")

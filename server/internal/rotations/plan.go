@@ -45,7 +45,7 @@ type planInput struct {
 	drivers []api.RotationDriver
 	// usersByID holds the drivers who are members.
 	usersByID map[uuid.UUID]*store.User
-	// drives are to be assigned, and fixedDrives are the circle's other drives around them.
+	// drives are to be assigned, and fixedDrives are the drivers' other drives around them.
 	drives, fixedDrives []drive
 	// existingCountsByDriverID counts the source's other drives since the rotation's CountedFrom.
 	existingCountsByDriverID map[uuid.UUID]int
@@ -67,7 +67,7 @@ func computePlan(ctx context.Context, tx *writes.Tx, rotation store.Rotation, se
 	if len(input.drives) > maxDrivesPerPlan {
 		return api.RotationPlan{}, fmt.Errorf("plan rotation: driveCount=%d: %w", len(input.drives), errTooManyDrives)
 	}
-	if err := input.loadFixedDrives(ctx, tx, rotation.CircleID); err != nil {
+	if err := input.loadFixedDrives(ctx, tx); err != nil {
 		return api.RotationPlan{}, err
 	}
 	return input.describePlan(planner.AssignDrives(input.buildPlannerDrivers(), input.buildPlannerDrives())), nil
@@ -97,12 +97,13 @@ func (input *planInput) loadSourceDrives(ctx context.Context, tx *writes.Tx, rot
 	return nil
 }
 
-func (input *planInput) loadFixedDrives(ctx context.Context, tx *writes.Tx, circleID uuid.UUID) error {
+// loadFixedDrives also reads the drivers' other circles, without their locks. Those drives only rule
+// drivers out: no id, time or count of them reaches the plan.
+func (input *planInput) loadFixedDrives(ctx context.Context, tx *writes.Tx) error {
 	if len(input.drives) == 0 {
 		return nil
 	}
 	events, err := tx.ListEventsDrivenBy(ctx, store.ListEventsDrivenByParams{
-		CircleID:     circleID,
 		DriverIds:    listDriverIDs(input.drivers),
 		EndsAfter:    input.drives[0].getVenueTime().Add(-overlapMargin),
 		StartsBefore: input.drives[len(input.drives)-1].getVenueTime().Add(overlapMargin),

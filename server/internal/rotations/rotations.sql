@@ -33,9 +33,10 @@ where (series_id = sqlc.narg(series_id)::uuid or feed_id = sqlc.narg(feed_id)::u
 order by start_at, id;
 
 -- name: ListEventsDrivenBy :many
+-- Covers every circle of the drivers.
 -- Travel and buffer last under two days, so the bound on depart_at skips only drives that end before ends_after.
 select * from events
-where events.circle_id = @circle_id and end_at > @ends_after and start_at < @starts_before and not cancelled
+where end_at > @ends_after and start_at < @starts_before and not cancelled
     and id in (
         select event_id from drive_slots
         where depart_at > sqlc.arg(ends_after)::timestamptz - interval '2 days'
