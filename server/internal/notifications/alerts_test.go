@@ -49,6 +49,17 @@ func TestAlertWaitsForTheMorning(t *testing.T) {
 	require.Equal(t, []string{"2027-03-09 07:00"}, listSendTimes(alerts))
 }
 
+func TestEditJustBeforeTheNightGivesItsAlertThatEvening(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+	f.DeliverNotificationsAt("2027-03-08 09:05")
+	f.DeliverNotificationsAt("2027-03-08 20:57")
+
+	createPractice(f, "2027-03-09 06:30", nil)
+
+	require.Equal(t, []string{"2027-03-08 09:05", "2027-03-08 20:57"}, listSendTimes(listAlerts(f, "2027-03-08 20:57")))
+}
+
 func TestAlertStarts48HoursBeforeTheEvent(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)

@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -13,9 +12,6 @@ import (
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/writes"
 )
-
-// alertDelay gives whoever is editing a plan time to choose its drivers before an alert goes out.
-const alertDelay = 5 * time.Minute
 
 // publishArgs is the job that follows a write. Running it twice changes nothing.
 type publishArgs struct {
@@ -65,7 +61,11 @@ func requestScans(ctx context.Context, tx *writes.Tx, userID uuid.UUID) error {
 	if err := tx.DeleteUnsentAlerts(ctx, userID); err != nil {
 		return fmt.Errorf("delete unsent alerts: %w", err)
 	}
-	return tx.RequestScans(ctx, store.RequestScansParams{UserID: userID, AlertDueAt: tx.Now.Add(alertDelay), OverviewDueAt: tx.Now})
+	user, err := tx.GetUser(ctx, userID)
+	if err != nil {
+		return err
+	}
+	return tx.RequestScans(ctx, store.RequestScansParams{UserID: userID, AlertDueAt: compose.GetAlertTimeAfterEdit(user, tx.Now), OverviewDueAt: tx.Now})
 }
 
 // publishNotices stores the notices of all of the user's committed writes, oldest first.

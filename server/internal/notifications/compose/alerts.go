@@ -13,6 +13,8 @@ const (
 	alertWindow = 48 * time.Hour
 	// AlertHorizon bounds the start of every event that can enter alertWindow before the next daily scan.
 	AlertHorizon = 2 * alertWindow
+	// alertDelay gives whoever is editing a plan time to choose its drivers before an alert goes out.
+	alertDelay = 5 * time.Minute
 
 	firstAlertHour = 7
 	lastAlertHour  = 21
@@ -38,6 +40,15 @@ func (ride Ride) getAlertStart() time.Time {
 		return ride.event.EndAt.Add(-alertWindow)
 	}
 	return arrival.Add(-alertWindow)
+}
+
+// GetAlertTimeAfterEdit omits alertDelay where it would put the alert off until the next morning.
+func GetAlertTimeAfterEdit(user store.User, now time.Time) time.Time {
+	alertTime := now.Add(alertDelay)
+	if alertTime.Before(ResolveLocalHour(user, GetLocalDate(user, now), lastAlertHour)) {
+		return alertTime
+	}
+	return now
 }
 
 // GetNextAlertTime returns when one of rides next enters alertWindow, or the next morning if that is sooner.
