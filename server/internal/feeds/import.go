@@ -110,6 +110,9 @@ func createUnmatchedEvents(ctx context.Context, tx *writes.Tx, feed store.Schedu
 
 // recordImport stores what was found. A feed that is still named after its host takes the calendar's name.
 func recordImport(ctx context.Context, tx *writes.Tx, feed store.ScheduleFeed, contents feedContents) error {
+	if feed.LastSyncAt == nil && feed.LastError == nil {
+		tx.Changes.NewFeedCreatorID = feed.CreatedByUserID
+	}
 	if feed.Host != nil && feed.Name == *feed.Host {
 		feed.Name = cmp.Or(contents.name, feed.Name)
 	}

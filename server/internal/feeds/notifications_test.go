@@ -3,6 +3,7 @@ package feeds_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"thirdrow/server/api"
@@ -44,4 +45,32 @@ func TestRefreshTellsDriverAndGuardianOfChangeOnce(t *testing.T) {
 			}
 		})
 	}
+}
+
+func TestFirstImportDoesNotNotifyWhoeverAddedFeed(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.StartJobs()
+
+	f.addFeed(f.site.URL + feedPath)
+	f.WaitForJobs()
+
+	require.Len(t, f.describeEvents(), 1)
+	require.Empty(t, listScheduleChangeTexts(f.Guardian))
+}
+
+func TestUploaderIsToldThatFileMovedTheirDrive(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	f.StartJobs()
+	f.Member.UploadFeed(f.CircleID, f.feedID, []uuid.UUID{f.KidID}, buildCalendar(firstGame)).RequireSuccess()
+	f.takeFirstDrive()
+
+	movedGame := buildEvent("first", "Otters vs Herons", "2027-03-13 08:00")
+	f.Member.UploadFeed(f.CircleID, f.feedID, []uuid.UUID{f.KidID}, buildCalendar(movedGame)).RequireSuccess()
+	f.WaitForJobs()
+
+	texts := listScheduleChangeTexts(f.Member)
+	require.Len(t, texts, 1)
+	require.Contains(t, texts[0], "from Sat, Mar 13 at 9:00 AM to Sat, Mar 13 at 8:00 AM")
 }

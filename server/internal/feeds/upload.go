@@ -50,6 +50,8 @@ func (s *Service) UploadFeed(ctx context.Context, circleID uuid.UUID, upload Upl
 		if err := tx.SetFeedFileName(ctx, store.SetFeedFileNameParams{ID: feed.ID, FileName: fileName}); err != nil {
 			return err
 		}
+		// The file's author made its changes, so the uploader is notified and must reconfirm like everyone else.
+		tx.ActorID = uuid.Nil
 		return importContents(ctx, tx, feed, contents)
 	})
 }

@@ -104,7 +104,7 @@ func (box *outbox) addScheduleChanges(ctx context.Context, tx *writes.Tx) error 
 // describeWrite returns the changes to events that are not over, and the old and new plans of those.
 func describeWrite(tx *writes.Tx) (compose.Write, []*carpool.Plan) {
 	write := compose.Write{
-		ActorID: tx.ActorID, Now: tx.Now,
+		ActorID: tx.ActorID, NewFeedCreatorID: tx.Changes.NewFeedCreatorID, Now: tx.Now,
 		CoverageRequests: tx.Changes.CoverageRequests, ClaimantIDsByEventID: tx.Changes.ClaimantIDsByEventID,
 	}
 	for _, member := range tx.Changes.FormerMembers {

@@ -27,6 +27,8 @@ type ChangeSet struct {
 	ReminderUserIDs []uuid.UUID
 	// RenameCircleID is the circle in which a kid or stand-in got a new name, or uuid.Nil.
 	RenameCircleID uuid.UUID
+	// NewFeedCreatorID is the member who just added the feed that this write imports, or uuid.Nil.
+	NewFeedCreatorID uuid.UUID
 	// ClaimantIDsByEventID names the members who held a claim on an event when it changed.
 	ClaimantIDsByEventID map[uuid.UUID][]uuid.UUID
 

@@ -15,7 +15,7 @@ import (
 // Tx is one write in progress.
 type Tx struct {
 	*store.Queries
-	// ActorID is the user who made the request, or uuid.Nil for a guest or a job.
+	// ActorID is the user who made the request, or uuid.Nil for a guest, a job or a feed import.
 	ActorID uuid.UUID
 	Now     time.Time
 	Changes ChangeSet

@@ -29,7 +29,7 @@ func (r Recipient) listEventFacts(write Write, change carpool.Change) []fact {
 
 	f := fact{kind: store.NotificationKindScheduleChanged, subject: newEventSubject(event), expiresAt: getLatest(oldPlan.Event.EndAt, event.EndAt)}
 	switch {
-	case !isActive(change.Old) && !isActive(change.New):
+	case !isActive(change.Old) && !isActive(change.New), change.Old == nil && r.User.ID == write.NewFeedCreatorID:
 		return nil
 	case change.Old == nil:
 		f.topic, f.title, f.text = topicAdded, "New event: "+event.Title, r.formatEvent(event)

@@ -18,7 +18,9 @@ const maxNoticeLines = 4
 type Write struct {
 	// ActorID is uuid.Nil for a guest or a job.
 	ActorID uuid.UUID
-	Now     time.Time
+	// NewFeedCreatorID is not told of added events, because adding their feed was that member's own action.
+	NewFeedCreatorID uuid.UUID
+	Now              time.Time
 	// Plans omits the events that are over.
 	Plans                []carpool.Change
 	CoverageRequests     []store.CoverageRequest
