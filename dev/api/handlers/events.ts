@@ -1,6 +1,6 @@
 import type { Handlers } from '../operations';
 import { applyReducer, reuseReducer } from '../reducers';
-import { editEvent, editFutureEvents, expandSeries } from '../rules/series';
+import { editEvent, editFutureEvents, startSeries } from '../rules/series';
 import { requireRow } from '../scopes';
 
 export const eventHandlers = {
@@ -9,7 +9,7 @@ export const eventHandlers = {
   createEvent(context, params) {
     const { id, recurrenceRule } = params.input;
     applyReducer(context, 'createEvent', params);
-    if (recurrenceRule) expandSeries(context, id, recurrenceRule);
+    if (recurrenceRule) startSeries(context, id, recurrenceRule);
   },
 
   updateEvent(context, { eventId, applyTo, input }) {
@@ -21,7 +21,7 @@ export const eventHandlers = {
       const editedFields = [...new Set([...event.editedFields, ...Object.keys(input)])];
       context.rows.updateRow('events', eventId, { editedFields });
     } else if (input.recurrenceRule) {
-      expandSeries(context, eventId, input.recurrenceRule);
+      startSeries(context, eventId, input.recurrenceRule);
     }
   },
 } satisfies Partial<Handlers>;

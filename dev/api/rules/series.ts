@@ -20,17 +20,29 @@ function moveToDate(event: Event, date: Instant): Pick<Event, 'start' | 'end'> {
 }
 
 /** Copies the event to each later date of `rule` on which its series has no event. */
-export function expandSeries(
-  { rows, generateId }: HandlerContext,
-  eventId: string,
-  rule: RecurrenceRule,
-): void {
+function expandSeries({ rows, generateId }: HandlerContext, eventId: string, rule: RecurrenceRule): void {
   const event = requireRow(rows, 'events', eventId);
   const existingEvents = listFutureEvents(rows, event);
   for (const date of listRuleDates(rule, startOfDay(event.start))) {
     if (existingEvents.some(({ start }) => isSameDay(start, date))) continue;
     rows.insertRow('events', { ...event, ...moveToDate(event, date), id: generateId(), editedFields: [] });
   }
+}
+
+/**
+ * Completes the series that a reducer inserted under `eventId`, an id that the app reads as pending.
+ * The first event moves to the first date of `rule`.
+ */
+export function startSeries(context: HandlerContext, eventId: string, rule: RecurrenceRule): void {
+  const { rows } = context;
+  const seriesId = context.generateId();
+  rows.insertRow('series', { ...requireRow(rows, 'series', eventId), id: seriesId });
+  rows.deleteRow('series', eventId);
+
+  const event = requireRow(rows, 'events', eventId);
+  const [firstDate = event.start] = listRuleDates(rule, startOfDay(event.start));
+  rows.updateRow('events', eventId, { ...moveToDate(event, firstDate), seriesId });
+  expandSeries(context, eventId, rule);
 }
 
 export function editEvent(context: HandlerContext, event: Event, input: UpdateEventInput): void {

@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 
 import { deleteEvent, updateEvent } from '../../../src/services/api/events';
-import { expect, type TestUser } from '../support';
+import { arrangeEvent, expect, type TestUser } from '../support';
 import { describeContract } from './backend';
 import { arrangeSeries, buildInstant, listEvents } from './schedule';
 
@@ -20,6 +20,20 @@ describeContract((test) => {
 
   test('a series has an event on each of its dates', async ({ dana }) => {
     expect(await listStartTimes(dana)).toEqual(['Tue 17:00', 'Tue 17:00', 'Tue 17:00']);
+  });
+
+  test('a stored series does not have its first event’s id', async ({ dana }) => {
+    const [firstEvent] = await listEvents(dana);
+
+    expect(firstEvent!.seriesId).not.toBe(firstEvent!.id);
+  });
+
+  test('a series starts on the first date of its rule', async ({ dana, maya }) => {
+    const recurrenceRule = { weekdays: [5], until: format(buildInstant('16:00', 21), 'yyyy-MM-dd') };
+
+    const { event } = await arrangeEvent(dana, maya, { ...SECOND_WEDNESDAY, recurrenceRule });
+
+    expect(format(event.start, 'EEE HH:mm')).toBe('Fri 16:00');
   });
 
   test('an edit applies to one event by default', async ({ dana }) => {
