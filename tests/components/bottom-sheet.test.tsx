@@ -1,9 +1,11 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler, Keyboard } from 'react-native';
 
 import { ActionMenuSheet } from '../../src/components/shared';
+import { openRoute } from '../../src/navigation/navigation-ref';
+import { getButton, renderApp } from '../support/render-app';
 
 jest.useFakeTimers();
 
@@ -48,4 +50,15 @@ test('the hardware back button closes the sheet instead of the screen', async ()
 
   expect(handleBackPress()).toBe(true);
   expect(calls).toEqual(['close']);
+});
+
+test('a sheet releases the back button when another screen covers its own', async () => {
+  const { user } = await renderApp({ route: { name: 'Settings' } });
+  const removeBackHandler = jest.fn();
+  jest.spyOn(BackHandler, 'addEventListener').mockReturnValueOnce({ remove: removeBackHandler });
+  await user.press(getButton(/Time buffer/));
+
+  await act(async () => openRoute({ name: 'Notifications' }));
+
+  expect(removeBackHandler).toHaveBeenCalledTimes(1);
 });
