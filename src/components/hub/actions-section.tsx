@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { HubAction } from '../../domain/hub-actions';
-import { useHasJustChanged } from '../../hooks/use-has-just-changed';
 import { usePagedItems } from '../../hooks/use-paged-items';
-import { Column } from '../shared';
+import { Column, DoubleTapGuard } from '../shared';
 import { NewGamesBanner } from '../signups/new-games-banner';
 import { CoverageRequestCard, UnansweredDrivesCard, UnsettledDriveCard } from './drive-action-cards';
 import { TimeNotSetCard, UnseatedKidsCard } from './event-action-cards';
@@ -14,7 +13,6 @@ import { StandInNoticeCard } from './stand-in-notice-card';
 import { UnclaimedDutiesCard } from './unclaimed-duties-card';
 
 const PAGE_SIZE = 5;
-const DOUBLE_TAP_MS = 400;
 
 function HubActionCard({ action }: { action: HubAction }): ReactElement {
   switch (action.kind) {
@@ -50,14 +48,14 @@ function listRowIds(action: HubAction): string[] {
 /** Ignores taps just after its rows move, so that a double tap cannot also take the next drive. */
 export function ActionsSection({ actions }: { actions: HubAction[] }): ReactElement | null {
   const pagedActions = usePagedItems(actions, PAGE_SIZE);
-  const hasJustMoved = useHasJustChanged(actions.flatMap(listRowIds).join(), DOUBLE_TAP_MS);
   if (actions.length === 0) return null;
   return (
-    <Column style={{ pointerEvents: hasJustMoved ? 'none' : 'auto' }}>
+    <Column>
       {pagedActions.visibleItems.map((action) => (
         <HubActionCard key={action.id} action={action} />
       ))}
       <ShowMoreButton items={pagedActions} pluralNoun="things" />
+      <DoubleTapGuard key={actions.flatMap(listRowIds).join()} />
     </Column>
   );
 }

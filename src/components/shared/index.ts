@@ -10,6 +10,7 @@ export { Chip } from './chip';
 export { ChipMultiSelect, ChipSelect } from './chip-select';
 export { ColorField } from './color-field';
 export { DateTimeRow } from './date-time-row';
+export { DoubleTapGuard } from './double-tap-guard';
 export { EmptyState, ErrorState } from './empty-state';
 export { Entrance } from './entrance';
 export { Field, FieldError } from './field';

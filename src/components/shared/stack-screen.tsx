@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../theme';
+import { DoubleTapGuard } from './double-tap-guard';
 import { IconButton } from './icon-button';
 import { KeyboardAwareScrollView } from './keyboard-aware-scroll-view';
 import { ScreenList, type ScreenListProps } from './screen-list';
@@ -51,6 +52,7 @@ function StackFrame({ title, action, footer, children }: StackScreenProps): Reac
       {footer && (
         <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
           <View style={styles.footerContent}>{footer}</View>
+          <DoubleTapGuard />
         </View>
       )}
     </KeyboardAvoidingView>
