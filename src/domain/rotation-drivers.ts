@@ -26,14 +26,20 @@ export function listCircleDrivers(rows: RowView, circleId: string, userId: strin
   ];
 }
 
-/** Returns one guardian for each family among `kidIds`, so that a family with two accounts does not drive double. */
+/**
+ * Returns one guardian for each family among `kidIds`, so that a family with two accounts does not drive
+ * double. A single family shares among its guardians.
+ */
 export function listDefaultDrivers(rows: RowView, kidIds: string[], userId: string): RotationDriver[] {
+  const kids = listKidsByIds(rows, kidIds);
+  if (kids.length === 0) return [{ userId }];
   const driverIds: string[] = [];
-  for (const { guardianUserIds } of listKidsByIds(rows, kidIds)) {
+  for (const { guardianUserIds } of kids) {
     if (guardianUserIds.some((id) => driverIds.includes(id))) continue;
     driverIds.push(...(guardianUserIds.includes(userId) ? [userId] : guardianUserIds.slice(0, 1)));
   }
-  return driverIds.length > 0 ? driverIds.map((id) => ({ userId: id })) : [{ userId }];
+  const allGuardianIds = [...new Set(kids.flatMap((kid) => kid.guardianUserIds))];
+  return (driverIds.length > 1 ? driverIds : allGuardianIds).map((id) => ({ userId: id }));
 }
 
 export function getRotationDriverId(driver: RotationDriver): string | undefined {

@@ -20,6 +20,12 @@ export function getRotationSource({ id, seriesId, feedId }: Event): RotationSour
   return seriesId && seriesId !== id ? { seriesId } : undefined;
 }
 
+export function isSourceDeleted(rows: RowView, source: RotationSource): boolean {
+  return 'feedId' in source
+    ? !rows.getRow('scheduleFeeds', source.feedId)
+    : rows.listRowsBy('events', 'seriesId', source.seriesId).length === 0;
+}
+
 export function findRotation(rows: RowView, source: RotationSource): Rotation | undefined {
   return 'feedId' in source
     ? rows.listRowsBy('rotations', 'feedId', source.feedId)[0]

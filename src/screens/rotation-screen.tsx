@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { DrivingTally } from '../components/rotations/driving-tally';
 import { RotationPlanner } from '../components/rotations/rotation-planner';
 import { SourceHeading } from '../components/rotations/source-heading';
-import { Note, StackScreen } from '../components/shared';
-import { canManageRotation, findRotation, listSourceEvents } from '../domain/rotations';
+import { MissingItemScreen, Note, StackScreen } from '../components/shared';
+import { canManageRotation, findRotation, isSourceDeleted, listSourceEvents } from '../domain/rotations';
 import { useCurrentUser } from '../hooks/use-current-user';
 import { useRowSelector } from '../hooks/use-row-selector';
 import { useRows } from '../hooks/use-rows';
@@ -18,6 +18,8 @@ export function RotationScreen({ route: { params } }: ScreenProps<'Rotation'>): 
   const lastEvent = events.at(-1);
   const heading = lastEvent && <SourceHeading lastEvent={lastEvent} />;
 
+  if (isSourceDeleted(rows, params.source))
+    return <MissingItemScreen itemId={params.circleId} itemName="schedule" />;
   if (rotation && !canManageRotation(rows, rotation, events, userId)) {
     return (
       <StackScreen title="Share the driving" isRefreshable>

@@ -17,6 +17,13 @@ describe('listDefaultDrivers', () => {
     );
   }
 
+  test('shares a single family’s drives between its guardians', () => {
+    expect(listDriversOfGuardians(['user-1', 'user-2'])).toEqual([
+      { userId: 'user-1' },
+      { userId: 'user-2' },
+    ]);
+  });
+
   test('picks one guardian of each family, and the user for their own', () => {
     expect(listDriversOfGuardians(['user-2', 'user-1'], ['user-3', 'user-4'])).toEqual([
       { userId: 'user-1' },
@@ -25,8 +32,9 @@ describe('listDefaultDrivers', () => {
   });
 
   test('counts siblings as one family', () => {
-    expect(listDriversOfGuardians(['user-3', 'user-4'], ['user-4', 'user-3'])).toEqual([
+    expect(listDriversOfGuardians(['user-3', 'user-4'], ['user-4', 'user-3'], ['user-2'])).toEqual([
       { userId: 'user-3' },
+      { userId: 'user-2' },
     ]);
   });
 

@@ -143,3 +143,11 @@ test('is read-only for a member without a kid in the rotation', async () => {
 
   expect(screen.getByText(/^Only the riders’ parents/)).toBeOnTheScreen();
 });
+
+test('drops the plan when someone deletes the series', async () => {
+  const { publishRows } = await openPlanner();
+
+  await publishRows({}, [{ entityType: 'events', id: 'event-1' }]);
+
+  expect(screen.getByText('This schedule isn’t here')).toBeOnTheScreen();
+});
