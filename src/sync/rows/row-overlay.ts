@@ -86,6 +86,7 @@ export class RowOverlay implements RowDraft {
     key: string,
   ): Row<Type>[] {
     const rows = this.confirmedRows.getTable(entityType).listRowsByIndex(index, key);
+    if (this.getOverrides(entityType).size === 0) return rows;
     return this.mergeOverrides(entityType, rows).filter((row) => index.getKey(row) === key);
   }
 
