@@ -51,7 +51,7 @@ export function useKidForm(params: RootStackParamList['KidEditor']): KidForm {
   const mutate = useMutate();
   const confirm = useConfirm();
   const { idGenerator } = useDevice();
-  const [newKidId] = useState(() => idGenerator.generateId());
+  const [newKidId] = useState(() => params.newKidId ?? idGenerator.generateId());
   const kid = rows.getRow('kids', params.kidId);
   const rejection = useRejections().find(({ id }) => id === params.rejectionId);
   const [savedValues] = useState<KidFormValues>(

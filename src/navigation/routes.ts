@@ -27,7 +27,8 @@ export type RootStackParamList = {
   DeleteAccount: undefined;
   Notifications: undefined;
   NotificationSettings: undefined;
-  KidEditor: { kidId?: string; circleId?: string; rejectionId?: string };
+  /** `newKidId` is the id that an added kid gets, so that the caller can find them. */
+  KidEditor: { kidId?: string; circleId?: string; newKidId?: string; rejectionId?: string };
   /** `date` is the `YYYY-MM-DD` day of a new event. `isSettingTime` proposes a time for an untimed one. */
   EventEditor: { eventId?: string; date?: string; isSettingTime?: boolean; rejectionId?: string };
   EventDetail: { eventId: string };

@@ -32,3 +32,13 @@ test('leaves out a kid who was removed while the editor was open', async () => {
 
   expect(transport.listRequests('POST /circles/circle-1/events')).toMatchObject([{ body: { kidIds: [] } }]);
 });
+
+test('selects a kid who is added from the editor', async () => {
+  const { user } = await renderApp({ route: NEW_EVENT, isOnline: false });
+
+  await user.press(getButton('Add a kid'));
+  await user.paste(screen.getByLabelText('Name'), 'Omar');
+  await user.press(getButton('Save kid'));
+
+  expect(screen.getByRole('checkbox', { name: 'Omar' })).toBeChecked();
+});

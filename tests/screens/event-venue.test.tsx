@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildEvent, buildKid } from '../support/builders';
+import { buildTakenSlot } from '../support/carpool-rows';
 import { getButton, renderApp } from '../support/render-app';
 
 const PARK = { locationText: 'Juniper Park', lat: 41.9, lng: -87.6 };
@@ -97,4 +98,15 @@ test('locates the venue of a feed event on request', async () => {
   await user.press(getButton('Locate for travel time and weather'));
 
   expect(transport.listWrites()).toMatchObject([{ body: { lat: 41.9, lng: -87.6 } }]);
+});
+
+test('leads a driver without a home location from the guess to its remedy', async () => {
+  const { user } = await renderApp({
+    rows: { events: [buildEvent(PARK)], driveSlots: [buildTakenSlot('user-1')] },
+    route: { name: 'EventDetail', params: { eventId: 'event-1' } },
+  });
+
+  await user.press(getButton('Add your home for a real estimate'));
+
+  expect(screen.getByLabelText('Home address')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { useRows } from '../../hooks/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { CoverageBanner } from '../coverage/coverage-banner';
 import { Card, Divider, Note, RejectionList } from '../shared';
+import { AddHomeButton } from './add-home-button';
 import { DriveActions } from './drive-actions';
 import { DriveRoute } from './drive-route';
 import { DriverNotes } from './driver-notes';
@@ -25,6 +26,7 @@ export function DriveCard({ drive }: { drive: Drive }): ReactElement {
       {listGuessNotes(drive).map((note) => (
         <Note key={note} text={note} />
       ))}
+      <AddHomeButton drive={drive} />
       <Divider />
       <DriverRow drive={drive} />
       {drive.isMine && <DriverNotes drive={drive} />}
