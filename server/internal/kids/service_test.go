@@ -91,6 +91,17 @@ func TestDeletedKidLeavesEventsAndCars(t *testing.T) {
 	require.Empty(t, rows.GetSlot(f.ToSlotID).RiderKidIds)
 }
 
+func TestDeletedKidLeavesTheCarOfAnotherKidsEvent(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	riderID := f.Member.CreateKid(f.CircleID, "Leo").String()
+	f.Member.Put("/events/"+f.EventID.String()+"/directions/to/rides/"+riderID, testserver.JSON{"driveSlotId": f.ToSlotID}).RequireSuccess()
+
+	f.Member.Delete("/kids/" + riderID).RequireSuccess()
+
+	require.Equal(t, []uuid.UUID{f.KidID}, f.Member.SyncRows().GetSlot(f.ToSlotID).RiderKidIds)
+}
+
 func TestKidLeavesWithTheOnlyGuardian(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
