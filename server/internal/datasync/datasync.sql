@@ -5,9 +5,9 @@ select
     scopes.revision,
     scopes.pruned_revision,
     (extract(epoch from pg_postmaster_start_time()) || '-' || 'sync_changes'::regclass::oid)::text as epoch
-from scopes
-where scopes.id = any(@user_id::uuid || array(select members.circle_id from members where members.user_id = @user_id::uuid))
-    and exists (select from auth_tokens where auth_tokens.id = @token_id)
+from (select @user_id::uuid as id union all select members.circle_id from members where members.user_id = @user_id::uuid) as readable
+join scopes on scopes.id = readable.id
+where exists (select from auth_tokens where auth_tokens.id = @token_id)
 order by scopes.id;
 
 -- name: ListSyncChanges :many
