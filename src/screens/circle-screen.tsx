@@ -7,7 +7,6 @@ import { InviteCard } from '../components/circle/invite-card';
 import { KidsSection } from '../components/circle/kids-section';
 import { MembersSection } from '../components/circle/members-section';
 import { StandInsSection } from '../components/circle/stand-ins-section';
-import { FeedsLink } from '../components/feeds/feeds-link';
 import { IconButton, RejectionList, SectionHeader, TabScreen } from '../components/shared';
 import { useCircleTab } from '../hooks/use-circle-tab';
 import { useAppNavigation } from '../navigation/use-app-navigation';
@@ -34,10 +33,10 @@ export function CircleScreen(): ReactElement | null {
       <KidsSection circle={circle} kids={kids} />
       <MembersSection circle={circle} members={members} kids={kids} />
       <StandInsSection circleId={circle.id} />
-      <FeedsLink circleId={circle.id} />
+      <SectionHeader title="Planning" />
+      <CircleLinks circleId={circle.id} />
       <SectionHeader title="More" />
       <InviteCard circle={circle} />
-      <CircleLinks circleId={circle.id} />
       <CircleManagement circle={circle} />
     </TabScreen>
   );

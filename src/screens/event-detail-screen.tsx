@@ -22,7 +22,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
   const { event, kids, scheduleText, canEdit, editEvent } = detail;
   return (
     <StackScreen
-      title={EVENT_TYPE_LABELS[event.type]}
+      title={event.type === 'other' ? 'Event' : EVENT_TYPE_LABELS[event.type]}
       action={canEdit && <IconButton icon="create-outline" label="Edit event" onPress={editEvent} />}
       footer={
         !event.cancelled && (

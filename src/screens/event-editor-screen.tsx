@@ -33,7 +33,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactE
             control={form.control}
             name="title"
             label="Title"
-            placeholder="Soccer practice, piano, school run"
+            placeholder="Soccer, piano, school run"
           />
         )}
         <EventPeopleFields canChangeCircle={!event} />

@@ -20,6 +20,9 @@ export const lightColors = {
   inverseSurface: '#08544B',
   onInverseSurface: '#FFFFFF',
   sky: '#FFD9B8',
+  sun: '#FFC46B',
+  hill: '#A9DCC6',
+  tree: '#35A383',
   scrim: '#04110F',
   shadow: 'rgba(4, 17, 15, 0.22)',
 };
@@ -49,6 +52,9 @@ export const darkColors: Colors = {
   inverseSurface: '#08544B',
   onInverseSurface: '#FFFFFF',
   sky: '#071826',
+  sun: '#E9DFB8',
+  hill: '#1B4F45',
+  tree: '#237A67',
   scrim: '#000000',
   shadow: 'rgba(0, 0, 0, 0.5)',
 };

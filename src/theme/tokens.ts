@@ -12,6 +12,9 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** The most that the device's text size setting enlarges text. */
+export const MAX_FONT_SCALE = 2;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screenMargin: 20, xl: 24, xxl: 32 };
 
 export const radius = { input: 12, card: 16, sheet: 24, pill: 999 };

@@ -38,7 +38,7 @@ test('disables the export and says why when the permission is denied', async () 
 test('opens the system settings when the permission is denied', async () => {
   const { user, adapters } = await pressExport({ promptAnswer: 'denied' });
 
-  await user.press(getButton('Open Settings'));
+  await user.press(getButton('Open settings'));
 
   expect(adapters.linkOpener.systemSettingsOpenCount).toBe(1);
 });

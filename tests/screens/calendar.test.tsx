@@ -19,7 +19,7 @@ function getRadio(name: string | RegExp) {
 test('shows who rides with whom in each direction', async () => {
   await renderCalendar();
 
-  expect(getButton(/^Soccer/)).toHaveTextContent(/Drop-off MayaSam drivesPick-up MayaNeeds driver/);
+  expect(getButton(/^Soccer/)).toHaveTextContent(/Drop-offMayaSam drivesPick-upMayaNeeds driver/);
 });
 
 test('lists the events of the day that is tapped', async () => {

@@ -30,7 +30,7 @@ test('marks the double-booked day in the week strip', async () => {
 test('shows the driver status of each direction', async () => {
   await renderConflicts(math, soccer);
 
-  expect(screen.getByLabelText('Math')).toHaveTextContent(/Drop-off MayaSam drivesPick-up No ride needed/);
+  expect(screen.getByLabelText('Math')).toHaveTextContent(/Drop-offMayaSam drivesPick-upNo ride needed/);
 });
 
 test('opens the editor for an event of a double-booked kid', async () => {

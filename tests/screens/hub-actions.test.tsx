@@ -74,3 +74,19 @@ test('names the next event when the week is empty', async () => {
 
   expect(screen.getByText('Next up: Swim · Tue, Jan 26')).toBeOnTheScreen();
 });
+
+test('heads each day of this week’s drives once', async () => {
+  await renderApp({
+    rows: buildScheduleRows(
+      buildPlan('Swim', '13 17:00', '13 18:00'),
+      buildPlan('Piano', '14 17:00', '14 18:00'),
+    ),
+  });
+
+  const headings = screen.getAllByRole('heading', { name: /January/ });
+
+  expect(headings.map(({ props }) => props.children)).toEqual([
+    'Wednesday, January 13',
+    'Thursday, January 14',
+  ]);
+});

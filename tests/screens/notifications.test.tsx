@@ -47,7 +47,21 @@ test('labels an unread notification as new for the whole visit', async () => {
 
   await user.press(getButton('Notifications, 1 unread'));
 
-  expect(getButton(/Soccer practice moved/)).toHaveTextContent(/New$/);
+  expect(getButton(/Soccer practice moved/)).toHaveTextContent(/New/);
+});
+
+test('expands a long notification on Show all', async () => {
+  const body = 'Soccer practice moved to 5:30 PM. '.repeat(10).trim();
+  const notifications = [
+    buildNotification({ body, kind: 'schedule_changed', sendAt: '2027-01-12T14:00:00Z' }),
+  ];
+  const { user } = await renderApp({ rows: { notifications } });
+  await user.press(getButton('Notifications, 1 unread'));
+  expect(screen.getByText(body)).toHaveProp('numberOfLines', 3);
+
+  await user.press(getButton(/^Show all/));
+
+  expect(screen.getByText(body).props.numberOfLines).toBeUndefined();
 });
 
 test('opens the event of a listed notification', async () => {

@@ -20,7 +20,7 @@ function PermissionNotice({ isExported }: { isExported: boolean }): ReactElement
       <Column flex={1}>
         <Note icon="lock-closed-outline" text={`Calendar access is off, so ${consequence}.`} />
       </Column>
-      <Button label="Open Settings" variant="text" onPress={openSystemSettings} />
+      <Button label="Open settings" variant="text" onPress={openSystemSettings} />
     </Row>
   );
 }

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Calendar } from '../../hooks/use-calendar';
-import { Button, IconButton, Row, SegmentedControl } from '../shared';
-import { useStyles } from './calendar-toolbar.styles';
+import { Button, FlexItem, IconButton, Row, SegmentedControl } from '../shared';
 
 const PERIOD_OPTIONS = [
   { value: 'month', label: 'Month' },
@@ -14,9 +12,9 @@ export function CalendarToolbar({ calendar }: { calendar: Calendar }): ReactElem
   const { period, setPeriod, shiftPeriod, selectToday } = calendar;
   return (
     <Row gap="xs" justify="center" canWrap>
-      <View style={useStyles().periods}>
+      <FlexItem minWidth={116}>
         <SegmentedControl label="View" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
-      </View>
+      </FlexItem>
       <Row gap="none">
         <IconButton
           variant="plain"

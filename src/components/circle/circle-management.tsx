@@ -10,6 +10,12 @@ export function CircleManagement({ circle }: { circle: Circle }): ReactElement {
   const { canManage, isLeaving, confirmNewInviteCode, confirmLeaving } = useCircleActions(circle);
   return (
     <RowGroup>
+      <ListRow
+        leading={<IconTile icon="add" />}
+        title="Add another circle"
+        subtitle="Start one, or join with a code"
+        onPress={() => navigation.navigate('CircleSetup')}
+      />
       {canManage && (
         <ListRow
           leading={<IconTile icon="create-outline" />}

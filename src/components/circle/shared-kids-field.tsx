@@ -8,7 +8,7 @@ import { useCurrentUser } from '../../hooks/use-current-user';
 import { useMutate } from '../../hooks/use-mutate';
 import { useRows } from '../../hooks/use-rows';
 import type { Kid, Member } from '../../services/api/types';
-import { Chip, Field, Row } from '../shared';
+import { Chip, ChipRow, Field } from '../shared';
 
 /** Makes `member` a guardian of the user's own kids. Each tap is saved at once, and a removal asks first. */
 export function SharedKidsField({ member }: { member: Member }): ReactElement | null {
@@ -36,7 +36,7 @@ export function SharedKidsField({ member }: { member: Member }): ReactElement | 
       label={`Is ${firstName} your co-parent?`}
       hint="Tap the kids you share. Parents get their alerts and can edit their plans."
     >
-      <Row gap="sm" canWrap>
+      <ChipRow>
         {ownKids.map((kid) => (
           <Chip
             key={kid.id}
@@ -46,7 +46,7 @@ export function SharedKidsField({ member }: { member: Member }): ReactElement | 
             onPress={() => toggleGuardian(kid)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Field>
   );
 }

@@ -15,7 +15,7 @@ export function DriveSummaryRow({ drive, onPress }: { drive: Drive; onPress?: ()
       subtitle={joinDetails(formatDriveSchedule(drive, useNow(), useLocale()), drive.event.locationText)}
       onPress={onPress}
     >
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
         {formatRiderNames(drive)}
       </Text>
     </ListRow>

@@ -8,8 +8,14 @@ import { useCurrentUser } from '../../hooks/use-current-user';
 import { useRows } from '../../hooks/use-rows';
 import { Button, showToast, type IconName } from '../shared';
 
+interface ArrivalTextButtonProps {
+  drive: Drive;
+  icon?: IconName;
+  variant?: 'tonal' | 'inverse';
+}
+
 /** Opens the five-minutes-out text to the riders' guardians. */
-export function ArrivalTextButton({ drive, icon }: { drive: Drive; icon?: IconName }): ReactElement {
+export function ArrivalTextButton({ drive, icon, variant = 'tonal' }: ArrivalTextButtonProps): ReactElement {
   const rows = useRows();
   const user = useCurrentUser();
   const composeText = useComposeText();
@@ -26,7 +32,7 @@ export function ArrivalTextButton({ drive, icon }: { drive: Drive; icon?: IconNa
       label="5 min away"
       aria-label={`5 min away: ${formatDriveTitle(drive)}`}
       icon={icon}
-      variant="tonal"
+      variant={variant}
       onPress={textGuardians}
     />
   );

@@ -1,7 +1,6 @@
 import { createThemedStyles } from '../../theme';
 
 export const useStyles = createThemedStyles(({ colors, radius }) => ({
-  stops: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   stopName: { flex: 1 },
   originDot: {
     width: 8,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatTime } from '../../domain/dates';
 import type { Drive } from '../../domain/drives';
 import { useLocale } from '../../hooks/use-locale';
-import { Column, Icon, Row, StatusPill, Text } from '../shared';
+import { Column, FlexItem, Icon, Row, StatusPill, Text } from '../shared';
 import { useStyles } from './drive-route.styles';
 
 function DriveTime({ drive }: { drive: Drive }): ReactElement {
@@ -29,7 +29,7 @@ export function DriveRoute({ drive }: { drive: Drive }): ReactElement {
   const [origin, destination] = drive.slot.direction === 'to' ? ['Home', venue] : [venue, 'Home'];
   return (
     <Row canWrap>
-      <View style={styles.stops}>
+      <FlexItem minWidth={120}>
         <Row gap="sm">
           <View style={styles.originDot} />
           <Text variant="bodyStrong" numberOfLines={1} style={styles.stopName}>
@@ -43,7 +43,7 @@ export function DriveRoute({ drive }: { drive: Drive }): ReactElement {
             {destination}
           </Text>
         </Row>
-      </View>
+      </FlexItem>
       <DriveTime drive={drive} />
     </Row>
   );

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { formatDriveStatus, formatRiderNames } from '../../domain/drive-text';
 import type { Drive } from '../../domain/drives';
 import { formatSeatUsage } from '../../domain/riders';
-import { joinDetails } from '../../domain/text';
-import { Avatar, Column, IconTile, ItemPendingPill, KidAvatarStack, ListRow, Row, Text } from '../shared';
+import { Avatar, Column, IconTile, ItemPendingPill, KidsLine, ListRow, Text } from '../shared';
 import { DriveMenu } from './drive-menu';
 
 function formatDriverTitle(drive: Drive): string {
@@ -17,10 +16,11 @@ export function DriverRow({ drive }: { drive: Drive }): ReactElement {
   const { slot, riders, driverName, status } = drive;
   const isDriverUnsettled = status === 'unconfirmed' || status === 'covering';
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <ListRow
         leading={driverName ? <Avatar name={driverName} /> : <IconTile icon="alert-circle" tone="warning" />}
         title={formatDriverTitle(drive)}
+        subtitle={formatSeatUsage(drive)}
         titleColor={status === 'open' ? 'warning' : 'textPrimary'}
         trailing={<ItemPendingPill itemId={slot.id} />}
         action={<DriveMenu drive={drive} />}
@@ -31,14 +31,7 @@ export function DriverRow({ drive }: { drive: Drive }): ReactElement {
           </Text>
         )}
       </ListRow>
-      <Row gap="sm">
-        <KidAvatarStack kids={riders} />
-        <Column flex={1}>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(formatRiderNames(drive), formatSeatUsage(drive))}
-          </Text>
-        </Column>
-      </Row>
+      <KidsLine kids={riders} text={formatRiderNames(drive)} />
     </Column>
   );
 }

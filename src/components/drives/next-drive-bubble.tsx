@@ -63,7 +63,7 @@ function NextDriveBubble({ drive }: { drive: Drive }): ReactElement {
           </Text>
         </Column>
       </Pressable>
-      {canTextArrival && <ArrivalTextButton drive={drive} />}
+      {canTextArrival && <ArrivalTextButton drive={drive} variant="inverse" />}
       <DriveContactsSheet drive={drive} sheet={sheet} />
     </View>
   );

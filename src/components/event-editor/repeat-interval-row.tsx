@@ -40,7 +40,8 @@ export function RepeatIntervalRow({
         title="Repeat"
         actions={options.map(({ value, label, icon }) => ({
           label,
-          icon: value === intervalWeeks ? 'checkmark-circle' : icon,
+          icon,
+          isSelected: value === intervalWeeks,
           onPress: () => onChange(value),
         }))}
       />

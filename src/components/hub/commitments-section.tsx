@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 
-import { formatDriveTitle, formatLeaveBy } from '../../domain/drive-text';
+import { DIRECTION_LABELS, formatLeaveBy } from '../../domain/drive-text';
 import type { Drive } from '../../domain/drives';
 import type { Commitment } from '../../domain/hub';
 import type { SlotSummary } from '../../domain/signups';
@@ -10,6 +10,7 @@ import { useLocale } from '../../hooks/use-locale';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { DriveStatusPill } from '../drives/drive-status-pill';
 import { DateTile, Icon, ItemPendingPill, KidAvatarStack, ListRow, RowGroup, SectionHeader } from '../shared';
+import { CaptionPair } from '../trips/caption-pair';
 
 function CommitmentDateTile({ date, now }: { date: Date; now: Date }): ReactElement {
   const isWithinWeek = differenceInCalendarDays(date, now) < daysInWeek;
@@ -39,8 +40,8 @@ function DriveCommitmentRow({ drive, now }: { drive: Drive; now: Date }): ReactE
   return (
     <ListRow
       leading={<CommitmentDateTile date={new Date(drive.slot.departAt)} now={now} />}
-      title={formatDriveTitle(drive)}
-      subtitle={formatLeaveBy(drive, locale)}
+      title={drive.event.title}
+
       trailing={
         <ItemPendingPill itemId={drive.slot.id}>
           {drive.status === 'confirmed' ? (
@@ -51,7 +52,13 @@ function DriveCommitmentRow({ drive, now }: { drive: Drive; now: Date }): ReactE
         </ItemPendingPill>
       }
       onPress={() => navigation.navigate('EventDetail', { eventId: drive.event.id })}
-    />
+    >
+      <CaptionPair
+        strongText={DIRECTION_LABELS[drive.slot.direction]}
+        strongColor="textSecondary"
+        text={formatLeaveBy(drive, locale)}
+      />
+    </ListRow>
   );
 }
 

@@ -1,33 +1,21 @@
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { formatShortDate } from '../../domain/dates';
-import { formatDriveSchedule, formatDriveTitle, formatRiderNames } from '../../domain/drive-text';
+import { formatDriveSchedule, formatDriveTitle } from '../../domain/drive-text';
 import type { Drive } from '../../domain/drives';
 import { getFirstName } from '../../domain/names';
 import { getMemberName } from '../../domain/people';
-import { joinDetails } from '../../domain/text';
 import { formatUnsettledReason } from '../../domain/trip-text';
 import { useLocale } from '../../hooks/use-locale';
 import { usePagedItems } from '../../hooks/use-paged-items';
 import { useRows } from '../../hooks/use-rows';
 import { useToday } from '../../hooks/use-today';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { CoverageRequest } from '../../services/api/types';
 import { CoverageAnswerButtons } from '../coverage/coverage-answer-buttons';
 import { AnswerButtons } from '../drives/answer-buttons';
 import { DriveActions } from '../drives/drive-actions';
-import {
-  Avatar,
-  Button,
-  Card,
-  DateTile,
-  Divider,
-  IconTile,
-  ItemPendingPill,
-  KidAvatarStack,
-  ListRow,
-  Text,
-} from '../shared';
+import { Avatar, Button, Card, DateTile, Divider, IconTile, ItemPendingPill, ListRow, Note } from '../shared';
+import { ActionSummary } from './action-summary';
 import { ShowMoreButton } from './show-more-button';
 
 const REVIEW_PAGE_SIZE = 3;
@@ -40,26 +28,16 @@ interface DriveSummaryProps {
 }
 
 function DriveSummary({ drive, leading, reason }: DriveSummaryProps): ReactElement {
-  const navigation = useAppNavigation();
-  const arrivalText = formatDriveSchedule(drive, useToday(), useLocale());
   return (
-    <ListRow
+    <ActionSummary
+      eventId={drive.event.id}
       leading={leading}
       title={formatDriveTitle(drive)}
-      subtitle={joinDetails(arrivalText, formatRiderNames(drive))}
-      trailing={
-        <ItemPendingPill itemId={drive.slot.id}>
-          <KidAvatarStack kids={drive.riders} />
-        </ItemPendingPill>
-      }
-      onPress={() => navigation.navigate('EventDetail', { eventId: drive.event.id })}
-    >
-      {reason ? (
-        <Text variant="captionStrong" color="warning">
-          {reason}
-        </Text>
-      ) : null}
-    </ListRow>
+      reason={reason}
+      scheduleText={formatDriveSchedule(drive, useToday(), useLocale())}
+      kids={drive.riders}
+      trailing={<ItemPendingPill itemId={drive.slot.id} />}
+    />
   );
 }
 
@@ -91,7 +69,7 @@ export function CoverageRequestCard({
         leading={<Avatar name={requesterName} />}
         reason={`${getFirstName(requesterName)} needs cover`}
       />
-      {request.note ? <Text variant="caption">“{request.note}”</Text> : null}
+      {request.note ? <Note icon="chatbubble-ellipses-outline" text={`“${request.note}”`} /> : null}
       <CoverageAnswerButtons drive={drive} request={request} />
     </Card>
   );

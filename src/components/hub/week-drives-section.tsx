@@ -1,3 +1,4 @@
+import { isSameDay, startOfDay } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import { DIRECTION_LABELS } from '../../domain/drive-text';
@@ -6,28 +7,33 @@ import type { Trip } from '../../domain/trips';
 import { useLocale } from '../../hooks/use-locale';
 import { usePagedItems } from '../../hooks/use-paged-items';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { DateTile, ListRow, RowGroup, SectionHeader, Text } from '../shared';
+import { SectionHeader } from '../shared';
+import { DayGroup } from '../trips/day-group';
+import { TripRow } from '../trips/trip-row';
 import { TripStatusPill } from '../trips/trip-status-pill';
 import { ShowMoreButton } from './show-more-button';
 
 const PAGE_SIZE = 12;
 
 function WeekTripRow({ trip }: { trip: Trip }): ReactElement {
-  const navigation = useAppNavigation();
   const timeText = formatTripTime(trip, useLocale());
   return (
-    <ListRow
-      leading={<DateTile date={trip.dueAt} tone="neutral" />}
-      title={trip.event.title}
-      subtitle={trip.direction ? `${DIRECTION_LABELS[trip.direction]} ${timeText}` : timeText}
-      trailing={<TripStatusPill trip={trip} />}
-      onPress={() => navigation.navigate('EventDetail', { eventId: trip.event.id })}
-    >
-      <Text variant="caption" color="textSecondary" numberOfLines={2}>
-        {formatTripPeople(trip)}
-      </Text>
-    </ListRow>
+    <TripRow
+      event={trip.event}
+      kids={trip.kids}
+      timeText={trip.direction ? `${DIRECTION_LABELS[trip.direction]} ${timeText}` : timeText}
+      peopleText={formatTripPeople(trip)}
+      statusPill={<TripStatusPill trip={trip} />}
+    />
   );
+}
+
+function groupTripsByDay(trips: readonly Trip[]): { date: Date; trips: Trip[] }[] {
+  const dayStartsMs = new Set(trips.map(({ dueAt }) => startOfDay(dueAt).getTime()));
+  return [...dayStartsMs].map((dayStartMs) => ({
+    date: new Date(dayStartMs),
+    trips: trips.filter(({ dueAt }) => isSameDay(dueAt, dayStartMs)),
+  }));
 }
 
 export function WeekDrivesSection({ trips }: { trips: Trip[] }): ReactElement | null {
@@ -40,11 +46,13 @@ export function WeekDrivesSection({ trips }: { trips: Trip[] }): ReactElement | 
         title="This week’s drives"
         action={{ label: 'Week recap', onPress: () => navigation.navigate('WeekRecap') }}
       />
-      <RowGroup>
-        {pagedTrips.visibleItems.map((trip) => (
-          <WeekTripRow key={trip.id} trip={trip} />
-        ))}
-      </RowGroup>
+      {groupTripsByDay(pagedTrips.visibleItems).map((day) => (
+        <DayGroup key={day.date.getTime()} date={day.date}>
+          {day.trips.map((trip) => (
+            <WeekTripRow key={trip.id} trip={trip} />
+          ))}
+        </DayGroup>
+      ))}
       <ShowMoreButton items={pagedTrips} pluralNoun="drives" />
     </>
   );

@@ -19,7 +19,9 @@ function Tool({ label, icon, isDestructive, isDisabled, ...pressableProps }: Too
   return (
     <Pressable disabled={isDisabled} style={useStyles().tool} {...pressableProps}>
       <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
-      <Text variant="label">{label}</Text>
+      <Text variant="label" maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
     </Pressable>
   );
 }

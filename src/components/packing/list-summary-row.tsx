@@ -39,13 +39,15 @@ export function ListSummaryRow({ list }: { list: PackingList }): ReactElement {
             {isFullyPacked(progress) ? (
               <StatusPill label="Packed" icon="checkmark" />
             ) : (
-              <StatusPill label={`${checkedCount} of ${itemCount}`} tone="neutral" />
+              itemCount > 0 && <StatusPill label={`${checkedCount} of ${itemCount}`} tone="neutral" />
             )}
           </ItemPendingPill>
         }
         onPress={() => navigation.navigate('PackingList', { listId: list.id })}
       />
-      <ProgressBar label={`Items packed for ${list.title}`} value={checkedCount} max={itemCount} />
+      {itemCount > 0 && (
+        <ProgressBar label={`Items packed for ${list.title}`} value={checkedCount} max={itemCount} />
+      )}
     </Column>
   );
 }

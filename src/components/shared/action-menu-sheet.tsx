@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { BottomSheet, type BottomSheetProps } from './bottom-sheet';
-import type { IconName } from './icon';
+import { Icon, type IconName } from './icon';
 import { ListRow } from './list-row';
 import { RowGroup } from './row-group';
 import { IconTile } from './tiles';
@@ -11,6 +11,8 @@ export interface MenuAction {
   description?: string;
   icon: IconName;
   isDestructive?: boolean;
+  /** Marks the current choice in a menu of options. */
+  isSelected?: boolean;
   onPress: () => void;
 }
 
@@ -22,7 +24,7 @@ export function ActionMenuSheet({
   return (
     <BottomSheet {...sheetProps}>
       <RowGroup>
-        {actions.map(({ label, description, icon, isDestructive, onPress }) => (
+        {actions.map(({ label, description, icon, isDestructive, isSelected, onPress }) => (
           <ListRow
             key={label}
             aria-label={label}
@@ -30,6 +32,8 @@ export function ActionMenuSheet({
             subtitle={description}
             titleColor={isDestructive ? 'danger' : 'textPrimary'}
             leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
+            trailing={isSelected && <Icon name="checkmark-circle" size={24} />}
+            hasChevron={false}
             onPress={() => {
               sheetProps.onClose();
               onPress();

@@ -11,6 +11,7 @@ const LABEL_COLORS = {
   primary: 'onPrimary',
   tonal: 'onPrimaryContainer',
   outline: 'textPrimary',
+  inverse: 'inverseSurface',
   text: 'primary',
   danger: 'danger',
   dangerText: 'danger',

@@ -12,5 +12,4 @@ export const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     borderColor: colors.inputBorder,
   },
   checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
-  texts: { flex: 1 },
 }));

@@ -2,9 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStyles } from './checkbox.styles';
+import { FlexItem, Row } from './flex';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
+
+const MIN_TEXT_WIDTH = 100;
 
 interface CheckboxProps {
   label: string;
@@ -38,17 +41,19 @@ export function Checkbox({
       <View style={[styles.box, isChecked && styles.checkedBox]}>
         {isChecked && <Icon name="checkmark" size={18} color="onPrimary" />}
       </View>
-      <View style={styles.texts}>
-        <Text color={isStruckThrough ? 'textSecondary' : 'textPrimary'} isStruckThrough={isStruckThrough}>
-          {label}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+      <Row flex={1} gap="xs" canWrap>
+        <FlexItem minWidth={MIN_TEXT_WIDTH}>
+          <Text color={isStruckThrough ? 'textSecondary' : 'textPrimary'} isStruckThrough={isStruckThrough}>
+            {label}
           </Text>
-        ) : null}
-      </View>
-      {trailing}
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </FlexItem>
+        {trailing}
+      </Row>
     </Pressable>
   );
 }

@@ -1,9 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { Chip } from './chip';
 import { useStyles } from './chip-select.styles';
 import { Field, type FieldProps } from './field';
+
+/** Wraps chips with even gaps, allowing for the height that their touch targets add. */
+export function ChipRow(viewProps: ViewProps): ReactElement {
+  return <View {...viewProps} style={useStyles().chips} />;
+}
 
 interface ChipOptionsProps<Value> extends FieldProps {
   options: readonly { value: Value; label: string; dotColor?: string }[];
@@ -25,7 +30,7 @@ export function ChipSelect<Value extends string | number>({
 }: ChipSelectProps<Value>): ReactElement {
   return (
     <Field {...fieldProps}>
-      <View role="radiogroup" aria-label={fieldProps.label} style={useStyles().chips}>
+      <ChipRow role="radiogroup" aria-label={fieldProps.label}>
         {options.map(({ value, ...chipProps }) => (
           <Chip
             key={value}
@@ -36,7 +41,7 @@ export function ChipSelect<Value extends string | number>({
           />
         ))}
         {children}
-      </View>
+      </ChipRow>
     </Field>
   );
 }
@@ -58,7 +63,7 @@ export function ChipMultiSelect<Value extends string | number>({
   }
   return (
     <Field {...fieldProps}>
-      <View role="group" aria-label={fieldProps.label} style={useStyles().chips}>
+      <ChipRow role="group" aria-label={fieldProps.label}>
         {options.map(({ value, ...chipProps }) => (
           <Chip
             key={value}
@@ -68,7 +73,7 @@ export function ChipMultiSelect<Value extends string | number>({
           />
         ))}
         {children}
-      </View>
+      </ChipRow>
     </Field>
   );
 }

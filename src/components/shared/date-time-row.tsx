@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { formatShortDate, formatTime } from '../../domain/dates';
 import { useDevice } from '../../hooks/use-device';
@@ -13,6 +13,9 @@ import type { IconName } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { IconTile } from './tiles';
+
+/** On a narrower screen, two pills need the icon's space to stay beside the label. */
+const MIN_WIDTH_FOR_ICON = 375;
 
 type PickerMode = DateTimePickerProps['mode'];
 
@@ -39,6 +42,8 @@ export function DateTimeRow({
   const { DateTimePicker } = useDevice();
   const locale = useLocale();
   const [openMode, setOpenMode] = useState<PickerMode>();
+  const { width } = useWindowDimensions();
+  const hasRoomForIcon = modes.length === 1 || width >= MIN_WIDTH_FOR_ICON;
   const valueTexts = {
     date: formatShortDate(pickerProps.value),
     time: formatTime(pickerProps.value, locale),
@@ -53,7 +58,7 @@ export function DateTimeRow({
     <Column gap="xs">
       <View style={styles.row}>
         <Row>
-          {icon && <IconTile icon={icon} tone={error ? 'danger' : 'primary'} />}
+          {icon && hasRoomForIcon && <IconTile icon={icon} tone={error ? 'danger' : 'primary'} />}
           <Text variant="bodyStrong">{label}</Text>
         </Row>
         <View style={styles.pills}>

@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TONE_COLORS, useTheme, type Tone } from '../../theme';
 import { Button } from './button';
 import { ButtonRow } from './button-row';
+import { EmptyStateArtwork } from './empty-state-artwork';
 import { useStyles } from './empty-state.styles';
 import { Column } from './flex';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
 import { Text } from './text';
 
 interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
-  tone?: Tone;
+  tone?: 'primary' | 'danger';
   /** The buttons that add what is missing. */
   children?: ReactNode;
 }
@@ -26,14 +26,10 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={styles.container}>
-      <View style={[styles.iconCircle, { backgroundColor: colors[background] }]}>
-        <Icon name={icon} size={30} color={foreground} />
-      </View>
-      <Column gap="xs">
+      <EmptyStateArtwork icon={icon} color={tone} />
+      <Column gap="xs" style={styles.texts}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 
+import { useFontScale } from '../../hooks/use-font-scale';
 import { useTheme, type Theme } from '../../theme';
 
 interface FlexProps extends ViewProps {
@@ -29,4 +30,13 @@ export function Row({
       {...flexProps}
     />
   );
+}
+
+/**
+ * Fills the free width of a row that can wrap. Its neighbors wrap when they would leave it less than
+ * `minWidth`, which grows with the text size.
+ */
+export function FlexItem({ minWidth, children }: PropsWithChildren<{ minWidth: number }>): ReactElement {
+  const flexBasis = minWidth * useFontScale();
+  return <View style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>{children}</View>;
 }

@@ -58,7 +58,7 @@ export function HeroTitle({ overline, title, actions }: HeroTitleProps): ReactEl
   return (
     <Row gap="sm">
       <Column flex={1} gap="none">
-        <Text variant="captionStrong" numberOfLines={1}>
+        <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {overline}
         </Text>
         <Text

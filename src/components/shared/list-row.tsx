@@ -1,11 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useFontScale } from '../../hooks/use-font-scale';
 import type { ColorName } from '../../theme';
+import { FlexItem } from './flex';
 import { Icon } from './icon';
 import { useStyles } from './list-row.styles';
 import { Pressable } from './pressable';
 import { Text } from './text';
+
+/** The least width that `trailing`, or `action`, must leave the texts to stay beside them. */
+const MIN_TEXT_WIDTHS = { trailing: 108, action: 84 };
+const LEADING_WIDTH = 52;
 
 interface ListRowProps {
   title: string;
@@ -20,6 +26,8 @@ interface ListRowProps {
   /** Non-interactive content under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
+  /** False for a row whose press acts at once and opens nothing. */
+  hasChevron?: boolean;
   'aria-label'?: string;
 }
 
@@ -34,15 +42,18 @@ export function ListRow({
   action,
   children,
   onPress,
+  hasChevron = !trailing && !action,
   'aria-label': ariaLabel,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const flexBasis = (leading ? LEADING_WIDTH : 0) + MIN_TEXT_WIDTHS.action * useFontScale();
+  const contentStyle = [styles.content, { flexBasis }];
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.texts}>
-          <Text variant="bodyStrong" color={titleColor} isStruckThrough={isStruckThrough} numberOfLines={3}>
+        <FlexItem minWidth={MIN_TEXT_WIDTHS.trailing}>
+          <Text variant="bodyStrong" color={titleColor} isStruckThrough={isStruckThrough} numberOfLines={4}>
             {title}
           </Text>
           {subtitle ? (
@@ -51,20 +62,20 @@ export function ListRow({
             </Text>
           ) : null}
           {children}
-        </View>
+        </FlexItem>
         {trailing}
       </View>
-      {onPress && !trailing && !action && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {onPress && hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Pressable aria-label={ariaLabel} onPress={onPress} style={styles.content}>
+        <Pressable aria-label={ariaLabel} onPress={onPress} style={contentStyle}>
           {content}
         </Pressable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {action}
     </View>

@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Column, Row } from './flex';
 import { Text } from './text';
 
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 interface PageHeadingProps {
   title: string;
   subtitle?: string;
@@ -23,7 +25,11 @@ export function PageHeading({
     <Row>
       {leading}
       <Column flex={1} gap="none">
-        <Text role="heading" variant="title" isStruckThrough={isStruckThrough}>
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          isStruckThrough={isStruckThrough}
+        >
           {title}
         </Text>
         {subtitle ? (

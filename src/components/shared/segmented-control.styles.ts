@@ -1,6 +1,6 @@
 import { createThemedStyles } from '../../theme';
 
-export const useStyles = createThemedStyles(({ colors, isDark, radius, spacing }) => ({
+export const useStyles = createThemedStyles(({ colors, isDark, radius, sizes, spacing }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -9,7 +9,7 @@ export const useStyles = createThemedStyles(({ colors, isDark, radius, spacing }
   },
   touchTarget: { flexGrow: 1, padding: spacing.xs },
   segment: {
-    minHeight: 36,
+    minHeight: sizes.input - 2 * spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

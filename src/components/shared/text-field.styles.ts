@@ -1,12 +1,14 @@
 import { createThemedStyles } from '../../theme';
 
+const BORDER_WIDTH = 1;
+
 export const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, typography }) => ({
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 14,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radius.input,
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
@@ -17,7 +19,7 @@ export const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, t
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: sizes.input,
+    minHeight: sizes.input - 2 * BORDER_WIDTH,
     padding: 0,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,

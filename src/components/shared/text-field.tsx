@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
-import { useTheme } from '../../theme';
+import { MAX_FONT_SCALE, useTheme } from '../../theme';
 import { Field, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
 import { useStyles } from './text-field.styles';
@@ -29,7 +29,7 @@ export function TextField({
         {icon && <Icon name={icon} size={18} />}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.placeholder}
           // Android draws the selection opaque behind the text, and takes the cursor's color separately.
           selectionColor={Platform.OS === 'android' ? colors.border : colors.primary}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme, type ColorName, type TextVariant } from '../../theme';
+import { MAX_FONT_SCALE, useTheme, type ColorName, type TextVariant } from '../../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,7 +23,7 @@ export function Text({
   const textDecorationLine = isStruckThrough ? 'line-through' : 'none';
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       // Text ignores aria-live on a phone.
       accessibilityLiveRegion={textProps['aria-live']}
       style={[typography[variant], { color: colors[color], textAlign: align, textDecorationLine }, style]}

@@ -36,10 +36,10 @@ export function DateTile({ date, caption = 'weekday', tone = 'primary' }: DateTi
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={[styles.tile, styles.dateTile, { backgroundColor: colors[background] }]}>
-      <Text variant="label" color={foreground} style={styles.caption}>
+      <Text variant="label" color={foreground} maxFontSizeMultiplier={1.4} style={styles.caption}>
         {format(date, caption === 'weekday' ? 'EEE' : 'MMM')}
       </Text>
-      <Text variant="heading" color={foreground} style={styles.day}>
+      <Text variant="heading" color={foreground} maxFontSizeMultiplier={1.4} style={styles.day}>
         {date.getDate()}
       </Text>
     </View>

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { useFontScale } from '../../hooks/use-font-scale';
 import { useTheme } from '../../theme';
 import { Icon } from './icon';
 import { Text } from './text';
 import { useStyles } from './toast.styles';
+
+/** At the default text size a toast fits between the header's buttons, so Back stays reachable. */
+const HEADER_BUTTON_INSET = 68;
 
 type ToastType = 'success' | 'error';
 
@@ -17,9 +21,12 @@ export function showToast(message: string, type: ToastType = 'success'): void {
 
 function ToastMessage({ type, message }: { type: ToastType; message?: string }): ReactElement | null {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   if (!message) return null;
+  const maxWidth = (width - 2 * HEADER_BUTTON_INSET) * fontScale;
   return (
-    <View style={[styles.toast, styles[type]]}>
+    <View style={[styles.toast, styles[type], { maxWidth }]}>
       <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="onAccent" />
       <Text variant="captionStrong" color="onAccent" style={styles.message}>
         {message}

@@ -10,7 +10,7 @@ import { useClaimActions } from '../../hooks/use-claim-actions';
 import { useCurrentUser } from '../../hooks/use-current-user';
 import { useRows } from '../../hooks/use-rows';
 import { LIMITS } from '../../services/api/limits';
-import { Button, Chip, FormTextField, Row, SectionHeader } from '../shared';
+import { Button, Chip, ChipRow, FormTextField, SectionHeader } from '../shared';
 
 const guestSchema = z.object({ guestName: createRequiredTextSchema(LIMITS.Name, 'Enter their name.') });
 
@@ -33,7 +33,7 @@ export function AddClaimantForm({ summary }: { summary: SlotSummary }): ReactEle
     <>
       <SectionHeader title="Sign someone up" />
       {members.length > 0 && (
-        <Row gap="sm" canWrap>
+        <ChipRow>
           {members.map(({ userId, displayName }) => (
             <Chip
               key={userId}
@@ -44,7 +44,7 @@ export function AddClaimantForm({ summary }: { summary: SlotSummary }): ReactEle
               onPress={() => addClaim({ claimantUserId: userId })}
             />
           ))}
-        </Row>
+        </ChipRow>
       )}
       <FormTextField
         control={control}

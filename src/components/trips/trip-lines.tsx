@@ -6,8 +6,8 @@ import { isTimedEvent } from '../../domain/events';
 import type { ScheduleEntry } from '../../domain/schedule';
 import { formatKidNames, formatTripPeople } from '../../domain/trip-text';
 import type { Direction } from '../../services/api/types';
-import { Column, Row, StatusPill, Text } from '../shared';
-import { useStyles } from './trip-lines.styles';
+import { Column, FlexItem, Row, StatusPill } from '../shared';
+import { CaptionPair } from './caption-pair';
 import { TripStatusPill } from './trip-status-pill';
 
 function Line({
@@ -17,10 +17,9 @@ function Line({
 }: PropsWithChildren<{ direction?: Direction; people?: string }>): ReactElement {
   return (
     <Row gap="xs" canWrap>
-      <Text variant="caption" color="textSecondary" style={useStyles().text}>
-        {direction && <Text variant="captionStrong">{DIRECTION_LABELS[direction]} </Text>}
-        {people}
-      </Text>
+      <FlexItem minWidth={96}>
+        <CaptionPair strongText={direction && DIRECTION_LABELS[direction]} text={people} />
+      </FlexItem>
       {children}
     </Row>
   );

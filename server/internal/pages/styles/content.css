@@ -20,7 +20,8 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0 var(--slot-gap);
+  justify-content: flex-end;
+  gap: 4px var(--slot-gap);
   margin: 0 calc(var(--slot-gap) + 2px);
   padding: 11px 0;
 }
