@@ -1,0 +1,52 @@
+import { generateEmail } from '../e2e/support';
+import { failRequests, pressButton, selectOption, setOffline, stallRequests, test } from './support';
+
+test('sign-up', async ({ openApp, server, captureState }) => {
+  const email = generateEmail();
+  const page = await openApp();
+  await captureState(page, 'sign-in', 'Sign in or sign up');
+
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await setOffline(page, true);
+  await pressButton(page, 'Email me a code');
+  await captureState(page, 'sign-in-offline', 'connection');
+
+  await setOffline(page, false);
+  await pressButton(page, 'Email me a code');
+  await captureState(page, 'code', 'Check your email');
+
+  const code = await server.getSignInCode(email);
+  await page.getByLabel('Sign-in code').fill(code === '000000' ? '111111' : '000000');
+  await page.getByRole('alert').waitFor();
+  await captureState(page, 'code-rejected', 'Check your email');
+
+  await page.getByLabel('Sign-in code').fill(code);
+  await captureState(page, 'profile', 'About you');
+
+  await page.getByLabel('Your name').fill('Dana Rivera');
+  await pressButton(page, 'Continue');
+  await captureState(page, 'create-circle', 'Create circle');
+
+  await selectOption(page, 'I have a code');
+  await page.getByLabel('Invite code').fill('AAAA BBBB');
+  await pressButton(page, 'Join circle');
+  await page.getByRole('alert').waitFor();
+  await captureState(page, 'join-circle-rejected', 'Join circle');
+});
+
+test('first load', async ({ newUser, openApp, server, captureState }) => {
+  const page = await openApp();
+  await page.getByRole('textbox', { name: 'Email' }).fill(newUser.email);
+  await pressButton(page, 'Email me a code');
+  await page.getByText('Check your email').waitFor();
+  await stallRequests(page, '**/sync*');
+  await page.getByLabel('Sign-in code').fill(await server.getSignInCode(newUser.email));
+  await captureState(page, 'first-load', 'Your week');
+
+  await failRequests(page, '**/sync*');
+  await page.reload();
+  await captureState(page, 'first-load-error', 'Something went wrong');
+
+  await setOffline(page, true);
+  await captureState(page, 'first-load-offline', 'You’re offline');
+});

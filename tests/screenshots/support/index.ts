@@ -1,0 +1,3 @@
+export { evaluateFakes, setOffline } from '../../e2e/support';
+export * from './actions';
+export { test } from './fixtures';
