@@ -6,6 +6,7 @@ import { openSignupSheet } from '../e2e/support/screens';
 import { openTab, pressBack, pressButton, test } from './support';
 import { waitUntilStable } from './support/capture';
 
+const VIEWPORT = { width: 430, height: 932 };
 const ROW_CSS = `
 main { display: flex; gap: 20px; width: max-content }
 img { width: 390px; border: 2px solid #6F948E; border-radius: 36px }`;
@@ -28,7 +29,7 @@ async function saveRow(page: Page, screens: Buffer[], fileName: string): Promise
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`${colorScheme} row`, async ({ scenario, openApp, openPage }) => {
-    const page = await openApp(scenario.dana, { colorScheme, deviceScaleFactor: 2 });
+    const page = await openApp(scenario.dana, { colorScheme, viewport: VIEWPORT, deviceScaleFactor: 2 });
     const screens = [await captureScreen(page, 'Coming up')];
 
     await openTab(page, 'Calendar');

@@ -3,6 +3,7 @@ import { failRequests, openTab, pressBack, pressButton, setOffline, test } from 
 test('planner @extreme', async ({ scenario: { dana, events }, openApp, captureState }) => {
   const page = await openApp(dana, { path: `/events/${events.game.id}` });
   await pressButton(page, 'Share the driving');
+  await page.getByRole('checkbox', { name: 'Sam' }).click();
   await captureState(page, 'planner', /Share \d+ drives/);
 
   await pressButton(page, 'When can Sam');
@@ -33,12 +34,12 @@ test('turns and tally @extreme', async ({ scenario, openApp, captureState }) => 
 
   await openTab(page, 'Circle');
   await pressButton(page, 'Driving tally');
-  await captureState(page, 'tally', 'All time');
+  await captureState(page, 'tally', 'This month');
 });
 
 test('empty tally', async ({ newUser, openApp, captureState }) => {
   const page = await openApp(newUser);
   await openTab(page, 'Circle');
   await pressButton(page, 'Driving tally');
-  await captureState(page, 'tally-empty', 'All time');
+  await captureState(page, 'tally-empty', 'This month');
 });

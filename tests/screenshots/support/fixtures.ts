@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 
+import { markNotificationsRead } from '../../../src/services/api/notifications';
 import { arrangeCircle, expect, test as e2eTest, type TestUser } from '../../e2e/support';
 import type { ApiServer } from '../../e2e/support/api-server';
 import { arrangeForecast, arrangePacking } from './arrange-packing';
@@ -10,12 +11,20 @@ import { arrangeSignups } from './arrange-signups';
 import { captureVariants } from './capture';
 import { DATASETS, NOW, type Dataset } from './datasets';
 
+/** Leaves only the request for cover unread, as if `user` had followed the week's changes. */
+async function markChangesRead(user: TestUser) {
+  const notifications = await user.listRows('notifications');
+  const ids = notifications.filter(({ kind }) => kind !== 'coverage_requested').map(({ id }) => id);
+  await markNotificationsRead(user.send, { input: { ids } });
+}
+
 async function arrangeScenario(server: ApiServer, dataset: Dataset) {
   await arrangeForecast(server.url);
   const people = await arrangePeople(server, dataset);
   const events = await arrangeSchedule(server.url, people, dataset);
   const portalUrls = await arrangeSignups(people, dataset);
   await arrangePacking(people.dana, events.game, dataset);
+  await markChangesRead(people.dana);
   return { ...people, events, portalUrls };
 }
 
