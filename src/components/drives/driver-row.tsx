@@ -31,7 +31,7 @@ export function DriverRow({ drive }: { drive: Drive }): ReactElement {
           </Text>
         )}
       </ListRow>
-      <KidsLine kids={riders} text={formatRiderNames(drive)} />
+      <KidsLine kids={riders} text={formatRiderNames(drive)} numberOfLines={6} />
     </Column>
   );
 }
