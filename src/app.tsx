@@ -9,7 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { getAppServices, type AppDependencies } from './app-services';
 import { ErrorBoundary } from './components/shared/error-boundary';
 import { showToast, ToastHost } from './components/shared/toast';
-import { AppServicesProvider } from './hooks/use-app-services';
+import { AppServicesProvider } from './hooks/data/use-app-services';
 import { AppNavigator } from './navigation/app-navigator';
 import { useTheme } from './theme';
 import { FONT_ASSETS } from './theme/fonts';

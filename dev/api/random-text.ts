@@ -1,4 +1,4 @@
-import { INVITE_CODE_LENGTH } from '../../src/domain/invites';
+import { INVITE_CODE_LENGTH } from '../../src/domain/circles/invites';
 import type { Circle, PortalLink } from '../../src/services/api/types';
 
 /** A reserved domain: only the real server has the pages behind the links. */

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { useConfirm } from './use-confirm';
+import { useConfirm } from './device/use-confirm';
 
 const DISCARD_DIALOG = {
   title: 'Discard your changes?',

@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactElement } from 'react';
 
-import { useAppServices } from '../hooks/use-app-services';
+import { useAppServices } from '../hooks/data/use-app-services';
 import { useTheme } from '../theme';
 import { subscribeToDeepLinks } from './deep-links';
 import { navigationRef, openPendingRoute } from './navigation-ref';

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { findLinkedInviteCode } from '../domain/invites';
+import { findLinkedInviteCode } from '../domain/circles/invites';
 import type { Unsubscribe } from '../services/device/common';
 import { openRoute } from './navigation-ref';
 import type { AppRoute } from './routes';

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ConfirmationTarget, RotationSource } from '../domain/rotations';
+import type { ConfirmationTarget, RotationSource } from '../domain/rotations/rotations';
 import type { Direction } from '../services/api/types';
 
 export type TabParamList = {

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import { useAppServices } from '../hooks/use-app-services';
-import { useAuth } from '../hooks/use-auth';
-import { useSyncStatus } from '../hooks/use-sync-status';
+import { useAppServices } from '../hooks/data/use-app-services';
+import { useAuth } from '../hooks/data/use-auth';
+import { useSyncStatus } from '../hooks/data/use-sync-status';
 
 /** Only `ready` has the tabs, so their screens can rely on a named user, loaded rows and a circle. */
 export type AppStage =

@@ -5,7 +5,7 @@ import { CalendarGrid } from '../components/calendar/calendar-grid';
 import { CalendarToolbar } from '../components/calendar/calendar-toolbar';
 import { KidFilter } from '../components/calendar/kid-filter';
 import { IconButton, TabListScreen } from '../components/shared';
-import { useCalendar } from '../hooks/use-calendar';
+import { useCalendar } from '../hooks/calendar/use-calendar';
 
 export function CalendarScreen(): ReactElement {
   const calendar = useCalendar();

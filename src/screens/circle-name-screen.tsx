@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, FormTextField, MissingItemScreen, StackScreen } from '../components/shared';
-import { useCircleNameForm } from '../hooks/use-circle-name-form';
+import { useCircleNameForm } from '../hooks/circles/use-circle-name-form';
 import type { ScreenProps } from '../navigation/routes';
 
 export function CircleNameScreen({ route }: ScreenProps<'CircleName'>): ReactElement {

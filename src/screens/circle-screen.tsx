@@ -8,7 +8,7 @@ import { KidsSection } from '../components/circle/kids-section';
 import { MembersSection } from '../components/circle/members-section';
 import { StandInsSection } from '../components/circle/stand-ins-section';
 import { IconButton, RejectionList, SectionHeader, TabScreen } from '../components/shared';
-import { useCircleTab } from '../hooks/use-circle-tab';
+import { useCircleTab } from '../hooks/circles/use-circle-tab';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 
 export function CircleScreen(): ReactElement | null {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { CoverageForm } from '../components/coverage/coverage-form';
 import { CoverageStatus } from '../components/coverage/coverage-status';
 import { MissingItemScreen } from '../components/shared';
-import { findPendingRequest } from '../domain/coverage';
-import { findDrive } from '../domain/drives';
-import { useCurrentUser } from '../hooks/use-current-user';
-import { useRows } from '../hooks/use-rows';
+import { findPendingRequest } from '../domain/drives/coverage';
+import { findDrive } from '../domain/drives/drives';
+import { useCurrentUser } from '../hooks/data/use-current-user';
+import { useRows } from '../hooks/data/use-rows';
 import type { ScreenProps } from '../navigation/routes';
 
 /** Shows the request `coverageRequestId`, or the drive's pending request, or else the form for a new one. */

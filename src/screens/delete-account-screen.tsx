@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner, Button, IconTile, ListRow, PageHeading, RowGroup, StackScreen } from '../components/shared';
-import { useAccountDeletion } from '../hooks/use-account-deletion';
+import { useAccountDeletion } from '../hooks/account/use-account-deletion';
 
 export function DeleteAccountScreen(): ReactElement {
   const { circleEffects, isDeleting, errorMessage, confirmDeletion } = useAccountDeletion();

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { DrivingTally } from '../components/rotations/driving-tally';
 import { MissingItemScreen, PageHeading, SegmentedControl, StackScreen } from '../components/shared';
-import { listTallyEvents, type TallyPeriod } from '../domain/driving-tally';
-import { useRowSelector } from '../hooks/use-row-selector';
-import { useToday } from '../hooks/use-today';
+import { listTallyEvents, type TallyPeriod } from '../domain/rotations/driving-tally';
+import { useRowSelector } from '../hooks/data/use-row-selector';
+import { useToday } from '../hooks/device/use-today';
 import type { ScreenProps } from '../navigation/routes';
 
 const PERIOD_OPTIONS: { value: TallyPeriod; label: string }[] = [

@@ -10,9 +10,9 @@ import { ForecastAttribution } from '../components/forecast/forecast-attribution
 import { PackingListButton } from '../components/packing/packing-list-button';
 import { EventRotationLink } from '../components/rotations/event-rotation-link';
 import { IconButton, MissingItemScreen, RejectionList, StackScreen } from '../components/shared';
-import { EVENT_TYPE_LABELS, isTimedEvent } from '../domain/events';
-import { useEventDetail } from '../hooks/use-event-detail';
-import { useForecast } from '../hooks/use-forecast';
+import { EVENT_TYPE_LABELS, isTimedEvent } from '../domain/events/events';
+import { useEventDetail } from '../hooks/events/use-event-detail';
+import { useForecast } from '../hooks/packing/use-forecast';
 import type { ScreenProps } from '../navigation/routes';
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {

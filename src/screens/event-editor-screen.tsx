@@ -11,8 +11,8 @@ import { EventVenueField } from '../components/event-editor/event-venue-field';
 import { FeedEventSummary } from '../components/event-editor/feed-event-summary';
 import { SeriesEditSheet } from '../components/event-editor/series-edit-sheet';
 import { Button, FormTextField, MissingItemScreen, StackScreen } from '../components/shared';
-import { listFeedOwnedFields } from '../domain/feed-event-fields';
-import { useEventForm } from '../hooks/use-event-form';
+import { listFeedOwnedFields } from '../domain/events/feed-event-fields';
+import { useEventForm } from '../hooks/events/use-event-form';
 import type { ScreenProps } from '../navigation/routes';
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactElement {

@@ -3,9 +3,9 @@ import { FormProvider } from 'react-hook-form';
 
 import { FeedOptionFields } from '../components/feeds/feed-option-fields';
 import { Button, FormTextField, MissingItemScreen, Note, StackScreen } from '../components/shared';
-import { isUploadedFeed } from '../domain/feeds';
-import { useFeedEditForm } from '../hooks/use-feed-edit-form';
-import { useRows } from '../hooks/use-rows';
+import { isUploadedFeed } from '../domain/feeds/feeds';
+import { useFeedEditForm } from '../hooks/feeds/use-feed-edit-form';
+import { useRows } from '../hooks/data/use-rows';
 import type { ScreenProps } from '../navigation/routes';
 import type { ScheduleFeed } from '../services/api/types';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { LocationFailureBanner } from '../components/settings/location-failure-banner';
 import { Button, Card, FormTextField, IconTile, ListRow, Note, StackScreen } from '../components/shared';
-import { describeHome, hasHome } from '../domain/home-location';
-import { useHomeLocationForm } from '../hooks/use-home-location-form';
+import { describeHome, hasHome } from '../domain/account/home-location';
+import { useHomeLocationForm } from '../hooks/account/use-home-location-form';
 
 export function HomeLocationScreen(): ReactElement {
   const { user, control, runningLookup, failure, submitForm, saveCurrentLocation, removeHome } =

@@ -12,7 +12,7 @@ import { WeekDrivesSection } from '../components/hub/week-drives-section';
 import { NotificationBell } from '../components/notifications/notification-bell';
 import { NotificationPermissionBanner } from '../components/notifications/notification-permission-banner';
 import { RejectionList, TabScreen } from '../components/shared';
-import { useHub } from '../hooks/use-hub';
+import { useHub } from '../hooks/hub/use-hub';
 
 export function HubScreen(): ReactElement {
   const hub = useHub();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { KidFields } from '../components/kid-editor/kid-fields';
 import { KidPreview } from '../components/kid-editor/kid-preview';
 import { Button, IconButton, MissingItemScreen, StackScreen } from '../components/shared';
-import { useKidForm } from '../hooks/use-kid-form';
+import { useKidForm } from '../hooks/circles/use-kid-form';
 import type { ScreenProps } from '../navigation/routes';
 
 export function KidEditorScreen({ route }: ScreenProps<'KidEditor'>): ReactElement {

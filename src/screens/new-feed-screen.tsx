@@ -5,7 +5,7 @@ import { FeedFileFields } from '../components/feeds/feed-file-fields';
 import { FeedLinkFields } from '../components/feeds/feed-link-fields';
 import { FeedOptionFields } from '../components/feeds/feed-option-fields';
 import { Button, SegmentedControl, StackScreen } from '../components/shared';
-import { useNewFeedForm } from '../hooks/use-new-feed-form';
+import { useNewFeedForm } from '../hooks/feeds/use-new-feed-form';
 import type { ScreenProps } from '../navigation/routes';
 
 const SOURCE_OPTIONS = [

@@ -5,8 +5,8 @@ import { KIND_APPEARANCES, KIND_GROUPS } from '../components/notifications/notif
 import { NotificationPermissionBanner } from '../components/notifications/notification-permission-banner';
 import { Note, RejectionList, RowGroup, SectionHeader, StackScreen, SwitchRow } from '../components/shared';
 import { isKindEnabled } from '../domain/notifications';
-import { useCurrentUser } from '../hooks/use-current-user';
-import { useMutate } from '../hooks/use-mutate';
+import { useCurrentUser } from '../hooks/data/use-current-user';
+import { useMutate } from '../hooks/data/use-mutate';
 
 export function NotificationSettingsScreen(): ReactElement {
   const user = useCurrentUser();

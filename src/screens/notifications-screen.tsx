@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { NotificationPermissionBanner } from '../components/notifications/notification-permission-banner';
 import { NotificationRow } from '../components/notifications/notification-row';
 import { EmptyState, GroupedRow, IconButton, StackListScreen } from '../components/shared';
-import { useNotificationInbox } from '../hooks/use-recent-notifications';
+import { useNotificationInbox } from '../hooks/notifications/use-recent-notifications';
 import type { ScreenProps } from '../navigation/routes';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactElement {

@@ -11,9 +11,9 @@ import {
   SectionHeader,
   StackListScreen,
 } from '../components/shared';
-import { findEventList, PACKABLE_DAY_COUNT } from '../domain/packing-lists';
-import { usePackableEvents } from '../hooks/use-packable-events';
-import { useRows } from '../hooks/use-rows';
+import { findEventList, PACKABLE_DAY_COUNT } from '../domain/packing/packing-lists';
+import { usePackableEvents } from '../hooks/packing/use-packable-events';
+import { useRows } from '../hooks/data/use-rows';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PackingEventPickerScreen({

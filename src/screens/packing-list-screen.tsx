@@ -18,11 +18,11 @@ import {
   RejectionList,
   StackListScreen,
 } from '../components/shared';
-import { listPackingItems } from '../domain/packing-lists';
+import { listPackingItems } from '../domain/packing/packing-lists';
 import { useCenteredRow } from '../hooks/use-centered-row';
-import { useForecast } from '../hooks/use-forecast';
-import { usePackingListActions } from '../hooks/use-packing-list-actions';
-import { useRowSelector } from '../hooks/use-row-selector';
+import { useForecast } from '../hooks/packing/use-forecast';
+import { usePackingListActions } from '../hooks/packing/use-packing-list-actions';
+import { useRowSelector } from '../hooks/data/use-row-selector';
 import type { ScreenProps } from '../navigation/routes';
 import type { PackingList } from '../services/api/types';
 

@@ -10,9 +10,9 @@ import {
   SegmentedControl,
   TabListScreen,
 } from '../components/shared';
-import { listPackingLists } from '../domain/packing-lists';
-import { useNow } from '../hooks/use-now';
-import { useRowSelector } from '../hooks/use-row-selector';
+import { listPackingLists } from '../domain/packing/packing-lists';
+import { useNow } from '../hooks/device/use-now';
+import { useRowSelector } from '../hooks/data/use-row-selector';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 
 const SECTION_OPTIONS = [

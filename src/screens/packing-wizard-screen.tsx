@@ -8,7 +8,7 @@ import { TextPrompt } from '../components/packing/text-prompt';
 import { WizardFields } from '../components/packing/wizard-fields';
 import { Button, Divider, GroupedRow, SectionHeader, StackListScreen } from '../components/shared';
 import { formatCount } from '../domain/text';
-import { usePackingWizard } from '../hooks/use-packing-wizard';
+import { usePackingWizard } from '../hooks/packing/use-packing-wizard';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PackingWizardScreen({ route }: ScreenProps<'PackingWizard'>): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ProfileFields } from '../components/settings/profile-fields';
 import { Button, Note, StackScreen } from '../components/shared';
-import { useProfileEditor } from '../hooks/use-profile-form';
+import { useProfileEditor } from '../hooks/account/use-profile-form';
 
 export function ProfileEditorScreen(): ReactElement {
   const form = useProfileEditor();

@@ -4,7 +4,7 @@ import { OnboardingLayout } from '../components/onboarding/onboarding-layout';
 import { SwitchAccountButton } from '../components/onboarding/switch-account-button';
 import { ProfileFields } from '../components/settings/profile-fields';
 import { Button, HeroTitle } from '../components/shared';
-import { useProfileSetup } from '../hooks/use-profile-form';
+import { useProfileSetup } from '../hooks/account/use-profile-form';
 
 export function ProfileSetupScreen(): ReactElement {
   const form = useProfileSetup();

@@ -11,15 +11,15 @@ import {
   StackScreen,
 } from '../components/shared';
 import { formatRelativeDay } from '../domain/dates';
-import { DIRECTION_LABELS } from '../domain/drive-text';
-import { DIRECTIONS } from '../domain/drives';
-import { formatEventTime, isTimedEvent } from '../domain/events';
-import { buildSeating } from '../domain/riders';
+import { DIRECTION_LABELS } from '../domain/drives/drive-text';
+import { DIRECTIONS } from '../domain/drives/drives';
+import { formatEventTime, isTimedEvent } from '../domain/events/events';
+import { buildSeating } from '../domain/drives/riders';
 import { joinDetails } from '../domain/text';
-import { useCurrentUser } from '../hooks/use-current-user';
-import { useLocale } from '../hooks/use-locale';
-import { useNow } from '../hooks/use-now';
-import { useRows } from '../hooks/use-rows';
+import { useCurrentUser } from '../hooks/data/use-current-user';
+import { useLocale } from '../hooks/device/use-locale';
+import { useNow } from '../hooks/device/use-now';
+import { useRows } from '../hooks/data/use-rows';
 import type { ScreenProps } from '../navigation/routes';
 
 const DIRECTION_OPTIONS = DIRECTIONS.map((value) => ({ value, label: DIRECTION_LABELS[value] }));

@@ -10,10 +10,10 @@ import {
   RejectionList,
   StackListScreen,
 } from '../components/shared';
-import { getSourceTitle, listDrivesToConfirm } from '../domain/rotations';
-import { useCurrentUser } from '../hooks/use-current-user';
-import { useNow } from '../hooks/use-now';
-import { useRows } from '../hooks/use-rows';
+import { getSourceTitle, listDrivesToConfirm } from '../domain/rotations/rotations';
+import { useCurrentUser } from '../hooks/data/use-current-user';
+import { useNow } from '../hooks/device/use-now';
+import { useRows } from '../hooks/data/use-rows';
 import type { ScreenProps } from '../navigation/routes';
 
 export function RotationDrivesScreen({

@@ -4,10 +4,15 @@ import { DrivingTally } from '../components/rotations/driving-tally';
 import { RotationPlanner } from '../components/rotations/rotation-planner';
 import { SourceHeading } from '../components/rotations/source-heading';
 import { MissingItemScreen, Note, StackScreen } from '../components/shared';
-import { canManageRotation, findRotation, isSourceDeleted, listSourceEvents } from '../domain/rotations';
-import { useCurrentUser } from '../hooks/use-current-user';
-import { useRowSelector } from '../hooks/use-row-selector';
-import { useRows } from '../hooks/use-rows';
+import {
+  canManageRotation,
+  findRotation,
+  isSourceDeleted,
+  listSourceEvents,
+} from '../domain/rotations/rotations';
+import { useCurrentUser } from '../hooks/data/use-current-user';
+import { useRowSelector } from '../hooks/data/use-row-selector';
+import { useRows } from '../hooks/data/use-rows';
 import type { ScreenProps } from '../navigation/routes';
 
 export function RotationScreen({ route: { params } }: ScreenProps<'Rotation'>): ReactElement {

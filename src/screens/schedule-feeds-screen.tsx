@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { FeedCard } from '../components/feeds/feed-card';
 import { Button, EmptyState, MissingItemScreen, StackScreen } from '../components/shared';
-import { listCircleFeeds } from '../domain/feeds';
-import { useFastPolling } from '../hooks/use-fast-polling';
-import { useRows } from '../hooks/use-rows';
+import { listCircleFeeds } from '../domain/feeds/feeds';
+import { useFastPolling } from '../hooks/data/use-fast-polling';
+import { useRows } from '../hooks/data/use-rows';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ScheduleFeedsScreen({ navigation, route }: ScreenProps<'ScheduleFeeds'>): ReactElement {

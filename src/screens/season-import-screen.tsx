@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { SeasonImportForm } from '../components/season-import/season-import-form';
 import { Button, EmptyState, MissingItemScreen, StackScreen } from '../components/shared';
-import { findTeamFeed, listFeedsWithGames } from '../domain/season-import';
-import { useRows } from '../hooks/use-rows';
+import { findTeamFeed, listFeedsWithGames } from '../domain/signups/season-import';
+import { useRows } from '../hooks/data/use-rows';
 import type { ScreenProps } from '../navigation/routes';
 
 export function SeasonImportScreen({ navigation, route }: ScreenProps<'SeasonImport'>): ReactElement {

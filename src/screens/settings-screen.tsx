@@ -5,7 +5,7 @@ import { PlanSection } from '../components/settings/plan-section';
 import { ProfileCard } from '../components/settings/profile-card';
 import { RemindersSection } from '../components/settings/reminders-section';
 import { RejectionList, StackScreen } from '../components/shared';
-import { useCurrentUser } from '../hooks/use-current-user';
+import { useCurrentUser } from '../hooks/data/use-current-user';
 
 export function SettingsScreen(): ReactElement {
   const user = useCurrentUser();

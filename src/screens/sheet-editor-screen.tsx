@@ -14,10 +14,10 @@ import { SheetFields } from '../components/sheet-editor/sheet-fields';
 import { SlotEditorRow } from '../components/sheet-editor/slot-editor-row';
 import { StarterChips } from '../components/sheet-editor/starter-chips';
 import { SlotListFooter } from '../components/signups/slot-list-footer';
-import { MAX_SLOT_COUNT } from '../domain/sheet-form';
-import { useRows } from '../hooks/use-rows';
-import { useSheetForm } from '../hooks/use-sheet-form';
-import { useSlotListField } from '../hooks/use-slot-list-field';
+import { MAX_SLOT_COUNT } from '../domain/signups/sheet-form';
+import { useRows } from '../hooks/data/use-rows';
+import { useSheetForm } from '../hooks/signups/use-sheet-form';
+import { useSlotListField } from '../hooks/signups/use-slot-list-field';
 import type { ScreenProps } from '../navigation/routes';
 
 export function SheetEditorScreen({ route }: ScreenProps<'SheetEditor'>): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CodeInput } from '../components/onboarding/code-input';
 import { Button, EmptyState, Note, StackScreen } from '../components/shared';
-import { useSignInCode } from '../hooks/use-sign-in-code';
+import { useSignInCode } from '../hooks/account/use-sign-in-code';
 import type { ScreenProps } from '../navigation/routes';
 
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { BrandMark } from '../components/onboarding/brand-mark';
 import { OnboardingLayout } from '../components/onboarding/onboarding-layout';
 import { Banner, Button, FormTextField, Note, PageHeading } from '../components/shared';
-import { useSignInForm } from '../hooks/use-sign-in-form';
+import { useSignInForm } from '../hooks/account/use-sign-in-form';
 
 export function SignInScreen(): ReactElement {
   const { control, hasSessionExpired, isSubmitting, submitForm } = useSignInForm();

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { MissingItemScreen } from '../components/shared';
 import { SheetDetail } from '../components/signups/sheet-detail';
-import { useFastPolling } from '../hooks/use-fast-polling';
-import { useRows } from '../hooks/use-rows';
+import { useFastPolling } from '../hooks/data/use-fast-polling';
+import { useRows } from '../hooks/data/use-rows';
 import type { ScreenProps } from '../navigation/routes';
 
 export function SignupSheetScreen({ route }: ScreenProps<'SignupSheet'>): ReactElement {

@@ -16,10 +16,10 @@ import { SlotClaimsSection } from '../components/signups/slot-claims-section';
 import { SlotLinks } from '../components/signups/slot-links';
 import { SlotStatusPill } from '../components/signups/slot-status-pill';
 import { formatLongDate } from '../domain/dates';
-import { canClaimOrRelease, canManageSheet, findSlotSummary } from '../domain/signups';
-import { useFastPolling } from '../hooks/use-fast-polling';
-import { useRows } from '../hooks/use-rows';
-import { useSignupViewer } from '../hooks/use-signup-viewer';
+import { canClaimOrRelease, canManageSheet, findSlotSummary } from '../domain/signups/signups';
+import { useFastPolling } from '../hooks/data/use-fast-polling';
+import { useRows } from '../hooks/data/use-rows';
+import { useSignupViewer } from '../hooks/signups/use-signup-viewer';
 import type { ScreenProps } from '../navigation/routes';
 
 export function SignupSlotScreen({ route }: ScreenProps<'SignupSlot'>): ReactElement {

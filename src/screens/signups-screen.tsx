@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, EmptyState, IconButton, SegmentedControl, TabListScreen } from '../components/shared';
 import { SheetCard } from '../components/signups/sheet-card';
-import { listActiveSheets, listFinishedSheets } from '../domain/signups';
-import { useCurrentUser } from '../hooks/use-current-user';
-import { useRows } from '../hooks/use-rows';
+import { listActiveSheets, listFinishedSheets } from '../domain/signups/signups';
+import { useCurrentUser } from '../hooks/data/use-current-user';
+import { useRows } from '../hooks/data/use-rows';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 
 const FILTER_OPTIONS = [

@@ -14,7 +14,7 @@ import {
 } from '../components/shared';
 import { RecapDaySection } from '../components/week-recap/recap-day-section';
 import { formatCount } from '../domain/text';
-import { useWeekRecap } from '../hooks/use-week-recap';
+import { useWeekRecap } from '../hooks/drives/use-week-recap';
 import type { ScreenProps } from '../navigation/routes';
 
 const WEEK_OPTIONS = [

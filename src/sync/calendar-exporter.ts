@@ -1,6 +1,10 @@
 import { differenceInDays } from 'date-fns';
 
-import { buildCalendarEntry, type EntryContext, type ExportTarget } from '../domain/calendar-entries';
+import {
+  buildCalendarEntry,
+  type EntryContext,
+  type ExportTarget,
+} from '../domain/calendar/calendar-entries';
 import type { DeviceAdapters } from '../services/device/adapters';
 import type { CalendarEntry } from '../services/device/calendar';
 import type { AppStores } from '../stores/app-stores';

@@ -1,5 +1,5 @@
 import type { AppServices } from '../app-services';
-import { pickChangedFields } from '../domain/changed-fields';
+import { pickChangedFields } from '../domain/forms/changed-fields';
 import type { AccountLocale } from '../stores/device-state-store';
 
 /**

@@ -1,7 +1,7 @@
 import { addWeeks } from 'date-fns';
 
 import { ENTITY_TYPES } from '../../dev/api/change-log';
-import { listDrivesInRange } from '../../src/domain/drives';
+import { listDrivesInRange } from '../../src/domain/drives/drives';
 import { createSeededApi } from './seeded-api';
 
 afterEach(() => jest.useRealTimers());

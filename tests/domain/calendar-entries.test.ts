@@ -1,4 +1,4 @@
-import { buildCalendarEntry } from '../../src/domain/calendar-entries';
+import { buildCalendarEntry } from '../../src/domain/calendar/calendar-entries';
 import { buildRowView } from '../support/build-row-view';
 import {
   buildClaim,

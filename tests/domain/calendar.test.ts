@@ -1,6 +1,6 @@
-import { listCalendarDays, listFilterKids } from '../../src/domain/calendar';
-import { listDayMarkers } from '../../src/domain/calendar-markers';
-import { getVisibleRange } from '../../src/domain/calendar-period';
+import { listCalendarDays, listFilterKids } from '../../src/domain/calendar/calendar';
+import { listDayMarkers } from '../../src/domain/calendar/calendar-markers';
+import { getVisibleRange } from '../../src/domain/calendar/calendar-period';
 import type { SyncChanges } from '../../src/services/api/types';
 import { buildRowView } from '../support/build-row-view';
 import { buildClaim, buildSignupSlot } from '../support/builders';

@@ -1,5 +1,5 @@
-import { listConflicts } from '../../src/domain/conflicts';
-import { listEntriesNearRange } from '../../src/domain/schedule';
+import { listConflicts } from '../../src/domain/conflicts/conflicts';
+import { listEntriesNearRange } from '../../src/domain/events/schedule';
 import { buildRowView } from '../support/build-row-view';
 import {
   buildPlan,

@@ -2,8 +2,8 @@ import {
   buildArrivalDraft,
   buildStandInDraft,
   formatSkippedGuardians,
-} from '../../src/domain/drive-messages';
-import { findDrive } from '../../src/domain/drives';
+} from '../../src/domain/drives/drive-messages';
+import { findDrive } from '../../src/domain/drives/drives';
 import { buildRowView } from '../support/build-row-view';
 import { buildDriveSlot, buildEvent, buildKid, buildStandInDriver, buildUser } from '../support/builders';
 import { buildCarpoolRows } from '../support/carpool-rows';

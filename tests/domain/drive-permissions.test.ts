@@ -1,5 +1,5 @@
-import { getDrivePermissions } from '../../src/domain/drive-permissions';
-import { findDrive } from '../../src/domain/drives';
+import { getDrivePermissions } from '../../src/domain/drives/drive-permissions';
+import { findDrive } from '../../src/domain/drives/drives';
 import { buildRowView } from '../support/build-row-view';
 import { buildCoverageRequest, buildEvent, buildMember } from '../support/builders';
 import { buildCarpoolRows, buildStandInSlot, buildTakenSlot } from '../support/carpool-rows';

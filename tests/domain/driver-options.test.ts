@@ -1,5 +1,5 @@
-import { listMemberOptions } from '../../src/domain/driver-options';
-import { findDrive } from '../../src/domain/drives';
+import { listMemberOptions } from '../../src/domain/drives/driver-options';
+import { findDrive } from '../../src/domain/drives/drives';
 import { buildRowView } from '../support/build-row-view';
 import { buildDriveSlot, buildEvent } from '../support/builders';
 import { buildCarpoolRows, buildTakenSlot } from '../support/carpool-rows';

@@ -1,4 +1,4 @@
-import { getDriveStatus, listDrivesInRange } from '../../src/domain/drives';
+import { getDriveStatus, listDrivesInRange } from '../../src/domain/drives/drives';
 import { buildRowView } from '../support/build-row-view';
 import { buildDriveSlot, buildEvent } from '../support/builders';
 

@@ -1,4 +1,4 @@
-import { describeDeletion } from '../../src/domain/event-deletion';
+import { describeDeletion } from '../../src/domain/events/event-deletion';
 import { buildRowView } from '../support/build-row-view';
 import { buildClaim, buildEvent, buildSignupSheet, buildSignupSlot } from '../support/builders';
 

@@ -1,4 +1,4 @@
-import { listFeedOwnedFields } from '../../src/domain/feed-event-fields';
+import { listFeedOwnedFields } from '../../src/domain/events/feed-event-fields';
 import { buildEvent } from '../support/builders';
 
 test.each([

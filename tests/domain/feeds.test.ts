@@ -3,7 +3,7 @@ import {
   listFailingFeeds,
   listFeedsOfFile,
   summarizeFeeds,
-} from '../../src/domain/feeds';
+} from '../../src/domain/feeds/feeds';
 import { buildRowView } from '../support/build-row-view';
 import { buildScheduleFeed } from '../support/builders';
 

@@ -1,4 +1,4 @@
-import { buildForecastLookup, formatTemperature } from '../../src/domain/forecast';
+import { buildForecastLookup, formatTemperature } from '../../src/domain/packing/forecast';
 import { buildEvent } from '../support/builders';
 
 const EVENT = buildEvent({ lat: 41.88, lng: -87.63 });

@@ -1,6 +1,6 @@
 import { formatRelativeDay, formatTimeRange, listWeekDates } from '../../src/domain/dates';
-import { formatEventTime, getEventDate } from '../../src/domain/events';
-import { applyInviteCodeMask, applyPhoneMask } from '../../src/domain/input-masks';
+import { formatEventTime, getEventDate } from '../../src/domain/events/events';
+import { applyInviteCodeMask, applyPhoneMask } from '../../src/domain/forms/input-masks';
 import { formatNameList, getInitials } from '../../src/domain/names';
 import { formatPhone } from '../../src/domain/phone';
 import { buildEvent } from '../support/builders';

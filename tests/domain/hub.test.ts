@@ -1,4 +1,4 @@
-import { buildHubSummary } from '../../src/domain/hub';
+import { buildHubSummary } from '../../src/domain/hub/hub';
 import type { SyncChanges } from '../../src/services/api/types';
 import { buildRowView } from '../support/build-row-view';
 import { buildCoverageRequest } from '../support/builders';

@@ -1,4 +1,4 @@
-import { describeLeaving } from '../../src/domain/membership-end';
+import { describeLeaving } from '../../src/domain/circles/membership-end';
 import { buildRowView } from '../support/build-row-view';
 import {
   buildCircle,

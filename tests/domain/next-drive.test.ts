@@ -1,4 +1,4 @@
-import { findNextDrive } from '../../src/domain/next-drive';
+import { findNextDrive } from '../../src/domain/drives/next-drive';
 import { buildRowView } from '../support/build-row-view';
 import { buildCarpoolRows, buildTakenSlot } from '../support/carpool-rows';
 import { buildPlan, buildScheduleRows, MY_DRIVE, parseJanuaryTime } from '../support/schedule-rows';

@@ -1,5 +1,5 @@
-import { findActivity } from '../../src/domain/packing-activities';
-import { listSuggestedItems } from '../../src/domain/packing-rules';
+import { findActivity } from '../../src/domain/packing/packing-activities';
+import { listSuggestedItems } from '../../src/domain/packing/packing-rules';
 import { buildEvent } from '../support/builders';
 
 const LOCALE = { uses24HourClock: false, temperatureUnit: 'celsius' } as const;

@@ -1,6 +1,11 @@
 import { parseISO } from 'date-fns';
 
-import { findRuleError, formatIsoDate, formatRuleDays, listRuleDates } from '../../src/domain/recurrence';
+import {
+  findRuleError,
+  formatIsoDate,
+  formatRuleDays,
+  listRuleDates,
+} from '../../src/domain/events/recurrence';
 
 const TUESDAY = parseISO('2027-03-09');
 

@@ -1,6 +1,6 @@
-import { buildDrivingTally } from '../../src/domain/driving-tally';
-import { formatAvailability, listDefaultDrivers } from '../../src/domain/rotation-drivers';
-import { countChangedDrives, getRotationSource } from '../../src/domain/rotations';
+import { buildDrivingTally } from '../../src/domain/rotations/driving-tally';
+import { formatAvailability, listDefaultDrivers } from '../../src/domain/rotations/rotation-drivers';
+import { countChangedDrives, getRotationSource } from '../../src/domain/rotations/rotations';
 import { buildRowView } from '../support/build-row-view';
 import { buildEvent, buildKid } from '../support/builders';
 import { buildCarpoolRows, buildTakenSlot } from '../support/carpool-rows';

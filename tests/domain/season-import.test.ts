@@ -1,4 +1,8 @@
-import { getDefaultImportTarget, getDefaultSlotFields, listGameDays } from '../../src/domain/season-import';
+import {
+  getDefaultImportTarget,
+  getDefaultSlotFields,
+  listGameDays,
+} from '../../src/domain/signups/season-import';
 import { buildRowView } from '../support/build-row-view';
 import { buildScheduleFeed, buildSignupSlot } from '../support/builders';
 import { buildGame, buildSignupRows, MANAGED_BY_SAM } from '../support/signup-rows';

@@ -1,10 +1,10 @@
-import { formatIsoDate } from '../../src/domain/recurrence';
+import { formatIsoDate } from '../../src/domain/events/recurrence';
 import {
   canApplyToFuture,
   describeFutureEdit,
   getDateInEventZone,
   listDroppedEvents,
-} from '../../src/domain/series';
+} from '../../src/domain/events/series';
 import { buildRowView } from '../support/build-row-view';
 import { buildEvent, buildSeries } from '../support/builders';
 

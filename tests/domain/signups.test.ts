@@ -1,7 +1,7 @@
-import { listClaimedDuties, listUnclaimedDuties } from '../../src/domain/duties';
-import { buildSheetUpdate, toSheetFormValues } from '../../src/domain/sheet-form';
-import { formatOpenSlotsMessage } from '../../src/domain/signup-text';
-import { listActiveSheets, summarizeSheet } from '../../src/domain/signups';
+import { listClaimedDuties, listUnclaimedDuties } from '../../src/domain/signups/duties';
+import { buildSheetUpdate, toSheetFormValues } from '../../src/domain/signups/sheet-form';
+import { formatOpenSlotsMessage } from '../../src/domain/signups/signup-text';
+import { listActiveSheets, summarizeSheet } from '../../src/domain/signups/signups';
 import { buildRowView } from '../support/build-row-view';
 import { buildClaim, buildSignupSheet, buildSignupSlot } from '../support/builders';
 import { buildSignupRows, MANAGED_BY_SAM } from '../support/signup-rows';

@@ -1,4 +1,4 @@
-import { buildWeekRecap, formatRecapText, type RecapScope } from '../../src/domain/week-recap';
+import { buildWeekRecap, formatRecapText, type RecapScope } from '../../src/domain/drives/week-recap';
 import { buildRowView } from '../support/build-row-view';
 import { buildDriveSlot, buildEvent, buildKid } from '../support/builders';
 import { buildCarpoolRows, buildStandInSlot, buildTakenSlot } from '../support/carpool-rows';

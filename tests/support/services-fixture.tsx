@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { createFakeAdapters } from '../../dev/fakes';
 import { createAppServices } from '../../src/app-services';
-import { AppServicesProvider } from '../../src/hooks/use-app-services';
+import { AppServicesProvider } from '../../src/hooks/data/use-app-services';
 import type { SyncChanges } from '../../src/services/api/types';
 import { TestTransport } from './test-transport';
 

@@ -1,9 +1,9 @@
 import { act, render, renderHook } from '@testing-library/react-native';
 import { memo } from 'react';
-import { useCurrentUser } from '../../src/hooks/use-current-user';
-import { useMutationStatus } from '../../src/hooks/use-mutation-status';
-import { useRows } from '../../src/hooks/use-rows';
-import { useSyncStatus } from '../../src/hooks/use-sync-status';
+import { useCurrentUser } from '../../src/hooks/data/use-current-user';
+import { useMutationStatus } from '../../src/hooks/data/use-mutation-status';
+import { useRows } from '../../src/hooks/data/use-rows';
+import { useSyncStatus } from '../../src/hooks/data/use-sync-status';
 import type { PackingItem } from '../../src/services/api/types';
 import { buildDriveSlot, buildEvent } from '../support/builders';
 import { createServicesFixture } from '../support/services-fixture';

@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { useOnlineAction } from '../../src/hooks/use-online-action';
+import { useOnlineAction } from '../../src/hooks/data/use-online-action';
 import { publishSheet } from '../../src/services/api/signups';
 import { buildSignupSheet } from '../support/builders';
 import { createServicesFixture } from '../support/services-fixture';

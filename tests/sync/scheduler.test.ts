@@ -1,5 +1,5 @@
 import { renderHook } from '@testing-library/react-native';
-import { useFastPolling } from '../../src/hooks/use-fast-polling';
+import { useFastPolling } from '../../src/hooks/data/use-fast-polling';
 import { createServicesFixture } from '../support/services-fixture';
 
 const TAKE_ROUTE = 'POST /drive-slots/drive-slot-1/take';

@@ -1,4 +1,4 @@
-import { findMember, listMembers } from '../../../src/domain/people';
+import { findMember, listMembers } from '../../../src/domain/circles/people';
 import type { Circle } from '../../../src/services/api/types';
 import { createError } from '../errors';
 import type { HandlerContext, Handlers } from '../operations';

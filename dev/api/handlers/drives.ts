@@ -1,5 +1,5 @@
-import { findPendingRequest } from '../../../src/domain/coverage';
-import { getDriverId } from '../../../src/domain/drives';
+import { findPendingRequest } from '../../../src/domain/drives/coverage';
+import { getDriverId } from '../../../src/domain/drives/drives';
 import { createError } from '../errors';
 import type { HandlerContext, Handlers } from '../operations';
 import { applyReducer, reuseReducer } from '../reducers';

@@ -1,4 +1,4 @@
-import { getDriverId } from '../../../src/domain/drives';
+import { getDriverId } from '../../../src/domain/drives/drives';
 import type { RotationPlan } from '../../../src/services/api/types';
 import { reopenDrive, setAssignment } from '../../../src/sync/mutations/drive-helpers';
 import { createError } from '../errors';

@@ -1,5 +1,5 @@
 // What the server's foreign keys and listeners do when a row is deleted.
-import { listCircleKids, listMembers } from '../../../src/domain/people';
+import { listCircleKids, listMembers } from '../../../src/domain/circles/people';
 import type { Member } from '../../../src/services/api/types';
 import { reopenDrive, selectDrivesAfter } from '../../../src/sync/mutations/drive-helpers';
 import { setMembership } from '../../../src/sync/mutations/set-membership';

@@ -1,5 +1,5 @@
-import { DIRECTIONS } from '../../../src/domain/drives';
-import { isTimedEvent } from '../../../src/domain/events';
+import { DIRECTIONS } from '../../../src/domain/drives/drives';
+import { isTimedEvent } from '../../../src/domain/events/events';
 import type { Direction, Event } from '../../../src/services/api/types';
 import { isEqualJson } from '../../../src/sync/is-equal-json';
 import { listDirectionSlots } from '../../../src/sync/mutations/drive-helpers';

@@ -1,8 +1,8 @@
 import { addWeeks } from 'date-fns';
 
 import { formatShortDate } from '../../../src/domain/dates';
-import { formatArrivalTime, formatDriveTitle, formatRiderNames } from '../../../src/domain/drive-text';
-import { buildDrive } from '../../../src/domain/drives';
+import { formatArrivalTime, formatDriveTitle, formatRiderNames } from '../../../src/domain/drives/drive-text';
+import { buildDrive } from '../../../src/domain/drives/drives';
 import { getFirstName } from '../../../src/domain/names';
 import { isKindEnabled } from '../../../src/domain/notifications';
 import type { DriveSlot, Notification } from '../../../src/services/api/types';

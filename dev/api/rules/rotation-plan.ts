@@ -1,6 +1,6 @@
 import { compareAsc, getISODay, isAfter, max } from 'date-fns';
 
-import { getDriverId, listEventDriveSlots } from '../../../src/domain/drives';
+import { getDriverId, listEventDriveSlots } from '../../../src/domain/drives/drives';
 import type { RowView } from '../../../src/domain/row-view';
 import type {
   DriveSlot,

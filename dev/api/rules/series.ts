@@ -2,8 +2,8 @@
 import { addDays, differenceInCalendarDays, getISODay, isSameDay, startOfDay } from 'date-fns';
 
 import type { Instant } from '../../../src/domain/dates';
-import { listRuleDates } from '../../../src/domain/recurrence';
-import { getNextRule, listDroppedEvents, listFutureEvents } from '../../../src/domain/series';
+import { listRuleDates } from '../../../src/domain/events/recurrence';
+import { getNextRule, listDroppedEvents, listFutureEvents } from '../../../src/domain/events/series';
 import type { Event, RecurrenceRule, UpdateEventInput } from '../../../src/services/api/types';
 import type { HandlerContext } from '../operations';
 import { applyReducer } from '../reducers';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { ExportTarget } from '../../domain/calendar-entries';
-import { useCalendarExport } from '../../hooks/use-calendar-export';
+import type { ExportTarget } from '../../domain/calendar/calendar-entries';
+import { useCalendarExport } from '../../hooks/calendar/use-calendar-export';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useOpenSystemSettings } from '../../hooks/use-open-system-settings';
+import { useOpenSystemSettings } from '../../hooks/device/use-open-system-settings';
 import { ActionMenuSheet, Button, ButtonRow, Column, Note, Row } from '../shared';
 
 interface ExportButtonProps {

@@ -2,10 +2,10 @@ import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { AgendaItem } from '../../domain/agenda';
+import type { AgendaItem } from '../../domain/calendar/agenda';
 import { formatLongDate } from '../../domain/dates';
 import { joinDetails } from '../../domain/text';
-import type { Calendar } from '../../hooks/use-calendar';
+import type { Calendar } from '../../hooks/calendar/use-calendar';
 import { ConflictBanner } from '../conflicts/conflict-banner';
 import { Button, Card, ListRow, SectionHeader } from '../shared';
 import { useStyles } from './agenda-row.styles';

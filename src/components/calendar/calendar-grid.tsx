@@ -3,9 +3,9 @@ import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { CalendarDay } from '../../domain/calendar';
-import { formatDayLabel, getMarkerKey, listDayMarkers } from '../../domain/calendar-markers';
-import type { Calendar } from '../../hooks/use-calendar';
+import type { CalendarDay } from '../../domain/calendar/calendar';
+import { formatDayLabel, getMarkerKey, listDayMarkers } from '../../domain/calendar/calendar-markers';
+import type { Calendar } from '../../hooks/calendar/use-calendar';
 import { Card, Column, Icon, Pressable, Row } from '../shared';
 import { useStyles } from './calendar-grid.styles';
 import { DayNumber, WeekdayInitial } from './day-number';

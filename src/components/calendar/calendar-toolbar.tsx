@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Calendar } from '../../hooks/use-calendar';
+import type { Calendar } from '../../hooks/calendar/use-calendar';
 import { Button, FlexItem, IconButton, Row, SegmentedControl } from '../shared';
 
 const PERIOD_OPTIONS = [

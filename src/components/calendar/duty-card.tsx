@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { CalendarDuty } from '../../domain/calendar';
-import { useRows } from '../../hooks/use-rows';
+import type { CalendarDuty } from '../../domain/calendar/calendar';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Card, IconTile, ListRow, StatusPill } from '../shared';
 

@@ -2,13 +2,13 @@ import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { listFeaturedKids, type CalendarViewer } from '../../domain/calendar-markers';
+import { listFeaturedKids, type CalendarViewer } from '../../domain/calendar/calendar-markers';
 import { formatShortDate, type ClockFormat } from '../../domain/dates';
-import { formatEventTime, isTimedEvent } from '../../domain/events';
-import type { ScheduleEntry } from '../../domain/schedule';
+import { formatEventTime, isTimedEvent } from '../../domain/events/events';
+import type { ScheduleEntry } from '../../domain/events/schedule';
 import { joinDetails } from '../../domain/text';
-import { useLocale } from '../../hooks/use-locale';
-import { useRows } from '../../hooks/use-rows';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Event } from '../../services/api/types';
 import { useTheme } from '../../theme';

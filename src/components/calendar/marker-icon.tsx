@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 
-import type { Marker } from '../../domain/calendar-markers';
+import type { Marker } from '../../domain/calendar/calendar-markers';
 import { useTheme } from '../../theme';
 import { Icon } from '../shared';
 

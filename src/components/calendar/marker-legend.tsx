@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MARKER_KINDS, type MarkerKind } from '../../domain/calendar-markers';
+import { MARKER_KINDS, type MarkerKind } from '../../domain/calendar/calendar-markers';
 import { Row, Text } from '../shared';
 import { MarkerIcon } from './marker-icon';
 import { useStyles } from './marker-legend.styles';

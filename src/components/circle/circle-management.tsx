@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useCircleActions } from '../../hooks/use-circle-actions';
+import { useCircleActions } from '../../hooks/circles/use-circle-actions';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Circle } from '../../services/api/types';
 import { IconTile, ListRow, PendingPill, RowGroup } from '../shared';

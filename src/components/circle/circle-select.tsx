@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { listCircles } from '../../domain/people';
-import { useRows } from '../../hooks/use-rows';
+import { listCircles } from '../../domain/circles/people';
+import { useRows } from '../../hooks/data/use-rows';
 import { ChipSelect } from '../shared';
 
 interface CircleSelectProps {

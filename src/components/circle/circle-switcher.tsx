@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { listCircles } from '../../domain/people';
-import { useRows } from '../../hooks/use-rows';
+import { listCircles } from '../../domain/circles/people';
+import { useRows } from '../../hooks/data/use-rows';
 import { Chip, Row } from '../shared';
 import { useStyles } from './circle-switcher.styles';
 

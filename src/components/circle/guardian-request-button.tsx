@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { buildGuardianRequestDraft } from '../../domain/guardians';
-import { useComposeText } from '../../hooks/use-compose-text';
-import { useRows } from '../../hooks/use-rows';
+import { buildGuardianRequestDraft } from '../../domain/circles/guardians';
+import { useComposeText } from '../../hooks/device/use-compose-text';
+import { useRows } from '../../hooks/data/use-rows';
 import type { Kid } from '../../services/api/types';
 import { Button } from '../shared';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatInviteCode } from '../../domain/invites';
-import { useInviteActions } from '../../hooks/use-invite-actions';
+import { formatInviteCode } from '../../domain/circles/invites';
+import { useInviteActions } from '../../hooks/circles/use-invite-actions';
 import type { Circle } from '../../services/api/types';
 import { Card, IconButton, ItemPendingPill, ListRow, Row, Text } from '../shared';
 import { useStyles } from './invite-card.styles';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatInviteCode } from '../../domain/invites';
-import { useInviteActions } from '../../hooks/use-invite-actions';
+import { formatInviteCode } from '../../domain/circles/invites';
+import { useInviteActions } from '../../hooks/circles/use-invite-actions';
 import type { Circle } from '../../services/api/types';
 import { ActionMenuSheet } from '../shared';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { canEditKid } from '../../domain/permissions';
-import { useCurrentUser } from '../../hooks/use-current-user';
+import { canEditKid } from '../../domain/circles/permissions';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Kid } from '../../services/api/types';

@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 
-import { listCircleKids } from '../../domain/people';
-import { useDevice } from '../../hooks/use-device';
-import { useRows } from '../../hooks/use-rows';
+import { listCircleKids } from '../../domain/circles/people';
+import { useDevice } from '../../hooks/device/use-device';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Chip, ChipMultiSelect } from '../shared';
 

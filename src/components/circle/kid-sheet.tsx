@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatNameList } from '../../domain/names';
-import { getMemberName } from '../../domain/people';
-import { useRows } from '../../hooks/use-rows';
+import { getMemberName } from '../../domain/circles/people';
+import { useRows } from '../../hooks/data/use-rows';
 import type { Kid } from '../../services/api/types';
 import { BottomSheet, IconTile, ListRow, RowGroup } from '../shared';
 import { GuardianRequestButton } from './guardian-request-button';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatNameList } from '../../domain/names';
-import { useAddKid } from '../../hooks/use-add-kid';
-import { useCurrentUser } from '../../hooks/use-current-user';
+import { useAddKid } from '../../hooks/circles/use-add-kid';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import type { Circle, Kid } from '../../services/api/types';
 import {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { getFirstName } from '../../domain/names';
 import { formatPhone } from '../../domain/phone';
-import { useCallPhone } from '../../hooks/use-call-phone';
-import { useCircleActions } from '../../hooks/use-circle-actions';
-import { useComposeText } from '../../hooks/use-compose-text';
-import { useLocale } from '../../hooks/use-locale';
+import { useCallPhone } from '../../hooks/device/use-call-phone';
+import { useCircleActions } from '../../hooks/circles/use-circle-actions';
+import { useComposeText } from '../../hooks/device/use-compose-text';
+import { useLocale } from '../../hooks/device/use-locale';
 import type { Circle, Member } from '../../services/api/types';
 import { Button, ButtonRow, Card, IconTile, ListRow } from '../shared';
 import { SharedKidsField } from './shared-kids-field';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useCurrentUser } from '../../hooks/use-current-user';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useMutationStatus } from '../../hooks/use-mutation-status';
+import { useMutationStatus } from '../../hooks/data/use-mutation-status';
 import { formatNameList } from '../../domain/names';
 import { joinDetails } from '../../domain/text';
 import { useAppNavigation } from '../../navigation/use-app-navigation';

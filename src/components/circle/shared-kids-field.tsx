@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { getFirstName } from '../../domain/names';
-import { listCircleKids } from '../../domain/people';
-import { canEditKid } from '../../domain/permissions';
-import { useConfirm } from '../../hooks/use-confirm';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useMutate } from '../../hooks/use-mutate';
-import { useRows } from '../../hooks/use-rows';
+import { listCircleKids } from '../../domain/circles/people';
+import { canEditKid } from '../../domain/circles/permissions';
+import { useConfirm } from '../../hooks/device/use-confirm';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useMutate } from '../../hooks/data/use-mutate';
+import { useRows } from '../../hooks/data/use-rows';
 import type { Kid, Member } from '../../services/api/types';
 import { Chip, ChipRow, Field } from '../shared';
 

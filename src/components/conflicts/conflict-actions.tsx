@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import type { Conflict } from '../../domain/conflicts';
-import { formatDriveTitle } from '../../domain/drive-text';
-import { listMemberOptions } from '../../domain/driver-options';
-import type { Drive } from '../../domain/drives';
+import type { Conflict } from '../../domain/conflicts/conflicts';
+import { formatDriveTitle } from '../../domain/drives/drive-text';
+import { listMemberOptions } from '../../domain/drives/driver-options';
+import type { Drive } from '../../domain/drives/drives';
 import { getFirstName } from '../../domain/names';
-import { canEditEventOrFeed } from '../../domain/permissions';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useNow } from '../../hooks/use-now';
-import { useRows } from '../../hooks/use-rows';
+import { canEditEventOrFeed } from '../../domain/circles/permissions';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useNow } from '../../hooks/device/use-now';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Event } from '../../services/api/types';
 import { AskForCoverButton } from '../coverage/ask-for-cover-button';

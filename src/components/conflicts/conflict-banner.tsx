@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { formatConflictDay, formatDoubleBooking } from '../../domain/conflict-text';
-import type { Conflict } from '../../domain/conflicts';
-import { formatIsoDate } from '../../domain/recurrence';
+import { formatConflictDay, formatDoubleBooking } from '../../domain/conflicts/conflict-text';
+import type { Conflict } from '../../domain/conflicts/conflicts';
+import { formatIsoDate } from '../../domain/events/recurrence';
 import { formatCount } from '../../domain/text';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Banner } from '../shared';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { formatConflictTitle } from '../../domain/conflict-text';
-import type { Conflict, ConflictSide } from '../../domain/conflicts';
+import { formatConflictTitle } from '../../domain/conflicts/conflict-text';
+import type { Conflict, ConflictSide } from '../../domain/conflicts/conflicts';
 import { formatTime, type ClockFormat } from '../../domain/dates';
-import { formatDriveTitle, formatLeaveBy } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import { formatEventTime } from '../../domain/events';
+import { formatDriveTitle, formatLeaveBy } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import { formatEventTime } from '../../domain/events/events';
 import { joinDetails } from '../../domain/text';
-import { useLocale } from '../../hooks/use-locale';
+import { useLocale } from '../../hooks/device/use-locale';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Card, Column, Divider, ListRow, Row, StatusPill, Text } from '../shared';
 import { TripLines } from '../trips/trip-lines';

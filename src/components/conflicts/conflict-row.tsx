@@ -2,7 +2,7 @@ import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Conflict } from '../../domain/conflicts';
+import type { Conflict } from '../../domain/conflicts/conflicts';
 import { formatLongDate } from '../../domain/dates';
 import { SectionHeader } from '../shared';
 import { ConflictCard } from './conflict-card';

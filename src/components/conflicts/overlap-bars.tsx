@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { getSpan, type Conflict, type TimeInterval } from '../../domain/conflicts';
+import { getSpan, type Conflict, type TimeInterval } from '../../domain/conflicts/conflicts';
 import { useTheme } from '../../theme';
 import { useStyles } from './overlap-bars.styles';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { formatDriveTitle } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import { useDrivePermissions } from '../../hooks/use-drive-permissions';
+import { formatDriveTitle } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import { useDrivePermissions } from '../../hooks/drives/use-drive-permissions';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Button } from '../shared';
 

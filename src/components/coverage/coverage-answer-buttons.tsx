@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { formatDriveTitle } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useDevice } from '../../hooks/use-device';
-import { useDrivePermissions } from '../../hooks/use-drive-permissions';
-import { useMutate } from '../../hooks/use-mutate';
+import { formatDriveTitle } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useDevice } from '../../hooks/device/use-device';
+import { useDrivePermissions } from '../../hooks/drives/use-drive-permissions';
+import { useMutate } from '../../hooks/data/use-mutate';
 import type { CoverageRequest } from '../../services/api/types';
 import { Button, ButtonRow } from '../shared';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { getMemberName } from '../../domain/people';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import { getMemberName } from '../../domain/circles/people';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import type { CoverageRequest } from '../../services/api/types';
 import { Avatar, ItemPendingPill, ListRow, RowGroup, SectionHeader, StatusPill } from '../shared';
 

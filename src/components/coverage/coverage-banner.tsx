@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { summarizeRequest } from '../../domain/coverage-text';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useMutationStatus } from '../../hooks/use-mutation-status';
-import { useRows } from '../../hooks/use-rows';
+import { summarizeRequest } from '../../domain/drives/coverage-text';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { useRows } from '../../hooks/data/use-rows';
 import type { CoverageRequest } from '../../services/api/types';
 import type { Tone } from '../../theme';
 import { Banner, type IconName } from '../shared';

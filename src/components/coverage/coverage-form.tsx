@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { formatResponsibility } from '../../domain/coverage-text';
-import type { Drive } from '../../domain/drives';
-import { useCoverageForm } from '../../hooks/use-coverage-form';
-import { useDrivePermissions } from '../../hooks/use-drive-permissions';
+import { formatResponsibility } from '../../domain/drives/coverage-text';
+import type { Drive } from '../../domain/drives/drives';
+import { useCoverageForm } from '../../hooks/drives/use-coverage-form';
+import { useDrivePermissions } from '../../hooks/drives/use-drive-permissions';
 import { LIMITS } from '../../services/api/limits';
 import { Banner, Button, FormTextField, Note, RejectionList, StackScreen } from '../shared';
 import { DrivePicker } from './drive-picker';

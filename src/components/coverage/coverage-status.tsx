@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { formatResponsibility } from '../../domain/coverage-text';
-import type { Drive } from '../../domain/drives';
-import { getMemberName } from '../../domain/people';
-import { useDrivePermissions } from '../../hooks/use-drive-permissions';
-import { useFastPolling } from '../../hooks/use-fast-polling';
-import { useRows } from '../../hooks/use-rows';
+import { formatResponsibility } from '../../domain/drives/coverage-text';
+import type { Drive } from '../../domain/drives/drives';
+import { getMemberName } from '../../domain/circles/people';
+import { useDrivePermissions } from '../../hooks/drives/use-drive-permissions';
+import { useFastPolling } from '../../hooks/data/use-fast-polling';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { CoverageRequest } from '../../services/api/types';
 import { Button, Card, Divider, Field, Note, RejectionList, StackScreen, Text } from '../shared';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { listCoverableDrives } from '../../domain/coverage';
-import type { Drive } from '../../domain/drives';
-import { useCurrentUser } from '../../hooks/use-current-user';
+import { listCoverableDrives } from '../../domain/drives/coverage';
+import type { Drive } from '../../domain/drives/drives';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useNow } from '../../hooks/use-now';
-import { useRows } from '../../hooks/use-rows';
+import { useNow } from '../../hooks/device/use-now';
+import { useRows } from '../../hooks/data/use-rows';
 import { BottomSheet, RowGroup, SectionHeader } from '../shared';
 import { DriveSummaryRow } from './drive-summary-row';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatDriveSchedule, formatDriveTitle, formatRiderNames } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
+import { formatDriveSchedule, formatDriveTitle, formatRiderNames } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
 import { joinDetails } from '../../domain/text';
-import { useLocale } from '../../hooks/use-locale';
-import { useNow } from '../../hooks/use-now';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useNow } from '../../hooks/device/use-now';
 import { DateTile, ListRow, Text } from '../shared';
 
 export function DriveSummaryRow({ drive, onPress }: { drive: Drive; onPress?: () => void }): ReactElement {

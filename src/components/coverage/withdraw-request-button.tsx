@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatResponsibility } from '../../domain/coverage-text';
-import { formatDriveTitle } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import { useConfirm } from '../../hooks/use-confirm';
-import { useMutate } from '../../hooks/use-mutate';
+import { formatResponsibility } from '../../domain/drives/coverage-text';
+import { formatDriveTitle } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import { useConfirm } from '../../hooks/device/use-confirm';
+import { useMutate } from '../../hooks/data/use-mutate';
 import type { CoverageRequest } from '../../services/api/types';
 import { Button } from '../shared';
 

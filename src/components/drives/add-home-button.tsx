@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { Drive } from '../../domain/drives';
-import { hasHome } from '../../domain/home-location';
-import { useCurrentUser } from '../../hooks/use-current-user';
+import type { Drive } from '../../domain/drives/drives';
+import { hasHome } from '../../domain/account/home-location';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Button } from '../shared';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { formatDriveTitle } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import { useDrivePermissions } from '../../hooks/use-drive-permissions';
-import { useDriverAssignment } from '../../hooks/use-driver-assignment';
+import { formatDriveTitle } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import { useDrivePermissions } from '../../hooks/drives/use-drive-permissions';
+import { useDriverAssignment } from '../../hooks/drives/use-driver-assignment';
 import { Button, ButtonRow, Column } from '../shared';
 
 /** The answer to an unconfirmed drive: the driver's own, or a stand-in's as recorded by whoever assigned them. */

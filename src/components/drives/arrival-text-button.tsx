@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { buildArrivalDraft, formatSkippedGuardians } from '../../domain/drive-messages';
-import { formatDriveTitle } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import { useComposeText } from '../../hooks/use-compose-text';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import { buildArrivalDraft, formatSkippedGuardians } from '../../domain/drives/drive-messages';
+import { formatDriveTitle } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import { useComposeText } from '../../hooks/device/use-compose-text';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import { Button, showToast, type IconName } from '../shared';
 
 interface ArrivalTextButtonProps {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { formatDriveTitle } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
+import { formatDriveTitle } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useDrivePermissions } from '../../hooks/use-drive-permissions';
+import { useDrivePermissions } from '../../hooks/drives/use-drive-permissions';
 import { Button } from '../shared';
 import { AssignDriverSheet } from './assign-driver-sheet';
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { formatDriveSchedule, formatDriveTitle } from '../../domain/drive-text';
-import { listMemberOptions, listStandInOptions, type DriverOption } from '../../domain/driver-options';
-import type { Drive } from '../../domain/drives';
+import { formatDriveSchedule, formatDriveTitle } from '../../domain/drives/drive-text';
+import { listMemberOptions, listStandInOptions, type DriverOption } from '../../domain/drives/driver-options';
+import type { Drive } from '../../domain/drives/drives';
 import { formatCount, joinDetails } from '../../domain/text';
-import { useCurrentUser } from '../../hooks/use-current-user';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
 import type { Disclosure } from '../../hooks/use-disclosure';
-import { useDriverAssignment } from '../../hooks/use-driver-assignment';
-import { useLocale } from '../../hooks/use-locale';
-import { useNow } from '../../hooks/use-now';
-import { useRows } from '../../hooks/use-rows';
+import { useDriverAssignment } from '../../hooks/drives/use-driver-assignment';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useNow } from '../../hooks/device/use-now';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { BottomSheet, Field, IconTile, ListRow, RowGroup } from '../shared';
 import { DriverOptionRow } from './driver-option-row';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { DriverOption } from '../../domain/driver-options';
+import type { DriverOption } from '../../domain/drives/driver-options';
 import { StatusPill } from '../shared';
 
 export function AvailabilityPill({ option }: { option: DriverOption }): ReactElement {

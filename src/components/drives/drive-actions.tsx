@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { findPendingRequest } from '../../domain/coverage';
-import type { Drive } from '../../domain/drives';
-import { useDrivePermissions } from '../../hooks/use-drive-permissions';
-import { useRows } from '../../hooks/use-rows';
+import { findPendingRequest } from '../../domain/drives/coverage';
+import type { Drive } from '../../domain/drives/drives';
+import { useDrivePermissions } from '../../hooks/drives/use-drive-permissions';
+import { useRows } from '../../hooks/data/use-rows';
 import { AskForCoverButton } from '../coverage/ask-for-cover-button';
 import { CoverageAnswerButtons } from '../coverage/coverage-answer-buttons';
 import { WithdrawRequestButton } from '../coverage/withdraw-request-button';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { findCurrentRequest } from '../../domain/coverage';
-import { listGuessNotes } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import { useMutationStatus } from '../../hooks/use-mutation-status';
-import { useRows } from '../../hooks/use-rows';
+import { findCurrentRequest } from '../../domain/drives/coverage';
+import { listGuessNotes } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { CoverageBanner } from '../coverage/coverage-banner';
 import { Card, Divider, Note, RejectionList } from '../shared';

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { listOtherGuardians } from '../../domain/drive-messages';
-import { formatDriveSchedule, formatDriveTitle } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
+import { listOtherGuardians } from '../../domain/drives/drive-messages';
+import { formatDriveSchedule, formatDriveTitle } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
 import { formatNameList } from '../../domain/names';
 import { formatPhone } from '../../domain/phone';
 import { joinDetails } from '../../domain/text';
-import { useCallPhone } from '../../hooks/use-call-phone';
-import { useCurrentUser } from '../../hooks/use-current-user';
+import { useCallPhone } from '../../hooks/device/use-call-phone';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
 import type { Disclosure } from '../../hooks/use-disclosure';
-import { useLocale } from '../../hooks/use-locale';
-import { useNow } from '../../hooks/use-now';
-import { useRows } from '../../hooks/use-rows';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useNow } from '../../hooks/device/use-now';
+import { useRows } from '../../hooks/data/use-rows';
 import type { Kid, Member } from '../../services/api/types';
 import { VenueCard } from '../event-detail/venue-card';
 import { Avatar, BottomSheet, Field, IconButton, ListRow, Note, RowGroup } from '../shared';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatDriveTitle } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
+import { formatDriveTitle } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useDrivePermissions } from '../../hooks/use-drive-permissions';
-import { useDriverAssignment } from '../../hooks/use-driver-assignment';
+import { useDrivePermissions } from '../../hooks/drives/use-drive-permissions';
+import { useDriverAssignment } from '../../hooks/drives/use-driver-assignment';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { ActionMenuSheet, IconButton, type MenuAction } from '../shared';
 import { AssignDriverSheet } from './assign-driver-sheet';

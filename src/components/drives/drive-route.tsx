@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatTime } from '../../domain/dates';
-import type { Drive } from '../../domain/drives';
-import { useLocale } from '../../hooks/use-locale';
+import type { Drive } from '../../domain/drives/drives';
+import { useLocale } from '../../hooks/device/use-locale';
 import { Column, FlexItem, Icon, Row, StatusPill, Text } from '../shared';
 import { useStyles } from './drive-route.styles';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatDriveStatus } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
+import { formatDriveStatus } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
 import { ItemPendingPill, StatusPill } from '../shared';
 
 /** Shows Pending in place of a status that the server has not confirmed. */

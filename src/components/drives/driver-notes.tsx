@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatSkippedGuardians } from '../../domain/drive-messages';
-import type { Drive } from '../../domain/drives';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useDrivePermissions } from '../../hooks/use-drive-permissions';
-import { useRows } from '../../hooks/use-rows';
+import { formatSkippedGuardians } from '../../domain/drives/drive-messages';
+import type { Drive } from '../../domain/drives/drives';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useDrivePermissions } from '../../hooks/drives/use-drive-permissions';
+import { useRows } from '../../hooks/data/use-rows';
 import { Note } from '../shared';
 
 /** What the driver should know before leaving: the riders' notes, and whom a text cannot reach. */

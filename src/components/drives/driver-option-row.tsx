@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatAvailability, type DriverOption } from '../../domain/driver-options';
-import { getDriverId, type Drive } from '../../domain/drives';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useLocale } from '../../hooks/use-locale';
-import { useNow } from '../../hooks/use-now';
+import { formatAvailability, type DriverOption } from '../../domain/drives/driver-options';
+import { getDriverId, type Drive } from '../../domain/drives/drives';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useNow } from '../../hooks/device/use-now';
 import { Avatar, ItemPendingPill, ListRow, StatusPill } from '../shared';
 import { AvailabilityPill } from './availability-pill';
 

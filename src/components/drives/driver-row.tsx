@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { formatDriveStatus, formatRiderNames } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import { formatSeatUsage } from '../../domain/riders';
+import { formatDriveStatus, formatRiderNames } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import { formatSeatUsage } from '../../domain/drives/riders';
 import { Avatar, Column, IconTile, ItemPendingPill, KidsLine, ListRow, Text } from '../shared';
 import { DriveMenu } from './drive-menu';
 

@@ -8,17 +8,17 @@ import {
   formatDriveTitle,
   formatLeaveBy,
   isDepartureGuess,
-} from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import { findNextDrive } from '../../domain/next-drive';
+} from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import { findNextDrive } from '../../domain/drives/next-drive';
 import { formatCount, joinDetails } from '../../domain/text';
-import { useCurrentUser } from '../../hooks/use-current-user';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useDrivePermissions } from '../../hooks/use-drive-permissions';
-import { useLocale } from '../../hooks/use-locale';
-import { useMutationStatus } from '../../hooks/use-mutation-status';
-import { useNow } from '../../hooks/use-now';
-import { useRows } from '../../hooks/use-rows';
+import { useDrivePermissions } from '../../hooks/drives/use-drive-permissions';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { useNow } from '../../hooks/device/use-now';
+import { useRows } from '../../hooks/data/use-rows';
 import { Column, Icon, Pressable, Text } from '../shared';
 import { ArrivalTextButton } from './arrival-text-button';
 import { DriveContactsSheet } from './drive-contacts-sheet';

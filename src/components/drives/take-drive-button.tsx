@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { formatDriveTitle } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import { useTakeDrive } from '../../hooks/use-take-drive';
+import { formatDriveTitle } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import { useTakeDrive } from '../../hooks/drives/use-take-drive';
 import { Button } from '../shared';
 
 export function TakeDriveButton({ drive }: { drive: Drive }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { DIRECTION_LABELS } from '../../domain/drive-text';
+import { DIRECTION_LABELS } from '../../domain/drives/drive-text';
 import { formatNameList } from '../../domain/names';
-import { buildSeating, formatRideNeed } from '../../domain/riders';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import { buildSeating, formatRideNeed } from '../../domain/drives/riders';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Direction, Event } from '../../services/api/types';
 import { DriveCard } from '../drives/drive-card';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DIRECTIONS } from '../../domain/drives';
+import { DIRECTIONS } from '../../domain/drives/drives';
 import type { Event } from '../../services/api/types';
 import { DirectionSection } from './direction-section';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { SETTING_LABELS } from '../../domain/events';
-import { formatForecastLine } from '../../domain/forecast';
-import { formatRuleDays, formatRuleEnd, formatSkippedRanges } from '../../domain/recurrence';
+import { SETTING_LABELS } from '../../domain/events/events';
+import { formatForecastLine } from '../../domain/packing/forecast';
+import { formatRuleDays, formatRuleEnd, formatSkippedRanges } from '../../domain/events/recurrence';
 import { joinDetails } from '../../domain/text';
-import { useLocale } from '../../hooks/use-locale';
-import { useRows } from '../../hooks/use-rows';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useRows } from '../../hooks/data/use-rows';
 import type { Event, Forecast } from '../../services/api/types';
 import { FeedTag } from '../feeds/feed-marker';
 import { Note } from '../shared';

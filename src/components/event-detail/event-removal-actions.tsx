@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { formatLongDate } from '../../domain/dates';
-import { describeDeletion } from '../../domain/event-deletion';
-import { listFutureEvents } from '../../domain/series';
-import { useConfirm } from '../../hooks/use-confirm';
+import { describeDeletion } from '../../domain/events/event-deletion';
+import { listFutureEvents } from '../../domain/events/series';
+import { useConfirm } from '../../hooks/device/use-confirm';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useMutate } from '../../hooks/use-mutate';
-import { useRows } from '../../hooks/use-rows';
+import { useMutate } from '../../hooks/data/use-mutate';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { ApplyTo, Event } from '../../services/api/types';
 import { ActionMenuSheet, Button, ButtonRow } from '../shared';

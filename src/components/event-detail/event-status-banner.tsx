@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { needsTime } from '../../domain/events';
-import { useMutate } from '../../hooks/use-mutate';
+import { needsTime } from '../../domain/events/events';
+import { useMutate } from '../../hooks/data/use-mutate';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Event } from '../../services/api/types';
 import { Banner, Button } from '../shared';

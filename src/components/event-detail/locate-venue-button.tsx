@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { canEditEventOrFeed } from '../../domain/permissions';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useDevice } from '../../hooks/use-device';
-import { useMutate } from '../../hooks/use-mutate';
-import { useRows } from '../../hooks/use-rows';
+import { canEditEventOrFeed } from '../../domain/circles/permissions';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useDevice } from '../../hooks/device/use-device';
+import { useMutate } from '../../hooks/data/use-mutate';
+import { useRows } from '../../hooks/data/use-rows';
 import type { Event } from '../../services/api/types';
 import { Button, showToast } from '../shared';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useDevice } from '../../hooks/use-device';
+import { useDevice } from '../../hooks/device/use-device';
 import type { Event } from '../../services/api/types';
 import { Icon, IconTile, ListRow, RowGroup, showToast } from '../shared';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
-import { getDefaultKidIds, type EventFormValues } from '../../domain/event-form';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import { getDefaultKidIds, type EventFormValues } from '../../domain/events/event-form';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import { CircleSelect } from '../circle/circle-select';
 import { KidMultiSelect } from '../circle/kid-multi-select';
 

@@ -2,11 +2,11 @@ import { addDays, addMilliseconds, differenceInMilliseconds, isSameDay } from 'd
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
-import type { EventFormValues } from '../../domain/event-form';
-import { isTimedEvent } from '../../domain/events';
-import { listFeedOwnedFields } from '../../domain/feed-event-fields';
-import { moveRuleStart } from '../../domain/recurrence';
-import { getZoneDifferenceMinutes } from '../../domain/series';
+import type { EventFormValues } from '../../domain/events/event-form';
+import { isTimedEvent } from '../../domain/events/events';
+import { listFeedOwnedFields } from '../../domain/events/feed-event-fields';
+import { moveRuleStart } from '../../domain/events/recurrence';
+import { getZoneDifferenceMinutes } from '../../domain/events/series';
 import type { Event } from '../../services/api/types';
 import { Chip, Column, DateTimeRow, Note, Row, RowGroup, SwitchRow } from '../shared';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import type { EventFormValues } from '../../domain/event-form';
-import { useCurrentUser } from '../../hooks/use-current-user';
+import type { EventFormValues } from '../../domain/events/event-form';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { Column, FormTextField, Note } from '../shared';
 import { FieldPair } from './field-pair';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { EventFormValues } from '../../domain/event-form';
-import { EVENT_TYPE_LABELS } from '../../domain/events';
+import type { EventFormValues } from '../../domain/events/event-form';
+import { EVENT_TYPE_LABELS } from '../../domain/events/events';
 import type { EventType } from '../../services/api/types';
 import { SegmentedControl } from '../shared';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useVenueField } from '../../hooks/use-venue-field';
+import { useVenueField } from '../../hooks/events/use-venue-field';
 import type { LocationResult } from '../../services/device/location';
 import { Chip, Column, Note, Row, TextField, type IconName } from '../shared';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { formatShortDate } from '../../domain/dates';
-import { formatEventTime, getEventDate } from '../../domain/events';
-import { describeFeedOwnedFields, listFeedOwnedFields } from '../../domain/feed-event-fields';
+import { formatEventTime, getEventDate } from '../../domain/events/events';
+import { describeFeedOwnedFields, listFeedOwnedFields } from '../../domain/events/feed-event-fields';
 import { joinDetails } from '../../domain/text';
-import { useLocale } from '../../hooks/use-locale';
-import { useRows } from '../../hooks/use-rows';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useRows } from '../../hooks/data/use-rows';
 import type { Event } from '../../services/api/types';
 import { Banner, PageHeading } from '../shared';
 

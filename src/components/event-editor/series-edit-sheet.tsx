@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { formatLongDate } from '../../domain/dates';
-import { canApplyToFuture, describeFutureEdit } from '../../domain/series';
-import type { SeriesEdit } from '../../hooks/use-event-form';
-import { useRows } from '../../hooks/use-rows';
+import { canApplyToFuture, describeFutureEdit } from '../../domain/events/series';
+import type { SeriesEdit } from '../../hooks/events/use-event-form';
+import { useRows } from '../../hooks/data/use-rows';
 import type { Event } from '../../services/api/types';
 import { ActionMenuSheet, type MenuAction } from '../shared';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { listWeekDates } from '../../domain/dates';
-import { useLocale } from '../../hooks/use-locale';
+import { useLocale } from '../../hooks/device/use-locale';
 import { Pressable, Text } from '../shared';
 import { useStyles } from './weekday-picker.styles';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useMutate } from '../../hooks/use-mutate';
+import { useMutate } from '../../hooks/data/use-mutate';
 import type { ScheduleFeed } from '../../services/api/types';
 import { ActionMenuSheet, Button } from '../shared';
 

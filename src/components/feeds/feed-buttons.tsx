@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useFeedReupload } from '../../hooks/use-feed-reupload';
-import { useMutate } from '../../hooks/use-mutate';
-import { useSyncStatus } from '../../hooks/use-sync-status';
+import { useFeedReupload } from '../../hooks/feeds/use-feed-reupload';
+import { useMutate } from '../../hooks/data/use-mutate';
+import { useSyncStatus } from '../../hooks/data/use-sync-status';
 import type { ScheduleFeed } from '../../services/api/types';
 import { Button } from '../shared';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatFeedSource, isUploadedFeed } from '../../domain/feeds';
-import { listKidsByIds } from '../../domain/people';
-import { canEditEventOrFeed } from '../../domain/permissions';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import { formatFeedSource, isUploadedFeed } from '../../domain/feeds/feeds';
+import { listKidsByIds } from '../../domain/circles/people';
+import { canEditEventOrFeed } from '../../domain/circles/permissions';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { ScheduleFeed } from '../../services/api/types';
 import { RotationLink } from '../rotations/rotation-link';

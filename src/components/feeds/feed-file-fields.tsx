@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import type { NewFeedForm } from '../../hooks/use-new-feed-form';
+import type { NewFeedForm } from '../../hooks/feeds/use-new-feed-form';
 import { Card, ChipSelect, Field, IconTile, ListRow } from '../shared';
 
 const UPDATE_HINT = 'Drivers and riders stay. Upcoming events that aren’t in this file are marked cancelled.';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import type { NewFeedValues } from '../../domain/feed-form';
+import type { NewFeedValues } from '../../domain/feeds/feed-form';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { Banner, BottomSheet, FormTextField, ListRow, RowGroup } from '../shared';
 

@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isUploadedFeed } from '../../domain/feeds';
-import { useRows } from '../../hooks/use-rows';
+import { isUploadedFeed } from '../../domain/feeds/feeds';
+import { useRows } from '../../hooks/data/use-rows';
 import type { ScheduleFeed } from '../../services/api/types';
 import { Icon, Row, Text, type IconName } from '../shared';
 import { useStyles } from './feed-marker.styles';

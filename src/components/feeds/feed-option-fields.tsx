@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { FeedOptionValues } from '../../domain/feed-form';
+import type { FeedOptionValues } from '../../domain/feeds/feed-form';
 import { KidMultiSelect } from '../circle/kid-multi-select';
 import { ColorField } from '../shared';
 

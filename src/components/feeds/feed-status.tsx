@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { formatFeedContents, formatTimeAgo, isUploadedFeed } from '../../domain/feeds';
+import { formatFeedContents, formatTimeAgo, isUploadedFeed } from '../../domain/feeds/feeds';
 import { formatCount } from '../../domain/text';
-import { useNow } from '../../hooks/use-now';
+import { useNow } from '../../hooks/device/use-now';
 import type { ScheduleFeed } from '../../services/api/types';
 import { Banner, ItemPendingPill, ListRow, StatusPill } from '../shared';
 

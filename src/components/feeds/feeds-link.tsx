@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { listCircleFeeds, summarizeFeeds } from '../../domain/feeds';
-import { useNow } from '../../hooks/use-now';
-import { useRows } from '../../hooks/use-rows';
+import { listCircleFeeds, summarizeFeeds } from '../../domain/feeds/feeds';
+import { useNow } from '../../hooks/device/use-now';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { IconTile, ListRow } from '../shared';
 

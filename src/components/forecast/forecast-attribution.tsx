@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useDevice } from '../../hooks/use-device';
+import { useDevice } from '../../hooks/device/use-device';
 import { Pressable, showToast, Text } from '../shared';
 import { useStyles } from './forecast-attribution.styles';
 

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import type { ForecastState, UnavailableReason } from '../../domain/forecast';
+import type { ForecastState, UnavailableReason } from '../../domain/packing/forecast';
 import { Card, IconTile, ListRow } from '../shared';
 import { ForecastRow } from './forecast-row';
 

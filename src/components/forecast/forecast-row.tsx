@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { formatPrecipitation, formatTemperature } from '../../domain/forecast';
+import { formatPrecipitation, formatTemperature } from '../../domain/packing/forecast';
 import { joinDetails } from '../../domain/text';
-import { useLocale } from '../../hooks/use-locale';
+import { useLocale } from '../../hooks/device/use-locale';
 import type { Forecast } from '../../services/api/types';
 import { IconTile, ListRow, type IconName } from '../shared';
 

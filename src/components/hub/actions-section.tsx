@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { HubAction } from '../../domain/hub-actions';
+import type { HubAction } from '../../domain/hub/hub-actions';
 import { usePagedItems } from '../../hooks/use-paged-items';
 import { Column, DoubleTapGuard } from '../shared';
 import { NewGamesBanner } from '../signups/new-games-banner';

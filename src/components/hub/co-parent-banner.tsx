@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { isPossibleCoParent } from '../../domain/guardians';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import { isPossibleCoParent } from '../../domain/circles/guardians';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Banner } from '../shared';
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 
-import { DIRECTION_LABELS, formatLeaveBy } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import type { Commitment } from '../../domain/hub';
-import type { SlotSummary } from '../../domain/signups';
-import { useLocale } from '../../hooks/use-locale';
+import { DIRECTION_LABELS, formatLeaveBy } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import type { Commitment } from '../../domain/hub/hub';
+import type { SlotSummary } from '../../domain/signups/signups';
+import { useLocale } from '../../hooks/device/use-locale';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { DriveStatusPill } from '../drives/drive-status-pill';
 import { DateTile, Icon, ItemPendingPill, KidAvatarStack, ListRow, RowGroup, SectionHeader } from '../shared';

@@ -1,15 +1,15 @@
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { formatShortDate } from '../../domain/dates';
-import { formatDriveSchedule, formatDriveTitle } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
+import { formatDriveSchedule, formatDriveTitle } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
 import { getFirstName } from '../../domain/names';
-import { getMemberName } from '../../domain/people';
-import { formatUnsettledReason } from '../../domain/trip-text';
-import { useLocale } from '../../hooks/use-locale';
+import { getMemberName } from '../../domain/circles/people';
+import { formatUnsettledReason } from '../../domain/drives/trip-text';
+import { useLocale } from '../../hooks/device/use-locale';
 import { usePagedItems } from '../../hooks/use-paged-items';
-import { useRows } from '../../hooks/use-rows';
-import { useToday } from '../../hooks/use-today';
+import { useRows } from '../../hooks/data/use-rows';
+import { useToday } from '../../hooks/device/use-today';
 import type { CoverageRequest } from '../../services/api/types';
 import { CoverageAnswerButtons } from '../coverage/coverage-answer-buttons';
 import { AnswerButtons } from '../drives/answer-buttons';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { formatRelativeDay } from '../../domain/dates';
-import { DIRECTION_LABELS } from '../../domain/drive-text';
-import type { HubActionOf } from '../../domain/hub-actions';
-import { formatRideNeed } from '../../domain/riders';
-import { formatTripTime } from '../../domain/trip-text';
-import { useLocale } from '../../hooks/use-locale';
-import { useToday } from '../../hooks/use-today';
+import { DIRECTION_LABELS } from '../../domain/drives/drive-text';
+import type { HubActionOf } from '../../domain/hub/hub-actions';
+import { formatRideNeed } from '../../domain/drives/riders';
+import { formatTripTime } from '../../domain/drives/trip-text';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useToday } from '../../hooks/device/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Button, Card, IconTile } from '../shared';
 import { ActionSummary } from './action-summary';

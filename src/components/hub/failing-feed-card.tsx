@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatTimeAgo } from '../../domain/feeds';
-import { useNow } from '../../hooks/use-now';
+import { formatTimeAgo } from '../../domain/feeds/feeds';
+import { useNow } from '../../hooks/device/use-now';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { ScheduleFeed } from '../../services/api/types';
 import { Button, Card, IconTile, ListRow, Text } from '../shared';

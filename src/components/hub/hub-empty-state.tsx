@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { formatRelativeDay } from '../../domain/dates';
-import { getEventDate } from '../../domain/events';
-import { findNextEvent } from '../../domain/hub';
+import { getEventDate } from '../../domain/events/events';
+import { findNextEvent } from '../../domain/hub/hub';
 import { joinDetails } from '../../domain/text';
-import { useRows } from '../../hooks/use-rows';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Button, EmptyState } from '../shared';
 

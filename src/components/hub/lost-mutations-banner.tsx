@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { useAppServices } from '../../hooks/use-app-services';
+import { useAppServices } from '../../hooks/data/use-app-services';
 import { Banner, Button } from '../shared';
 
 export function LostMutationsBanner(): ReactElement | null {

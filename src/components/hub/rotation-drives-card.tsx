@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { formatDriveSchedule } from '../../domain/drive-text';
-import type { HubActionOf } from '../../domain/hub-actions';
-import { getSourceTitle } from '../../domain/rotations';
-import { useLocale } from '../../hooks/use-locale';
-import { useRows } from '../../hooks/use-rows';
-import { useToday } from '../../hooks/use-today';
+import { formatDriveSchedule } from '../../domain/drives/drive-text';
+import type { HubActionOf } from '../../domain/hub/hub-actions';
+import { getSourceTitle } from '../../domain/rotations/rotations';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useRows } from '../../hooks/data/use-rows';
+import { useToday } from '../../hooks/device/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { ConfirmDrivesButton } from '../rotations/confirm-drives-button';
 import { Button, ButtonRow, Card, IconTile, ListRow, Text } from '../shared';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { HubActionOf } from '../../domain/hub-actions';
+import type { HubActionOf } from '../../domain/hub/hub-actions';
 import { formatCount, joinDetails } from '../../domain/text';
 import { usePagedItems } from '../../hooks/use-paged-items';
-import { useRows } from '../../hooks/use-rows';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Card, Divider, IconTile, ListRow } from '../shared';
 import { SlotRow } from '../signups/slot-row';

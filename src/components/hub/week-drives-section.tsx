@@ -1,10 +1,10 @@
 import { isSameDay, startOfDay } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import { DIRECTION_LABELS } from '../../domain/drive-text';
-import { formatTripPeople, formatTripTime } from '../../domain/trip-text';
-import type { Trip } from '../../domain/trips';
-import { useLocale } from '../../hooks/use-locale';
+import { DIRECTION_LABELS } from '../../domain/drives/drive-text';
+import { formatTripPeople, formatTripTime } from '../../domain/drives/trip-text';
+import type { Trip } from '../../domain/drives/trips';
+import { useLocale } from '../../hooks/device/use-locale';
 import { usePagedItems } from '../../hooks/use-paged-items';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { SectionHeader } from '../shared';

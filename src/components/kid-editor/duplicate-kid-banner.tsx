@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
-import { findKidByName } from '../../domain/kid-copies';
-import type { KidFormValues } from '../../domain/kid-form';
+import { findKidByName } from '../../domain/circles/kid-copies';
+import type { KidFormValues } from '../../domain/circles/kid-form';
 import { formatNameList } from '../../domain/names';
-import { getMemberName, listCircleKids } from '../../domain/people';
-import { canEditKid } from '../../domain/permissions';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import { getMemberName, listCircleKids } from '../../domain/circles/people';
+import { canEditKid } from '../../domain/circles/permissions';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import { GuardianRequestButton } from '../circle/guardian-request-button';
 import { Banner } from '../shared';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
-import type { KidFormValues } from '../../domain/kid-form';
-import { listMembers } from '../../domain/people';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import type { KidFormValues } from '../../domain/circles/kid-form';
+import { listMembers } from '../../domain/circles/people';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import { CircleSelect } from '../circle/circle-select';
 import { ChipMultiSelect, ColorField, FormTextField } from '../shared';
 import { DuplicateKidBanner } from './duplicate-kid-banner';

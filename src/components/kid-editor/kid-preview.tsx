@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
-import type { KidFormValues } from '../../domain/kid-form';
+import type { KidFormValues } from '../../domain/circles/kid-form';
 import { Avatar, PageHeading } from '../shared';
 
 export function KidPreview({ control }: { control: Control<KidFormValues> }): ReactElement {

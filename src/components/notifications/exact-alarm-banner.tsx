@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useNotificationPermission } from '../../hooks/use-notification-permission';
+import { useNotificationPermission } from '../../hooks/notifications/use-notification-permission';
 import { Banner } from '../shared';
 
 /** The app cannot read Android's exact-alarm setting, so this stays after the user has allowed it. */

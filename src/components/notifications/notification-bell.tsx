@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useUnreadNotificationCount } from '../../hooks/use-recent-notifications';
+import { useUnreadNotificationCount } from '../../hooks/notifications/use-recent-notifications';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { IconButton } from '../shared';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useNotificationPermission } from '../../hooks/use-notification-permission';
+import { useNotificationPermission } from '../../hooks/notifications/use-notification-permission';
 import { Banner } from '../shared';
 
 /** Shows once the user has declined notifications. With `isShownBeforeAsking`, it shows whenever they are off. */

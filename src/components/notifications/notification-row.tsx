@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { formatRelativeDay, formatTime } from '../../domain/dates';
 import { joinDetails } from '../../domain/text';
-import { useLocale } from '../../hooks/use-locale';
+import { useLocale } from '../../hooks/device/use-locale';
 import { openNotificationTarget } from '../../navigation/notification-taps';
 import type { Notification } from '../../services/api/types';
 import { Button, Column, IconTile, Pressable, Row, Text } from '../shared';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { SIGN_IN_CODE_LENGTH } from '../../domain/sign-in';
+import { SIGN_IN_CODE_LENGTH } from '../../domain/account/sign-in';
 import { Column, FieldError, Text } from '../shared';
 import { useStyles } from './code-input.styles';
 

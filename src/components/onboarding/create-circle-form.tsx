@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useCreateCircleForm } from '../../hooks/use-circle-setup-forms';
+import { useCreateCircleForm } from '../../hooks/circles/use-circle-setup-forms';
 import { Button, FormTextField } from '../shared';
 
 export function CreateCircleForm(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { applyInviteCodeMask } from '../../domain/input-masks';
-import { useJoinCircleForm } from '../../hooks/use-circle-setup-forms';
+import { applyInviteCodeMask } from '../../domain/forms/input-masks';
+import { useJoinCircleForm } from '../../hooks/circles/use-circle-setup-forms';
 import { Button, FormTextField } from '../shared';
 
 export function JoinCircleForm({ linkedInviteCode = '' }: { linkedInviteCode?: string }): ReactElement {

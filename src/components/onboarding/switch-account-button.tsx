@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useSignOut } from '../../hooks/use-sign-out';
+import { useSignOut } from '../../hooks/account/use-sign-out';
 import { Button } from '../shared';
 
 export function SwitchAccountButton(): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { DraftItem } from '../../domain/packing-draft';
-import { useDevice } from '../../hooks/use-device';
-import { useMutate } from '../../hooks/use-mutate';
-import { useRowSelector } from '../../hooks/use-row-selector';
+import type { DraftItem } from '../../domain/packing/packing-draft';
+import { useDevice } from '../../hooks/device/use-device';
+import { useMutate } from '../../hooks/data/use-mutate';
+import { useRowSelector } from '../../hooks/data/use-row-selector';
 import { Checkbox, Icon, IconButton, ItemPendingPill, Pressable, Row, Text } from '../shared';
 import { useStyles } from './item-rows.styles';
 

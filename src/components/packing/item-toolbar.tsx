@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { usePackingListActions } from '../../hooks/use-packing-list-actions';
-import { useRowSelector } from '../../hooks/use-row-selector';
+import { usePackingListActions } from '../../hooks/packing/use-packing-list-actions';
+import { useRowSelector } from '../../hooks/data/use-row-selector';
 import type { PackingList } from '../../services/api/types';
 import { Button, IconTile, ListRow, Pressable, Row, Text, type IconName } from '../shared';
 import { useStyles } from './item-toolbar.styles';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { usePackingListActions } from '../../hooks/use-packing-list-actions';
+import { usePackingListActions } from '../../hooks/packing/use-packing-list-actions';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { PackingList } from '../../services/api/types';
 import { Button, Column, IconButton, Row } from '../shared';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { getPackingProgress } from '../../domain/packing-lists';
-import { useAppServices } from '../../hooks/use-app-services';
+import { getPackingProgress } from '../../domain/packing/packing-lists';
+import { useAppServices } from '../../hooks/data/use-app-services';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { usePackingListActions } from '../../hooks/use-packing-list-actions';
+import { usePackingListActions } from '../../hooks/packing/use-packing-list-actions';
 import type { PackingList } from '../../services/api/types';
 import { ActionMenuSheet, IconButton, type MenuAction } from '../shared';
 

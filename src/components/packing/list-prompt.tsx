@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { createItemTextSchema, listTitleSchema } from '../../domain/packing-form';
-import { listPackingItems } from '../../domain/packing-lists';
-import { usePackingListActions } from '../../hooks/use-packing-list-actions';
-import { useRows } from '../../hooks/use-rows';
+import { createItemTextSchema, listTitleSchema } from '../../domain/packing/packing-form';
+import { listPackingItems } from '../../domain/packing/packing-lists';
+import { usePackingListActions } from '../../hooks/packing/use-packing-list-actions';
+import { useRows } from '../../hooks/data/use-rows';
 import type { PackingList } from '../../services/api/types';
 import { TextPrompt, type PromptPurpose } from './text-prompt';
 

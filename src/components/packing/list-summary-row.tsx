@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { getEventDate } from '../../domain/events';
-import { formatEventStart, getPackingProgress, isFullyPacked } from '../../domain/packing-lists';
+import { getEventDate } from '../../domain/events/events';
+import { formatEventStart, getPackingProgress, isFullyPacked } from '../../domain/packing/packing-lists';
 import { formatCount } from '../../domain/text';
-import { useLocale } from '../../hooks/use-locale';
-import { useRowSelector } from '../../hooks/use-row-selector';
-import { useToday } from '../../hooks/use-today';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useRowSelector } from '../../hooks/data/use-row-selector';
+import { useToday } from '../../hooks/device/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { PackingList } from '../../services/api/types';
 import {

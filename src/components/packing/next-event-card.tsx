@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { findEventList } from '../../domain/packing-lists';
-import { usePackableEvents } from '../../hooks/use-packable-events';
-import { useRows } from '../../hooks/use-rows';
+import { findEventList } from '../../domain/packing/packing-lists';
+import { usePackableEvents } from '../../hooks/packing/use-packable-events';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Button, Card } from '../shared';
 import { PackingEventRow } from './packing-event-row';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { getEventDate } from '../../domain/events';
-import { formatEventStart } from '../../domain/packing-lists';
-import { listKidsByIds } from '../../domain/people';
-import { useLocale } from '../../hooks/use-locale';
-import { useRowSelector } from '../../hooks/use-row-selector';
-import { useToday } from '../../hooks/use-today';
+import { getEventDate } from '../../domain/events/events';
+import { formatEventStart } from '../../domain/packing/packing-lists';
+import { listKidsByIds } from '../../domain/circles/people';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useRowSelector } from '../../hooks/data/use-row-selector';
+import { useToday } from '../../hooks/device/use-today';
 import type { Event } from '../../services/api/types';
 import { DateTile, KidAvatarStack, ListRow, Text } from '../shared';
 

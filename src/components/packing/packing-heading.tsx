@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { SETTING_LABELS } from '../../domain/events';
-import { formatEventStart } from '../../domain/packing-lists';
-import { listKidsByIds } from '../../domain/people';
+import { SETTING_LABELS } from '../../domain/events/events';
+import { formatEventStart } from '../../domain/packing/packing-lists';
+import { listKidsByIds } from '../../domain/circles/people';
 import { joinDetails } from '../../domain/text';
-import { useLocale } from '../../hooks/use-locale';
-import { useRowSelector } from '../../hooks/use-row-selector';
-import { useToday } from '../../hooks/use-today';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useRowSelector } from '../../hooks/data/use-row-selector';
+import { useToday } from '../../hooks/device/use-today';
 import type { Event } from '../../services/api/types';
 import { KidAvatarStack, PageHeading } from '../shared';
 

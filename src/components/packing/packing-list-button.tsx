@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { findEventList } from '../../domain/packing-lists';
-import { useRowSelector } from '../../hooks/use-row-selector';
+import { findEventList } from '../../domain/packing/packing-lists';
+import { useRowSelector } from '../../hooks/data/use-row-selector';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Button } from '../shared';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { getPackingProgress, isFullyPacked } from '../../domain/packing-lists';
-import { useRowSelector } from '../../hooks/use-row-selector';
+import { getPackingProgress, isFullyPacked } from '../../domain/packing/packing-lists';
+import { useRowSelector } from '../../hooks/data/use-row-selector';
 import type { Forecast } from '../../services/api/types';
 import { ForecastRow } from '../forecast/forecast-row';
 import { Card, IconTile, ListRow, ProgressBar, StatusPill, Text } from '../shared';

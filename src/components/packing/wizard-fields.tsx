@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 
-import { findActivity } from '../../domain/packing-activities';
-import type { PackingFormValues } from '../../domain/packing-form';
+import { findActivity } from '../../domain/packing/packing-activities';
+import type { PackingFormValues } from '../../domain/packing/packing-form';
 import type { PackingList } from '../../services/api/types';
 import { FieldPair } from '../event-editor/field-pair';
 import { SettingField } from '../event-editor/setting-field';

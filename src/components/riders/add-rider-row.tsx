@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import type { Drive } from '../../domain/drives';
-import { listCircleKids } from '../../domain/people';
-import { countFreeSeats, formatCarName, formatKidSeat, type Seating } from '../../domain/riders';
+import type { Drive } from '../../domain/drives/drives';
+import { listCircleKids } from '../../domain/circles/people';
+import { countFreeSeats, formatCarName, formatKidSeat, type Seating } from '../../domain/drives/riders';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useRows } from '../../hooks/use-rows';
-import { useSeatingActions } from '../../hooks/use-seating-actions';
+import { useRows } from '../../hooks/data/use-rows';
+import { useSeatingActions } from '../../hooks/drives/use-seating-actions';
 import type { Kid } from '../../services/api/types';
 import { Avatar, BottomSheet, Icon, IconTile, ListRow, Note, RowGroup } from '../shared';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { canChangeDriver } from '../../domain/drive-permissions';
-import type { Drive } from '../../domain/drives';
-import { formatCarName, formatSeatUsage, listSeatCounts, type Seating } from '../../domain/riders';
+import { canChangeDriver } from '../../domain/drives/drive-permissions';
+import type { Drive } from '../../domain/drives/drives';
+import { formatCarName, formatSeatUsage, listSeatCounts, type Seating } from '../../domain/drives/riders';
 import { formatCount } from '../../domain/text';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
-import { useSeatingActions } from '../../hooks/use-seating-actions';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
+import { useSeatingActions } from '../../hooks/drives/use-seating-actions';
 import { DriveStatusPill } from '../drives/drive-status-pill';
 import { Button, Card, Divider, IconTile, ListRow, PickerField, RejectionList } from '../shared';
 import { AddRiderRow } from './add-rider-row';

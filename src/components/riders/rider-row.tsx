@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatDriveStatus } from '../../domain/drive-text';
-import { countFreeSeats, formatCarName, type Seating } from '../../domain/riders';
+import { formatDriveStatus } from '../../domain/drives/drive-text';
+import { countFreeSeats, formatCarName, type Seating } from '../../domain/drives/riders';
 import { formatCount, joinDetails } from '../../domain/text';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useSeatingActions } from '../../hooks/use-seating-actions';
+import { useSeatingActions } from '../../hooks/drives/use-seating-actions';
 import type { Kid, SetRideInput } from '../../services/api/types';
 import { ActionMenuSheet, Avatar, Button, ListRow, type MenuAction } from '../shared';
 

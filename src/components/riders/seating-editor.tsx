@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { canChangeDriver } from '../../domain/drive-permissions';
-import { canAddCar, type Seating } from '../../domain/riders';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
-import { useSeatingActions } from '../../hooks/use-seating-actions';
+import { canChangeDriver } from '../../domain/drives/drive-permissions';
+import { canAddCar, type Seating } from '../../domain/drives/riders';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
+import { useSeatingActions } from '../../hooks/drives/use-seating-actions';
 import type { Kid } from '../../services/api/types';
 import { Banner, Button, Card, RowGroup, SwitchRow, Text } from '../shared';
 import { CarCard } from './car-card';

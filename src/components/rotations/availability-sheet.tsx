@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ALL_WEEKDAYS, getOnlyDirection } from '../../domain/rotation-drivers';
+import { ALL_WEEKDAYS, getOnlyDirection } from '../../domain/rotations/rotation-drivers';
 import type { Disclosure } from '../../hooks/use-disclosure';
 import type { RotationDriver } from '../../services/api/types';
 import { WeekdayPicker } from '../event-editor/weekday-picker';

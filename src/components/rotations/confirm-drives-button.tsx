@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { ConfirmationTarget } from '../../domain/rotations';
+import type { ConfirmationTarget } from '../../domain/rotations/rotations';
 import { formatCount } from '../../domain/text';
-import { useDevice } from '../../hooks/use-device';
-import { useMutate } from '../../hooks/use-mutate';
+import { useDevice } from '../../hooks/device/use-device';
+import { useMutate } from '../../hooks/data/use-mutate';
 import { Button } from '../shared';
 
 interface ConfirmDrivesButtonProps {

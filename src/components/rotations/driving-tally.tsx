@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { buildDrivingTally, getTallyTotal } from '../../domain/driving-tally';
+import { buildDrivingTally, getTallyTotal } from '../../domain/rotations/driving-tally';
 import { formatCount, joinDetails } from '../../domain/text';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useNow } from '../../hooks/use-now';
-import { useRows } from '../../hooks/use-rows';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useNow } from '../../hooks/device/use-now';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Event } from '../../services/api/types';
 import { Avatar, Banner, Button, Column, EmptyState, ListRow, RowGroup, Text } from '../shared';

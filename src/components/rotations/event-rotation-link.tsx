@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getRotationSource } from '../../domain/rotations';
+import { getRotationSource } from '../../domain/rotations/rotations';
 import type { Event } from '../../services/api/types';
 import { RowGroup } from '../shared';
 import { RotationLink } from './rotation-link';

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { buildRotationDriver, formatAvailability, type CircleDriver } from '../../domain/rotation-drivers';
+import {
+  buildRotationDriver,
+  formatAvailability,
+  type CircleDriver,
+} from '../../domain/rotations/rotation-drivers';
 import { formatCount, joinDetails } from '../../domain/text';
-import { useCurrentUser } from '../../hooks/use-current-user';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import type { RotationDriver, RotationTotal } from '../../services/api/types';
 import { Checkbox, Column, IconButton, Row } from '../shared';

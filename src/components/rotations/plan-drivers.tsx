@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { getRotationDriverId, listCircleDrivers } from '../../domain/rotation-drivers';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import { getRotationDriverId, listCircleDrivers } from '../../domain/rotations/rotation-drivers';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { RotationDriver, RotationTotal } from '../../services/api/types';
 import { Button, RowGroup, SectionHeader } from '../shared';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { countChangedDrives } from '../../domain/rotations';
+import { countChangedDrives } from '../../domain/rotations/rotations';
 import { formatCount } from '../../domain/text';
-import type { ApiQuery } from '../../hooks/use-api-query';
-import { useRows } from '../../hooks/use-rows';
+import type { ApiQuery } from '../../hooks/data/use-api-query';
+import { useRows } from '../../hooks/data/use-rows';
 import type { RotationPlan } from '../../services/api/types';
 import { Banner, Button } from '../shared';
 

@@ -1,10 +1,10 @@
 import { format } from 'date-fns';
 import type { ReactElement, ReactNode } from 'react';
 
-import { DIRECTION_LABELS, formatArrivalTime } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
+import { DIRECTION_LABELS, formatArrivalTime } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
 import { joinDetails } from '../../domain/text';
-import { useLocale } from '../../hooks/use-locale';
+import { useLocale } from '../../hooks/device/use-locale';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { DateTile, ListRow } from '../shared';
 

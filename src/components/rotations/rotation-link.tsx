@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { findRotation } from '../../domain/rotations';
+import { findRotation } from '../../domain/rotations/rotations';
 import { formatCount } from '../../domain/text';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRowSelector } from '../../hooks/use-row-selector';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRowSelector } from '../../hooks/data/use-row-selector';
 import type { RootStackParamList } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Rotation } from '../../services/api/types';

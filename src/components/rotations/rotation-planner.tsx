@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { formatCount } from '../../domain/text';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRotationPlanner } from '../../hooks/use-rotation-planner';
-import { useToday } from '../../hooks/use-today';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRotationPlanner } from '../../hooks/drives/use-rotation-planner';
+import { useToday } from '../../hooks/device/use-today';
 import type { RootStackParamList } from '../../navigation/routes';
 import type { Event, Rotation } from '../../services/api/types';
 import { Button, DateTimeRow, FieldError, Note, RejectionList, RowGroup, StackScreen } from '../shared';

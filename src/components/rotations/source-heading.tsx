@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { formatRelativeDay } from '../../domain/dates';
-import { getEventDate } from '../../domain/events';
-import { getSourceTitle } from '../../domain/rotations';
-import { useRows } from '../../hooks/use-rows';
-import { useToday } from '../../hooks/use-today';
+import { getEventDate } from '../../domain/events/events';
+import { getSourceTitle } from '../../domain/rotations/rotations';
+import { useRows } from '../../hooks/data/use-rows';
+import { useToday } from '../../hooks/device/use-today';
 import type { Event } from '../../services/api/types';
 import { IconTile, PageHeading } from '../shared';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { formatShortDate } from '../../domain/dates';
-import { formatDriveTitle } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import { useDriverAssignment } from '../../hooks/use-driver-assignment';
+import { formatDriveTitle } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import { useDriverAssignment } from '../../hooks/drives/use-driver-assignment';
 import { Button, RejectionList } from '../shared';
 import { RotationDriveRow } from './rotation-drive-row';
 

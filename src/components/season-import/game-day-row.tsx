@@ -2,9 +2,9 @@ import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import { formatShortDate } from '../../domain/dates';
-import { isNewGameDay, type GameDay } from '../../domain/season-import';
+import { isNewGameDay, type GameDay } from '../../domain/signups/season-import';
 import { joinDetails } from '../../domain/text';
-import type { GameDaySelection } from '../../hooks/use-game-day-selection';
+import type { GameDaySelection } from '../../hooks/signups/use-game-day-selection';
 import { Checkbox, ListRow, StatusPill } from '../shared';
 
 interface GameDayRowProps {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 
-import { isNewGameDay } from '../../domain/season-import';
+import { isNewGameDay } from '../../domain/signups/season-import';
 import { formatCount } from '../../domain/text';
-import { useSeasonImport } from '../../hooks/use-season-import';
+import { useSeasonImport } from '../../hooks/signups/use-season-import';
 import type { ScheduleFeed, SignupSheet } from '../../services/api/types';
 import {
   Button,

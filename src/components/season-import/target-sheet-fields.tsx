@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
-import { listEditableSheets, NEW_SHEET_ID, type SeasonImportValues } from '../../domain/season-import';
+import {
+  listEditableSheets,
+  NEW_SHEET_ID,
+  type SeasonImportValues,
+} from '../../domain/signups/season-import';
 import { joinDetails } from '../../domain/text';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import { ChipSelect, FormTextField } from '../shared';
 import { TeamFields } from '../signups/team-fields';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useSignOut } from '../../hooks/use-sign-out';
+import { useSignOut } from '../../hooks/account/use-sign-out';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { IconTile, ListRow, Note, RowGroup, SectionHeader } from '../shared';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '../../domain/text';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useMutate } from '../../hooks/use-mutate';
+import { useMutate } from '../../hooks/data/use-mutate';
 import { BottomSheet, ChipSelect, IconTile, ListRow, Note } from '../shared';
 
 const BUFFER_OPTIONS = [0, 5, 10, 15, 20, 30, 45, 60].map((minutes) => ({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { LookupFailure } from '../../hooks/use-home-location-form';
-import { useOpenSystemSettings } from '../../hooks/use-open-system-settings';
+import type { LookupFailure } from '../../hooks/account/use-home-location-form';
+import { useOpenSystemSettings } from '../../hooks/device/use-open-system-settings';
 import { Banner, Button } from '../shared';
 
 const PERMISSION_DETAILS = {

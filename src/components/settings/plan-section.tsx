@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { usePlan } from '../../hooks/use-plan';
+import { usePlan } from '../../hooks/account/use-plan';
 import { Banner, Button, IconTile, ListRow, RowGroup, SectionHeader, Skeleton } from '../shared';
 
 function PlanRows(): ReactElement {

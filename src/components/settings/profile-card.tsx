@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatPhone } from '../../domain/phone';
-import { useLocale } from '../../hooks/use-locale';
-import { useMutationStatus } from '../../hooks/use-mutation-status';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useMutationStatus } from '../../hooks/data/use-mutation-status';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { User } from '../../services/api/types';
 import { Avatar, Card, ListRow, PendingPill } from '../shared';

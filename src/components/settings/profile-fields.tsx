@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ProfileForm } from '../../hooks/use-profile-form';
+import type { ProfileForm } from '../../hooks/account/use-profile-form';
 import { Banner, FormPhoneField, FormTextField } from '../shared';
 
 export function ProfileFields({ control, rejectionMessage, submitForm }: ProfileForm): ReactElement {

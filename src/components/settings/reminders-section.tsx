@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { describeHome } from '../../domain/home-location';
+import { describeHome } from '../../domain/account/home-location';
 import { isKindEnabled } from '../../domain/notifications';
-import { useNotificationPermission } from '../../hooks/use-notification-permission';
+import { useNotificationPermission } from '../../hooks/notifications/use-notification-permission';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { User } from '../../services/api/types';
 import { KIND_GROUPS } from '../notifications/notification-kinds';

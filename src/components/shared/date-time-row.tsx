@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { formatShortDate, formatTime } from '../../domain/dates';
-import { useDevice } from '../../hooks/use-device';
-import { useLocale } from '../../hooks/use-locale';
+import { useDevice } from '../../hooks/device/use-device';
+import { useLocale } from '../../hooks/device/use-locale';
 import type { DateTimePickerProps } from '../../services/device/interaction';
 import { useTheme } from '../../theme';
 import { useStyles } from './date-time-row.styles';

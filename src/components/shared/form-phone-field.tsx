@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { applyPhoneMask } from '../../domain/input-masks';
-import { useLocale } from '../../hooks/use-locale';
+import { applyPhoneMask } from '../../domain/forms/input-masks';
+import { useLocale } from '../../hooks/device/use-locale';
 import { FormTextField, type FormTextFieldProps } from './form-text-field';
 
 export function FormPhoneField<Values extends FieldValues, Output>(

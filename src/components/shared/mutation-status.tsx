@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
-import { useMutationStatus } from '../../hooks/use-mutation-status';
-import { useRejections, type Rejection } from '../../hooks/use-rejections';
+import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { useRejections, type Rejection } from '../../hooks/data/use-rejections';
 import { openRoute } from '../../navigation/navigation-ref';
 import { getEditRoute } from '../../navigation/rejection-routes';
 import { Banner } from './banner';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatCount } from '../../domain/text';
-import { useAuth } from '../../hooks/use-auth';
-import { usePendingCount, useSyncStatus } from '../../hooks/use-sync-status';
+import { useAuth } from '../../hooks/data/use-auth';
+import { usePendingCount, useSyncStatus } from '../../hooks/data/use-sync-status';
 import { Banner } from './banner';
 import { Button } from './button';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useSyncStatus } from '../../hooks/use-sync-status';
+import { useSyncStatus } from '../../hooks/data/use-sync-status';
 import { useTheme } from '../../theme';
 
 /** Polls on a pull. It forwards its props because Android's ScrollView passes itself as the children. */

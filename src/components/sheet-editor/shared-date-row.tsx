@@ -1,8 +1,8 @@
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import { formatIsoDate } from '../../domain/recurrence';
-import type { SlotListField } from '../../hooks/use-slot-list-field';
+import { formatIsoDate } from '../../domain/events/recurrence';
+import type { SlotListField } from '../../hooks/signups/use-slot-list-field';
 import { DateTimeRow, RowGroup } from '../shared';
 
 /** Moves the slots of a one-day sheet together. It renders nothing unless several slots share one date. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
-import type { SheetFormValues } from '../../domain/sheet-form';
-import { getDefaultTeamId } from '../../domain/team-form';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import type { SheetFormValues } from '../../domain/signups/sheet-form';
+import { getDefaultTeamId } from '../../domain/signups/team-form';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import { CircleSelect } from '../circle/circle-select';
 import { FormTextField } from '../shared';
 import { TeamFields } from '../signups/team-fields';

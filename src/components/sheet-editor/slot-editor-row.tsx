@@ -1,10 +1,10 @@
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import { formatIsoDate } from '../../domain/recurrence';
-import { formatSlotName } from '../../domain/signup-text';
+import { formatIsoDate } from '../../domain/events/recurrence';
+import { formatSlotName } from '../../domain/signups/signup-text';
 import { joinDetails } from '../../domain/text';
-import type { SlotListField } from '../../hooks/use-slot-list-field';
+import type { SlotListField } from '../../hooks/signups/use-slot-list-field';
 import type { SignupSlotInput } from '../../services/api/types';
 import { Button, DateTile, DateTimeRow, FieldError, Icon, ListRow, Row, TextField } from '../shared';
 import { QuantityStepper } from '../signups/quantity-stepper';

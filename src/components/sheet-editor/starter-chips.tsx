@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { listCircleFeeds } from '../../domain/feeds';
-import type { SheetFormValues } from '../../domain/sheet-form';
-import { listSheetStarters, type SheetStarter } from '../../domain/sheet-starters';
-import { useConfirm } from '../../hooks/use-confirm';
-import { useRows } from '../../hooks/use-rows';
-import type { SlotListField } from '../../hooks/use-slot-list-field';
-import { useToday } from '../../hooks/use-today';
+import { listCircleFeeds } from '../../domain/feeds/feeds';
+import type { SheetFormValues } from '../../domain/signups/sheet-form';
+import { listSheetStarters, type SheetStarter } from '../../domain/signups/sheet-starters';
+import { useConfirm } from '../../hooks/device/use-confirm';
+import { useRows } from '../../hooks/data/use-rows';
+import type { SlotListField } from '../../hooks/signups/use-slot-list-field';
+import { useToday } from '../../hooks/device/use-today';
 import { isEqualJson } from '../../sync/is-equal-json';
 import { Chip, Field, Row } from '../shared';
 

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { createRequiredTextSchema } from '../../domain/field-schemas';
-import { listMembers } from '../../domain/people';
-import type { SlotSummary } from '../../domain/signups';
-import { useClaimActions } from '../../hooks/use-claim-actions';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import { createRequiredTextSchema } from '../../domain/forms/field-schemas';
+import { listMembers } from '../../domain/circles/people';
+import type { SlotSummary } from '../../domain/signups/signups';
+import { useClaimActions } from '../../hooks/signups/use-claim-actions';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import { LIMITS } from '../../services/api/limits';
 import { Button, Chip, ChipRow, FormTextField, SectionHeader } from '../shared';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { formatSlotName } from '../../domain/signup-text';
-import type { SlotSummary } from '../../domain/signups';
-import { useClaimActions } from '../../hooks/use-claim-actions';
+import { formatSlotName } from '../../domain/signups/signup-text';
+import type { SlotSummary } from '../../domain/signups/signups';
+import { useClaimActions } from '../../hooks/signups/use-claim-actions';
 import { Button } from '../shared';
 
 interface ClaimButtonProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatShortDate } from '../../domain/dates';
-import { getEventDate } from '../../domain/events';
+import { getEventDate } from '../../domain/events/events';
 import { formatCount, joinDetails } from '../../domain/text';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Event, SignupSheet } from '../../services/api/types';

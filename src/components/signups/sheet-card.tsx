@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { formatSlotName } from '../../domain/signup-text';
+import { formatSlotName } from '../../domain/signups/signup-text';
 import { formatCount, joinDetails } from '../../domain/text';
-import { useSheetSummary } from '../../hooks/use-sheet-summary';
+import { useSheetSummary } from '../../hooks/signups/use-sheet-summary';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { SignupSheet } from '../../services/api/types';
 import { Card, IconTile, ListRow, Note, Pressable } from '../shared';

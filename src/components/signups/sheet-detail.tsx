@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { formatCount } from '../../domain/text';
-import { listNewGames } from '../../domain/season-import';
-import { useIsSeasonImportPending } from '../../hooks/use-is-season-import-pending';
-import { useRows } from '../../hooks/use-rows';
-import { useSheetSummary } from '../../hooks/use-sheet-summary';
-import { useToday } from '../../hooks/use-today';
+import { listNewGames } from '../../domain/signups/season-import';
+import { useIsSeasonImportPending } from '../../hooks/signups/use-is-season-import-pending';
+import { useRows } from '../../hooks/data/use-rows';
+import { useSheetSummary } from '../../hooks/signups/use-sheet-summary';
+import { useToday } from '../../hooks/device/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { SignupSheet } from '../../services/api/types';
 import { Banner, Button, EmptyState, GroupedRow, RejectionList, StackListScreen } from '../shared';

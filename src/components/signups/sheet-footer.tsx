@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { SheetSummary } from '../../domain/signups';
-import { useOnlineAction } from '../../hooks/use-online-action';
-import { useSheetSharing } from '../../hooks/use-sheet-sharing';
+import type { SheetSummary } from '../../domain/signups/signups';
+import { useOnlineAction } from '../../hooks/data/use-online-action';
+import { useSheetSharing } from '../../hooks/signups/use-sheet-sharing';
 import { publishSheet } from '../../services/api/signups';
 import { Button, Column, FieldError, IconButton, Row } from '../shared';
 

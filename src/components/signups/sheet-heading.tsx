@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { SheetSummary } from '../../domain/signups';
+import type { SheetSummary } from '../../domain/signups/signups';
 import { joinDetails } from '../../domain/text';
 import { Card, Column, Note, RejectionList, Row, Text } from '../shared';
 import { useStyles } from './sheet-heading.styles';

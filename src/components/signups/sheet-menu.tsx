@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { SheetSummary } from '../../domain/signups';
+import type { SheetSummary } from '../../domain/signups/signups';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useSheetManagement } from '../../hooks/use-sheet-management';
-import { useSheetSharing } from '../../hooks/use-sheet-sharing';
+import { useSheetManagement } from '../../hooks/signups/use-sheet-management';
+import { useSheetSharing } from '../../hooks/signups/use-sheet-sharing';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { ActionMenuSheet, IconButton, type MenuAction } from '../shared';
 

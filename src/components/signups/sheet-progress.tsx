@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { SheetSummary } from '../../domain/signups';
+import type { SheetSummary } from '../../domain/signups/signups';
 import { Column, ProgressBar, Row, Text } from '../shared';
 
 export function SheetProgress({ summary }: { summary: SheetSummary }): ReactElement {

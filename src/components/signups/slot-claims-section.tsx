@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { getClaimantName } from '../../domain/signup-text';
-import type { SlotSummary } from '../../domain/signups';
-import { useClaimActions } from '../../hooks/use-claim-actions';
-import { useRows } from '../../hooks/use-rows';
+import { getClaimantName } from '../../domain/signups/signup-text';
+import type { SlotSummary } from '../../domain/signups/signups';
+import { useClaimActions } from '../../hooks/signups/use-claim-actions';
+import { useRows } from '../../hooks/data/use-rows';
 import { Avatar, IconButton, ItemPendingPill, ListRow, Note, RowGroup, SectionHeader } from '../shared';
 
 interface SlotClaimsSectionProps {

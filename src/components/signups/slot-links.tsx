@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { formatEventTime } from '../../domain/events';
-import type { SlotSummary } from '../../domain/signups';
+import { formatEventTime } from '../../domain/events/events';
+import type { SlotSummary } from '../../domain/signups/signups';
 import { joinDetails } from '../../domain/text';
-import { useLocale } from '../../hooks/use-locale';
-import { useRows } from '../../hooks/use-rows';
+import { useLocale } from '../../hooks/device/use-locale';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { IconTile, ListRow, RowGroup } from '../shared';
 

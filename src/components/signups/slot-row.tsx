@@ -1,9 +1,9 @@
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import { formatSlotClaims } from '../../domain/signup-text';
-import { canClaimOrRelease, type SlotSummary } from '../../domain/signups';
-import { useRows } from '../../hooks/use-rows';
+import { formatSlotClaims } from '../../domain/signups/signup-text';
+import { canClaimOrRelease, type SlotSummary } from '../../domain/signups/signups';
+import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { DateTile, ItemPendingPill, ListRow, Row, Text } from '../shared';
 import { ClaimButton } from './claim-button';

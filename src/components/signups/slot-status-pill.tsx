@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { SlotSummary } from '../../domain/signups';
+import type { SlotSummary } from '../../domain/signups/signups';
 import { StatusPill } from '../shared';
 
 export function SlotStatusPill({ summary }: { summary: SlotSummary }): ReactElement | null {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 
-import { listManagedTeams, NEW_TEAM_ID, type TeamFieldValues } from '../../domain/team-form';
-import { useCurrentUser } from '../../hooks/use-current-user';
-import { useRows } from '../../hooks/use-rows';
+import { listManagedTeams, NEW_TEAM_ID, type TeamFieldValues } from '../../domain/signups/team-form';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useRows } from '../../hooks/data/use-rows';
 import { ChipSelect, FormTextField } from '../shared';
 
 /** Chooses a team that the user manages, or names a new one. It is bound to the enclosing FormProvider. */

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { DIRECTION_LABELS } from '../../domain/drive-text';
-import { DIRECTIONS } from '../../domain/drives';
-import { isTimedEvent } from '../../domain/events';
-import type { ScheduleEntry } from '../../domain/schedule';
-import { formatKidNames, formatTripPeople } from '../../domain/trip-text';
+import { DIRECTION_LABELS } from '../../domain/drives/drive-text';
+import { DIRECTIONS } from '../../domain/drives/drives';
+import { isTimedEvent } from '../../domain/events/events';
+import type { ScheduleEntry } from '../../domain/events/schedule';
+import { formatKidNames, formatTripPeople } from '../../domain/drives/trip-text';
 import type { Direction } from '../../services/api/types';
 import { Column, FlexItem, Row, StatusPill } from '../shared';
 import { CaptionPair } from './caption-pair';

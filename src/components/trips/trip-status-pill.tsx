@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Trip } from '../../domain/trips';
+import type { Trip } from '../../domain/drives/trips';
 import { DriveStatusPill } from '../drives/drive-status-pill';
 import { StatusPill } from '../shared';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { DIRECTION_LABELS, formatArrivalTime, formatRiderNames } from '../../domain/drive-text';
-import type { Drive } from '../../domain/drives';
-import type { RecapDay } from '../../domain/week-recap';
-import { useLocale } from '../../hooks/use-locale';
+import { DIRECTION_LABELS, formatArrivalTime, formatRiderNames } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import type { RecapDay } from '../../domain/drives/week-recap';
+import { useLocale } from '../../hooks/device/use-locale';
 import { DriveStatusPill } from '../drives/drive-status-pill';
 import { Banner, Column } from '../shared';
 import { DayGroup } from '../trips/day-group';

@@ -1,5 +1,5 @@
-import { listAskableUserIds } from '../../domain/coverage';
-import { getDriverId } from '../../domain/drives';
+import { listAskableUserIds } from '../../domain/drives/coverage';
+import { getDriverId } from '../../domain/drives/drives';
 import type { RowView } from '../../domain/row-view';
 import * as api from '../../services/api/coverage';
 import { defineMutation } from './definition';

@@ -1,5 +1,5 @@
-import { findPendingRequest } from '../../domain/coverage';
-import { getDriverId } from '../../domain/drives';
+import { findPendingRequest } from '../../domain/drives/coverage';
+import { getDriverId } from '../../domain/drives/drives';
 import type { RowView } from '../../domain/row-view';
 import type { Direction, DriveSlot } from '../../services/api/types';
 import type { RowDraft } from '../rows/row-overlay';

@@ -1,4 +1,4 @@
-import { getDriverId } from '../../domain/drives';
+import { getDriverId } from '../../domain/drives/drives';
 import * as api from '../../services/api/drives';
 import { defineMutation } from './definition';
 import {

@@ -1,7 +1,7 @@
 import { differenceInMinutes, format } from 'date-fns';
 
-import { formatIsoDate } from '../../domain/recurrence';
-import { getDateInEventZone, listFutureEvents } from '../../domain/series';
+import { formatIsoDate } from '../../domain/events/recurrence';
+import { getDateInEventZone, listFutureEvents } from '../../domain/events/series';
 import * as api from '../../services/api/events';
 import type { Event, RecurrenceRule, UpdateEventInput } from '../../services/api/types';
 import type { RowDraft } from '../rows/row-overlay';

@@ -1,4 +1,4 @@
-import type { ExportTarget } from '../../domain/calendar-entries';
+import type { ExportTarget } from '../../domain/calendar/calendar-entries';
 import type { KeyValueStorage } from '../../services/device/storage';
 import { readVersionedJson, writeVersionedJson } from './versioned-json';
 

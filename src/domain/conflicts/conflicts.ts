@@ -1,0 +1,122 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { Event, Kid } from '../../services/api/types';
+import type { Drive } from '../drives/drives';
+import { isTimedEvent } from '../events/events';
+import { listSharedKids, type ScheduleEntry } from '../events/schedule';
+
+/** In epoch milliseconds. `endMs` is exclusive, so intervals that only touch do not overlap. */
+export interface TimeInterval {
+  startMs: number;
+  endMs: number;
+}
+
+/** The time that an event takes, or, with `drive`, the time that one of the user's drives takes. */
+export interface ConflictSide extends TimeInterval {
+  entry: ScheduleEntry;
+  drive?: Drive;
+}
+
+export interface Conflict {
+  id: string;
+  /** Ordered by start. */
+  sides: [ConflictSide, ConflictSide];
+  /** The kids at both events. It is empty when only the user, as the driver, is double booked. */
+  kids: Kid[];
+  overlap: TimeInterval;
+  /** Rounded up. */
+  overlapMinutes: number;
+}
+
+export function toTimeInterval(from: Date, to: Date): TimeInterval {
+  return { startMs: from.getTime(), endMs: to.getTime() };
+}
+
+export function hasOverlap(first: TimeInterval, second: TimeInterval): boolean {
+  return first.startMs < second.endMs && second.startMs < first.endMs;
+}
+
+function buildEventSide(entry: ScheduleEntry): ConflictSide {
+  return { entry, startMs: Date.parse(entry.event.start), endMs: Date.parse(entry.event.end) };
+}
+
+function listDriveSides(entry: ScheduleEntry): ConflictSide[] {
+  return entry.myDrives.map((drive) => ({
+    entry,
+    drive,
+    startMs: Date.parse(drive.slot.departAt),
+    endMs: drive.endAt.getTime(),
+  }));
+}
+
+/** An event with no location matches no other, so that a possible conflict is reported. */
+function isSameVenue(first: Event, second: Event): boolean {
+  if (first.lat !== null && first.lat === second.lat && first.lng === second.lng) return true;
+  const venueName = first.locationText.trim().toLowerCase();
+  return venueName !== '' && venueName === second.locationText.trim().toLowerCase();
+}
+
+function buildConflict(first: ConflictSide, second: ConflictSide, kids: Kid[]): Conflict {
+  const overlap = {
+    startMs: Math.max(first.startMs, second.startMs),
+    endMs: Math.min(first.endMs, second.endMs),
+  };
+  return {
+    id: `${first.entry.event.id}/${second.entry.event.id}`,
+    sides: first.startMs <= second.startMs ? [first, second] : [second, first],
+    kids,
+    overlap,
+    overlapMinutes: Math.ceil((overlap.endMs - overlap.startMs) / millisecondsInMinute),
+  };
+}
+
+/** Two events conflict when they overlap, and share a kid or both have the user as a driver. */
+function findEventConflict(first: ScheduleEntry, second: ScheduleEntry): Conflict | undefined {
+  const [firstSide, secondSide] = [buildEventSide(first), buildEventSide(second)];
+  if (!hasOverlap(firstSide, secondSide)) return undefined;
+  const kids = listSharedKids(first.kids, second.kids);
+  const isDrivingBoth = first.myDrives.length > 0 && second.myDrives.length > 0;
+  return kids.length > 0 || isDrivingBoth ? buildConflict(firstSide, secondSide, kids) : undefined;
+}
+
+/** Two of the user's drives conflict when they overlap and go to different venues. */
+function findDriveConflict(first: ScheduleEntry, second: ScheduleEntry): Conflict | undefined {
+  if (isSameVenue(first.event, second.event)) return undefined;
+  for (const firstSide of listDriveSides(first)) {
+    const secondSide = listDriveSides(second).find((side) => hasOverlap(firstSide, side));
+    if (secondSide) return buildConflict(firstSide, secondSide, []);
+  }
+  return undefined;
+}
+
+/** Returns the shortest interval that contains all of `intervals`. */
+export function getSpan(intervals: TimeInterval[]): TimeInterval {
+  return {
+    startMs: Math.min(...intervals.map(({ startMs }) => startMs)),
+    endMs: Math.max(...intervals.map(({ endMs }) => endMs)),
+  };
+}
+
+/** Sweeps the entries by start, and pairs only those whose events or drives can overlap. */
+function listCandidatePairs(entries: ScheduleEntry[]): [ScheduleEntry, ScheduleEntry][] {
+  const spans = entries
+    .map((entry) => ({ entry, ...getSpan([buildEventSide(entry), ...listDriveSides(entry)]) }))
+    .sort((first, second) => first.startMs - second.startMs);
+  const pairs: [ScheduleEntry, ScheduleEntry][] = [];
+  let activeSpans: typeof spans = [];
+  for (const span of spans) {
+    activeSpans = activeSpans.filter(({ endMs }) => endMs > span.startMs);
+    activeSpans.forEach(({ entry }) => pairs.push([entry, span.entry]));
+    activeSpans.push(span);
+  }
+  return pairs;
+}
+
+/** Returns at most one conflict for each pair of entries: those that overlap within the range, soonest first. */
+export function listConflicts(entries: ScheduleEntry[], from: Date, to: Date): Conflict[] {
+  const range = toTimeInterval(from, to);
+  return listCandidatePairs(entries.filter(({ event }) => isTimedEvent(event) && !event.cancelled))
+    .flatMap(([first, second]) => findEventConflict(first, second) ?? findDriveConflict(first, second) ?? [])
+    .filter(({ overlap }) => hasOverlap(overlap, range))
+    .sort((first, second) => first.overlap.startMs - second.overlap.startMs);
+}

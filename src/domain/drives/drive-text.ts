@@ -1,0 +1,60 @@
+import type { Direction } from '../../services/api/types';
+import { formatRelativeDay, formatTime, type ClockFormat } from '../dates';
+import type { Drive } from './drives';
+import { formatNameList, getFirstName } from '../names';
+
+export const DIRECTION_LABELS: Record<Direction, string> = { to: 'Drop-off', from: 'Pick-up' };
+
+/** "Soccer practice pick-up". */
+export function formatDriveTitle({ event, slot }: Drive): string {
+  return `${event.title} ${DIRECTION_LABELS[slot.direction].toLowerCase()}`;
+}
+
+export function formatRiderNames({ riders }: Drive): string {
+  return formatNameList(riders.map((kid) => kid.name)) || 'No riders';
+}
+
+/** A pill's label: "Needs driver", "Unconfirmed", "Needs cover", "You drive" or "Sam drives". */
+export function formatDriveStatus({ status, isMine, driverName = '', slot }: Drive): string {
+  if (status === 'open') return 'Needs driver';
+  if (status === 'unconfirmed') return 'Unconfirmed';
+  if (status === 'covering') return 'Needs cover';
+  if (isMine) return 'You drive';
+  return `${slot.standInDriverId ? driverName : getFirstName(driverName)} drives`;
+}
+
+function isArrivalGuess({ event, slot }: Drive): boolean {
+  return slot.direction === 'from' && event.isEndEstimated;
+}
+
+export function isDepartureGuess(drive: Drive): boolean {
+  return drive.slot.isTravelFallback || isArrivalGuess(drive);
+}
+
+function labelGuess(text: string, isGuess: boolean): string {
+  return isGuess ? `${text} (a guess)` : text;
+}
+
+/** "6:30 PM", labeled as a guess when the event's end is one. */
+export function formatArrivalTime(drive: Drive, clock: ClockFormat): string {
+  return labelGuess(formatTime(drive.arriveAt, clock), isArrivalGuess(drive));
+}
+
+/** "Today 6:30 PM": when the car must be at the venue. */
+export function formatDriveSchedule(drive: Drive, now: Date, clock: ClockFormat): string {
+  return `${formatRelativeDay(drive.arriveAt, now)} ${formatArrivalTime(drive, clock)}`;
+}
+
+/** "Leave by 4:25 PM", labeled as a guess when it rests on a fallback. */
+export function formatLeaveBy(drive: Drive, clock: ClockFormat): string {
+  return labelGuess(`Leave by ${formatTime(drive.slot.departAt, clock)}`, isDepartureGuess(drive));
+}
+
+/** Returns a sentence for each fallback behind the times on a drive's card. An open drive shows no departure. */
+export function listGuessNotes(drive: Drive): string[] {
+  const notes = [];
+  if (drive.status !== 'open' && drive.slot.isTravelFallback)
+    notes.push(`The ${drive.slot.travelMinutes} min of travel is a guess.`);
+  if (isArrivalGuess(drive)) notes.push('The end time is a guess.');
+  return notes;
+}

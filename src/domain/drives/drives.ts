@@ -1,0 +1,89 @@
+import { addMinutes, subDays, subMinutes, addDays } from 'date-fns';
+
+import type { Direction, DriveSlot, Event, Kid } from '../../services/api/types';
+import { isTimedEvent } from '../events/events';
+import { getMemberName, listKidsByIds } from '../circles/people';
+import type { RowView } from '../row-view';
+
+export const DIRECTIONS: readonly Direction[] = ['to', 'from'];
+
+/** Only `confirmed` is settled. `covering` has a driver who asked for a replacement. */
+export type DriveStatus = 'open' | 'unconfirmed' | 'covering' | 'confirmed';
+
+/** A drive slot joined with the rows that describe it, as one user sees it. */
+export interface Drive {
+  slot: DriveSlot;
+  event: Event;
+  riders: Kid[];
+  status: DriveStatus;
+  /** Undefined while the drive is open. */
+  driverName: string | undefined;
+  isMine: boolean;
+  /** When the car must be at the venue. */
+  arriveAt: Date;
+  /** When the riders get out: at the venue for "to", at home for "from". */
+  endAt: Date;
+}
+
+export function getDriveStatus(slot: DriveSlot): DriveStatus {
+  if (slot.state !== 'assigned') return slot.state;
+  return slot.isConfirmed ? 'confirmed' : 'unconfirmed';
+}
+
+/** Returns the member's user id or the stand-in's id, and null while the drive is open. */
+export function getDriverId(slot: Pick<DriveSlot, 'driverUserId' | 'standInDriverId'>): string | null {
+  return slot.driverUserId ?? slot.standInDriverId;
+}
+
+function getDriverName(rows: RowView, slot: DriveSlot): string | undefined {
+  if (slot.state === 'open') return undefined;
+  if (slot.driverUserId) return getMemberName(rows, slot.circleId, slot.driverUserId);
+  return rows.getRow('standInDrivers', slot.standInDriverId)?.name ?? 'Former stand-in';
+}
+
+export function buildDrive(rows: RowView, event: Event, slot: DriveSlot, userId: string): Drive {
+  const isDropOff = slot.direction === 'to';
+  const arriveAt = isDropOff ? subMinutes(event.start, event.arrivalOffsetMinutes) : new Date(event.end);
+  return {
+    slot,
+    event,
+    riders: listKidsByIds(rows, slot.riderKidIds),
+    status: getDriveStatus(slot),
+    driverName: getDriverName(rows, slot),
+    isMine: slot.driverUserId === userId,
+    arriveAt,
+    endAt: isDropOff ? arriveAt : addMinutes(arriveAt, slot.travelMinutes),
+  };
+}
+
+export function findDrive(rows: RowView, driveSlotId: string, userId: string): Drive | undefined {
+  const slot = rows.getRow('driveSlots', driveSlotId);
+  const event = rows.getRow('events', slot?.eventId);
+  return slot && event && buildDrive(rows, event, slot, userId);
+}
+
+/** Returns the slots of the directions that need a ride: "to" before "from", then by position. */
+export function listEventDriveSlots(rows: RowView, event: Event): DriveSlot[] {
+  if (!isTimedEvent(event)) return [];
+  const slots = rows
+    .listRowsBy('driveSlots', 'eventId', event.id)
+    .sort((first, second) => first.position - second.position);
+  return DIRECTIONS.filter((direction) => !event.noRideDirections.includes(direction)).flatMap((direction) =>
+    slots.filter((slot) => slot.direction === direction),
+  );
+}
+
+export function listEventDrives(rows: RowView, event: Event, userId: string): Drive[] {
+  return listEventDriveSlots(rows, event).map((slot) => buildDrive(rows, event, slot, userId));
+}
+
+/** Returns the drives of uncancelled events with `endAt >= from` and `arriveAt < to`, ordered by `arriveAt`. */
+export function listDrivesInRange(rows: RowView, from: Date, to: Date, userId: string): Drive[] {
+  // Travel and the arrival offset place a drive at most one day outside its event.
+  return rows
+    .listEventsInRange(subDays(from, 1), addDays(to, 1))
+    .filter((event) => !event.cancelled)
+    .flatMap((event) => listEventDrives(rows, event, userId))
+    .filter((drive) => drive.endAt >= from && drive.arriveAt < to)
+    .sort((first, second) => first.arriveAt.getTime() - second.arriveAt.getTime());
+}

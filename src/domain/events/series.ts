@@ -1,0 +1,116 @@
+import {
+  addDays,
+  addMinutes,
+  addWeeks,
+  differenceInCalendarDays,
+  differenceInWeeks,
+  format,
+  getISODay,
+  isSameDay,
+  max,
+  min,
+  parseISO,
+  startOfDay,
+} from 'date-fns';
+
+import type { Event, RecurrenceRule, UpdateEventInput } from '../../services/api/types';
+import type { Instant } from '../dates';
+import { formatIsoDate, getMaxUntilDate, listRuleDates } from './recurrence';
+import type { RowView } from '../row-view';
+import { formatCount } from '../text';
+
+/** Returns how far the event's time zone is ahead of the device's. */
+export function getZoneDifferenceMinutes(event: Event): number {
+  return event.utcOffsetMinutes + new Date(event.start).getTimezoneOffset();
+}
+
+/** Returns the date that `instant` has in the event's time zone, as a local midnight. Rules use that zone. */
+export function getDateInEventZone(event: Event, instant: Instant = event.start): Date {
+  return startOfDay(addMinutes(instant, getZoneDifferenceMinutes(event)));
+}
+
+/** Returns `event` and the later events of its series. */
+export function listFutureEvents(rows: RowView, event: Event): Event[] {
+  if (!event.seriesId) return [event];
+  return rows
+    .listRowsBy('events', 'seriesId', event.seriesId)
+    .filter((other) => Date.parse(other.start) >= Date.parse(event.start));
+}
+
+/** Replaces the weekday of `oldDate` with that of `newDate`, and extends the rule to fit its last event. */
+function moveWeekday(rule: RecurrenceRule, oldDate: Date, newDate: Date): RecurrenceRule {
+  const untilDate = parseISO(rule.until);
+  const lastMovedDate = addWeeks(newDate, differenceInWeeks(untilDate, oldDate));
+  return {
+    ...rule,
+    weekdays: [...rule.weekdays.filter((weekday) => weekday !== getISODay(oldDate)), getISODay(newDate)],
+    until: formatIsoDate(max([untilDate, lastMovedDate])),
+  };
+}
+
+/** Returns the series' rule once `input` applies to all future events, or undefined if no date changes. */
+export function getNextRule(
+  rows: RowView,
+  event: Event,
+  input: UpdateEventInput,
+): RecurrenceRule | undefined {
+  const series = rows.getRow('series', event.seriesId);
+  const oldDate = getDateInEventZone(event);
+  const newDate = getDateInEventZone(event, input.start);
+  if (!series) return undefined;
+  if (input.recurrenceRule) return input.recurrenceRule;
+  const movedRule = moveWeekday(series.rule, oldDate, newDate);
+  if (input.recurrenceRule === null) return { ...movedRule, until: formatIsoDate(newDate) };
+  return isSameDay(oldDate, newDate) ? undefined : movedRule;
+}
+
+/** Returns the events that the server deletes when `input` applies to all future events. */
+export function listDroppedEvents(rows: RowView, event: Event, input: UpdateEventInput): Event[] {
+  const rule = getNextRule(rows, event, input);
+  if (!rule) return [];
+  const oldDate = getDateInEventZone(event);
+  const newDate = getDateInEventZone(event, input.start);
+  const shiftDays = differenceInCalendarDays(newDate, oldDate);
+  const ruleDates = listRuleDates(rule, newDate, min([oldDate, newDate]));
+  const freeTimes = new Set(ruleDates.map((date) => date.getTime()));
+  const takeDate = (date: Date): boolean => freeTimes.delete(date.getTime());
+
+  let candidates = listFutureEvents(rows, event);
+  if (shiftDays !== 0) {
+    takeDate(newDate);
+    candidates = candidates.filter(({ id }) => id !== event.id);
+  }
+  // An event keeps its date, or else moves as far as the edited one did, or else stays if it was edited alone.
+  return candidates
+    .filter((other) => !takeDate(getDateInEventZone(other)))
+    .filter((other) => !takeDate(addDays(getDateInEventZone(other), shiftDays)))
+    .filter((other) => other.editedFields.length === 0);
+}
+
+/** The server refuses to move a series to a date from which its rule is over or too long. */
+export function canApplyToFuture(rows: RowView, event: Event, input: UpdateEventInput): boolean {
+  const rule = getNextRule(rows, event, input);
+  if (!rule) return true;
+  const newDate = getDateInEventZone(event, input.start);
+  const untilDate = parseISO(rule.until);
+  return newDate <= untilDate && untilDate <= getMaxUntilDate(newDate);
+}
+
+/** Tells the user what applying `input` to all future events does. */
+export function describeFutureEdit(rows: RowView, event: Event, input: UpdateEventInput): string {
+  const oldDate = getDateInEventZone(event);
+  const newDate = getDateInEventZone(event, input.start);
+  const isWeekdayMoved = input.recurrenceRule === undefined && getISODay(oldDate) !== getISODay(newDate);
+  const droppedCount = listDroppedEvents(rows, event, input).length;
+  const hasEventsEditedAlone = listFutureEvents(rows, event).some(
+    (other) => other.id !== event.id && other.editedFields.length > 0,
+  );
+  const sentences = [
+    isWeekdayMoved && `${format(oldDate, 'EEEE')}s move to ${format(newDate, 'EEEE')}s.`,
+    droppedCount > 0
+      ? `Deletes ${formatCount(droppedCount, 'event and its drives', 'events and their drives')}.`
+      : 'Drivers and riders stay.',
+    hasEventsEditedAlone && 'Events you changed one by one stay as they are.',
+  ];
+  return sentences.filter(Boolean).join(' ');
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../../services/api/limits';
+import type { PickedDocument } from '../../services/device/interaction';
+import { createRequiredTextSchema, createTextSchema } from '../forms/field-schemas';
+
+const feedOptionsSchema = z.object({
+  kidIds: z.array(z.string()).min(1, 'Choose at least one kid.'),
+  color: z.string(),
+});
+
+/** The server reads and checks the link, because it accepts many forms of one. */
+export const newFeedSchema = feedOptionsSchema
+  .extend({
+    id: z.string(),
+    source: z.enum(['link', 'file']),
+    url: createTextSchema(LIMITS.FeedUrl),
+    file: z.custom<PickedDocument>().nullable(),
+  })
+  .refine(({ source, url }) => source !== 'link' || url !== '', {
+    path: ['url'],
+    error: 'Paste the calendar’s link.',
+  })
+  .refine(({ source, file }) => source !== 'file' || file !== null, {
+    path: ['file'],
+    error: 'Choose a calendar file.',
+  });
+
+export const feedEditSchema = feedOptionsSchema.extend({
+  name: createRequiredTextSchema(LIMITS.Title, 'Enter a name for this feed.'),
+});
+
+export type FeedOptionValues = z.infer<typeof feedOptionsSchema>;
+export type NewFeedValues = z.infer<typeof newFeedSchema>;
+export type FeedEditValues = z.infer<typeof feedEditSchema>;

@@ -1,0 +1,245 @@
+import { addDays, addHours, endOfDay, parseISO, startOfDay, subMinutes } from 'date-fns';
+
+import type {
+  CoverageRequest,
+  Direction,
+  Event,
+  Kid,
+  ScheduleFeed,
+  SignupSheet,
+  StandInDriver,
+  StandInNotice,
+} from '../../services/api/types';
+import { findDrive, type Drive } from '../drives/drives';
+import { listUnclaimedDuties } from '../signups/duties';
+import { isTimedEvent } from '../events/events';
+import { listFailingFeeds } from '../feeds/feeds';
+import { listStandInDrivers } from '../circles/people';
+import {
+  isAwaitingRotationAnswer,
+  listDrivesToConfirm,
+  type ConfirmationTarget,
+} from '../rotations/rotations';
+import type { RowView } from '../row-view';
+import { listEditableSheets, listNewGames } from '../signups/season-import';
+import type { SlotSummary } from '../signups/signups';
+import { compareByDueAt, getTripStatus, isUnsettled, type Trip } from '../drives/trips';
+import { listUniqueBy } from '../unique';
+
+/** Today and tomorrow. */
+const ACTION_DAY_COUNT = 2;
+/** The window of the server's `needs_driver` alert. */
+const ALERT_WINDOW_HOURS = 48;
+/** The server alerts about a pick-up together with a drop-off that is at most this much earlier. */
+const MAX_PAIRED_ALERT_HOURS = 12;
+const NEW_GAME_DAY_COUNT = 30;
+
+interface ActionFields {
+  /** Of the actions that share an id, the Hub shows the one from the first source. */
+  id: string;
+  dueAt: Date;
+  /** False when another family needs a volunteer. Those actions come after the user's own. */
+  isMine: boolean;
+}
+
+/** A new kind needs a source in ACTION_SOURCES and a case in HubActionCard. */
+export type HubAction = ActionFields &
+  (
+    | { kind: 'coverageRequest'; drive: Drive; request: CoverageRequest }
+    | { kind: 'unsettledDrive'; drive: Drive }
+    | { kind: 'unansweredDrives'; drives: Drive[] }
+    | { kind: 'rotationDrives'; target: ConfirmationTarget; firstDrive: Drive; driveCount: number }
+    | { kind: 'standInNotice'; notice: StandInNotice; standIn: StandInDriver }
+    | { kind: 'unseatedKids'; event: Event; direction: Direction; kids: Kid[] }
+    | { kind: 'timeNotSet'; event: Event; kids: Kid[] }
+    | { kind: 'unclaimedDuties'; sheet: SignupSheet; duties: SlotSummary[] }
+    | { kind: 'newGames'; sheet: SignupSheet; games: Event[] }
+    | { kind: 'failingFeed'; feed: ScheduleFeed }
+  );
+
+export type HubActionOf<Kind extends HubAction['kind']> = Extract<HubAction, { kind: Kind }>;
+
+interface ActionContext {
+  rows: RowView;
+  userId: string;
+  now: Date;
+  /** The trips of the next seven days that are not over. */
+  weekTrips: Trip[];
+}
+
+function isDueSoon(dueAt: Date, now: Date): boolean {
+  return dueAt < addDays(startOfDay(now), ACTION_DAY_COUNT);
+}
+
+function isInAlertWindow(event: Event, dueAt: Date, now: Date): boolean {
+  const dropOffAt = subMinutes(event.start, event.arrivalOffsetMinutes);
+  const isPaired = dueAt <= addHours(dropOffAt, MAX_PAIRED_ALERT_HOURS);
+  return (isPaired ? dropOffAt : dueAt) <= addHours(now, ALERT_WINDOW_HOURS);
+}
+
+function findUpcomingDrive({ rows, userId, now }: ActionContext, driveSlotId: string): Drive | undefined {
+  const drive = findDrive(rows, driveSlotId, userId);
+  return drive && drive.endAt >= now && isTimedEvent(drive.event) && !drive.event.cancelled
+    ? drive
+    : undefined;
+}
+
+function buildDriveAction(drive: Drive, isMine: boolean): HubAction {
+  return { kind: 'unsettledDrive', id: drive.slot.id, dueAt: drive.arriveAt, isMine, drive };
+}
+
+/** The requests that the user was asked and has not declined, however far ahead. */
+function listCoverageActions(context: ActionContext): HubAction[] {
+  const { rows, userId } = context;
+  return rows
+    .listRowsBy('coverageRequests', 'state', 'pending')
+    .filter((request) => request.targetUserIds.includes(userId) && !request.declinedUserIds.includes(userId))
+    .flatMap((request): HubAction[] => {
+      const drive = findUpcomingDrive(context, request.driveSlotId);
+      if (!drive) return [];
+      return [
+        { kind: 'coverageRequest', id: drive.slot.id, dueAt: drive.arriveAt, isMine: true, drive, request },
+      ];
+    });
+}
+
+/** The drives that await the user's answer, however far ahead. Those after the alert window share one action. */
+function listAnswerActions(context: ActionContext): HubAction[] {
+  const drives = context.rows
+    .listUnconfirmedDriveSlots(context.userId)
+    .filter((slot) => !isAwaitingRotationAnswer(context.rows, slot, context.userId, context.now))
+    .flatMap((slot) => findUpcomingDrive(context, slot.id) ?? [])
+    .sort((first, second) => first.arriveAt.getTime() - second.arriveAt.getTime());
+  const laterDrives = drives.filter((drive) => !isInAlertWindow(drive.event, drive.arriveAt, context.now));
+  const [firstLaterDrive] = laterDrives;
+  if (!firstLaterDrive || laterDrives.length === 1)
+    return drives.map((drive) => buildDriveAction(drive, true));
+  return [
+    ...drives.slice(0, -laterDrives.length).map((drive) => buildDriveAction(drive, true)),
+    {
+      kind: 'unansweredDrives',
+      id: 'unansweredDrives',
+      dueAt: firstLaterDrive.arriveAt,
+      isMine: true,
+      drives: laterDrives,
+    },
+  ];
+}
+
+/** One action for each rotation and each driver whom the user answers for. It replaces those drives' own actions. */
+function listRotationActions({ rows, userId, now }: ActionContext): HubAction[] {
+  const targets = rows
+    .listRows('rotations')
+    .flatMap(({ id: rotationId, circleId }): ConfirmationTarget[] => [
+      { rotationId },
+      ...listStandInDrivers(rows, circleId).map(({ id }) => ({ rotationId, standInDriverId: id })),
+    ]);
+  return targets.flatMap((target): HubAction[] => {
+    const drives = listDrivesToConfirm(rows, target, userId, now);
+    const [firstDrive] = drives;
+    if (!firstDrive) return [];
+    const id = `${target.rotationId}:${target.standInDriverId ?? userId}`;
+    const dueAt = firstDrive.arriveAt;
+    return [
+      { kind: 'rotationDrives', id, dueAt, isMine: true, target, firstDrive, driveCount: drives.length },
+    ];
+  });
+}
+
+function listNoticeActions({ rows, userId }: ActionContext): HubAction[] {
+  return rows.listRowsBy('standInNotices', 'userId', userId).flatMap((notice): HubAction[] => {
+    const standIn = rows.getRow('standInDrivers', notice.standInDriverId);
+    const dueAt = new Date(notice.createdAt);
+    return standIn ? [{ kind: 'standInNotice', id: notice.id, dueAt, isMine: true, notice, standIn }] : [];
+  });
+}
+
+export function isResponsibleForTrip(trip: Trip, userId: string): boolean {
+  if (trip.kids.some((kid) => kid.guardianUserIds.includes(userId))) return true;
+  return trip.kind === 'drive' && (trip.drive.isMine || trip.drive.slot.assignedByUserId === userId);
+}
+
+function buildTripAction(trip: Trip, isMine: boolean): HubAction {
+  const { id, dueAt, event, kids } = trip;
+  switch (trip.kind) {
+    case 'drive':
+      return buildDriveAction(trip.drive, isMine);
+    case 'unseated':
+      return { kind: 'unseatedKids', id, dueAt, isMine, event, kids, direction: trip.direction };
+    case 'timeNotSet':
+      return { kind: 'timeNotSet', id, dueAt, isMine, event, kids };
+  }
+}
+
+/**
+ * The user's unsettled trips in the alert window, and other families' open drives and kids in no car of
+ * today and tomorrow. A missing time shows all week, because no drive can be arranged until it is set.
+ */
+function listTripActions({ rows, weekTrips, userId, now }: ActionContext): HubAction[] {
+  return weekTrips
+    .filter(isUnsettled)
+    .filter((trip) => trip.kind !== 'drive' || !isAwaitingRotationAnswer(rows, trip.drive.slot, userId, now))
+    .flatMap((trip) => {
+      const isMine = isResponsibleForTrip(trip, userId);
+      const needsVolunteer = getTripStatus(trip) === 'open' || trip.kind === 'unseated';
+      const isShown = isMine
+        ? trip.kind === 'timeNotSet' || isInAlertWindow(trip.event, trip.dueAt, now)
+        : needsVolunteer && isDueSoon(trip.dueAt, now);
+      return isShown ? buildTripAction(trip, isMine) : [];
+    });
+}
+
+/** One action for each sheet, so that a potluck's slots do not crowd out the rides. */
+function listDutyActions({ rows, userId, now }: ActionContext): HubAction[] {
+  const duties = listUnclaimedDuties(rows, { userId, today: now });
+  return listUniqueBy(duties, ({ sheet }) => sheet.id).map(({ sheet, slot }) => ({
+    kind: 'unclaimedDuties',
+    id: sheet.id,
+    dueAt: endOfDay(parseISO(slot.date)),
+    isMine: false,
+    sheet,
+    duties: duties.filter((duty) => duty.sheet === sheet),
+  }));
+}
+
+/** These are due at the end of the day, so that today's rides come first. */
+function listFeedActions({ rows, userId, now }: ActionContext): HubAction[] {
+  return listFailingFeeds(rows, userId, now).map((feed) => ({
+    kind: 'failingFeed',
+    id: feed.id,
+    dueAt: endOfDay(now),
+    isMine: true,
+    feed,
+  }));
+}
+
+function listNewGameActions({ rows, userId, now }: ActionContext): HubAction[] {
+  return rows
+    .listRows('circles')
+    .flatMap((circle) => listEditableSheets(rows, circle.id, userId))
+    .flatMap((sheet): HubAction[] => {
+      const games = listNewGames(rows, sheet.id, now, NEW_GAME_DAY_COUNT);
+      if (!games[0]) return [];
+      const dueAt = new Date(games[0].start);
+      return [{ kind: 'newGames', id: `${sheet.id}/newGames`, dueAt, isMine: true, sheet, games }];
+    });
+}
+
+const ACTION_SOURCES = [
+  listCoverageActions,
+  listAnswerActions,
+  listRotationActions,
+  listNoticeActions,
+  listTripActions,
+  listDutyActions,
+  listFeedActions,
+  listNewGameActions,
+];
+
+/** Returns the user's own actions before other families', each soonest first. */
+export function listHubActions(context: ActionContext): HubAction[] {
+  const actions = ACTION_SOURCES.flatMap((listActions) => listActions(context));
+  return listUniqueBy(actions, (action) => action.id).sort(
+    (first, second) => Number(second.isMine) - Number(first.isMine) || compareByDueAt(first, second),
+  );
+}

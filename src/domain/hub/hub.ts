@@ -1,0 +1,104 @@
+import { addDays, parseISO, startOfDay, subDays } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
+
+import type { Event } from '../../services/api/types';
+import { listConflicts, type Conflict } from '../conflicts/conflicts';
+import { buildDrive, listEventDriveSlots, type Drive } from '../drives/drives';
+import { listClaimedDuties } from '../signups/duties';
+import { isResponsibleForTrip, listHubActions, type HubAction } from './hub-actions';
+import type { RowView } from '../row-view';
+import { listEntriesNearRange } from '../events/schedule';
+import type { SlotSummary } from '../signups/signups';
+import { compareByDueAt, isUnsettled, type Trip } from '../drives/trips';
+
+const MAX_COMMITMENT_COUNT = 5;
+/** A search widens through these ranges until it has enough results. The last covers the longest series. */
+const SEARCH_DAY_COUNTS = [14, 90, 732];
+
+export type Commitment = { id: string; dueAt: Date } & (
+  { kind: 'drive'; drive: Drive } | { kind: 'duty'; duty: SlotSummary }
+);
+
+export interface HubSummary {
+  actions: HubAction[];
+  /** The conflicts of the next seven days that involve an entry of the user's. */
+  conflicts: Conflict[];
+  commitments: Commitment[];
+  /** The trips of the next seven days that are not over, soonest first. */
+  weekTrips: Trip[];
+  /** How many of `weekTrips` the user is responsible for and are not settled. */
+  unsettledTripCount: number;
+}
+
+/** Returns the first `count` results of `selectItems` over the events that end after `from`. */
+function searchUpcomingEvents<Item>(
+  rows: RowView,
+  from: Date,
+  count: number,
+  selectItems: (events: Event[]) => Item[],
+): Item[] {
+  let items: Item[] = [];
+  for (const dayCount of SEARCH_DAY_COUNTS) {
+    items = selectItems(
+      rows.listEventsInRange(from, addDays(from, dayCount)).filter((event) => !event.cancelled),
+    );
+    if (items.length >= count) break;
+  }
+  return items.slice(0, count);
+}
+
+function listNextDrives(rows: RowView, userId: string, now: Date): Drive[] {
+  const listMyDrives = (event: Event): Drive[] =>
+    listEventDriveSlots(rows, event)
+      .filter((slot) => slot.driverUserId === userId)
+      .map((slot) => buildDrive(rows, event, slot, userId));
+  // A pick-up lasts up to a day after its event.
+  return searchUpcomingEvents(rows, subDays(now, 1), MAX_COMMITMENT_COUNT, (events) =>
+    events
+      .flatMap(listMyDrives)
+      .filter((drive) => drive.endAt >= now)
+      .sort((first, second) => Date.parse(first.slot.departAt) - Date.parse(second.slot.departAt)),
+  );
+}
+
+/** A duty comes before the drives of its day, because it must be ready before leaving. */
+function listCommitments(rows: RowView, userId: string, now: Date): Commitment[] {
+  const drives = listNextDrives(rows, userId, now).map((drive): Commitment => ({
+    kind: 'drive',
+    id: drive.slot.id,
+    dueAt: new Date(drive.slot.departAt),
+    drive,
+  }));
+  const duties = listClaimedDuties(rows, { userId, today: now }).map((duty): Commitment => ({
+    kind: 'duty',
+    id: duty.slot.id,
+    dueAt: parseISO(duty.slot.date),
+    duty,
+  }));
+  return [...drives, ...duties].sort(compareByDueAt).slice(0, MAX_COMMITMENT_COUNT);
+}
+
+export function findNextEvent(rows: RowView, now: Date): Event | undefined {
+  return searchUpcomingEvents(rows, now, 1, (events) =>
+    events.filter((event) => new Date(event.start) > now),
+  )[0];
+}
+
+export function buildHubSummary(rows: RowView, userId: string, now: Date): HubSummary {
+  const weekEnd = addDays(startOfDay(now), daysInWeek);
+  const entries = listEntriesNearRange(rows, now, weekEnd, userId);
+  const weekTrips = entries
+    .flatMap((entry) => entry.trips)
+    .filter((trip) => trip.endAt >= now && trip.dueAt < weekEnd)
+    .sort(compareByDueAt);
+  return {
+    actions: listHubActions({ rows, userId, now, weekTrips }),
+    conflicts: listConflicts(entries, now, weekEnd).filter(({ sides }) =>
+      sides.some(({ entry }) => entry.isMine),
+    ),
+    commitments: listCommitments(rows, userId, now),
+    weekTrips,
+    unsettledTripCount: weekTrips.filter((trip) => isUnsettled(trip) && isResponsibleForTrip(trip, userId))
+      .length,
+  };
+}

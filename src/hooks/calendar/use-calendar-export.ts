@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+
+import { showToast } from '../../components/shared';
+import type { ExportTarget } from '../../domain/calendar/calendar-entries';
+import { formatCount } from '../../domain/text';
+import type { PermissionStatus } from '../../services/device/common';
+import { useAppServices } from '../data/use-app-services';
+import { useDevice } from '../device/use-device';
+
+const FAILURE_MESSAGE = 'We couldn’t change your calendar. Check that this phone has one you can edit.';
+
+interface CalendarExport {
+  isExported: boolean;
+  isPermissionDenied: boolean;
+  exportEntry: () => void;
+  removeEntry: () => void;
+}
+
+/** The status is read again on resume, because the user may have changed it in the system settings. */
+function useCalendarPermission(): { isDenied: boolean; requestAccess: () => Promise<boolean> } {
+  const { calendar, appLifecycle } = useDevice();
+  const [status, setStatus] = useState<PermissionStatus>('undetermined');
+
+  useEffect(() => {
+    const readStatus = (): void => void calendar.getPermission().then(setStatus);
+    readStatus();
+    return appLifecycle.subscribe(readStatus);
+  }, [calendar, appLifecycle]);
+
+  async function requestAccess(): Promise<boolean> {
+    const answer = await calendar.requestPermission();
+    setStatus(answer);
+    return answer === 'granted';
+  }
+
+  return { isDenied: status === 'denied', requestAccess };
+}
+
+function useIsExported({ type, id }: ExportTarget): boolean {
+  const { calendarExporter } = useAppServices();
+  const [isExported, setIsExported] = useState(false);
+  useEffect(() => {
+    const readLink = (): void => void calendarExporter.hasEntry({ type, id }).then(setIsExported);
+    readLink();
+    return calendarExporter.onLinksChanged(readLink);
+  }, [calendarExporter, type, id]);
+  return isExported;
+}
+
+export function useCalendarExport(target: ExportTarget): CalendarExport {
+  const { calendarExporter } = useAppServices();
+  const permission = useCalendarPermission();
+  const isExported = useIsExported(target);
+
+  async function runWithPermission(changeCalendar: () => Promise<void>): Promise<void> {
+    try {
+      if (await permission.requestAccess()) await changeCalendar();
+    } catch {
+      showToast(FAILURE_MESSAGE, 'error');
+    }
+  }
+
+  async function exportEntry(): Promise<void> {
+    const { alarmTimes } = await calendarExporter.exportEntry(target);
+    const result = isExported ? 'Updated in your calendar' : 'Added to your calendar';
+    showToast(
+      alarmTimes.length > 0 ? `${result}, with ${formatCount(alarmTimes.length, 'alert')}.` : `${result}.`,
+    );
+  }
+
+  async function removeEntry(): Promise<void> {
+    await calendarExporter.removeEntry(target);
+    showToast('Removed from your calendar.');
+  }
+
+  return {
+    isExported,
+    isPermissionDenied: permission.isDenied,
+    exportEntry: () => runWithPermission(exportEntry),
+    removeEntry: () => runWithPermission(removeEntry),
+  };
+}

@@ -1,0 +1,36 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { isPending } from '../../stores/mutation-queue-store';
+import { useAppServices } from './use-app-services';
+
+interface SyncStatus {
+  /** False until the cache or the first poll has loaded. Until then, an absent row is unknown, not missing. */
+  hasLoaded: boolean;
+  /** The device has no connection, or the latest poll got no response. */
+  isOffline: boolean;
+  /** For users: the server's answer to the latest poll, if that was an error. */
+  error: string | null;
+  /** Closing the app would lose the changes that have not been sent. */
+  isStorageFull: boolean;
+  /** Sends the queue and polls. It resolves on failure too. */
+  refresh(): Promise<void>;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const { stores, synchronize } = useAppServices();
+  const hasLoaded = useStore(stores.confirmedRows, (state) => state.cursor !== undefined);
+  const status = useStore(
+    stores.syncStatus,
+    useShallow(({ isOnline, pollError, isStorageFull }) => ({
+      isOffline: !isOnline || pollError?.isConnectionError === true,
+      error: pollError && !pollError.isConnectionError ? pollError.message : null,
+      isStorageFull,
+    })),
+  );
+  return { ...status, hasLoaded, refresh: synchronize };
+}
+
+/** Returns the number of changes that have not synced yet. */
+export function usePendingCount(): number {
+  return useStore(useAppServices().stores.mutationQueue, (state) => state.mutations.filter(isPending).length);
+}

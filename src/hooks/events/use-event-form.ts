@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { parseISO } from 'date-fns';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { showToast } from '../../components/shared';
+import {
+  buildNewEventValues,
+  buildSavedEventValues,
+  createEventFormSchema,
+  toEventFormValues,
+  type EditedRows,
+  type EventFormValues,
+} from '../../domain/events/event-form';
+import { toEventFields, toUpdateInput } from '../../domain/events/event-inputs';
+import type { RootStackParamList } from '../../navigation/routes';
+import type { ApplyTo, Event, UpdateEventInput } from '../../services/api/types';
+import { useCurrentUser } from '../data/use-current-user';
+import { useDisclosure, type Disclosure } from '../use-disclosure';
+import { useOnce } from '../use-once';
+import { useRejections, type Rejection } from '../data/use-rejections';
+import { useRows } from '../data/use-rows';
+import { useSaveEvent, type EventSubmission } from './use-save-event';
+import { useUnsavedChangesGuard } from '../use-unsaved-changes-guard';
+
+/** An edit to a repeating event, which is saved once the user chooses the events that it applies to. */
+export interface SeriesEdit {
+  sheet: Disclosure;
+  input: UpdateEventInput;
+  saveEdit: (applyTo: ApplyTo) => void;
+}
+
+interface EventForm extends EditedRows {
+  form: UseFormReturn<EventFormValues>;
+  seriesEdit: SeriesEdit;
+  submitForm: () => void;
+}
+
+/** Returns the values as of opening the editor, so that a save sends only what the user changed. */
+function useSavedValues(event: Event | undefined, date: string | undefined): EventFormValues {
+  const rows = useRows();
+  const user = useCurrentUser();
+  const [savedValues] = useState(() => {
+    if (event) return buildSavedEventValues(event, rows.getRow('series', event.seriesId)?.rule);
+    const now = new Date();
+    return buildNewEventValues(rows, user.id, date ? parseISO(date) : now, now);
+  });
+  return savedValues;
+}
+
+function applyRejectedInput(values: EventFormValues, { mutation }: Rejection): EventFormValues {
+  if (mutation.name !== 'createEvent' && mutation.name !== 'updateEvent') return values;
+  const circleId = mutation.name === 'createEvent' ? mutation.params.circleId : values.circleId;
+  return toEventFormValues(circleId, { ...toEventFields(values), ...mutation.params.input }, values.start);
+}
+
+export function useEventForm(params: RootStackParamList['EventEditor']): EventForm {
+  const event = useRows().getRow('events', params.eventId);
+  const rejection = useRejections().find(({ id }) => id === params.rejectionId);
+  const savedValues = useSavedValues(event, params.date);
+  const savedRule = savedValues.recurrenceRule ?? undefined;
+  const initialValues = params.isSettingTime ? { ...savedValues, hasTime: true } : savedValues;
+  const form = useForm({
+    resolver: zodResolver(createEventFormSchema({ event, savedRule })),
+    defaultValues: rejection ? applyRejectedInput(savedValues, rejection) : initialValues,
+  });
+  const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
+  const saveEvent = useSaveEvent(event, savedValues);
+  const sheet = useDisclosure();
+  const [submittedValues, setSubmittedValues] = useState(savedValues);
+
+  const saveAndClose = useOnce((submission: EventSubmission) => {
+    rejection?.discard();
+    allowLeaving();
+    saveEvent(submission);
+  });
+
+  function submitValues(values: EventFormValues): void {
+    const hasChanges = Object.keys(toUpdateInput(savedValues, values)).length > 0;
+    if (!event?.seriesId || !hasChanges)
+      return saveAndClose({ values, applyTo: values.recurrenceRule ? 'future' : undefined });
+    setSubmittedValues(values);
+    sheet.open();
+  }
+
+  return {
+    event,
+    savedRule,
+    form,
+    seriesEdit: {
+      sheet,
+      input: toUpdateInput(savedValues, submittedValues),
+      saveEdit: (applyTo) => saveAndClose({ values: submittedValues, applyTo }),
+    },
+    // The field with the error may be scrolled out of view.
+    submitForm: form.handleSubmit(submitValues, () =>
+      showToast('Not saved yet. Check the marked field.', 'error'),
+    ),
+  };
+}

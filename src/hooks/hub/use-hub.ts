@@ -1,0 +1,46 @@
+import { endOfDay } from 'date-fns';
+import { useMemo } from 'react';
+
+import { formatLongDate } from '../../domain/dates';
+import { buildHubSummary, type HubSummary } from '../../domain/hub/hub';
+import { getFirstName } from '../../domain/names';
+import { listCircles, listMembers } from '../../domain/circles/people';
+import { formatCount } from '../../domain/text';
+import type { Circle } from '../../services/api/types';
+import { useCurrentUser } from '../data/use-current-user';
+import { useNow } from '../device/use-now';
+import { useRows } from '../data/use-rows';
+
+interface Hub extends HubSummary {
+  now: Date;
+  overline: string;
+  title: string;
+  isEmpty: boolean;
+  /** True when the Hub has plans to show, but no action and no conflict today. */
+  isTodaySettled: boolean;
+  /** Every circle while the Hub is empty. Otherwise, those in which the user is still alone. */
+  circlesToInviteTo: Circle[];
+}
+
+export function useHub(): Hub {
+  const rows = useRows();
+  const user = useCurrentUser();
+  const now = useNow();
+  const summary = useMemo(() => buildHubSummary(rows, user.id, now), [rows, user.id, now]);
+  const { actions, conflicts, weekTrips, commitments } = summary;
+  const actionCount = actions.length;
+  const isEmpty = [actions, conflicts, weekTrips, commitments].every((items) => items.length === 0);
+  const hasConflictToday = conflicts.some(({ overlap }) => overlap.startMs < endOfDay(now).getTime());
+  const greeting = `${rows.listRows('kids').length === 0 ? 'Welcome' : 'Hi'}, ${getFirstName(user.displayName)}`;
+  return {
+    ...summary,
+    now,
+    isEmpty,
+    isTodaySettled: !isEmpty && actionCount === 0 && !hasConflictToday,
+    overline: formatLongDate(now),
+    title: actionCount > 0 ? `${formatCount(actionCount, 'thing needs', 'things need')} you` : greeting,
+    circlesToInviteTo: listCircles(rows).filter(
+      (circle) => isEmpty || listMembers(rows, circle.id).length === 1,
+    ),
+  };
+}

@@ -1,6 +1,0 @@
-import type { DeviceAdapters } from '../services/device/adapters';
-import { useAppServices } from './use-app-services';
-
-export function useDevice(): DeviceAdapters {
-  return useAppServices().adapters;
-}
