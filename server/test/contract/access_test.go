@@ -23,6 +23,7 @@ var lenientIDFields = []string{
 	"replaceReminderAcknowledgments.body.reminders[].id",
 	"updatePackingList.body.itemIds[]",
 	"updateSheet.body.deletedSlotIds[]",
+	"updateSheet.body.slotPatches[].id",
 }
 
 func TestPrivateOperationsRefuseCallersWithoutAValidToken(t *testing.T) {

@@ -125,6 +125,7 @@ func (f fixture) listSignupExamples() []request {
 		{"createTeam", JSON{"id": f.circleID}, JSON{"id": f.chooseNewID(f.teamID), "name": "Hawks"}},
 		{"createSheet", JSON{"id": f.teamID}, JSON{"id": f.chooseNewID(f.sheetID), "title": "Potluck", "note": "No nuts", "slots": newSlots}},
 		{"updateSheet", sheet, JSON{"title": "Potluck", "note": "No nuts", "slots": newSlots, "deletedSlotIds": []any{f.spareSignupSlotID}}},
+		{"updateSheet", sheet, JSON{"slotPatches": []any{JSON{"id": f.signupSlotID, "date": "2027-03-27", "label": "Fruit", "needed": 2}}}},
 		{"deleteSheet", sheet, nil},
 		{"importSeason", sheet, JSON{"feedId": f.uploadedFeedID, "label": "Snacks", "needed": 1, "excludedDates": []any{"2027-03-27"}}},
 		{"publishSheet", sheet, nil},
