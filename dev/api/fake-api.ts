@@ -31,7 +31,7 @@ interface FakeApiOptions {
   sendSignInCode(email: string, code: string): void;
 }
 
-/** The API of server/api/openapi.yaml, in memory. docs/testing.md lists what it simplifies. */
+/** The API of server/api/openapi.yaml, in memory. docs/development.md lists what it simplifies. */
 export class FakeApi {
   /** An overlay over no confirmed rows is a plain store that the app's reducers can write. */
   readonly rows: RowDraft = new RowOverlay(new ConfirmedRows());

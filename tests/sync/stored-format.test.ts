@@ -3,7 +3,7 @@ import { createAppServices } from '../../src/app-services';
 import storedDevice from '../fixtures/device-storage-v1.json';
 import { TestTransport } from '../support/test-transport';
 
-/** Starts the app on the storage that the first release wrote. docs/fault-testing.md describes it. */
+/** Starts the app on the storage that the first release wrote. docs/testing.md describes it. */
 async function launchOnStoredDevice() {
   const adapters = createFakeAdapters();
   await adapters.keyValueStorage.multiSet(Object.entries(storedDevice.values));

@@ -1,4 +1,4 @@
-// Package restore_test opens a dump of the first release's database. docs/fault-testing.md describes it.
+// Package restore_test opens a dump of the first release's database. docs/testing.md describes it.
 package restore_test
 
 import (

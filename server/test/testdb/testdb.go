@@ -22,7 +22,7 @@ import (
 const defaultAdminURL = "postgres://localhost/postgres"
 
 // CreateDatabase returns the URL of a new database, which is dropped if the test passes.
-// TEST_DATABASE_URL names a user who may create roles and databases.
+// TEST_DATABASE_URL names a superuser, because pgtestdb updates pg_database.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
 	admin, err := pgx.ParseConfig(cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultAdminURL))
