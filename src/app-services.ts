@@ -33,9 +33,9 @@ export interface AppServices extends Session, Poller {
   venueGeocoder: VenueGeocoder;
   getRows(): RowView;
   /** Hydrates, then polls, retries and reconciles reminders until the returned function is called. */
-  start(): Unsubscribe;
+  startSync(): Unsubscribe;
   /** Hydrates, sends the queue, polls and updates exported entries, once and without timers. */
-  synchronize(): Promise<void>;
+  syncOnce(): Promise<void>;
   mutate: Mutate;
   discardMutation(mutationId: string): void;
   onMutationRejected: Subscribe<RejectedMutation>;
@@ -61,7 +61,7 @@ export function createAppServices({ adapters, httpClient }: AppDependencies): Ap
   const notifications = createNotificationService({ adapters, stores, session, poller });
   const mutate: Mutate = (name, params) => {
     queue.enqueue(name, params);
-    void queueRunner.drain();
+    void queueRunner.sendQueuedMutations();
   };
   const venueGeocoder = createVenueGeocoder({ location: adapters.location, stores, session, mutate });
 
@@ -74,21 +74,21 @@ export function createAppServices({ adapters, httpClient }: AppDependencies): Ap
     notifications,
     venueGeocoder,
     getRows: () => stores.rowView.getState().rows,
-    start() {
-      void session.hydrate();
+    startSync() {
+      void session.hydrateStores();
       const subscriptions = [
         startScheduler({ adapters, stores, poller, queueRunner }),
         startBackgroundRegistration(adapters.backgroundTask, stores),
-        notifications.start(),
+        notifications.startReconciling(),
         poller.onPollCompleted(() => reportDeviceLocale(services)),
         poller.onPollCompleted(venueGeocoder.runLookups),
       ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
-    async synchronize() {
-      await session.hydrate();
-      await queueRunner.drain();
-      await poller.poll();
+    async syncOnce() {
+      await session.hydrateStores();
+      await queueRunner.sendQueuedMutations();
+      await poller.pollChanges();
       // The system can suspend a background task as soon as it resolves.
       await calendarExporter.reconcileEntries();
     },
@@ -97,11 +97,12 @@ export function createAppServices({ adapters, httpClient }: AppDependencies): Ap
     onMutationRejected: queueRunner.onRejected,
     async runOnline(write) {
       if (!stores.syncStatus.getState().isOnline) throw createConnectionError('isOnline=false');
-      await queueRunner.drain();
+      await queueRunner.sendQueuedMutations();
       const queuedCount = queue.listByState('queued').length;
-      if (queuedCount > 0) throw createConnectionError(`queuedCount=${queuedCount} after draining`);
+      if (queuedCount > 0)
+        throw createConnectionError(`queuedCount=${queuedCount} after sendQueuedMutations`);
       const result = await write(session.send);
-      await poller.poll();
+      await poller.pollChanges();
       return result;
     },
   };

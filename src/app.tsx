@@ -22,7 +22,7 @@ export function App(dependencies: AppDependencies): ReactElement | null {
   const { colors } = useTheme();
   const [hasLoadedFonts, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
 
-  useEffect(() => services.start(), [services]);
+  useEffect(() => services.startSync(), [services]);
   useEffect(() => services.onMutationRejected(({ error }) => showToast(error.message, 'error')), [services]);
 
   if (!hasLoadedFonts && !fontError) return null;

@@ -4,8 +4,8 @@ import { reportDeviceLocale } from './sync/locale-reporter';
 /** The body of the background task. It needs no mounted component. */
 export async function runBackgroundSync(dependencies: AppDependencies): Promise<void> {
   const services = getAppServices(dependencies);
-  await services.hydrate();
+  await services.hydrateStores();
   reportDeviceLocale(services);
-  await services.synchronize();
-  await services.notifications.refresh();
+  await services.syncOnce();
+  await services.notifications.refreshAccess();
 }

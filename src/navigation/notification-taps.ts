@@ -31,7 +31,7 @@ export function openNotificationTarget(target: NotificationTarget): void {
 export function subscribeToNotificationTaps(services: AppServices): Unsubscribe {
   return services.adapters.notifications.subscribeToTaps(async ({ notificationId, targetType, targetId }) => {
     openNotificationTarget({ targetType, targetId });
-    await services.hydrate();
+    await services.hydrateStores();
     if (notificationId && services.stores.auth.getState().user) {
       services.mutate('markNotificationsRead', { input: { ids: [notificationId] } });
     }

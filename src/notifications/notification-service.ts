@@ -12,9 +12,9 @@ import { createReminderMirror } from './reminder-mirror';
 
 export interface NotificationService {
   /** Reconciles after every poll, row change, resume and permission change, until its result is called. */
-  start(): Unsubscribe;
+  startReconciling(): Unsubscribe;
   /** Rereads the permission and the push token, then reconciles the device and the server. */
-  refresh(): Promise<void>;
+  refreshAccess(): Promise<void>;
   requestPermission(): Promise<void>;
 }
 
@@ -58,7 +58,7 @@ export function createNotificationService({
     return pushToken && { platform: pushToken.platform, pushToken: isGranted() ? pushToken.token : null };
   }
 
-  async function reconcile(): Promise<void> {
+  async function reconcileReminders(): Promise<void> {
     const { rows } = stores.rowView.getState();
     const user = rows.getRow('users', stores.auth.getState().user?.id);
     const hasLoadedRows = stores.confirmedRows.getState().cursor !== undefined;
@@ -73,34 +73,34 @@ export function createNotificationService({
 
   async function refreshPermission(): Promise<void> {
     stores.notificationAccess.setState({ permission: await device.getPermission() });
-    await reconcile();
+    await reconcileReminders();
   }
 
   async function refreshPushToken(): Promise<void> {
     const pushToken = await device.getPushToken();
     if (!pushToken) return;
     stores.notificationAccess.setState({ pushToken });
-    await reconcile();
+    await reconcileReminders();
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshAccess(): Promise<void> {
     // Reminders must not wait for the push token, which needs a network.
     await Promise.all([refreshPermission(), refreshPushToken()]);
   }
 
-  function start(): Unsubscribe {
+  function startReconciling(): Unsubscribe {
     const subscriptions = [
-      poller.onPollCompleted(reconcile),
-      stores.rowView.subscribe(reconcile),
-      stores.notificationAccess.subscribe(reconcile),
+      poller.onPollCompleted(reconcileReminders),
+      stores.rowView.subscribe(reconcileReminders),
+      stores.notificationAccess.subscribe(reconcileReminders),
       session.onSignedOut(mirror.clearReminders),
       adapters.appLifecycle.subscribe((isForeground) => {
-        if (isForeground) void refresh();
+        if (isForeground) void refreshAccess();
       }),
     ];
-    void refresh();
+    void refreshAccess();
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { start, refresh, requestPermission: prompt.requestPermission };
+  return { startReconciling, refreshAccess, requestPermission: prompt.requestPermission };
 }

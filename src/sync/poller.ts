@@ -11,7 +11,7 @@ import { coalesceRuns } from './serial-tasks';
 
 export interface Poller {
   /** Resolves when a poll that started after the call has ended. A failure sets `pollError`. */
-  poll(): Promise<void>;
+  pollChanges(): Promise<void>;
   /** Fires after each successful poll, idle ones included, when its rows are in the stores. */
   onPollCompleted: Subscribe;
 }
@@ -46,7 +46,7 @@ export function createPoller({ stores, persistence, queue, send }: PollerDepende
     return persistence.saveRows(userId, changes, cursor);
   }
 
-  async function poll(): Promise<void> {
+  async function pollChanges(): Promise<void> {
     const { user, token } = stores.auth.getState();
     if (!user || !token) return;
     const isSessionActive = (): boolean => stores.auth.getState().token === token;
@@ -67,5 +67,5 @@ export function createPoller({ stores, persistence, queue, send }: PollerDepende
     }
   }
 
-  return { poll: coalesceRuns(poll), onPollCompleted: pollCompleted.subscribe };
+  return { pollChanges: coalesceRuns(pollChanges), onPollCompleted: pollCompleted.subscribe };
 }

@@ -10,7 +10,7 @@ import { coalesceRuns } from './serial-tasks';
 
 export interface QueueRunner {
   /** Sends the queued mutations in order, one at a time, until none is left or one has to wait. */
-  drain(): Promise<void>;
+  sendQueuedMutations(): Promise<void>;
   onRejected: Subscribe<RejectedMutation>;
   /** Fires with the number of consecutive failures when the first mutation needs another attempt. */
   onRetryNeeded: Subscribe<number>;
@@ -43,7 +43,7 @@ export function createQueueRunner({ stores, queue, poller, send }: QueueRunnerDe
     rejected.emit({ ...mutation, state: 'rejected', error });
   }
 
-  async function drain(): Promise<void> {
+  async function sendQueuedMutations(): Promise<void> {
     const { token } = stores.auth.getState();
     // A 401 response, a sign-out and a change of user each replace the token.
     const isSessionActive = (): boolean => token !== null && stores.auth.getState().token === token;
@@ -65,9 +65,13 @@ export function createQueueRunner({ stores, queue, poller, send }: QueueRunnerDe
       failureCount = 0;
       if (error) rejectMutation(mutation, error);
       else queue.markAccepted(mutation.id);
-      void poller.poll();
+      void poller.pollChanges();
     }
   }
 
-  return { drain: coalesceRuns(drain), onRejected: rejected.subscribe, onRetryNeeded: retryNeeded.subscribe };
+  return {
+    sendQueuedMutations: coalesceRuns(sendQueuedMutations),
+    onRejected: rejected.subscribe,
+    onRetryNeeded: retryNeeded.subscribe,
+  };
 }

@@ -34,20 +34,20 @@ export function startScheduler({
     clearInterval(pollTimer);
     if (!isActive()) return;
     const isFast = stores.syncStatus.getState().fastPollingCount > 0;
-    pollTimer = setInterval(poller.poll, isFast ? FAST_POLL_INTERVAL_MS : POLL_INTERVAL_MS);
+    pollTimer = setInterval(poller.pollChanges, isFast ? FAST_POLL_INTERVAL_MS : POLL_INTERVAL_MS);
   }
 
   function restartSync(): void {
     restartPollTimer();
     if (!isActive()) return;
-    void queueRunner.drain();
-    void poller.poll();
+    void queueRunner.sendQueuedMutations();
+    void poller.pollChanges();
   }
 
   function scheduleRetry(failureCount: number): void {
     clearTimeout(retryTimer);
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-    retryTimer = setTimeout(queueRunner.drain, delayMs);
+    retryTimer = setTimeout(queueRunner.sendQueuedMutations, delayMs);
   }
 
   const subscriptions = [

@@ -13,7 +13,7 @@ import type { Persistence } from './persistence/persistence';
 /** The methods that call the server reject with an `ApiError`. */
 export interface Session {
   /** Loads the stored user, rows and queue, without a request. Later calls share the first one's result. */
-  hydrate(): Promise<void>;
+  hydrateStores(): Promise<void>;
   requestSignInCode(email: string): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
   /** Works offline. It removes all of the user's data from the device, unsent mutations included. */
@@ -124,7 +124,7 @@ export function createSession({
   };
 
   return {
-    hydrate: () => (hydration ??= restoreSession()),
+    hydrateStores: () => (hydration ??= restoreSession()),
     requestSignInCode: (email) => authApi.requestSignInCode(sendAnonymously, { input: { email } }),
     signIn,
     signOut,

@@ -5,7 +5,7 @@ import type { SyncChanges } from '../../src/services/api/types';
 import { buildRowView } from '../support/build-row-view';
 import { buildClaim, buildSignupSlot } from '../support/builders';
 import {
-  buildPlan,
+  buildEventWithDrives,
   buildScheduleRows,
   IN_SWIM_CLUB,
   MY_DRIVE,
@@ -33,8 +33,8 @@ function listEntryDates(changes: SyncChanges, profileId?: string) {
   return listDays(changes, profileId).flatMap(({ date, entries }) => entries.map(() => date.getDate()));
 }
 
-function buildSoccerRows(options: Parameters<typeof buildPlan>[3]) {
-  return buildScheduleRows(buildPlan('Soccer', '12 17:00', '12 18:30', options));
+function buildSoccerRows(options: Parameters<typeof buildEventWithDrives>[3]) {
+  return buildScheduleRows(buildEventWithDrives('Soccer', '12 17:00', '12 18:30', options));
 }
 
 describe('markers', () => {
@@ -82,19 +82,24 @@ describe('markers', () => {
 
 describe('days', () => {
   test('an overnight event is on both days', () => {
-    expect(listEntryDates(buildScheduleRows(buildPlan('Sleepover', '15 19:00', '16 09:00')))).toEqual([
-      15, 16,
-    ]);
+    expect(
+      listEntryDates(buildScheduleRows(buildEventWithDrives('Sleepover', '15 19:00', '16 09:00'))),
+    ).toEqual([15, 16]);
   });
 
   test('an event that ends at midnight is on one day', () => {
-    expect(listEntryDates(buildScheduleRows(buildPlan('Dance', '15 21:00', '16 00:00')))).toEqual([15]);
+    expect(listEntryDates(buildScheduleRows(buildEventWithDrives('Dance', '15 21:00', '16 00:00')))).toEqual([
+      15,
+    ]);
   });
 
   test('an all-day event of another time zone keeps its date', () => {
-    const plan = buildPlan('Meet', '15 23:00', '16 23:00', { allDay: true, utcOffsetMinutes: -300 });
+    const eventWithDrives = buildEventWithDrives('Meet', '15 23:00', '16 23:00', {
+      allDay: true,
+      utcOffsetMinutes: -300,
+    });
 
-    expect(listEntryDates(buildScheduleRows(plan))).toEqual([16]);
+    expect(listEntryDates(buildScheduleRows(eventWithDrives))).toEqual([16]);
   });
 
   test('an all-day event on a 25-hour day is on one day', () => {
@@ -110,9 +115,9 @@ describe('days', () => {
 
   test('a filter keeps the kid’s events of every circle', () => {
     const rows = buildScheduleRows(
-      buildPlan('Soccer', '12 17:00', '12 18:00'),
-      buildPlan('Piano', '13 17:00', '13 18:00', { kidIds: ['leo'] }),
-      buildPlan('Swim', '14 17:00', '14 18:00', IN_SWIM_CLUB),
+      buildEventWithDrives('Soccer', '12 17:00', '12 18:00'),
+      buildEventWithDrives('Piano', '13 17:00', '13 18:00', { kidIds: ['leo'] }),
+      buildEventWithDrives('Swim', '14 17:00', '14 18:00', IN_SWIM_CLUB),
     );
 
     expect(listEntryDates(rows, 'maya')).toEqual([12, 14]);

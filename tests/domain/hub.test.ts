@@ -3,7 +3,7 @@ import type { SyncChanges } from '../../src/services/api/types';
 import { buildRowView } from '../support/build-row-view';
 import { buildCoverageRequest } from '../support/builders';
 import {
-  buildPlan,
+  buildEventWithDrives,
   buildScheduleRows,
   IN_SWIM_CLUB,
   MY_DRIVE,
@@ -15,8 +15,8 @@ const UNANSWERED_DRIVE = { ...MY_DRIVE, isConfirmed: false };
 const IN_OCTOBER = { start: '2027-10-12T22:00:00Z', end: '2027-10-12T23:00:00Z' };
 
 /** Today's practice, with the pick-up settled. */
-function buildSoccer(options: Parameters<typeof buildPlan>[3] = {}) {
-  return buildPlan('Soccer', '12 17:00', '12 18:30', { from: SAM_DRIVE, ...options });
+function buildSoccer(options: Parameters<typeof buildEventWithDrives>[3] = {}) {
+  return buildEventWithDrives('Soccer', '12 17:00', '12 18:30', { from: SAM_DRIVE, ...options });
 }
 
 function buildSummary(changes: SyncChanges, now = '12 09:00') {
@@ -37,15 +37,18 @@ describe('a ride that is not settled', () => {
   });
 
   test('is an action while a kid is in no car', () => {
-    const plan = buildSoccer({ to: { riderKidIds: [] } });
+    const eventWithDrives = buildSoccer({ to: { riderKidIds: [] } });
 
-    expect(listActions(buildScheduleRows(plan))).toEqual(['unseatedKids: Soccer/to']);
+    expect(listActions(buildScheduleRows(eventWithDrives))).toEqual(['unseatedKids: Soccer/to']);
   });
 
   test('is no action when the kid is not riding', () => {
-    const plan = buildSoccer({ to: { riderKidIds: [] }, notRidingKidIds: { to: ['maya'], from: [] } });
+    const eventWithDrives = buildSoccer({
+      to: { riderKidIds: [] },
+      notRidingKidIds: { to: ['maya'], from: [] },
+    });
 
-    expect(listActions(buildScheduleRows(plan))).toEqual([]);
+    expect(listActions(buildScheduleRows(eventWithDrives))).toEqual([]);
   });
 
   test('is no action when the event is cancelled', () => {
@@ -60,17 +63,19 @@ describe('a ride that is not settled', () => {
     ['12 16:59', []],
     ['12 17:00', ['unsettledDrive: Swim to', 'unsettledDrive: Swim from']],
   ])('of my kid is an action from 48 hours before its drop-off: %s', (now, expected) => {
-    expect(listActions(buildScheduleRows(buildPlan('Swim', '14 17:00', '14 18:00')), now)).toEqual(expected);
+    expect(listActions(buildScheduleRows(buildEventWithDrives('Swim', '14 17:00', '14 18:00')), now)).toEqual(
+      expected,
+    );
   });
 
   test('of another family is no action until the day before', () => {
-    const gym = buildPlan('Gym', '14 08:00', '14 09:00', { kidIds: ['zoe'] });
+    const gym = buildEventWithDrives('Gym', '14 08:00', '14 09:00', { kidIds: ['zoe'] });
 
     expect(listActions(buildScheduleRows(gym))).toEqual([]);
   });
 
   test('of another family comes after my own', () => {
-    const gym = buildPlan('Gym', '12 10:00', '12 11:00', { kidIds: ['zoe'], from: SAM_DRIVE });
+    const gym = buildEventWithDrives('Gym', '12 10:00', '12 11:00', { kidIds: ['zoe'], from: SAM_DRIVE });
 
     expect(listActions(buildScheduleRows(gym, buildSoccer()))).toEqual([
       'unsettledDrive: Soccer to',
@@ -80,9 +85,9 @@ describe('a ride that is not settled', () => {
 });
 
 describe('an event with no time', () => {
-  const buildMeet = (options: Parameters<typeof buildPlan>[3]) =>
+  const buildMeet = (options: Parameters<typeof buildEventWithDrives>[3]) =>
     buildScheduleRows(
-      buildPlan('Meet', '16 00:00', '17 00:00', { isTimeTbd: true, type: 'game', ...options }),
+      buildEventWithDrives('Meet', '16 00:00', '17 00:00', { isTimeTbd: true, type: 'game', ...options }),
     );
 
   test('asks its guardian to set one', () => {
@@ -112,9 +117,12 @@ describe('an event in two circles', () => {
   });
 
   test('stays open for a sibling who is in only one', () => {
-    const plans = [buildSoccer({ kidIds: ['maya', 'leo'] }), buildSoccer({ ...IN_SWIM_CLUB, to: SAM_DRIVE })];
+    const eventsWithDrives = [
+      buildSoccer({ kidIds: ['maya', 'leo'] }),
+      buildSoccer({ ...IN_SWIM_CLUB, to: SAM_DRIVE }),
+    ];
 
-    expect(listActions(buildScheduleRows(...plans))).toEqual(['unsettledDrive: Soccer to']);
+    expect(listActions(buildScheduleRows(...eventsWithDrives))).toEqual(['unsettledDrive: Soccer to']);
   });
 });
 
@@ -144,18 +152,18 @@ describe('a coverage request', () => {
 
 describe('drives that await my answer', () => {
   test('are an action however far ahead', () => {
-    const plan = buildSoccer({ ...IN_OCTOBER, to: UNANSWERED_DRIVE });
+    const eventWithDrives = buildSoccer({ ...IN_OCTOBER, to: UNANSWERED_DRIVE });
 
-    expect(listActions(buildScheduleRows(plan))).toEqual(['unsettledDrive: Soccer to']);
+    expect(listActions(buildScheduleRows(eventWithDrives))).toEqual(['unsettledDrive: Soccer to']);
   });
 
   test('share one action after tomorrow', () => {
-    const laterPlan = buildPlan('Swim', '20 17:00', '20 18:00', {
+    const swim = buildEventWithDrives('Swim', '20 17:00', '20 18:00', {
       to: UNANSWERED_DRIVE,
       from: UNANSWERED_DRIVE,
     });
 
-    expect(listActions(buildScheduleRows(buildSoccer({ to: UNANSWERED_DRIVE }), laterPlan))).toEqual([
+    expect(listActions(buildScheduleRows(buildSoccer({ to: UNANSWERED_DRIVE }), swim))).toEqual([
       'unsettledDrive: Soccer to',
       'unansweredDrives: unansweredDrives',
     ]);
@@ -163,11 +171,11 @@ describe('drives that await my answer', () => {
 });
 
 test('commitments are my next five drives', () => {
-  const plans = ['11', '13', '14', '30'].map((day) =>
-    buildPlan(day, `${day} 17:00`, `${day} 18:00`, { to: MY_DRIVE, from: MY_DRIVE }),
+  const eventsWithDrives = ['11', '13', '14', '30'].map((day) =>
+    buildEventWithDrives(day, `${day} 17:00`, `${day} 18:00`, { to: MY_DRIVE, from: MY_DRIVE }),
   );
 
-  const { commitments } = buildSummary(buildScheduleRows(...plans));
+  const { commitments } = buildSummary(buildScheduleRows(...eventsWithDrives));
 
   expect(commitments.map(({ id }) => id)).toEqual(['13 to', '13 from', '14 to', '14 from', '30 to']);
 });
@@ -179,9 +187,9 @@ test('commitments include a drive that is months ahead', () => {
 });
 
 test('a conflict between look-ahead events stays off the Hub', () => {
-  const plans = ['Gym', 'Chess'].map((title) =>
-    buildPlan(title, '14 17:00', '14 18:00', { kidIds: ['zoe'] }),
+  const eventsWithDrives = ['Gym', 'Chess'].map((title) =>
+    buildEventWithDrives(title, '14 17:00', '14 18:00', { kidIds: ['zoe'] }),
   );
 
-  expect(buildSummary(buildScheduleRows(...plans)).conflicts).toEqual([]);
+  expect(buildSummary(buildScheduleRows(...eventsWithDrives)).conflicts).toEqual([]);
 });

@@ -1,7 +1,12 @@
 import { findNextDrive } from '../../src/domain/drives/next-drive';
 import { buildRowView } from '../support/build-row-view';
 import { buildCarpoolRows, buildTakenSlot } from '../support/carpool-rows';
-import { buildPlan, buildScheduleRows, MY_DRIVE, parseJanuaryTime } from '../support/schedule-rows';
+import {
+  buildEventWithDrives,
+  buildScheduleRows,
+  MY_DRIVE,
+  parseJanuaryTime,
+} from '../support/schedule-rows';
 
 const rows = buildRowView(buildCarpoolRows({ driveSlots: [buildTakenSlot('user-1')] }));
 
@@ -25,9 +30,16 @@ test.each([
   ['12 17:09', 'Swim to'],
   ['12 17:10', 'Swim from'],
 ])('an overdue drive yields 30 minutes before the next departure: %s', (now, expectedId) => {
-  const plan = buildPlan('Swim', '12 17:00', '12 18:00', { to: MY_DRIVE, from: MY_DRIVE });
+  const eventWithDrives = buildEventWithDrives('Swim', '12 17:00', '12 18:00', {
+    to: MY_DRIVE,
+    from: MY_DRIVE,
+  });
 
-  const drive = findNextDrive(buildRowView(buildScheduleRows(plan)), 'user-1', parseJanuaryTime(now));
+  const drive = findNextDrive(
+    buildRowView(buildScheduleRows(eventWithDrives)),
+    'user-1',
+    parseJanuaryTime(now),
+  );
 
   expect(drive?.slot.id).toBe(expectedId);
 });

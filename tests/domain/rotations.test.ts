@@ -1,5 +1,5 @@
 import { buildDrivingTally } from '../../src/domain/rotations/driving-tally';
-import { formatAvailability, listDefaultDrivers } from '../../src/domain/rotations/rotation-drivers';
+import { formatDriverConstraints, listDefaultDrivers } from '../../src/domain/rotations/rotation-drivers';
 import { countChangedDrives, getRotationSource } from '../../src/domain/rotations/rotations';
 import { buildRowView } from '../support/build-row-view';
 import { buildEvent, buildKid } from '../support/builders';
@@ -71,11 +71,13 @@ test('a pending series is not a rotation source', () => {
 });
 
 test('formats a driver’s weekdays in order, then their direction', () => {
-  expect(formatAvailability({ weekdays: [3, 1], directions: ['from'] })).toBe('Mon, Wed · Pick-ups only');
+  expect(formatDriverConstraints({ weekdays: [3, 1], directions: ['from'] })).toBe(
+    'Mon, Wed · Pick-ups only',
+  );
 });
 
 test('names the excluded weekdays when they are fewer', () => {
-  expect(formatAvailability({ weekdays: [1, 3, 4, 5, 6, 7] })).toBe('Not Tue');
+  expect(formatDriverConstraints({ weekdays: [1, 3, 4, 5, 6, 7] })).toBe('Not Tue');
 });
 
 test.each([

@@ -21,29 +21,29 @@ function startWithPushToken() {
 
 describe('acknowledgments', () => {
   test('sends a scheduled reminder once across idle polls', async () => {
-    const { transport, poll } = await startServices(ROWS);
+    const { transport, pollChanges } = await startServices(ROWS);
 
-    await poll();
+    await pollChanges();
 
     expect(listAcknowledgedSets(transport)).toEqual([FIRST_VERSION]);
   });
 
   test('sends the same set again after an hour', async () => {
-    const { transport, poll } = await startServices(ROWS);
+    const { transport, pollChanges } = await startServices(ROWS);
     jest.setSystemTime(new Date('2027-01-12T16:00:00Z'));
 
-    await poll();
+    await pollChanges();
 
     expect(listAcknowledgedSets(transport)).toEqual([FIRST_VERSION, FIRST_VERSION]);
   });
 
   test('retries a failed request after the next poll', async () => {
-    const { transport, poll } = await startServices(ROWS);
+    const { transport, pollChanges } = await startServices(ROWS);
     jest.setSystemTime(new Date('2027-01-12T16:00:00Z'));
     transport.replyOnce(ACKNOWLEDGMENT_ROUTE, 'timeout');
-    await poll();
+    await pollChanges();
 
-    await poll();
+    await pollChanges();
 
     expect(listAcknowledgedSets(transport)).toHaveLength(3);
   });

@@ -95,11 +95,11 @@ test('cancels a kind that is turned off while offline', async () => {
 });
 
 test('makes no adapter call on an idle poll', async () => {
-  const { adapters, poll } = await startServices(ROWS);
+  const { adapters, pollChanges } = await startServices(ROWS);
   const methodNames = ['listScheduled', 'scheduleNotification', 'getPermission', 'getPushToken'] as const;
   const spies = methodNames.map((methodName) => jest.spyOn(adapters.notifications, methodName));
 
-  await poll();
+  await pollChanges();
 
   expect(spies.map((spy) => spy.mock.calls.length)).toEqual([0, 0, 0, 0]);
 });
@@ -124,10 +124,10 @@ test('keeps reminders when the app starts offline without its cache', async () =
 });
 
 test('keeps reminders when the token expires', async () => {
-  const { adapters, transport, poll } = await startServices(ROWS);
+  const { adapters, transport, pollChanges } = await startServices(ROWS);
   transport.reply('GET /sync', buildErrorReply(401, 'unauthorized', 'Please sign in again.'));
 
-  await poll();
+  await pollChanges();
 
   expect(listScheduledIds(adapters)).toEqual(['notification-1']);
 });

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { getButton, renderApp } from '../support/render-app';
-import { buildPlan, buildScheduleRows, IN_SWIM_CLUB, SAM_DRIVE } from '../support/schedule-rows';
+import { buildEventWithDrives, buildScheduleRows, IN_SWIM_CLUB, SAM_DRIVE } from '../support/schedule-rows';
 
-const soccer = buildPlan('Soccer', '12 17:00', '12 18:30', { to: SAM_DRIVE });
-const piano = buildPlan('Piano', '14 16:00', '14 17:00', { kidIds: ['leo'] });
+const soccer = buildEventWithDrives('Soccer', '12 17:00', '12 18:30', { to: SAM_DRIVE });
+const piano = buildEventWithDrives('Piano', '14 16:00', '14 17:00', { kidIds: ['leo'] });
 
-async function renderCalendar(plans = [soccer, piano], now?: string) {
-  const app = await renderApp({ rows: buildScheduleRows(...plans), now });
+async function renderCalendar(eventsWithDrives = [soccer, piano], now?: string) {
+  const app = await renderApp({ rows: buildScheduleRows(...eventsWithDrives), now });
   await app.user.press(screen.getByRole('tab', { name: 'Calendar' }));
   return app;
 }
@@ -67,26 +67,26 @@ test('moves the selection to the new day at midnight', async () => {
 });
 
 test('strikes a cancelled event through', async () => {
-  await renderCalendar([buildPlan('Soccer', '12 17:00', '12 18:30', { cancelled: true })]);
+  await renderCalendar([buildEventWithDrives('Soccer', '12 17:00', '12 18:30', { cancelled: true })]);
 
   expect(screen.getByText('Soccer')).toHaveStyle({ textDecorationLine: 'line-through' });
 });
 
 test('names the first day of an overnight event on its second', async () => {
-  await renderCalendar([buildPlan('Sleepover', '11 19:00', '12 10:00')]);
+  await renderCalendar([buildEventWithDrives('Sleepover', '11 19:00', '12 10:00')]);
 
   expect(screen.getByText('Mon, Jan 11, 7:00 PM – Tue, Jan 12, 10:00 AM')).toBeOnTheScreen();
 });
 
 test('shows an event of two circles once, with a link to its copy', async () => {
-  await renderCalendar([soccer, buildPlan('Soccer', '12 17:00', '12 18:30', IN_SWIM_CLUB)]);
+  await renderCalendar([soccer, buildEventWithDrives('Soccer', '12 17:00', '12 18:30', IN_SWIM_CLUB)]);
 
   expect(screen.getAllByText('Soccer')).toHaveLength(1);
   expect(getButton('Also listed in Swim Club')).toBeOnTheScreen();
 });
 
 test('marks a double-booked day', async () => {
-  await renderCalendar([piano, buildPlan('Chess', '14 16:30', '14 17:30', { kidIds: ['leo'] })]);
+  await renderCalendar([piano, buildEventWithDrives('Chess', '14 16:30', '14 17:30', { kidIds: ['leo'] })]);
 
   expect(getRadio('Thursday, January 14, 2 events, double booked')).toBeOnTheScreen();
 });

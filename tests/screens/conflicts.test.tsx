@@ -1,14 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { getButton, renderApp } from '../support/render-app';
-import { buildPlan, buildScheduleRows, MY_DRIVE, SAM_DRIVE } from '../support/schedule-rows';
+import { buildEventWithDrives, buildScheduleRows, MY_DRIVE, SAM_DRIVE } from '../support/schedule-rows';
 
-const math = buildPlan('Math', '14 16:30', '14 17:30', { to: SAM_DRIVE, noRideDirections: ['from'] });
-const soccer = buildPlan('Soccer', '14 17:00', '14 18:30');
+const math = buildEventWithDrives('Math', '14 16:30', '14 17:30', {
+  to: SAM_DRIVE,
+  noRideDirections: ['from'],
+});
+const soccer = buildEventWithDrives('Soccer', '14 17:00', '14 18:30');
 
-function renderConflicts(...plans: ReturnType<typeof buildPlan>[]) {
+function renderConflicts(...eventsWithDrives: ReturnType<typeof buildEventWithDrives>[]) {
   return renderApp({
-    rows: buildScheduleRows(...plans),
+    rows: buildScheduleRows(...eventsWithDrives),
     route: { name: 'Conflicts', params: { date: '2027-01-12' } },
   });
 }
@@ -43,8 +46,8 @@ test('opens the editor for an event of a double-booked kid', async () => {
 
 test('suggests a free member when two of my drives overlap', async () => {
   await renderConflicts(
-    buildPlan('Soccer', '14 17:00', '14 18:30', { from: MY_DRIVE }),
-    buildPlan('Piano', '14 19:00', '14 20:00', { kidIds: ['leo'], to: MY_DRIVE }),
+    buildEventWithDrives('Soccer', '14 17:00', '14 18:30', { from: MY_DRIVE }),
+    buildEventWithDrives('Piano', '14 19:00', '14 20:00', { kidIds: ['leo'], to: MY_DRIVE }),
   );
 
   expect(getButton(/Sam is free: ask for cover/)).toBeOnTheScreen();
@@ -60,8 +63,8 @@ test('clears a conflict when one event is cancelled', async () => {
 
 test('jumps to the week of the next conflict', async () => {
   const { user } = await renderConflicts(
-    buildPlan('Math', '26 16:00', '26 17:15'),
-    buildPlan('Soccer', '26 17:00', '26 18:00'),
+    buildEventWithDrives('Math', '26 16:00', '26 17:15'),
+    buildEventWithDrives('Soccer', '26 17:00', '26 18:00'),
   );
 
   await user.press(getButton(/The next is on Tuesday, January 26/));

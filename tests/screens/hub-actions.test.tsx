@@ -2,12 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCoverageRequest } from '../support/builders';
 import { getButton, renderApp } from '../support/render-app';
-import { buildPlan, buildScheduleRows, MY_DRIVE, SAM_DRIVE } from '../support/schedule-rows';
+import { buildEventWithDrives, buildScheduleRows, MY_DRIVE, SAM_DRIVE } from '../support/schedule-rows';
 
 test('accepts a coverage request from its card', async () => {
-  const plan = buildPlan('Swim', '26 17:00', '26 18:00', { to: { ...SAM_DRIVE, state: 'covering' } });
+  const eventWithDrives = buildEventWithDrives('Swim', '26 17:00', '26 18:00', {
+    to: { ...SAM_DRIVE, state: 'covering' },
+  });
   const coverageRequests = [buildCoverageRequest({ driveSlotId: 'Swim to' })];
-  const { user, transport } = await renderApp({ rows: { ...buildScheduleRows(plan), coverageRequests } });
+  const { user, transport } = await renderApp({
+    rows: { ...buildScheduleRows(eventWithDrives), coverageRequests },
+  });
 
   await user.press(getButton(/^I’ll drive/));
 
@@ -17,7 +21,7 @@ test('accepts a coverage request from its card', async () => {
 test('shows the answer buttons of later drives on review', async () => {
   const drive = { ...MY_DRIVE, isConfirmed: false };
   const { user } = await renderApp({
-    rows: buildScheduleRows(buildPlan('Swim', '26 17:00', '26 18:00', { to: drive, from: drive })),
+    rows: buildScheduleRows(buildEventWithDrives('Swim', '26 17:00', '26 18:00', { to: drive, from: drive })),
   });
   expect(screen.getByText('2 drives need your answer')).toBeOnTheScreen();
 
@@ -27,16 +31,20 @@ test('shows the answer buttons of later drives on review', async () => {
 });
 
 test('labels a commitment that I have not confirmed', async () => {
-  const plan = buildPlan('Swim', '26 17:00', '26 18:00', { to: { ...MY_DRIVE, isConfirmed: false } });
+  const eventWithDrives = buildEventWithDrives('Swim', '26 17:00', '26 18:00', {
+    to: { ...MY_DRIVE, isConfirmed: false },
+  });
 
-  await renderApp({ rows: buildScheduleRows(plan) });
+  await renderApp({ rows: buildScheduleRows(eventWithDrives) });
 
   expect(getButton(/Leave by 4:25 PM/)).toHaveTextContent(/Unconfirmed/);
 });
 
 test('names a kid who is in no car', async () => {
   await renderApp({
-    rows: buildScheduleRows(buildPlan('Swim', '12 17:00', '12 18:00', { to: { riderKidIds: [] } })),
+    rows: buildScheduleRows(
+      buildEventWithDrives('Swim', '12 17:00', '12 18:00', { to: { riderKidIds: [] } }),
+    ),
   });
 
   expect(screen.getByText('Maya needs a ride')).toBeOnTheScreen();
@@ -44,7 +52,7 @@ test('names a kid who is in no car', async () => {
 
 test('opens the editor to set a missing time', async () => {
   const { user } = await renderApp({
-    rows: buildScheduleRows(buildPlan('Meet', '16 00:00', '17 00:00', { isTimeTbd: true })),
+    rows: buildScheduleRows(buildEventWithDrives('Meet', '16 00:00', '17 00:00', { isTimeTbd: true })),
   });
 
   await user.press(getButton('Set a time: Meet'));
@@ -53,10 +61,10 @@ test('opens the editor to set a missing time', async () => {
 });
 
 test('shows the actions after the fifth on request', async () => {
-  const plans = ['10', '12', '14', '16'].map((hour) =>
-    buildPlan(`Lesson ${hour}`, `12 ${hour}:00`, `12 ${hour}:30`),
+  const eventsWithDrives = ['10', '12', '14', '16'].map((hour) =>
+    buildEventWithDrives(`Lesson ${hour}`, `12 ${hour}:00`, `12 ${hour}:30`),
   );
-  const { user } = await renderApp({ rows: buildScheduleRows(...plans) });
+  const { user } = await renderApp({ rows: buildScheduleRows(...eventsWithDrives) });
 
   await user.press(getButton('3 more things'));
 
@@ -64,13 +72,15 @@ test('shows the actions after the fifth on request', async () => {
 });
 
 test('counts the rides still to settle when nothing is due today', async () => {
-  await renderApp({ rows: buildScheduleRows(buildPlan('Swim', '15 17:00', '15 18:00', { to: SAM_DRIVE })) });
+  await renderApp({
+    rows: buildScheduleRows(buildEventWithDrives('Swim', '15 17:00', '15 18:00', { to: SAM_DRIVE })),
+  });
 
   expect(screen.getByText('1 ride still to settle later this week')).toBeOnTheScreen();
 });
 
 test('names the next event when the week is empty', async () => {
-  await renderApp({ rows: buildScheduleRows(buildPlan('Swim', '26 17:00', '26 18:00')) });
+  await renderApp({ rows: buildScheduleRows(buildEventWithDrives('Swim', '26 17:00', '26 18:00')) });
 
   expect(screen.getByText('Next up: Swim · Tue, Jan 26')).toBeOnTheScreen();
 });
@@ -78,8 +88,8 @@ test('names the next event when the week is empty', async () => {
 test('heads each day of this week’s drives once', async () => {
   await renderApp({
     rows: buildScheduleRows(
-      buildPlan('Swim', '13 17:00', '13 18:00'),
-      buildPlan('Piano', '14 17:00', '14 18:00'),
+      buildEventWithDrives('Swim', '13 17:00', '13 18:00'),
+      buildEventWithDrives('Piano', '14 17:00', '14 18:00'),
     ),
   });
 

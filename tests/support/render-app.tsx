@@ -47,7 +47,7 @@ export async function renderApp({
   /** Delivers rows and tombstones through a poll, as if someone else had written them. */
   async function publishRows(changes: SyncChanges, deletions: Tombstone[] = []) {
     transport.publish(changes, deletions);
-    await act(() => services.poll());
+    await act(() => services.pollChanges());
   }
 
   await setOnline(isOnline);

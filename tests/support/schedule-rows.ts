@@ -6,7 +6,7 @@ export const SAM_DRIVE: Partial<DriveSlot> = { ...MY_DRIVE, driverUserId: 'user-
 /** Maya's copy in the second circle. */
 export const IN_SWIM_CLUB: Partial<Event> = { id: 'copy', circleId: 'circle-2', kidIds: ['maya-copy'] };
 
-interface PlanOptions extends Partial<Event> {
+interface EventOptions extends Partial<Event> {
   to?: Partial<DriveSlot>;
   from?: Partial<DriveSlot>;
 }
@@ -17,11 +17,11 @@ export function parseJanuaryTime(text: string) {
 }
 
 /** Builds an event of Maya's, whose id is its title, and its two slots with the server's default departures. */
-export function buildPlan(
+export function buildEventWithDrives(
   title: string,
   startText: string,
   endText: string,
-  { to, from, ...fields }: PlanOptions = {},
+  { to, from, ...fields }: EventOptions = {},
 ) {
   const start = parseJanuaryTime(startText).toISOString();
   const end = parseJanuaryTime(endText).toISOString();
@@ -44,7 +44,7 @@ export function buildPlan(
 }
 
 /** Dana (user-1) has Maya and Leo in Northside, and Maya in Swim Club too. Sam (user-2) has Zoe. */
-export function buildScheduleRows(...plans: ReturnType<typeof buildPlan>[]) {
+export function buildScheduleRows(...eventsWithDrives: ReturnType<typeof buildEventWithDrives>[]) {
   return {
     circles: [buildCircle(), buildCircle({ id: 'circle-2', name: 'Swim Club' })],
     members: [
@@ -57,7 +57,7 @@ export function buildScheduleRows(...plans: ReturnType<typeof buildPlan>[]) {
       buildKid({ id: 'leo', profileId: 'leo', color: '#C2540A', name: 'Leo' }),
       buildKid({ id: 'zoe', profileId: 'zoe', color: '#C9377E', name: 'Zoe', guardianUserIds: ['user-2'] }),
     ],
-    events: plans.map(({ event }) => event),
-    driveSlots: plans.flatMap(({ driveSlots }) => driveSlots),
+    events: eventsWithDrives.map(({ event }) => event),
+    driveSlots: eventsWithDrives.flatMap(({ driveSlots }) => driveSlots),
   };
 }

@@ -19,17 +19,17 @@ export async function startServices(rows: SyncChanges = {}, adapters = createGra
   jest.useFakeTimers({ now: new Date('2027-01-12T15:00:00Z') });
   const fixture = await createServicesFixture(rows, adapters);
   let services: AppServices = fixture.services;
-  let stopServices = services.start();
+  let stopServices = services.startSync();
   await flushPromises();
 
-  async function poll() {
-    await services.poll();
+  async function pollChanges() {
+    await services.pollChanges();
     await flushPromises();
   }
 
   async function publishRows(changes: SyncChanges, deletions: Tombstone[] = []) {
     fixture.transport.publish(changes, deletions);
-    await poll();
+    await pollChanges();
   }
 
   async function resumeApp() {
@@ -41,9 +41,9 @@ export async function startServices(rows: SyncChanges = {}, adapters = createGra
   async function restartApp() {
     stopServices();
     services = await fixture.launchServices();
-    stopServices = services.start();
+    stopServices = services.startSync();
     await flushPromises();
   }
 
-  return { ...fixture, poll, publishRows, resumeApp, restartApp };
+  return { ...fixture, pollChanges, publishRows, resumeApp, restartApp };
 }

@@ -13,7 +13,7 @@ async function createExportFixture() {
 
   async function syncRows(changes, deletions = []) {
     transport.publish(changes, deletions);
-    await services.synchronize();
+    await services.syncOnce();
   }
 
   const listEntries = () => [...adapters.calendar.entries.values()];
@@ -87,7 +87,7 @@ test('an entry stays while the rows have not loaded', async () => {
   await adapters.keyValueStorage.multiRemove(['cache/manifest']);
   transport.isReachable = false;
 
-  await (await launchServices()).synchronize();
+  await (await launchServices()).syncOnce();
 
   expect(listEntries()).toHaveLength(1);
 });
@@ -100,7 +100,7 @@ test('the sign-in of another account removes the entry', async () => {
   });
   await services.signIn('sam@example.com', '123456');
 
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(listEntries()).toEqual([]);
 });

@@ -17,7 +17,7 @@ async function renderRejectedTake() {
     buildErrorReply(409, 'already_covered', 'Already covered'),
   );
   services.mutate('takeDriveSlot', { driveSlotId: 'drive-slot-1' });
-  await services.synchronize();
+  await services.syncOnce();
   return { ...fixture, ...renderHook(() => useMutationStatus('drive-slot-1'), { wrapper }) };
 }
 
@@ -28,7 +28,7 @@ test('marks an item as pending until its write has synced', async () => {
   act(() => services.mutate('takeDriveSlot', { driveSlotId: 'drive-slot-1' }));
   expect(result.current.isPending).toBe(true);
 
-  await act(services.synchronize);
+  await act(services.syncOnce);
   expect(result.current.isPending).toBe(false);
 });
 
@@ -45,7 +45,7 @@ test('retries a rejected write under a new idempotency key', async () => {
   const { result, services, transport } = await renderRejectedTake();
 
   act(() => result.current.rejection?.retry());
-  await act(services.synchronize);
+  await act(services.syncOnce);
 
   expect(transport.listWrites().map(({ idempotencyKey }) => idempotencyKey)).toEqual([
     '00000000-0000-4000-8000-000000000001',
@@ -68,7 +68,7 @@ test('renders nothing again after an idle poll', async () => {
     wrapper,
   });
 
-  await act(services.poll);
+  await act(services.pollChanges);
 
   expect(onRender).toHaveBeenCalledTimes(1);
 });

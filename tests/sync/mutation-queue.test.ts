@@ -49,11 +49,11 @@ test('sends writes in order, one at a time', async () => {
   checkItem(services, 'socks');
 
   await firstWrite.requestReceived;
-  await services.poll();
+  await services.pollChanges();
   expect(transport.listWrites().map(({ route }) => route)).toEqual([BALL_ROUTE]);
 
   firstWrite.respond({ status: 204 });
-  await services.synchronize();
+  await services.syncOnce();
   expect(transport.listWrites().map(({ route }) => route)).toEqual([BALL_ROUTE, SOCKS_ROUTE]);
 });
 
@@ -62,7 +62,7 @@ test('does not send a write while it is being persisted', async () => {
   jest.spyOn(adapters.keyValueStorage, 'multiSet').mockReturnValue(new Promise(() => undefined));
 
   checkItem(services, 'ball');
-  await services.poll();
+  await services.pollChanges();
 
   expect(transport.listWrites()).toEqual([]);
 });
@@ -71,13 +71,13 @@ test('shows and sends a queued write after a restart', async () => {
   const { services, transport, launchServices } = await createPackingFixture();
   transport.isReachable = false;
   checkItem(services, 'ball');
-  await services.synchronize();
+  await services.syncOnce();
 
   const restartedServices = await launchServices();
   expect(isChecked(restartedServices, 'ball')).toBe(true);
 
   transport.isReachable = true;
-  await restartedServices.synchronize();
+  await restartedServices.syncOnce();
   expect(transport.listWrites()).toMatchObject([{ route: BALL_ROUTE, body: { checked: true } }]);
 });
 
@@ -92,9 +92,9 @@ test.each<Reply>([
   const { services, transport } = await createPackingFixture();
   transport.replyOnce(BALL_ROUTE, reply);
   checkItem(services, 'ball');
-  await services.synchronize();
+  await services.syncOnce();
 
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(transport.listWrites().map(({ idempotencyKey }) => idempotencyKey)).toEqual([
     '00000000-0000-4000-8000-000000000001',
@@ -108,7 +108,7 @@ test('holds later writes behind one that needs a retry', async () => {
   checkItem(services, 'ball');
   checkItem(services, 'socks');
 
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(transport.listRequests(SOCKS_ROUTE)).toEqual([]);
 });
@@ -118,7 +118,7 @@ test('keeps an accepted write through a poll that started before its response', 
   const earlierPoll = deferReply(transport, 'GET /sync');
   const laterPoll = deferReply(transport, 'GET /sync');
   const nextWrite = deferReply(transport, SOCKS_ROUTE);
-  void services.poll();
+  void services.pollChanges();
   await earlierPoll.requestReceived;
   checkItem(services, 'ball');
   checkItem(services, 'socks');
@@ -134,7 +134,7 @@ test('removes an accepted write when the poll after it completes', async () => {
   const { services } = await createPackingFixture();
   checkItem(services, 'ball');
 
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(listMutations(services)).toEqual([]);
 });
@@ -144,7 +144,7 @@ test('keeps showing an accepted write when the poll after it fails', async () =>
   transport.reply('GET /sync', 'timeout');
   checkItem(services, 'ball');
 
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(isChecked(services, 'ball')).toBe(true);
 });
@@ -154,7 +154,7 @@ test('stops showing a rejected write', async () => {
   transport.reply(BALL_ROUTE, NOT_FOUND);
   checkItem(services, 'ball');
 
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(isChecked(services, 'ball')).toBe(false);
 });
@@ -166,7 +166,7 @@ test('announces a rejection with the server’s code and message', async () => {
   transport.reply(BALL_ROUTE, NOT_FOUND);
   checkItem(services, 'ball');
 
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(listener.mock.calls).toEqual([[{ code: 'not_found', message: 'This item is gone.' }]]);
 });
@@ -177,7 +177,7 @@ test('sends the next write after a rejection', async () => {
   checkItem(services, 'ball');
   checkItem(services, 'socks');
 
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(transport.listWrites().map(({ route }) => route)).toEqual([BALL_ROUTE, SOCKS_ROUTE]);
 });
@@ -186,10 +186,10 @@ test('keeps a rejected write with its input after a restart', async () => {
   const { services, transport, launchServices } = await createPackingFixture();
   transport.reply(BALL_ROUTE, NOT_FOUND);
   checkItem(services, 'ball');
-  await services.synchronize();
+  await services.syncOnce();
 
   const restartedServices = await launchServices();
-  await restartedServices.synchronize();
+  await restartedServices.syncOnce();
 
   expect(listMutations(restartedServices)).toMatchObject([
     { state: 'rejected', params: { itemId: 'ball', input: { checked: true } } },

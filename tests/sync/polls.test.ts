@@ -26,7 +26,7 @@ async function createKidsFixture() {
 test('sends the cursor of the previous poll', async () => {
   const { services, transport } = await createKidsFixture();
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(transport.listRequests('GET /sync').map(({ query }) => query.since)).toEqual([undefined, '1']);
 });
@@ -35,7 +35,7 @@ test('keeps the same view after an idle poll', async () => {
   const { services } = await createKidsFixture();
   const rows = services.getRows();
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(services.getRows()).toBe(rows);
 });
@@ -45,7 +45,7 @@ test('reports an idle poll as completed', async () => {
   const listener = jest.fn();
   services.onPollCompleted(listener);
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
@@ -54,7 +54,7 @@ test('deletes a row on its tombstone', async () => {
   const { services, transport, listKidIds } = await createKidsFixture();
   transport.publish({}, [{ entityType: 'kids', id: 'maya' }]);
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(listKidIds()).toEqual([]);
 });
@@ -64,7 +64,7 @@ test('ignores a tombstone from another scope than the row’s', async () => {
   const otherScope = buildSyncScope({ id: 'circle-2', deletions: [{ entityType: 'kids', id: 'maya' }] });
   scriptPage({ scopes: [buildSyncScope(), otherScope] });
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(listKidIds()).toEqual(['maya']);
 });
@@ -74,7 +74,7 @@ test('shows no page until the last one has arrived', async () => {
   scriptPage({ hasMore: true, scopes: [buildSyncScope({ changes: { kids: [leo] } })] });
   const lastPage = deferReply(transport, 'GET /sync');
 
-  const poll = services.poll();
+  const poll = services.pollChanges();
   await lastPage.requestReceived;
   expect(listKidIds()).toEqual(['maya']);
 
@@ -87,9 +87,9 @@ test('starts from the old cursor after a later page failed', async () => {
   const { services, transport, scriptPage } = await createKidsFixture();
   scriptPage({ cursor: 'page-2', hasMore: true, scopes: [buildSyncScope()] });
   transport.replyOnce('GET /sync', 'timeout');
-  await services.poll();
+  await services.pollChanges();
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(
     transport
@@ -103,7 +103,7 @@ test('replaces the rows of a scope with its snapshot', async () => {
   const { services, scriptPage, listKidIds } = await createKidsFixture();
   scriptPage({ scopes: [buildSyncScope({ isSnapshot: true, changes: { kids: [leo] } })] });
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(listKidIds()).toEqual(['leo']);
 });
@@ -113,7 +113,7 @@ test('keeps the other scopes when one sends a snapshot', async () => {
   const snapshot = buildSyncScope({ id: 'circle-2', isSnapshot: true, changes: { kids: [leo] } });
   scriptPage({ scopes: [buildSyncScope(), snapshot] });
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(listKidIds()).toEqual(['maya', 'leo']);
 });
@@ -123,7 +123,7 @@ test('drops the earlier pages of a scope when a later page restarts its snapshot
   scriptPage({ hasMore: true, scopes: [buildSyncScope({ changes: { kids: [leo] } })] });
   scriptPage({ scopes: [buildSyncScope({ isSnapshot: true, changes: { kids: [maya] } })] });
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(listKidIds()).toEqual(['maya']);
 });
@@ -133,7 +133,7 @@ test('keeps the identity of a row that a snapshot sends unchanged', async () => 
   const kid = services.getRows().getRow('kids', 'maya');
   scriptPage({ scopes: [buildSyncScope({ isSnapshot: true, changes: { kids: [maya, leo] } })] });
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(services.getRows().getRow('kids', 'maya')).toBe(kid);
 });
@@ -142,7 +142,7 @@ test('purges a scope that the server no longer lists', async () => {
   const { services, scriptPage, listKidIds } = await createKidsFixture();
   scriptPage({ scopes: [buildSyncScope({ id: 'circle-2' })] });
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(listKidIds()).toEqual([]);
 });
@@ -150,11 +150,11 @@ test('purges a scope that the server no longer lists', async () => {
 test('runs one further poll for all that were requested during a poll', async () => {
   const { services, transport } = await createKidsFixture();
   const runningPoll = deferReply(transport, 'GET /sync');
-  void services.poll();
+  void services.pollChanges();
   await runningPoll.requestReceived;
   const requestCount = transport.requests.length;
 
-  const laterPolls = Promise.all([services.poll(), services.poll(), services.poll()]);
+  const laterPolls = Promise.all([services.pollChanges(), services.pollChanges(), services.pollChanges()]);
   runningPoll.respond(buildPageReply({ cursor: '7', scopes: [buildSyncScope()] }));
   await laterPolls;
 
@@ -164,7 +164,7 @@ test('runs one further poll for all that were requested during a poll', async ()
 test('discards a response that arrives after sign-out', async () => {
   const { services, transport, listKidIds } = await createKidsFixture();
   const runningPoll = deferReply(transport, 'GET /sync');
-  const poll = services.poll();
+  const poll = services.pollChanges();
   await runningPoll.requestReceived;
   await services.signOut();
 

@@ -16,7 +16,7 @@ async function createCacheFixture() {
     async queueRenameOffline() {
       fixture.transport.isReachable = false;
       fixture.services.mutate('updateEvent', { eventId: 'event-1', input: { title: 'Tryouts' } });
-      await fixture.services.synchronize();
+      await fixture.services.syncOnce();
       fixture.transport.isReachable = true;
     },
   };
@@ -25,7 +25,7 @@ async function createCacheFixture() {
 test('restores changed and deleted rows after a restart, without a request', async () => {
   const { services, transport, launchServices } = await createCacheFixture();
   transport.publish({ events: [renamedEvent] }, [{ entityType: 'events', id: 'event-7' }]);
-  await services.poll();
+  await services.pollChanges();
   transport.isReachable = false;
 
   const rows = (await launchServices()).getRows();
@@ -37,7 +37,7 @@ test('restores changed and deleted rows after a restart, without a request', asy
 test('continues from the stored cursor after a restart', async () => {
   const { transport, launchServices } = await createCacheFixture();
 
-  await (await launchServices()).poll();
+  await (await launchServices()).pollChanges();
 
   expect(transport.requests.at(-1)?.query).toEqual({ since: '1' });
 });
@@ -48,7 +48,7 @@ test('writes only the chunk of a changed row, and then the cursor', async () => 
   const multiSet = jest.spyOn(storage, 'multiSet');
   transport.publish({ events: [renamedEvent] });
 
-  await restartedServices.poll();
+  await restartedServices.pollChanges();
 
   expect(multiSet.mock.calls.map(([entries]) => entries.map(([key]) => key))).toEqual([
     ['cache/chunk/1'],
@@ -60,7 +60,7 @@ test('writes nothing after an idle poll', async () => {
   const { services, storage } = await createCacheFixture();
   const multiSet = jest.spyOn(storage, 'multiSet');
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(multiSet).not.toHaveBeenCalled();
 });
@@ -80,7 +80,7 @@ describe.each([
     const { storage, launchServices } = await createCacheFixture();
     storage.values.set(key, value);
 
-    await (await launchServices()).poll();
+    await (await launchServices()).pollChanges();
 
     expect((await launchServices()).getRows().listRows('events')).toHaveLength(250);
   });
@@ -90,7 +90,7 @@ describe.each([
     await queueRenameOffline();
     storage.values.set(key, value);
 
-    await (await launchServices()).synchronize();
+    await (await launchServices()).syncOnce();
 
     expect(transport.listWrites()).toMatchObject([{ body: { title: 'Tryouts' } }]);
   });
@@ -100,7 +100,7 @@ test('drops a cache whose rows were written without their cursor', async () => {
   const { services, storage, transport, launchServices } = await createCacheFixture();
   const earlierManifest = String(storage.values.get('cache/manifest'));
   transport.publish({ events: [renamedEvent] });
-  await services.poll();
+  await services.pollChanges();
   storage.values.set('cache/manifest', earlierManifest);
 
   const restartedServices = await launchServices();
@@ -123,7 +123,7 @@ test('shows new rows when storage is full', async () => {
   fillStorage();
   transport.publish({ events: [buildEvent({ id: 'new-event' })] });
 
-  await services.poll();
+  await services.pollChanges();
 
   expect(services.getRows().listRows('events')).toHaveLength(251);
 });
@@ -132,13 +132,13 @@ test('stores no later cursor over rows that it failed to store', async () => {
   const { services, storage, transport, launchServices, fillStorage } = await createCacheFixture();
   fillStorage();
   transport.publish({ events: [buildEvent({ id: 'new-event' })] });
-  await services.poll();
+  await services.pollChanges();
   storage.maxTotalLength = Infinity;
   transport.publish({ events: [renamedEvent] });
-  await services.poll();
+  await services.pollChanges();
 
   const restartedServices = await launchServices();
-  await restartedServices.poll();
+  await restartedServices.pollChanges();
 
   expect(restartedServices.getRows().listRows('events')).toHaveLength(251);
 });
@@ -148,7 +148,7 @@ test('evicts the cache to persist the queue when storage is full', async () => {
   fillStorage();
   await queueRenameOffline();
 
-  await (await launchServices()).synchronize();
+  await (await launchServices()).syncOnce();
 
   expect(transport.listWrites()).toMatchObject([{ body: { title: 'Tryouts' } }]);
 });
@@ -167,7 +167,7 @@ test('sends a write that cannot be persisted', async () => {
   storage.maxTotalLength = 0;
   await queueRenameOffline();
 
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(transport.listWrites()).toMatchObject([{ body: { title: 'Tryouts' } }]);
 });

@@ -9,7 +9,7 @@ afterEach(() => jest.useRealTimers());
 
 async function startServices() {
   const fixture = await createServicesFixture();
-  const stopServices = fixture.services.start();
+  const stopServices = fixture.services.startSync();
   await jest.advanceTimersByTimeAsync(0);
   const pollTimesMs: number[] = [];
   fixture.services.onPollCompleted(() => pollTimesMs.push(Date.now()));

@@ -11,7 +11,7 @@ async function createExpiredFixture() {
   const fixture = await createServicesFixture({ driveSlots: [buildDriveSlot()] });
   fixture.transport.replyOnce(TAKE_ROUTE, UNAUTHORIZED);
   fixture.services.mutate('takeDriveSlot', { driveSlotId: 'drive-slot-1' });
-  await fixture.services.synchronize();
+  await fixture.services.syncOnce();
   const listWriteAuthorizations = () =>
     fixture.transport.listWrites().map(({ authorization }) => authorization);
   return { ...fixture, listWriteAuthorizations };
@@ -20,7 +20,7 @@ async function createExpiredFixture() {
 test('pauses the queue after a 401', async () => {
   const { services, listWriteAuthorizations } = await createExpiredFixture();
 
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(listWriteAuthorizations()).toEqual(['Bearer token-1']);
 });
@@ -37,7 +37,7 @@ test('resumes the queue when the same user signs in', async () => {
   const { services, listWriteAuthorizations } = await createExpiredFixture();
 
   await services.signIn('dana@example.com', '123456');
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(listWriteAuthorizations()).toEqual(['Bearer token-1', 'Bearer token-2']);
 });
@@ -46,11 +46,11 @@ test('holds one user’s queue while another user is signed in', async () => {
   const { services, transport, listWriteAuthorizations } = await createExpiredFixture();
   transport.replyOnce('POST /auth/verify', OTHER_USER_REPLY);
   await services.signIn('sam@example.com', '123456');
-  await services.synchronize();
+  await services.syncOnce();
   await services.signOut();
 
   await services.signIn('dana@example.com', '123456');
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(listWriteAuthorizations()).toEqual(['Bearer token-1', 'Bearer token-3']);
 });
@@ -67,7 +67,7 @@ test('shows another user none of the earlier user’s rows', async () => {
 test('ignores a late 401 for an earlier token', async () => {
   const { services, transport } = await createServicesFixture();
   const earlierPoll = deferReply(transport, 'GET /sync');
-  const poll = services.poll();
+  const poll = services.pollChanges();
   await earlierPoll.requestReceived;
   await services.signOut();
   await services.signIn('dana@example.com', '123456');

@@ -10,7 +10,7 @@ async function launchOnStoredDevice() {
   await adapters.secureStorage.setItem('token', storedDevice.token);
   const transport = new TestTransport();
   const services = createAppServices({ adapters, httpClient: transport.createHttpClient() });
-  await services.hydrate();
+  await services.hydrateStores();
   return { services, transport };
 }
 
@@ -26,7 +26,7 @@ test('shows the stored rows with the queued write and without the rejected one',
 test('sends only the queued write, with the stored token', async () => {
   const { services, transport } = await launchOnStoredDevice();
 
-  await services.synchronize();
+  await services.syncOnce();
 
   expect(transport.listWrites()).toMatchObject([
     { route: 'PATCH /packing-items/ball', body: { checked: true }, authorization: 'Bearer token-1' },

@@ -14,11 +14,11 @@ async function startWithFailedLookup() {
 }
 
 test('retries a lookup after a restart, and sends its coordinates once', async () => {
-  const { adapters, restartApp, poll, listUpdates } = await startWithFailedLookup();
+  const { adapters, restartApp, pollChanges, listUpdates } = await startWithFailedLookup();
   adapters.location.failure = null;
 
   await restartApp();
-  await poll();
+  await pollChanges();
 
   expect(listUpdates()).toEqual([COORDINATES]);
 });
@@ -33,11 +33,11 @@ test('keeps the coordinates that someone else stored in the meantime', async () 
 });
 
 test('stops after 10 attempts', async () => {
-  const { adapters, poll, listUpdates } = await startWithFailedLookup();
-  for (let attemptCount = 1; attemptCount < 10; attemptCount += 1) await poll();
+  const { adapters, pollChanges, listUpdates } = await startWithFailedLookup();
+  for (let attemptCount = 1; attemptCount < 10; attemptCount += 1) await pollChanges();
   adapters.location.failure = null;
 
-  await poll();
+  await pollChanges();
 
   expect(listUpdates()).toEqual([]);
 });

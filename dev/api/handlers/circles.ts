@@ -5,7 +5,7 @@ import type { HandlerContext, Handlers } from '../operations';
 import { generateInvite, generateStandInUrl } from '../random-text';
 import { applyReducer, reuseReducer } from '../reducers';
 import { deleteKid, deleteMember, removeRotationDriver } from '../rules/cascades';
-import { getCallerName, sendNotice } from '../rules/notices';
+import { getCallerName, sendNotification } from '../rules/notifications';
 import { requireRow } from '../scopes';
 
 function addMember(context: HandlerContext, circle: Circle): void {
@@ -24,7 +24,7 @@ function addMember(context: HandlerContext, circle: Circle): void {
   });
 
   const recipientIds = listMembers(rows, circle.id).map((member) => member.userId);
-  sendNotice(context, recipientIds, {
+  sendNotification(context, recipientIds, {
     kind: 'member_joined',
     refId: id,
     title: `${getCallerName(context)} joined ${circle.name}`,

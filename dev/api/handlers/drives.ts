@@ -3,7 +3,7 @@ import { getDriverId } from '../../../src/domain/drives/drives';
 import { createError } from '../errors';
 import type { HandlerContext, Handlers } from '../operations';
 import { applyReducer, reuseReducer } from '../reducers';
-import { buildDriveSubject, getCallerName, sendNotice } from '../rules/notices';
+import { buildDriveSubject, getCallerName, sendNotification } from '../rules/notifications';
 import { requireRow } from '../scopes';
 
 /** A rebalance leaves a drive without a `rotationId` alone. */
@@ -35,7 +35,7 @@ export const driveHandlers = {
     applyReducer(context, 'assignDriver', params);
     detachFromRotation(context, slot.id);
     if (!userId) return;
-    sendNotice(context, [userId], {
+    sendNotification(context, [userId], {
       ...buildDriveSubject(context, slot),
       kind: 'driver_changed',
       title: `${getCallerName(context)} asked you to drive`,
@@ -45,7 +45,7 @@ export const driveHandlers = {
   createCoverageRequest(context, params) {
     const slot = requireRow(context.rows, 'driveSlots', params.driveSlotId);
     applyReducer(context, 'createCoverageRequest', params);
-    sendNotice(context, findPendingRequest(context.rows, slot.id)?.targetUserIds ?? [], {
+    sendNotification(context, findPendingRequest(context.rows, slot.id)?.targetUserIds ?? [], {
       ...buildDriveSubject(context, slot),
       kind: 'coverage_requested',
       title: `${getCallerName(context)} needs cover`,
@@ -58,7 +58,7 @@ export const driveHandlers = {
     if (request.state === 'withdrawn') throw createError('coverage_withdrawn');
     applyReducer(context, 'acceptCoverageRequest', params);
     detachFromRotation(context, request.driveSlotId);
-    sendNotice(context, [request.fromUserId], {
+    sendNotification(context, [request.fromUserId], {
       ...buildDriveSubject(context, requireRow(context.rows, 'driveSlots', request.driveSlotId)),
       kind: 'coverage_accepted',
       title: `${getCallerName(context)} will drive`,

@@ -2,7 +2,7 @@
 import { listCircleKids, listMembers } from '../../../src/domain/circles/people';
 import type { Member } from '../../../src/services/api/types';
 import { reopenDrive, selectDrivesAfter } from '../../../src/sync/mutations/drive-helpers';
-import { setMembership } from '../../../src/sync/mutations/set-membership';
+import { setIncluded } from '../../../src/sync/mutations/set-membership';
 import type { HandlerContext } from '../operations';
 import { applyReducer } from '../reducers';
 import { setEventKids } from './drive-slots';
@@ -42,12 +42,12 @@ export function deleteKid(context: HandlerContext, kidId: string): void {
   const { rows } = context;
   const hasKid = ({ kidIds }: { kidIds: string[] }): boolean => kidIds.includes(kidId);
   for (const feed of rows.listRows('scheduleFeeds').filter(hasKid)) {
-    const kidIds = setMembership(feed.kidIds, kidId, false);
+    const kidIds = setIncluded(feed.kidIds, kidId, false);
     if (kidIds.length > 0) rows.updateRow('scheduleFeeds', feed.id, { kidIds });
     else deleteFeed(context, { feedId: feed.id, keepEvents: false });
   }
   for (const event of rows.listRows('events').filter(hasKid)) {
-    setEventKids(context, event, setMembership(event.kidIds, kidId, false));
+    setEventKids(context, event, setIncluded(event.kidIds, kidId, false));
   }
   rows.deleteRow('kids', kidId);
 }
@@ -70,7 +70,7 @@ export function deleteMember(context: HandlerContext, { id, circleId, userId, ro
     rows.deleteRow('claims', claim.id);
   }
   for (const kid of listCircleKids(rows, circleId)) {
-    const guardianUserIds = setMembership(kid.guardianUserIds, userId, false);
+    const guardianUserIds = setIncluded(kid.guardianUserIds, userId, false);
     if (guardianUserIds.length > 0) rows.updateRow('kids', kid.id, { guardianUserIds });
     else deleteKid(context, kid.id);
   }

@@ -6,12 +6,12 @@ import type { Notification, User } from '../../../src/services/api/types';
 import { isEqualJson } from '../../../src/sync/is-equal-json';
 import type { HandlerContext } from '../operations';
 import { requireRow } from '../scopes';
-import { buildDriveSubject, type Notice } from './notices';
+import { buildDriveSubject, type NotificationContent } from './notifications';
 
 const DRIVE_REMINDER_LEAD_MINUTES = 60;
 const DUTY_REMINDER_HOUR = 18;
 
-type Reminder = Notice & Pick<Notification, 'sendAt' | 'expiresAt'>;
+type Reminder = NotificationContent & Pick<Notification, 'sendAt' | 'expiresAt'>;
 
 function listDriveReminders(context: HandlerContext, user: User): Reminder[] {
   return context.rows

@@ -57,13 +57,15 @@ export function seedCircle(api: FakeApi, timeZone: string): SeededCircle {
   const { dana, sam, priya, marcus } = parents;
 
   const circleId = dana.generateId();
-  const backdate = (parent: HandlerContext, dayCount: number): HandlerContext =>
+  const createPastContext = (parent: HandlerContext, dayCount: number): HandlerContext =>
     api.createContext(parent.userId, subDays(parent.now, dayCount));
-  runHandler(backdate(dana, 28), 'createCircle', { input: { id: circleId, name: 'Northside', timeZone } });
+  runHandler(createPastContext(dana, 28), 'createCircle', {
+    input: { id: circleId, name: 'Northside', timeZone },
+  });
   const { inviteCode } = requireRow(api.rows, 'circles', circleId);
-  runHandler(backdate(sam, 27), 'joinCircle', { input: { inviteCode } });
-  runHandler(backdate(priya, 25), 'joinCircle', { input: { inviteCode } });
-  runHandler(backdate(marcus, 24), 'joinCircle', { input: { inviteCode } });
+  runHandler(createPastContext(sam, 27), 'joinCircle', { input: { inviteCode } });
+  runHandler(createPastContext(priya, 25), 'joinCircle', { input: { inviteCode } });
+  runHandler(createPastContext(marcus, 24), 'joinCircle', { input: { inviteCode } });
   for (const { id, sendAt } of api.rows.listRows('notifications')) {
     api.rows.updateRow('notifications', id, { readAt: sendAt });
   }

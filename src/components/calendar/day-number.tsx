@@ -7,7 +7,7 @@ import { Icon, Text } from '../shared';
 import { useStyles } from './day-number.styles';
 
 /** Seven columns leave no room for larger text. */
-const MAX_FONT_SCALE = 1.3;
+const MAX_CELL_FONT_SCALE = 1.3;
 
 interface DayNumberProps {
   date: Date;
@@ -42,7 +42,7 @@ export function DayNumber(props: DayNumberProps): ReactElement {
       <Text
         variant={isOutsideMonth ? 'caption' : 'captionStrong'}
         color={getTextColor(props)}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
       >
         {date.getDate()}
       </Text>
@@ -62,7 +62,7 @@ export function WeekdayInitial({ date }: { date: Date }): ReactElement {
       variant="label"
       color="textSecondary"
       align="center"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
     >
       {format(date, 'EEEEE')}
     </Text>

@@ -41,7 +41,7 @@ function EntryBadge({ entry }: { entry: ScheduleEntry }): ReactElement {
   );
 }
 
-function CopyButton({ event }: { event: Event }): ReactElement {
+function EventCopyButton({ event }: { event: Event }): ReactElement {
   const navigation = useAppNavigation();
   const circle = useRows().getRow('circles', event.circleId);
   return (
@@ -89,7 +89,7 @@ export function EntryCard({ entry, date, viewer }: EntryCardProps): ReactElement
           </Column>
         </Pressable>
         {otherCopies.map((copy) => (
-          <CopyButton key={copy.id} event={copy} />
+          <EventCopyButton key={copy.id} event={copy} />
         ))}
       </Column>
     </Card>

@@ -6,7 +6,7 @@ import { formatAvailability, type DriverOption } from '../../domain/drives/drive
 import type { Drive } from '../../domain/drives/drives';
 import { useLocale } from '../../hooks/device/use-locale';
 import { useNow } from '../../hooks/device/use-now';
-import { setMembership } from '../../sync/mutations/set-membership';
+import { setIncluded } from '../../sync/mutations/set-membership';
 import { AvailabilityPill } from '../drives/availability-pill';
 import { Avatar, Checkbox, FieldError, ListRow, RowGroup, SectionHeader, SegmentedControl } from '../shared';
 
@@ -40,7 +40,7 @@ export function RecipientsField({ control, drive, options }: RecipientsFieldProp
         key={id}
         label={name}
         isChecked={targets.value.includes(id)}
-        onChange={(isChecked) => targets.onChange(setMembership(targets.value, id, isChecked))}
+        onChange={(isChecked) => targets.onChange(setIncluded(targets.value, id, isChecked))}
         {...details}
       />
     );

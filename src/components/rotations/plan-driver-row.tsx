@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import {
   buildRotationDriver,
-  formatAvailability,
+  formatDriverConstraints,
   type CircleDriver,
 } from '../../domain/rotations/rotation-drivers';
 import { formatCount, joinDetails } from '../../domain/text';
@@ -35,17 +35,17 @@ export function PlanDriverRow({
   onChange,
 }: PlanDriverRowProps): ReactElement {
   const sheet = useDisclosure();
-  const isMe = circleDriver.id === useCurrentUser().id;
-  const question = `When can ${isMe ? 'you' : circleDriver.name} drive?`;
+  const isCurrentUser = circleDriver.id === useCurrentUser().id;
+  const question = `When can ${isCurrentUser ? 'you' : circleDriver.name} drive?`;
   return (
     <>
       <Row gap="xs">
         <Column flex={1}>
           <Checkbox
-            label={isMe ? 'You' : circleDriver.name}
+            label={isCurrentUser ? 'You' : circleDriver.name}
             subtitle={
               driver
-                ? joinDetails(total && formatTotal(total), formatAvailability(driver))
+                ? joinDetails(total && formatTotal(total), formatDriverConstraints(driver))
                 : joinDetails(circleDriver.isStandIn && 'Stand-in')
             }
             isChecked={driver !== undefined}

@@ -43,7 +43,7 @@ export function DateTimeRow({
   const locale = useLocale();
   const [openMode, setOpenMode] = useState<PickerMode>();
   const { width } = useWindowDimensions();
-  const hasRoomForIcon = modes.length === 1 || width >= MIN_WIDTH_FOR_ICON;
+  const isIconVisible = modes.length === 1 || width >= MIN_WIDTH_FOR_ICON;
   const valueTexts = {
     date: formatShortDate(pickerProps.value),
     time: formatTime(pickerProps.value, locale),
@@ -58,7 +58,7 @@ export function DateTimeRow({
     <Column gap="xs">
       <View style={styles.row}>
         <Row>
-          {icon && hasRoomForIcon && <IconTile icon={icon} tone={error ? 'danger' : 'primary'} />}
+          {icon && isIconVisible && <IconTile icon={icon} tone={error ? 'danger' : 'primary'} />}
           <Text variant="bodyStrong">{label}</Text>
         </Row>
         <View style={styles.pills}>

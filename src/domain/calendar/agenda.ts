@@ -12,14 +12,14 @@ export type AgendaItem = { id: string; day: CalendarDay } & (
   | { kind: 'duty'; duty: CalendarDuty }
 );
 
-function hasPlans({ entries, duties }: CalendarDay): boolean {
+function hasEntryOrDuty({ entries, duties }: CalendarDay): boolean {
   return entries.length > 0 || duties.length > 0;
 }
 
 function listDayItems(day: CalendarDay): AgendaItem[] {
   const dayId = day.date.toISOString();
   const heading: AgendaItem = { kind: 'heading', id: dayId, day };
-  if (!hasPlans(day)) return [heading, { kind: 'empty', id: `${dayId}/empty`, day }];
+  if (!hasEntryOrDuty(day)) return [heading, { kind: 'empty', id: `${dayId}/empty`, day }];
   return [
     heading,
     ...day.entries.map((entry): AgendaItem => ({
@@ -32,7 +32,7 @@ function listDayItems(day: CalendarDay): AgendaItem[] {
   ];
 }
 
-/** Lists the selected day. The week view goes on to the week's later days that have plans. */
+/** Lists the selected day. The week view goes on to the week's later days that have an entry or a duty. */
 export function listAgendaItems(
   days: CalendarDay[],
   selectedDate: Date,
@@ -41,7 +41,8 @@ export function listAgendaItems(
   return days
     .filter(
       (day) =>
-        isSameDay(day.date, selectedDate) || (period === 'week' && day.date > selectedDate && hasPlans(day)),
+        isSameDay(day.date, selectedDate) ||
+        (period === 'week' && day.date > selectedDate && hasEntryOrDuty(day)),
     )
     .flatMap(listDayItems);
 }

@@ -28,8 +28,8 @@ export interface DriverOption extends Candidate {
   busyUntil: Date | undefined;
 }
 
-/** The two directions of one event never clash, because the driver can stay at the venue. */
-function isClashing(drive: Drive, other: Drive): boolean {
+/** The two directions of one event never conflict, because the driver can stay at the venue. */
+function isConflicting(drive: Drive, other: Drive): boolean {
   if (drive.event.id === other.event.id)
     return drive.slot.direction === other.slot.direction && drive.slot.id !== other.slot.id;
   return areIntervalsOverlapping(
@@ -55,11 +55,11 @@ function buildOptions(rows: RowView, drive: Drive, userId: string, candidates: C
     addDays(drive.endAt, 1),
     userId,
   );
-  const clashingDrives = nearbyDrives.filter((other) => isClashing(drive, other));
+  const conflictingDrives = nearbyDrives.filter((other) => isConflicting(drive, other));
   return candidates
     .map(({ id, name }) => {
       const isHeld = ({ slot }: Drive): boolean => getDriverId(slot) === id;
-      const endTimes = clashingDrives.filter(isHeld).map(({ endAt }) => endAt);
+      const endTimes = conflictingDrives.filter(isHeld).map(({ endAt }) => endAt);
       const busyUntil = endTimes.length > 0 ? max(endTimes) : undefined;
       return { id, name, busyUntil, monthDriveCount: monthDrives.filter(isHeld).length };
     })

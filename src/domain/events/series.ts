@@ -72,18 +72,18 @@ export function listDroppedEvents(rows: RowView, event: Event, input: UpdateEven
   const newDate = getDateInEventZone(event, input.start);
   const shiftDays = differenceInCalendarDays(newDate, oldDate);
   const ruleDates = listRuleDates(rule, newDate, min([oldDate, newDate]));
-  const freeTimes = new Set(ruleDates.map((date) => date.getTime()));
-  const takeDate = (date: Date): boolean => freeTimes.delete(date.getTime());
+  const unreservedTimes = new Set(ruleDates.map((date) => date.getTime()));
+  const reserveDate = (date: Date): boolean => unreservedTimes.delete(date.getTime());
 
   let candidates = listFutureEvents(rows, event);
   if (shiftDays !== 0) {
-    takeDate(newDate);
+    reserveDate(newDate);
     candidates = candidates.filter(({ id }) => id !== event.id);
   }
   // An event keeps its date, or else moves as far as the edited one did, or else stays if it was edited alone.
   return candidates
-    .filter((other) => !takeDate(getDateInEventZone(other)))
-    .filter((other) => !takeDate(addDays(getDateInEventZone(other), shiftDays)))
+    .filter((other) => !reserveDate(getDateInEventZone(other)))
+    .filter((other) => !reserveDate(addDays(getDateInEventZone(other), shiftDays)))
     .filter((other) => other.editedFields.length === 0);
 }
 

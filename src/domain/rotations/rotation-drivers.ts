@@ -68,7 +68,7 @@ function formatAllowedDays(weekdays: number[]): string {
 }
 
 /** "Any day", "Not Tue" or "Mon, Wed · Pick-ups only". */
-export function formatAvailability(driver: RotationDriver): string {
+export function formatDriverConstraints(driver: RotationDriver): string {
   const direction = getOnlyDirection(driver);
   return joinDetails(
     formatAllowedDays(driver.weekdays ?? ALL_WEEKDAYS),

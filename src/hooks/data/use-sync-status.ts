@@ -17,7 +17,7 @@ interface SyncStatus {
 }
 
 export function useSyncStatus(): SyncStatus {
-  const { stores, synchronize } = useAppServices();
+  const { stores, syncOnce } = useAppServices();
   const hasLoaded = useStore(stores.confirmedRows, (state) => state.cursor !== undefined);
   const status = useStore(
     stores.syncStatus,
@@ -27,7 +27,7 @@ export function useSyncStatus(): SyncStatus {
       isStorageFull,
     })),
   );
-  return { ...status, hasLoaded, refresh: synchronize };
+  return { ...status, hasLoaded, refresh: syncOnce };
 }
 
 /** Returns the number of changes that have not synced yet. */

@@ -4,7 +4,7 @@ import type { RowView } from '../../domain/row-view';
 import * as api from '../../services/api/coverage';
 import { defineMutation } from './definition';
 import { assignToSelf, describeDrive } from './drive-helpers';
-import { setMembership } from './set-membership';
+import { setIncluded } from './set-membership';
 
 function getRequestItemIds({ coverageRequestId }: { coverageRequestId: string }, rows: RowView): string[] {
   const request = rows.getRow('coverageRequests', coverageRequestId);
@@ -60,7 +60,7 @@ export const coverageMutations = {
       const request = draft.getRow('coverageRequests', coverageRequestId);
       if (request?.state !== 'pending') return;
       draft.updateRow('coverageRequests', request.id, {
-        declinedUserIds: setMembership(request.declinedUserIds, userId, true),
+        declinedUserIds: setIncluded(request.declinedUserIds, userId, true),
       });
     },
     getItemIds: getRequestItemIds,

@@ -22,7 +22,7 @@ function insertItem(draft: RowDraft, listId: string, item: PackingItemInput, pos
 
 /** The items that `itemIds` does not name follow in their old order. */
 function reorderItems(draft: RowDraft, listId: string, itemIds: string[]): void {
-  const items = listItems(draft, listId).sort((left, right) => left.position - right.position);
+  const items = listItems(draft, listId).sort((first, second) => first.position - second.position);
   const orderedIds = [...new Set([...itemIds, ...items.map((item) => item.id)])];
   orderedIds.forEach((itemId, position) => draft.updateRow('packingItems', itemId, { position }));
 }

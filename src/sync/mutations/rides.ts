@@ -3,7 +3,7 @@ import type { DriveSlot } from '../../services/api/types';
 import { defineMutation } from './definition';
 import { deleteDrive, describeDirection, listDirectionSlots } from './drive-helpers';
 import { describeKid } from './kids';
-import { setMembership } from './set-membership';
+import { setIncluded } from './set-membership';
 
 function hasSeatForKid(slot: DriveSlot | undefined, kidId: string): boolean {
   return slot !== undefined && (slot.riderKidIds.includes(kidId) || slot.riderKidIds.length < slot.seats);
@@ -18,11 +18,11 @@ export const rideMutations = {
       if (input.driveSlotId && !hasSeatForKid(draft.getRow('driveSlots', input.driveSlotId), kidId)) return;
 
       for (const slot of listDirectionSlots(draft, eventId, direction)) {
-        const riderKidIds = setMembership(slot.riderKidIds, kidId, slot.id === input.driveSlotId);
+        const riderKidIds = setIncluded(slot.riderKidIds, kidId, slot.id === input.driveSlotId);
         draft.updateRow('driveSlots', slot.id, { riderKidIds });
       }
       const isNotRiding = input.driveSlotId === null && input.isNotRiding === true;
-      const kidIds = setMembership(event.notRidingKidIds[direction], kidId, isNotRiding);
+      const kidIds = setIncluded(event.notRidingKidIds[direction], kidId, isNotRiding);
       draft.updateRow('events', eventId, {
         notRidingKidIds: { ...event.notRidingKidIds, [direction]: kidIds },
       });
@@ -42,7 +42,7 @@ export const rideMutations = {
     reduce(draft, { eventId, direction, input }) {
       const event = draft.getRow('events', eventId);
       if (!event) return;
-      const noRideDirections = setMembership(event.noRideDirections, direction, !input.isRideNeeded);
+      const noRideDirections = setIncluded(event.noRideDirections, direction, !input.isRideNeeded);
       draft.updateRow('events', eventId, { noRideDirections });
       if (input.isRideNeeded) return;
       for (const slot of listDirectionSlots(draft, eventId, direction)) deleteDrive(draft, slot.id);

@@ -42,6 +42,6 @@ export function selectEventsInRange(events: Event[], from: Date, to: Date): Even
   return events
     .map((event) => ({ event, startMs: Date.parse(event.start) }))
     .filter(({ event, startMs }) => startMs < to.getTime() && Date.parse(event.end) > from.getTime())
-    .sort((left, right) => left.startMs - right.startMs || (left.event.id < right.event.id ? -1 : 1))
+    .sort((first, second) => first.startMs - second.startMs || (first.event.id < second.event.id ? -1 : 1))
     .map(({ event }) => event);
 }

@@ -9,17 +9,21 @@ import type { DriveSlot, Notification } from '../../../src/services/api/types';
 import type { HandlerContext } from '../operations';
 import { requireRow } from '../scopes';
 
-type NoticeSubject = Pick<Notification, 'refId' | 'body' | 'targetType' | 'targetId'>;
-export type Notice = NoticeSubject & Pick<Notification, 'kind' | 'title'>;
+type NotificationSubject = Pick<Notification, 'refId' | 'body' | 'targetType' | 'targetId'>;
+export type NotificationContent = NotificationSubject & Pick<Notification, 'kind' | 'title'>;
 
-/** Stores `notice` as sent to each of `recipientIds` except the caller. */
-export function sendNotice(context: HandlerContext, recipientIds: string[], notice: Notice): void {
+/** Stores `content` as sent to each of `recipientIds` except the caller. */
+export function sendNotification(
+  context: HandlerContext,
+  recipientIds: string[],
+  content: NotificationContent,
+): void {
   const { rows, now } = context;
   for (const userId of recipientIds) {
     const recipient = rows.getRow('users', userId);
-    if (userId === context.userId || !recipient || !isKindEnabled(recipient, notice.kind)) continue;
+    if (userId === context.userId || !recipient || !isKindEnabled(recipient, content.kind)) continue;
     rows.insertRow('notifications', {
-      ...notice,
+      ...content,
       id: context.generateId(),
       userId,
       version: 1,
@@ -35,7 +39,7 @@ export function getCallerName({ rows, userId }: HandlerContext): string {
   return getFirstName(requireRow(rows, 'users', userId).displayName);
 }
 
-export function buildDriveSubject({ rows, userId }: HandlerContext, slot: DriveSlot): NoticeSubject {
+export function buildDriveSubject({ rows, userId }: HandlerContext, slot: DriveSlot): NotificationSubject {
   const drive = buildDrive(rows, requireRow(rows, 'events', slot.eventId), slot, userId);
   const time = formatArrivalTime(drive, requireRow(rows, 'users', userId));
   return {
