@@ -1,10 +1,10 @@
+import { SIGN_IN_CODE_LENGTH } from '../../src/domain/account/sign-in';
 import { INVITE_CODE_LENGTH } from '../../src/domain/circles/invites';
 import type { Circle, PortalLink } from '../../src/services/api/types';
 
 /** A reserved domain: only the real server has the pages behind the links. */
 export const FAKE_API_URL = 'https://thirdrow.example';
 
-const SIGN_IN_CODE_LENGTH = 6;
 const TOKEN_LENGTH = 26;
 const DIGITS = '0123456789';
 const UNAMBIGUOUS_CHARACTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';

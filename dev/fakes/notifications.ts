@@ -6,7 +6,7 @@ import type {
   PushToken,
   ScheduledNotification,
 } from '../../src/services/device/notifications';
-import { createEmitter } from './emitter';
+import { createEmitter } from '../../src/sync/emitter';
 import { FakePermissionGate } from './permission';
 
 export class FakeLocalNotifications extends FakePermissionGate implements LocalNotifications {

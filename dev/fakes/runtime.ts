@@ -7,7 +7,7 @@ import type {
   Locale,
   LocaleSettings,
 } from '../../src/services/device/runtime';
-import { createEmitter } from './emitter';
+import { createEmitter } from '../../src/sync/emitter';
 
 export class FakeConnectivity implements Connectivity {
   private isOnline = true;

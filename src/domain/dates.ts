@@ -1,4 +1,15 @@
-import { addDays, differenceInCalendarDays, format, isSameDay, isSameYear, startOfWeek } from 'date-fns';
+import {
+  addDays,
+  differenceInCalendarDays,
+  differenceInMinutes,
+  format,
+  formatDistanceStrict,
+  isSameDay,
+  isSameMonth,
+  isSameYear,
+  setISODay,
+  startOfWeek,
+} from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 
 import type { LocaleSettings } from '../services/device/runtime';
@@ -44,6 +55,30 @@ export function listWeekDates(
   instant: Instant,
   { weekStartsOn }: Pick<LocaleSettings, 'weekStartsOn'>,
 ): Date[] {
-  const firstDate = startOfWeek(instant, { weekStartsOn });
+  return listSevenDates(startOfWeek(instant, { weekStartsOn }));
+}
+
+export function listSevenDates(firstDate: Date): Date[] {
   return Array.from({ length: daysInWeek }, (_, index) => addDays(firstDate, index));
+}
+
+export function formatIsoDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
+/** "Mar 8–14" or "Mar 29 – Apr 4". */
+export function formatWeekRange(weekStart: Date): string {
+  const lastDate = addDays(weekStart, daysInWeek - 1);
+  return format(weekStart, 'MMM d') + format(lastDate, isSameMonth(weekStart, lastDate) ? '–d' : ' – MMM d');
+}
+
+/** "just now", "12 minutes ago". An instant that a clock difference puts after `now` is "just now". */
+export function formatTimeAgo(instant: string, now: Date): string {
+  if (differenceInMinutes(now, instant) < 1) return 'just now';
+  return formatDistanceStrict(instant, now, { addSuffix: true, roundingMethod: 'floor' });
+}
+
+/** "Tue, Thu". Weekday 1 is Monday. */
+export function formatWeekdays(weekdays: number[]): string {
+  return weekdays.map((weekday) => format(setISODay(new Date(), weekday), 'EEE')).join(', ');
 }

@@ -21,3 +21,7 @@ export function getInitials(name: string, maxLength: number): string {
 export function formatNameList(names: readonly string[]): string {
   return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
 }
+
+export function formatKidNames(kids: readonly { name: string }[]): string {
+  return formatNameList(kids.map((kid) => kid.name));
+}

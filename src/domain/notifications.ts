@@ -1,8 +1,8 @@
 import { compareAsc, compareDesc, isAfter } from 'date-fns';
 
 import type { Notification, NotificationKind, User } from '../services/api/types';
+import { compareText } from './ordering';
 import type { RowView } from './row-view';
-import { compareText } from './text';
 
 /** iOS keeps at most 64 pending notifications. */
 const MAX_LOCAL_REMINDER_COUNT = 60;

@@ -7,10 +7,3 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
-
-/** Alphabetical order. On Android, each call of `localeCompare` would create a native collator. */
-export const compareText = new Intl.Collator().compare;
-
-export function compareByName(first: { name: string }, second: { name: string }): number {
-  return compareText(first.name, second.name);
-}

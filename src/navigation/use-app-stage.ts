@@ -1,7 +1,5 @@
-import { useStore } from 'zustand';
-
-import { useAppServices } from '../hooks/data/use-app-services';
 import { useAuth } from '../hooks/data/use-auth';
+import { useRowSelector } from '../hooks/data/use-row-selector';
 import { useSyncStatus } from '../hooks/data/use-sync-status';
 
 /** Only `ready` has the tabs, so their screens can rely on a named user, loaded rows and a circle. */
@@ -11,10 +9,7 @@ export type AppStage =
 export function useAppStage(): AppStage {
   const { status, user } = useAuth();
   const { hasLoaded } = useSyncStatus();
-  const hasCircle = useStore(
-    useAppServices().stores.rowView,
-    ({ rows }) => rows.listRows('circles').length > 0,
-  );
+  const hasCircle = useRowSelector((rows) => rows.listRows('circles').length > 0);
   if (status === 'loading') return 'launching';
   if (status !== 'signedIn') return 'signedOut';
   if (!user?.displayName) return 'needsProfile';

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { AppStores } from '../stores/app-stores';
-import { isEqualJson } from '../sync/is-equal-json';
+import { isEqualJson } from '../domain/json';
 import { coalesceRuns } from '../sync/serial-tasks';
 
 /** The server ignores an acknowledgment after 24 hours. */

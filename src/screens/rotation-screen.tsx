@@ -4,12 +4,8 @@ import { DrivingTally } from '../components/rotations/driving-tally';
 import { RotationPlanner } from '../components/rotations/rotation-planner';
 import { SourceHeading } from '../components/rotations/source-heading';
 import { MissingItemScreen, Note, StackScreen } from '../components/shared';
-import {
-  canManageRotation,
-  findRotation,
-  isSourceDeleted,
-  listSourceEvents,
-} from '../domain/rotations/rotations';
+import { canManageRotation } from '../domain/permissions';
+import { findRotation, isSourceDeleted, listSourceEvents } from '../domain/rotations/rotations';
 import { useCurrentUser } from '../hooks/data/use-current-user';
 import { useRowSelector } from '../hooks/data/use-row-selector';
 import { useRows } from '../hooks/data/use-rows';

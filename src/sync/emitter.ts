@@ -5,6 +5,7 @@ export type Subscribe<Payload = void> = (listener: (payload: Payload) => void) =
 interface Emitter<Payload> {
   subscribe: Subscribe<Payload>;
   emit(payload: Payload): void;
+  hasListeners(): boolean;
 }
 
 export function createEmitter<Payload = void>(): Emitter<Payload> {
@@ -19,5 +20,6 @@ export function createEmitter<Payload = void>(): Emitter<Payload> {
     emit(payload) {
       listeners.forEach((listener) => listener(payload));
     },
+    hasListeners: () => listeners.size > 0,
   };
 }

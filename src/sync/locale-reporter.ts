@@ -1,5 +1,5 @@
 import type { AppServices } from '../app-services';
-import { pickChangedFields } from '../domain/forms/changed-fields';
+import { hasFields, pickChangedFields } from '../domain/forms/changed-fields';
 import type { AccountLocale } from '../stores/device-state-store';
 
 /**
@@ -20,9 +20,9 @@ export function reportDeviceLocale({
   const locale = { timeZone, uses24HourClock };
   const { reportedLocale } = stores.deviceState.getState();
   const deviceChanges = pickChangedFields<Partial<AccountLocale>>(reportedLocale ?? {}, locale);
-  if (Object.keys(deviceChanges).length === 0) return;
+  if (!hasFields(deviceChanges)) return;
 
   const input = pickChangedFields<Partial<AccountLocale>>(user, deviceChanges);
-  if (Object.keys(input).length > 0) mutate('updateAccount', { input });
+  if (hasFields(input)) mutate('updateAccount', { input });
   updateDeviceState({ reportedLocale: locale });
 }

@@ -2,7 +2,7 @@ import type { ErrorBody } from '../services/api/types';
 import type { IdGenerator } from '../services/device/runtime';
 import type { AppStores } from '../stores/app-stores';
 import type { QueuedMutation } from '../stores/mutation-queue-store';
-import { isEqualJson } from './is-equal-json';
+import { isEqualJson } from '../domain/json';
 import {
   getMutationDefinition,
   type Mutation,

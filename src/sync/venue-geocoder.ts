@@ -1,4 +1,4 @@
-import { canEditEventOrFeed } from '../domain/circles/permissions';
+import { canEditEventOrFeed } from '../domain/permissions';
 import type { ApplyTo } from '../services/api/types';
 import type { LocationService } from '../services/device/location';
 import type { AppStores } from '../stores/app-stores';

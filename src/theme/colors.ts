@@ -71,6 +71,12 @@ export const KID_COLORS = [
   { name: 'Red', hex: '#CF3B33' },
 ] as const;
 
+/** Returns the first color that none of `coloredRows` has, or the first of all once each is in use. */
+export function getUnusedColor(coloredRows: readonly { color: string }[]): string {
+  const usedColors = coloredRows.map(({ color }) => color.toUpperCase());
+  return (KID_COLORS.find(({ hex }) => !usedColors.includes(hex)) ?? KID_COLORS[0]).hex;
+}
+
 /** primary: settled. warning: needs someone, or pending. danger: conflict or error. */
 export type Tone = 'primary' | 'warning' | 'danger' | 'neutral';
 

@@ -1,3 +1,3 @@
-export { KID_COLORS, TONE_COLORS, type ColorName, type Tone } from './colors';
+export { getUnusedColor, KID_COLORS, TONE_COLORS, type ColorName, type Tone } from './colors';
 export { createThemedStyles, useTheme, type Theme } from './theme';
 export { MAX_FONT_SCALE, motion, type TextVariant } from './tokens';

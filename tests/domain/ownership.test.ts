@@ -1,5 +1,5 @@
 import { isMyEvent } from '../../src/domain/events/ownership';
-import { canEditEventOrFeed, canManageTeam, canReplaceDriver } from '../../src/domain/circles/permissions';
+import { canEditEventOrFeed, canManageTeam, canReplaceDriver } from '../../src/domain/permissions';
 import { buildRowView } from '../support/build-row-view';
 import {
   buildCircle,

@@ -1,11 +1,7 @@
 import { parseISO } from 'date-fns';
 
-import {
-  findRuleError,
-  formatIsoDate,
-  formatRuleDays,
-  listRuleDates,
-} from '../../src/domain/events/recurrence';
+import { formatIsoDate } from '../../src/domain/dates';
+import { findRuleError, formatRuleDays, listRuleDates } from '../../src/domain/events/recurrence';
 
 const TUESDAY = parseISO('2027-03-09');
 

@@ -1,10 +1,6 @@
-import { formatIsoDate } from '../../src/domain/events/recurrence';
-import {
-  canApplyToFuture,
-  describeFutureEdit,
-  getDateInEventZone,
-  listDroppedEvents,
-} from '../../src/domain/events/series';
+import { formatIsoDate } from '../../src/domain/dates';
+import { canApplyToFuture, describeFutureEdit, listDroppedEvents } from '../../src/domain/events/series';
+import { getDateInEventZone } from '../../src/domain/events/time-zones';
 import { buildRowView } from '../support/build-row-view';
 import { buildEvent, buildSeries } from '../support/builders';
 

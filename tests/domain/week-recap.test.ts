@@ -78,3 +78,9 @@ test('does not ask for a driver when the kid has one in another circle', () => {
 
   expect(lines.slice(3)).toEqual(['5:00 PM Soccer practice drop-off (Maya): Sam']);
 });
+
+test('names a week that spans two months as the Calendar does', () => {
+  const recap = buildWeekRecap(buildRowView(), new Date(2027, 2, 31), 'everyone', 'user-1');
+
+  expect(recap.rangeText).toBe('Mar 29 – Apr 4');
+});

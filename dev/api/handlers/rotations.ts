@@ -1,11 +1,12 @@
 import { getDriverId } from '../../../src/domain/drives/drives';
+import { findRotation } from '../../../src/domain/rotations/rotations';
 import type { RotationPlan } from '../../../src/services/api/types';
-import { reopenDrive, setAssignment } from '../../../src/sync/mutations/drive-helpers';
+import { reopenDrive, setAssignment } from '../../../src/sync/mutations/drive-writes';
 import { createError } from '../errors';
 import type { HandlerContext, Handlers } from '../operations';
 import { reuseReducer } from '../reducers';
 import { deleteRotation } from '../rules/cascades';
-import { findRotation, planRotation } from '../rules/rotation-plan';
+import { planRotation, toRotationSource } from '../rules/rotation-plan';
 import { requireRow } from '../scopes';
 
 /** Plans and assigns the rotation's drives. A drive that keeps its driver keeps its confirmation. */
@@ -33,7 +34,7 @@ export const rotationHandlers = {
 
   createRotation(context, { circleId, input }) {
     const { rows, userId } = context;
-    if (findRotation(rows, input)) throw createError('rotation_exists');
+    if (findRotation(rows, toRotationSource(input))) throw createError('rotation_exists');
     rows.insertRow('rotations', {
       seriesId: null,
       feedId: null,

@@ -1,5 +1,5 @@
+import { formatIsoDate } from '../../../src/domain/dates';
 import { getEventDate } from '../../../src/domain/events/events';
-import { formatIsoDate } from '../../../src/domain/events/recurrence';
 import { createError } from '../errors';
 import type { Handlers } from '../operations';
 import { generatePortalLink } from '../random-text';

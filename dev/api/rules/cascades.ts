@@ -1,12 +1,14 @@
 // What the server's foreign keys and listeners do when a row is deleted.
+import { setIncluded } from '../../../src/domain/arrays';
 import { listCircleKids, listMembers } from '../../../src/domain/circles/people';
+import { selectDrivesAfter } from '../../../src/domain/drives/drives';
+import { getRotationDriverId } from '../../../src/domain/rotations/rotation-drivers';
+import { findRotation } from '../../../src/domain/rotations/rotations';
 import type { Member } from '../../../src/services/api/types';
-import { reopenDrive, selectDrivesAfter } from '../../../src/sync/mutations/drive-helpers';
-import { setIncluded } from '../../../src/sync/mutations/set-membership';
+import { reopenDrive } from '../../../src/sync/mutations/drive-writes';
 import type { HandlerContext } from '../operations';
 import { applyReducer } from '../reducers';
 import { setEventKids } from './drive-slots';
-import { findRotation, getRotationDriverId } from './rotation-plan';
 
 /** The rotation's assignments stay, as hand-made ones. */
 export function deleteRotation({ rows }: HandlerContext, rotationId: string): void {

@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns';
 import { minutesInHour } from 'date-fns/constants';
 
+import { getArriveAt } from '../../../src/domain/drives/drives';
 import type { Direction, DriveSlot, Event, User } from '../../../src/services/api/types';
 
 export const DEFAULT_LEAD_BUFFER_MINUTES = 15;
@@ -25,10 +26,7 @@ function estimateTravelMinutes({ lat, lng }: Event, { homeLat, homeLng }: User):
 export function calculateDeparture(event: Event, direction: Direction, driver?: User): Departure {
   const knownMinutes = event.travelDurationMinutes ?? (driver && estimateTravelMinutes(event, driver));
   const travelMinutes = knownMinutes ?? FALLBACK_TRAVEL_MINUTES;
-  const leadBufferMinutes = driver?.leadBufferMin ?? DEFAULT_LEAD_BUFFER_MINUTES;
-  const departAt =
-    direction === 'to'
-      ? subMinutes(event.start, event.arrivalOffsetMinutes + travelMinutes + leadBufferMinutes)
-      : subMinutes(event.end, travelMinutes);
+  const leadBufferMinutes = direction === 'to' ? (driver?.leadBufferMin ?? DEFAULT_LEAD_BUFFER_MINUTES) : 0;
+  const departAt = subMinutes(getArriveAt(event, direction), travelMinutes + leadBufferMinutes);
   return { departAt: departAt.toISOString(), travelMinutes, isTravelFallback: knownMinutes === undefined };
 }

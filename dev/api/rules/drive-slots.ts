@@ -1,14 +1,12 @@
-import { DIRECTIONS } from '../../../src/domain/drives/drives';
+import { DIRECTIONS, listDirectionSlots } from '../../../src/domain/drives/drives';
+import { DEFAULT_SEATS } from '../../../src/domain/drives/riders';
 import { isTimedEvent } from '../../../src/domain/events/events';
+import { isEqualJson } from '../../../src/domain/json';
 import type { Direction, Event } from '../../../src/services/api/types';
-import { isEqualJson } from '../../../src/sync/is-equal-json';
-import { listDirectionSlots } from '../../../src/sync/mutations/drive-helpers';
 import type { HandlerContext } from '../operations';
 import { applyReducer } from '../reducers';
 import { requireRow } from '../scopes';
 import { calculateDeparture } from './departure';
-
-const DEFAULT_SEATS = 4;
 
 /** Creates as many open cars as the event's kids need. */
 function createCars({ rows, generateId }: HandlerContext, event: Event, direction: Direction): void {

@@ -1,15 +1,15 @@
-import { endOfDay, isAfter, parseISO, setHours, subDays, subMinutes } from 'date-fns';
+import { endOfDay, isAfter, parseISO, subMinutes } from 'date-fns';
 
 import { formatShortDate, formatTime } from '../../../src/domain/dates';
+import { isEqualJson } from '../../../src/domain/json';
 import { isKindEnabled } from '../../../src/domain/notifications';
+import { getDutyReminderTime } from '../../../src/domain/signups/duties';
 import type { Notification, User } from '../../../src/services/api/types';
-import { isEqualJson } from '../../../src/sync/is-equal-json';
 import type { HandlerContext } from '../operations';
 import { requireRow } from '../scopes';
 import { buildDriveSubject, type NotificationContent } from './notifications';
 
 const DRIVE_REMINDER_LEAD_MINUTES = 60;
-const DUTY_REMINDER_HOUR = 18;
 
 type Reminder = NotificationContent & Pick<Notification, 'sendAt' | 'expiresAt'>;
 
@@ -40,7 +40,7 @@ function listDutyReminders({ rows, userId }: HandlerContext): Reminder[] {
         body: `${requireRow(rows, 'signupSheets', slot.sheetId).title}, ${formatShortDate(date)}.`,
         targetType: 'sheet',
         targetId: slot.sheetId,
-        sendAt: setHours(subDays(date, 1), DUTY_REMINDER_HOUR).toISOString(),
+        sendAt: getDutyReminderTime(slot).toISOString(),
         expiresAt: endOfDay(date).toISOString(),
       };
     });

@@ -1,7 +1,8 @@
-import { compareAsc, getISODay, isAfter, max } from 'date-fns';
+import { getISODay, isAfter, max } from 'date-fns';
 
 import { getDriverId, listEventDriveSlots } from '../../../src/domain/drives/drives';
-import type { RowView } from '../../../src/domain/row-view';
+import { getRotationDriverId } from '../../../src/domain/rotations/rotation-drivers';
+import { findRotation, listSourceEvents, type RotationSource } from '../../../src/domain/rotations/rotations';
 import type {
   DriveSlot,
   PreviewRotationInput,
@@ -10,30 +11,16 @@ import type {
   RotationPlan,
   RotationTotal,
 } from '../../../src/services/api/types';
+import { createError } from '../errors';
 import type { HandlerContext } from '../operations';
 
-/** Names either a series or a feed. */
-type RotationSource = Partial<Pick<Rotation, 'seriesId' | 'feedId'>>;
-type PlanInput = RotationSource & Pick<PreviewRotationInput, 'drivers' | 'from'>;
+type SourceIds = Partial<Pick<Rotation, 'seriesId' | 'feedId'>>;
+type PlanInput = SourceIds & Pick<PreviewRotationInput, 'drivers' | 'from'>;
 
-function hasSource(row: RotationSource, source: RotationSource): boolean {
-  return source.seriesId ? row.seriesId === source.seriesId : row.feedId === source.feedId;
-}
-
-export function findRotation(rows: RowView, source: RotationSource): Rotation | undefined {
-  return rows.listRows('rotations').find((rotation) => hasSource(rotation, source));
-}
-
-function listSourceSlots(rows: RowView, source: RotationSource): DriveSlot[] {
-  return rows
-    .listRows('events')
-    .filter((event) => hasSource(event, source) && !event.cancelled)
-    .sort((first, second) => compareAsc(first.start, second.start))
-    .flatMap((event) => listEventDriveSlots(rows, event));
-}
-
-export function getRotationDriverId({ userId, standInDriverId = '' }: RotationDriver): string {
-  return userId ?? standInDriverId;
+export function toRotationSource({ seriesId, feedId }: SourceIds): RotationSource {
+  if (seriesId) return { seriesId };
+  if (feedId) return { feedId };
+  throw createError('not_found', 'seriesId and feedId are both absent');
 }
 
 function canDrive({ weekdays, directions }: RotationDriver, slot: DriveSlot): boolean {
@@ -47,12 +34,13 @@ function countDrives({ existingCount, plannedCount }: RotationTotal): number {
 
 /** Gives each future drive that is open or the rotation's own to the available driver with the fewest. */
 export function planRotation({ rows, now }: HandlerContext, input: PlanInput): RotationPlan {
-  const rotationId = findRotation(rows, input)?.id;
+  const source = toRotationSource(input);
+  const rotationId = findRotation(rows, source)?.id;
   const from = max([now, input.from ?? now]);
   const isPlannable = (slot: DriveSlot): boolean =>
     isAfter(slot.departAt, from) && (slot.state === 'open' || slot.rotationId === rotationId);
 
-  const slots = listSourceSlots(rows, input);
+  const slots = listSourceEvents(rows, source).flatMap((event) => listEventDriveSlots(rows, event));
   const candidates = input.drivers.map((driver) => {
     const driverId = getRotationDriverId(driver);
     const existingCount = slots.filter((slot) => !isPlannable(slot) && getDriverId(slot) === driverId).length;

@@ -1,6 +1,6 @@
 import { addDays, addMinutes, addWeeks, getISODay, parse } from 'date-fns';
 
-import { formatIsoDate } from '../../../src/domain/events/recurrence';
+import { formatIsoDate } from '../../../src/domain/dates';
 import type { CreateEventInput, Event } from '../../../src/services/api/types';
 import { runHandler } from '../handlers';
 import type { HandlerContext } from '../operations';

@@ -1,4 +1,4 @@
-import { formatIsoDate } from '../../../src/domain/events/recurrence';
+import { formatIsoDate } from '../../../src/domain/dates';
 import type { Event, PackingItemInput } from '../../../src/services/api/types';
 import { runHandler } from '../handlers';
 import type { SeededCircle } from './people';

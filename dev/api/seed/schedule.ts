@@ -1,8 +1,8 @@
 import { subHours } from 'date-fns';
 
 import { formatShortDate, formatTime } from '../../../src/domain/dates';
+import { listDirectionSlots } from '../../../src/domain/drives/drives';
 import type { Direction, Event } from '../../../src/services/api/types';
-import { listDirectionSlots } from '../../../src/sync/mutations/drive-helpers';
 import { runHandler } from '../handlers';
 import type { HandlerContext } from '../operations';
 import { addActivity, GYMNASTICS, MATH_CLUB, PIANO, SOCCER, SWIM } from './activities';

@@ -1,6 +1,6 @@
 import { addWeeks, nextSaturday } from 'date-fns';
 
-import { formatIsoDate } from '../../../src/domain/events/recurrence';
+import { formatIsoDate } from '../../../src/domain/dates';
 import type { CreateSheetInput, SignupSlotInput } from '../../../src/services/api/types';
 import { runHandler } from '../handlers';
 import type { HandlerContext } from '../operations';

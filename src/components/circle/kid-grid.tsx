@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { canEditKid } from '../../domain/circles/permissions';
+import { canEditKid } from '../../domain/permissions';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { useAppNavigation } from '../../navigation/use-app-navigation';

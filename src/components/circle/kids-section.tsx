@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatNameList } from '../../domain/names';
+import { isGuardian } from '../../domain/circles/people';
+import { formatKidNames } from '../../domain/names';
 import { useAddKid } from '../../hooks/circles/use-add-kid';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useDisclosure } from '../../hooks/use-disclosure';
@@ -22,7 +23,7 @@ export function KidsSection({ circle, kids }: { circle: Circle; kids: Kid[] }): 
   const { copyableKids, copyKid, openNewKid } = useAddKid(circle.id);
   const canCopy = copyableKids.length > 0;
   const addKid = canCopy ? sheet.open : openNewKid;
-  const hasOwnKid = kids.some((kid) => kid.guardianUserIds.includes(user.id));
+  const hasOwnKid = kids.some((kid) => isGuardian(kid, user.id));
   const copyActions = copyableKids.map((kid): MenuAction => ({
     label: `Add ${kid.name}`,
     description: kid.driverNotes ? 'With your notes for drivers' : undefined,
@@ -40,7 +41,7 @@ export function KidsSection({ circle, kids }: { circle: Circle; kids: Kid[] }): 
             title={canCopy ? 'Add your kids here too' : 'Add your first kid'}
             subtitle={
               canCopy
-                ? `${formatNameList(copyableKids.map((kid) => kid.name))} can be in this circle as well.`
+                ? `${formatKidNames(copyableKids)} can be in this circle as well.`
                 : 'Each kid gets a color of their own.'
             }
             onPress={addKid}

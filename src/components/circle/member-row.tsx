@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { useCurrentUser } from '../../hooks/data/use-current-user';
-import { useDisclosure } from '../../hooks/use-disclosure';
-import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { isGuardian } from '../../domain/circles/people';
 import { formatNameList } from '../../domain/names';
 import { joinDetails } from '../../domain/text';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { useDisclosure } from '../../hooks/use-disclosure';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Circle, Kid, Member } from '../../services/api/types';
 import { Avatar, BottomSheet, ListRow, PendingPill, StatusPill } from '../shared';
@@ -23,7 +24,7 @@ export function MemberRow({ circle, member, kids }: MemberRowProps): ReactElemen
   const { isPending } = useMutationStatus(member.id);
   const isCurrentUser = useCurrentUser().id === member.userId;
   const isOrganizer = member.role === 'organizer';
-  const kidNames = kids.filter((kid) => kid.guardianUserIds.includes(member.userId)).map((kid) => kid.name);
+  const kidNames = kids.filter((kid) => isGuardian(kid, member.userId)).map((kid) => kid.name);
   return (
     <>
       <ListRow

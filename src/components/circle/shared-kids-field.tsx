@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { isGuardian, listOwnKids } from '../../domain/circles/people';
 import { getFirstName } from '../../domain/names';
-import { listCircleKids } from '../../domain/circles/people';
-import { canEditKid } from '../../domain/circles/permissions';
-import { useConfirm } from '../../hooks/device/use-confirm';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useMutate } from '../../hooks/data/use-mutate';
 import { useRows } from '../../hooks/data/use-rows';
+import { useConfirm } from '../../hooks/device/use-confirm';
 import type { Kid, Member } from '../../services/api/types';
 import { Chip, ChipRow, Field } from '../shared';
 
@@ -15,7 +14,7 @@ export function SharedKidsField({ member }: { member: Member }): ReactElement | 
   const mutate = useMutate();
   const confirm = useConfirm();
   const userId = useCurrentUser().id;
-  const ownKids = listCircleKids(useRows(), member.circleId).filter((kid) => canEditKid(kid, userId));
+  const ownKids = listOwnKids(useRows(), member.circleId, userId);
   const firstName = getFirstName(member.displayName);
   if (ownKids.length === 0) return null;
 
@@ -42,7 +41,7 @@ export function SharedKidsField({ member }: { member: Member }): ReactElement | 
             key={kid.id}
             label={kid.name}
             dotColor={kid.color}
-            isSelected={kid.guardianUserIds.includes(member.userId)}
+            isSelected={isGuardian(kid, member.userId)}
             onPress={() => toggleGuardian(kid)}
           />
         ))}

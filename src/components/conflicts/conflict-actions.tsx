@@ -5,7 +5,7 @@ import { formatDriveTitle } from '../../domain/drives/drive-text';
 import { listMemberOptions } from '../../domain/drives/driver-options';
 import type { Drive } from '../../domain/drives/drives';
 import { getFirstName } from '../../domain/names';
-import { canEditEventOrFeed } from '../../domain/circles/permissions';
+import { canEditEventOrFeed } from '../../domain/permissions';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useNow } from '../../hooks/device/use-now';
 import { useRows } from '../../hooks/data/use-rows';

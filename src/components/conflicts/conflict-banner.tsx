@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatConflictDay, formatDoubleBooking } from '../../domain/conflicts/conflict-text';
 import type { Conflict } from '../../domain/conflicts/conflicts';
-import { formatIsoDate } from '../../domain/events/recurrence';
+import { formatIsoDate } from '../../domain/dates';
 import { formatCount } from '../../domain/text';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Banner } from '../shared';

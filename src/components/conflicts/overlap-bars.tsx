@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { getSpan, type Conflict, type TimeInterval } from '../../domain/conflicts/conflicts';
+import type { Conflict } from '../../domain/conflicts/conflicts';
+import { getSpan, type TimeInterval } from '../../domain/intervals';
 import { useTheme } from '../../theme';
 import { useStyles } from './overlap-bars.styles';
 

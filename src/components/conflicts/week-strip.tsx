@@ -1,9 +1,8 @@
 import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import { formatWeekRange } from '../../domain/calendar/calendar-period';
 import type { ConflictWeek } from '../../domain/conflicts/conflict-week';
-import { formatLongDate } from '../../domain/dates';
+import { formatLongDate, formatWeekRange } from '../../domain/dates';
 import { DayNumber, WeekdayInitial } from '../calendar/day-number';
 import { Card, Column, IconButton, Row, Text } from '../shared';
 import { useStyles } from './week-strip.styles';

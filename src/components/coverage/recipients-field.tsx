@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
+import { setIncluded } from '../../domain/arrays';
 import type { CoverageFormValues } from '../../domain/drives/coverage';
 import { formatAvailability, type DriverOption } from '../../domain/drives/driver-options';
 import type { Drive } from '../../domain/drives/drives';
 import { useLocale } from '../../hooks/device/use-locale';
 import { useNow } from '../../hooks/device/use-now';
-import { setIncluded } from '../../sync/mutations/set-membership';
 import { AvailabilityPill } from '../drives/availability-pill';
 import { Avatar, Checkbox, FieldError, ListRow, RowGroup, SectionHeader, SegmentedControl } from '../shared';
 

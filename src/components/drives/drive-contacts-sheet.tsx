@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { isGuardian } from '../../domain/circles/people';
 import { listOtherGuardians } from '../../domain/drives/drive-messages';
 import { formatDriveSchedule, formatDriveTitle } from '../../domain/drives/drive-text';
 import type { Drive } from '../../domain/drives/drives';
 import { formatNameList } from '../../domain/names';
 import { formatPhone } from '../../domain/phone';
 import { joinDetails } from '../../domain/text';
-import { useCallPhone } from '../../hooks/device/use-call-phone';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
-import type { Disclosure } from '../../hooks/use-disclosure';
+import { useRows } from '../../hooks/data/use-rows';
+import { useCallPhone } from '../../hooks/device/use-call-phone';
 import { useLocale } from '../../hooks/device/use-locale';
 import { useNow } from '../../hooks/device/use-now';
-import { useRows } from '../../hooks/data/use-rows';
+import type { Disclosure } from '../../hooks/use-disclosure';
 import type { Kid, Member } from '../../services/api/types';
 import { VenueCard } from '../event-detail/venue-card';
 import { Avatar, BottomSheet, Field, IconButton, ListRow, Note, RowGroup } from '../shared';
@@ -20,7 +21,7 @@ function GuardianRow({ guardian, riders }: { guardian: Member; riders: Kid[] }):
   const callPhone = useCallPhone();
   const { regionCode } = useLocale();
   const { displayName, phone, userId } = guardian;
-  const kidNames = riders.filter((kid) => kid.guardianUserIds.includes(userId)).map((kid) => kid.name);
+  const kidNames = riders.filter((kid) => isGuardian(kid, userId)).map((kid) => kid.name);
 
   return (
     <ListRow

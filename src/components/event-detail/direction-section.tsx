@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { DIRECTION_LABELS } from '../../domain/drives/drive-text';
-import { formatNameList } from '../../domain/names';
 import { buildSeating, formatRideNeed } from '../../domain/drives/riders';
+import { formatKidNames } from '../../domain/names';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
@@ -34,10 +34,7 @@ export function DirectionSection({ event, direction }: { event: Event; direction
         <DriveCard key={car.slot.id} drive={car} />
       ))}
       {notRidingKids.length > 0 && (
-        <Note
-          icon="walk-outline"
-          text={`Not riding: ${formatNameList(notRidingKids.map((kid) => kid.name))}`}
-        />
+        <Note icon="walk-outline" text={`Not riding: ${formatKidNames(notRidingKids)}`} />
       )}
       {!isRideNeeded && (
         <Card>

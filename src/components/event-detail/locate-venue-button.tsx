@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { canEditEventOrFeed } from '../../domain/circles/permissions';
+import { canEditEventOrFeed } from '../../domain/permissions';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useDevice } from '../../hooks/device/use-device';
 import { useMutate } from '../../hooks/data/use-mutate';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
-import { getDefaultKidIds, type EventFormValues } from '../../domain/events/event-form';
+import { getDefaultKidIds } from '../../domain/circles/people';
+import type { EventFormValues } from '../../domain/events/event-form';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useRows } from '../../hooks/data/use-rows';
 import { CircleSelect } from '../circle/circle-select';

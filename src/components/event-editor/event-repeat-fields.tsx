@@ -1,8 +1,9 @@
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
+import { formatIsoDate } from '../../domain/dates';
 import type { EditedRows } from '../../domain/events/event-form';
-import { formatIsoDate, getMaxUntilDate } from '../../domain/events/recurrence';
+import { getMaxUntilDate } from '../../domain/events/recurrence';
 import { useRepeatField } from '../../hooks/events/use-repeat-field';
 import { LIMITS } from '../../services/api/limits';
 import { Column, DateTimeRow, FieldError, IconTile, ListRow, RowGroup } from '../shared';

@@ -6,7 +6,7 @@ import type { EventFormValues } from '../../domain/events/event-form';
 import { isTimedEvent } from '../../domain/events/events';
 import { listFeedOwnedFields } from '../../domain/events/feed-event-fields';
 import { moveRuleStart } from '../../domain/events/recurrence';
-import { getZoneDifferenceMinutes } from '../../domain/events/series';
+import { getZoneDifferenceMinutes } from '../../domain/events/time-zones';
 import type { Event } from '../../services/api/types';
 import { Chip, Column, DateTimeRow, Note, Row, RowGroup, SwitchRow } from '../shared';
 

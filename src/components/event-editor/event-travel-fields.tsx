@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
+import { hasHome } from '../../domain/account/home-location';
 import type { EventFormValues } from '../../domain/events/event-form';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { Column, FormTextField, Note } from '../shared';
@@ -9,13 +10,13 @@ import { FieldPair } from './field-pair';
 interface TravelSources {
   hasOverride: boolean;
   hasCoordinates: boolean;
-  hasHome: boolean;
+  hasHomeLocation: boolean;
 }
 
-function describeTravel({ hasOverride, hasCoordinates, hasHome }: TravelSources): string {
+function describeTravel({ hasOverride, hasCoordinates, hasHomeLocation }: TravelSources): string {
   if (hasOverride) return 'Every driver’s leave-by time uses this travel time.';
   if (!hasCoordinates) return 'Without a place on the map or a travel time, travel is a 20 min guess.';
-  if (!hasHome) return 'Your travel is a 20 min guess until you add your home in Settings.';
+  if (!hasHomeLocation) return 'Your travel is a 20 min guess until you add your home in Settings.';
   return 'Travel is estimated from each driver’s home.';
 }
 
@@ -29,7 +30,7 @@ export function EventTravelFields(): ReactElement {
   const travelNote = describeTravel({
     hasOverride: travelDurationText.trim() !== '',
     hasCoordinates: geocodeResult?.status === 'found',
-    hasHome: user.homeLat !== null,
+    hasHomeLocation: hasHome(user),
   });
   return (
     <Column gap="sm">

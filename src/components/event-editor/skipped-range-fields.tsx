@@ -1,7 +1,7 @@
 import { max, min, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import { formatIsoDate } from '../../domain/events/recurrence';
+import { formatIsoDate } from '../../domain/dates';
 import type { DateRange } from '../../services/api/types';
 import { Column, DateTimeRow, IconButton, IconTile, ListRow } from '../shared';
 

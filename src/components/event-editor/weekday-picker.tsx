@@ -2,6 +2,7 @@ import { format, getISODay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { setIncluded } from '../../domain/arrays';
 import { listWeekDates } from '../../domain/dates';
 import { useLocale } from '../../hooks/device/use-locale';
 import { Pressable, Text } from '../shared';
@@ -28,16 +29,14 @@ export function WeekdayPicker({
       {listWeekDates(new Date(), locale).map((date) => {
         const weekday = getISODay(date);
         const isSelected = weekdays.includes(weekday);
-        const toggledWeekdays = isSelected
-          ? weekdays.filter((other) => other !== weekday)
-          : [...weekdays, weekday];
+
         return (
           <Pressable
             key={weekday}
             role="checkbox"
             aria-label={format(date, 'EEEE')}
             aria-checked={isSelected}
-            onPress={() => onChange(toggledWeekdays)}
+            onPress={() => onChange(setIncluded(weekdays, weekday, !isSelected))}
             style={styles.touchTarget}
           >
             <View style={[styles.day, isSelected && styles.selectedDay]}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatFeedSource, isUploadedFeed } from '../../domain/feeds/feeds';
 import { listKidsByIds } from '../../domain/circles/people';
-import { canEditEventOrFeed } from '../../domain/circles/permissions';
+import { canEditEventOrFeed } from '../../domain/permissions';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';

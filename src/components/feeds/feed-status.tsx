@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatFeedContents, formatTimeAgo, isUploadedFeed } from '../../domain/feeds/feeds';
+import { formatTimeAgo } from '../../domain/dates';
+import { formatFeedContents, isUploadedFeed } from '../../domain/feeds/feeds';
 import { formatCount } from '../../domain/text';
 import { useNow } from '../../hooks/device/use-now';
 import type { ScheduleFeed } from '../../services/api/types';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { formatKidNames } from '../../domain/drives/trip-text';
+import { formatKidNames } from '../../domain/names';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Kid } from '../../services/api/types';
 import { Column, KidsLine, ListRow } from '../shared';

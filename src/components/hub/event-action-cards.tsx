@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { formatRelativeDay } from '../../domain/dates';
-import { DIRECTION_LABELS } from '../../domain/drives/drive-text';
-import type { HubActionOf } from '../../domain/hub/hub-actions';
+import { formatDirectionTitle } from '../../domain/drives/drive-text';
 import { formatRideNeed } from '../../domain/drives/riders';
 import { formatTripTime } from '../../domain/drives/trip-text';
+import type { HubActionOf } from '../../domain/hub/hub-actions';
 import { useLocale } from '../../hooks/device/use-locale';
 import { useToday } from '../../hooks/device/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
@@ -14,7 +14,7 @@ import { ActionSummary } from './action-summary';
 export function UnseatedKidsCard({ action }: { action: HubActionOf<'unseatedKids'> }): ReactElement {
   const { event, direction, kids, dueAt, isMine } = action;
   const navigation = useAppNavigation();
-  const title = `${event.title} ${DIRECTION_LABELS[direction].toLowerCase()}`;
+  const title = formatDirectionTitle(event, direction);
   const scheduleText = `${formatRelativeDay(dueAt, useToday())} ${formatTripTime(action, useLocale())}`;
   return (
     <Card variant={isMine ? 'warning' : undefined}>

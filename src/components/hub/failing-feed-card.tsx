@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatTimeAgo } from '../../domain/feeds/feeds';
+import { formatTimeAgo } from '../../domain/dates';
 import { useNow } from '../../hooks/device/use-now';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { ScheduleFeed } from '../../services/api/types';

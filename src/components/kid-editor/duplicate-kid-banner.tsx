@@ -5,7 +5,7 @@ import { findKidByName } from '../../domain/circles/kid-copies';
 import type { KidFormValues } from '../../domain/circles/kid-form';
 import { formatNameList } from '../../domain/names';
 import { getMemberName, listCircleKids } from '../../domain/circles/people';
-import { canEditKid } from '../../domain/circles/permissions';
+import { canEditKid } from '../../domain/permissions';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useRows } from '../../hooks/data/use-rows';
 import { GuardianRequestButton } from '../circle/guardian-request-button';

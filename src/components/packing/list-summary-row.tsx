@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { getEventDate } from '../../domain/events/events';
-import { formatEventStart, getPackingProgress, isFullyPacked } from '../../domain/packing/packing-lists';
+import { formatEventStart, getEventDate } from '../../domain/events/events';
+import { getPackingProgress, isFullyPacked } from '../../domain/packing/packing-lists';
 import { formatCount } from '../../domain/text';
-import { useLocale } from '../../hooks/device/use-locale';
 import { useRowSelector } from '../../hooks/data/use-row-selector';
+import { useLocale } from '../../hooks/device/use-locale';
 import { useToday } from '../../hooks/device/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { PackingList } from '../../services/api/types';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { getEventDate } from '../../domain/events/events';
-import { formatEventStart } from '../../domain/packing/packing-lists';
 import { listKidsByIds } from '../../domain/circles/people';
-import { useLocale } from '../../hooks/device/use-locale';
+import { formatEventStart, getEventDate } from '../../domain/events/events';
 import { useRowSelector } from '../../hooks/data/use-row-selector';
+import { useLocale } from '../../hooks/device/use-locale';
 import { useToday } from '../../hooks/device/use-today';
 import type { Event } from '../../services/api/types';
 import { DateTile, KidAvatarStack, ListRow, Text } from '../shared';

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { SETTING_LABELS } from '../../domain/events/events';
-import { formatEventStart } from '../../domain/packing/packing-lists';
 import { listKidsByIds } from '../../domain/circles/people';
+import { formatEventStart, SETTING_LABELS } from '../../domain/events/events';
 import { joinDetails } from '../../domain/text';
-import { useLocale } from '../../hooks/device/use-locale';
 import { useRowSelector } from '../../hooks/data/use-row-selector';
+import { useLocale } from '../../hooks/device/use-locale';
 import { useToday } from '../../hooks/device/use-today';
 import type { Event } from '../../services/api/types';
 import { KidAvatarStack, PageHeading } from '../shared';

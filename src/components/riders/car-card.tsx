@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { canChangeDriver } from '../../domain/drives/drive-permissions';
 import type { Drive } from '../../domain/drives/drives';
 import { formatCarName, formatSeatUsage, listSeatCounts, type Seating } from '../../domain/drives/riders';
+import { canChangeDriver } from '../../domain/permissions';
 import { formatCount } from '../../domain/text';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useRows } from '../../hooks/data/use-rows';

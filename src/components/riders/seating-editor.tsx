@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { canChangeDriver } from '../../domain/drives/drive-permissions';
 import { canAddCar, type Seating } from '../../domain/drives/riders';
+import { canChangeDriver } from '../../domain/permissions';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useRows } from '../../hooks/data/use-rows';
 import { useSeatingActions } from '../../hooks/drives/use-seating-actions';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatNameList, getInitials } from '../../domain/names';
+import { formatKidNames, getInitials } from '../../domain/names';
 import { useTheme } from '../../theme';
 import { useStyles } from './avatar.styles';
 import { Text } from './text';
@@ -46,7 +46,7 @@ export function KidAvatarStack({ kids, size = 'small' }: KidAvatarStackProps): R
   const visibleKids = kids.length > MAX_STACK_LENGTH ? kids.slice(0, MAX_STACK_LENGTH - 1) : kids;
   const hiddenCount = kids.length - visibleKids.length;
   return (
-    <View accessible role="img" aria-label={formatNameList(kids.map((kid) => kid.name))} style={styles.stack}>
+    <View accessible role="img" aria-label={formatKidNames(kids)} style={styles.stack}>
       {visibleKids.map((kid) => (
         <View key={kid.id} style={styles.stackItem}>
           <Avatar name={kid.name} color={kid.color} size={size} />

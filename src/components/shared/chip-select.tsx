@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+import { setIncluded } from '../../domain/arrays';
 import { Chip } from './chip';
 import { useStyles } from './chip-select.styles';
 import { Field, type FieldProps } from './field';
@@ -47,7 +48,7 @@ export function ChipSelect<Value extends string | number>({
 }
 
 interface ChipMultiSelectProps<Value> extends ChipOptionsProps<Value> {
-  values: readonly Value[];
+  values: Value[];
   onChange: (values: Value[]) => void;
 }
 
@@ -58,9 +59,6 @@ export function ChipMultiSelect<Value extends string | number>({
   children,
   ...fieldProps
 }: ChipMultiSelectProps<Value>): ReactElement {
-  function toggleValue(value: Value): void {
-    onChange(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
-  }
   return (
     <Field {...fieldProps}>
       <ChipRow role="group" aria-label={fieldProps.label}>
@@ -68,7 +66,7 @@ export function ChipMultiSelect<Value extends string | number>({
           <Chip
             key={value}
             isSelected={values.includes(value)}
-            onPress={() => toggleValue(value)}
+            onPress={() => onChange(setIncluded(values, value, !values.includes(value)))}
             {...chipProps}
           />
         ))}

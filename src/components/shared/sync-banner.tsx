@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '../../domain/text';
 import { useAuth } from '../../hooks/data/use-auth';
-import { usePendingCount, useSyncStatus } from '../../hooks/data/use-sync-status';
+import { usePendingCount } from '../../hooks/data/use-pending-mutations';
+import { useSyncStatus } from '../../hooks/data/use-sync-status';
 import { Banner } from './banner';
 import { Button } from './button';
 

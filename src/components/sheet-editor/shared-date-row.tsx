@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import { formatIsoDate } from '../../domain/events/recurrence';
+import { formatIsoDate } from '../../domain/dates';
 import type { SlotListField } from '../../hooks/signups/use-slot-list-field';
 import { DateTimeRow, RowGroup } from '../shared';
 

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import { formatIsoDate } from '../../domain/events/recurrence';
+import { formatIsoDate } from '../../domain/dates';
 import { formatSlotName } from '../../domain/signups/signup-text';
 import { joinDetails } from '../../domain/text';
 import type { SlotListField } from '../../hooks/signups/use-slot-list-field';

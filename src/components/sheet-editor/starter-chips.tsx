@@ -8,7 +8,7 @@ import { useConfirm } from '../../hooks/device/use-confirm';
 import { useRows } from '../../hooks/data/use-rows';
 import type { SlotListField } from '../../hooks/signups/use-slot-list-field';
 import { useToday } from '../../hooks/device/use-today';
-import { isEqualJson } from '../../sync/is-equal-json';
+import { isEqualJson } from '../../domain/json';
 import { Chip, Field, Row } from '../shared';
 
 const REPLACE_DIALOG = {

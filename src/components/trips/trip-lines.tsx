@@ -2,9 +2,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { DIRECTION_LABELS } from '../../domain/drives/drive-text';
 import { DIRECTIONS } from '../../domain/drives/drives';
+import { formatTripPeople } from '../../domain/drives/trip-text';
 import { isTimedEvent } from '../../domain/events/events';
 import type { ScheduleEntry } from '../../domain/events/schedule';
-import { formatKidNames, formatTripPeople } from '../../domain/drives/trip-text';
+import { formatKidNames } from '../../domain/names';
 import type { Direction } from '../../services/api/types';
 import { Column, FlexItem, Row, StatusPill } from '../shared';
 import { CaptionPair } from './caption-pair';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DIRECTION_LABELS, formatArrivalTime, formatRiderNames } from '../../domain/drives/drive-text';
-import type { Drive } from '../../domain/drives/drives';
+import { DIRECTION_LABELS, formatArrivalTime, formatDrivePeople } from '../../domain/drives/drive-text';
 import type { RecapDay } from '../../domain/drives/week-recap';
 import { useLocale } from '../../hooks/device/use-locale';
 import { DriveStatusPill } from '../drives/drive-status-pill';
@@ -9,12 +8,6 @@ import { Banner, Column } from '../shared';
 import { DayGroup } from '../trips/day-group';
 import { TripRow } from '../trips/trip-row';
 import { useStyles } from './recap-day-section.styles';
-
-/** Names the driver only where the status pill does not. */
-function formatOccupants(drive: Drive): string {
-  if (drive.status === 'open' || drive.status === 'confirmed') return formatRiderNames(drive);
-  return `${formatRiderNames(drive)} with ${drive.isMine ? 'you' : drive.driverName}`;
-}
 
 export function RecapDaySection({ day }: { day: RecapDay }): ReactElement {
   const locale = useLocale();
@@ -27,7 +20,7 @@ export function RecapDaySection({ day }: { day: RecapDay }): ReactElement {
             event={drive.event}
             kids={drive.riders}
             timeText={`${DIRECTION_LABELS[drive.slot.direction]} ${formatArrivalTime(drive, locale)}`}
-            peopleText={formatOccupants(drive)}
+            peopleText={formatDrivePeople(drive)}
             statusPill={<DriveStatusPill drive={drive} />}
           />
         ))}

@@ -1,9 +1,10 @@
 import type { Kid } from '../../services/api/types';
-import type { CalendarDay } from './calendar';
+import { listUniqueBy } from '../arrays';
+import { isGuardian } from '../circles/people';
 import { formatLongDate } from '../dates';
 import type { ScheduleEntry } from '../events/schedule';
 import { formatCount } from '../text';
-import { listUniqueBy } from '../unique';
+import type { CalendarDay } from './calendar';
 
 /** In order of importance: a crowded day hides the last ones. */
 export const MARKER_KINDS = ['drive', 'duty', 'event', 'lookAhead'] as const;
@@ -46,7 +47,7 @@ function listMarkedItems({ entries, duties }: CalendarDay): { kind: MarkerKind; 
 /** Returns the kids whose colors stand for an entry: the filtered kid, the user's own, or else the first. */
 export function listFeaturedKids(kids: Kid[], { userId, profileId }: CalendarViewer): Kid[] {
   const featuredKids = kids.filter((kid) =>
-    profileId ? kid.profileId === profileId : kid.guardianUserIds.includes(userId),
+    profileId ? kid.profileId === profileId : isGuardian(kid, userId),
   );
   return featuredKids.length > 0 ? featuredKids : kids.slice(0, 1);
 }

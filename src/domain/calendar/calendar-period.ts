@@ -1,14 +1,4 @@
-import {
-  addDays,
-  addMonths,
-  addWeeks,
-  format,
-  isSameMonth,
-  lastDayOfMonth,
-  startOfMonth,
-  startOfWeek,
-} from 'date-fns';
-import { daysInWeek } from 'date-fns/constants';
+import { addMonths, addWeeks, lastDayOfMonth, startOfMonth, startOfWeek } from 'date-fns';
 
 import type { LocaleSettings } from '../../services/device/runtime';
 
@@ -40,10 +30,4 @@ export function getPeriodStart(
   return period === 'month'
     ? addMonths(startOfMonth(date), offset)
     : addWeeks(startOfWeek(date, { weekStartsOn }), offset);
-}
-
-/** "Mar 8–14" or "Mar 29 – Apr 4". */
-export function formatWeekRange(weekStart: Date): string {
-  const lastDate = addDays(weekStart, daysInWeek - 1);
-  return format(weekStart, 'MMM d') + format(lastDate, isSameMonth(weekStart, lastDate) ? '–d' : ' – MMM d');
 }

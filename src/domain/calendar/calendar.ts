@@ -1,21 +1,16 @@
 import { addDays, eachDayOfInterval, subDays } from 'date-fns';
-import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Event, Kid, SignupSlot } from '../../services/api/types';
-import {
-  hasOverlap,
-  listConflicts,
-  toTimeInterval,
-  type Conflict,
-  type TimeInterval,
-} from '../conflicts/conflicts';
-import { getEventDate, isTimedEvent } from '../events/events';
-import { listKidsByIds } from '../circles/people';
-import { formatIsoDate } from '../events/recurrence';
-import type { RowView } from '../row-view';
+import type { Kid, SignupSlot } from '../../services/api/types';
+import { listUniqueBy } from '../arrays';
+import { isGuardian, listKidsByIds } from '../circles/people';
+import { listConflicts, type Conflict } from '../conflicts/conflicts';
+import { formatIsoDate } from '../dates';
+import { getLocalTimes } from '../events/events';
 import { listEntriesNearRange, type ScheduleEntry } from '../events/schedule';
-import { listUniqueBy } from '../unique';
-import { compareByName } from '../text';
+import { hasOverlap, toTimeInterval } from '../intervals';
+import { compareByName, compareByPosition } from '../ordering';
+import type { RowView } from '../row-view';
+import { isMyDuty } from '../signups/duties';
 
 /** A signup slot that the user has claimed, with the kids of its game. */
 export interface CalendarDuty {
@@ -42,23 +37,11 @@ interface CalendarQuery {
   profileId?: string;
 }
 
-/** An untimed event takes whole local days, so it stays on its dates in every time zone. */
-function getLocalInterval(event: Event): TimeInterval {
-  const interval = { startMs: Date.parse(event.start), endMs: Date.parse(event.end) };
-  if (isTimedEvent(event)) return interval;
-  // Rounding absorbs a daylight-saving change.
-  const dayCount = Math.max(1, Math.round((interval.endMs - interval.startMs) / millisecondsInDay));
-  const firstDate = getEventDate(event);
-  return toTimeInterval(firstDate, addDays(firstDate, dayCount));
-}
-
 function listDuties(rows: RowView, date: Date, userId: string): CalendarDuty[] {
-  const isClaimedByUser = (slot: SignupSlot): boolean =>
-    rows.listRowsBy('claims', 'slotId', slot.id).some((claim) => claim.claimantUserId === userId);
   return rows
     .listRowsBy('signupSlots', 'date', formatIsoDate(date))
-    .filter((slot) => !slot.cancelled && isClaimedByUser(slot))
-    .sort((first, second) => first.position - second.position)
+    .filter((slot) => isMyDuty(rows, slot, userId))
+    .sort(compareByPosition)
     .map((slot) => ({ slot, kids: listKidsByIds(rows, rows.getRow('events', slot.eventId)?.kidIds ?? []) }));
 }
 
@@ -74,9 +57,10 @@ export function listCalendarDays(
       ? matchesFilter(conflict)
       : conflict.sides.some(({ entry }) => matchesFilter(entry)),
   );
-  const entryIntervals = entries
-    .filter(matchesFilter)
-    .map((entry) => ({ entry, ...getLocalInterval(entry.event) }));
+  const entryIntervals = entries.filter(matchesFilter).map((entry) => {
+    const { start, end } = getLocalTimes(entry.event);
+    return { entry, ...toTimeInterval(start, end) };
+  });
 
   return eachDayOfInterval({ start: from, end: subDays(to, 1) }).map((date) => {
     const day = toTimeInterval(date, addDays(date, 1));
@@ -91,7 +75,7 @@ export function listCalendarDays(
 
 /** Returns each kid of the user's circles once: the user's own first, then by name. */
 export function listFilterKids(rows: RowView, userId: string): Kid[] {
-  const getRank = (kid: Kid): number => (kid.guardianUserIds.includes(userId) ? 0 : 1);
+  const getRank = (kid: Kid): number => (isGuardian(kid, userId) ? 0 : 1);
   const kids = rows
     .listRows('kids')
     .sort((first, second) => getRank(first) - getRank(second) || compareByName(first, second));

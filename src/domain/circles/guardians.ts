@@ -3,8 +3,8 @@ import { subDays } from 'date-fns';
 import type { Kid } from '../../services/api/types';
 import type { SmsDraft } from '../../services/device/sharing';
 import { formatNameList, getFirstName } from '../names';
-import { listMembers } from './people';
 import type { RowView } from '../row-view';
+import { isGuardian, listMembers } from './people';
 
 /** After this period, a member without kids is assumed to be a driver only. */
 const NEW_MEMBER_DAY_COUNT = 14;
@@ -15,14 +15,12 @@ export function isPossibleCoParent(rows: RowView, userId: string, now: Date): bo
   const isNewMember = rows
     .listRowsBy('members', 'userId', userId)
     .some(({ joinedAt }) => new Date(joinedAt) > subDays(now, NEW_MEMBER_DAY_COUNT));
-  return isNewMember && kids.length > 0 && !kids.some((kid) => kid.guardianUserIds.includes(userId));
+  return isNewMember && kids.length > 0 && !kids.some((kid) => isGuardian(kid, userId));
 }
 
 /** Only a guardian can add another, so the request goes to them. */
 export function buildGuardianRequestDraft(rows: RowView, kid: Kid): SmsDraft {
-  const guardians = listMembers(rows, kid.circleId).filter(({ userId }) =>
-    kid.guardianUserIds.includes(userId),
-  );
+  const guardians = listMembers(rows, kid.circleId).filter(({ userId }) => isGuardian(kid, userId));
   const names = formatNameList(guardians.map(({ displayName }) => getFirstName(displayName)));
   return {
     recipients: guardians.flatMap(({ phone }) => phone ?? []),

@@ -1,13 +1,13 @@
 import type { CreateKidInput, Kid } from '../../services/api/types';
-import { findMember, listCircleKids, listCircles } from './people';
 import type { RowView } from '../row-view';
+import { findMember, listCircleKids, listCircles, listOwnKids } from './people';
 
 /** Returns one row for each of the user's kids who is in another circle and not in `circleId`. */
 export function listCopyableKids(rows: RowView, circleId: string, userId: string): Kid[] {
   const presentProfileIds = listCircleKids(rows, circleId).map((kid) => kid.profileId);
   const kids = listCircles(rows)
-    .flatMap((circle) => listCircleKids(rows, circle.id))
-    .filter((kid) => kid.guardianUserIds.includes(userId) && !presentProfileIds.includes(kid.profileId));
+    .flatMap((circle) => listOwnKids(rows, circle.id, userId))
+    .filter((kid) => !presentProfileIds.includes(kid.profileId));
   return [...new Map(kids.map((kid) => [kid.profileId, kid])).values()];
 }
 

@@ -4,7 +4,7 @@ import { endOfDay, isAfter, parseISO } from 'date-fns';
 import type { Claim, DriveSlot, Member } from '../../services/api/types';
 import { formatNameList, getFirstName } from '../names';
 import { listCircleKids, listMembers } from './people';
-import { isOrganizer } from './permissions';
+import { isOrganizer } from '../permissions';
 import type { RowView } from '../row-view';
 import { formatCount } from '../text';
 

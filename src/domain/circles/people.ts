@@ -1,7 +1,7 @@
 import type { Circle, Kid, Member, StandInDriver } from '../../services/api/types';
 import { FORMER_MEMBER_NAME } from '../names';
+import { compareByName } from '../ordering';
 import type { RowView } from '../row-view';
-import { compareByName } from '../text';
 
 export function listCircles(rows: RowView): Circle[] {
   return rows.listRows('circles').sort(compareByName);
@@ -33,4 +33,22 @@ export function listStandInDrivers(rows: RowView, circleId: string): StandInDriv
 /** Skips the ids of kids who have left the circle. */
 export function listKidsByIds(rows: RowView, kidIds: readonly string[]): Kid[] {
   return kidIds.flatMap((kidId) => rows.getRow('kids', kidId) ?? []).sort(compareByName);
+}
+
+export function isGuardian(kid: Kid, userId: string): boolean {
+  return kid.guardianUserIds.includes(userId);
+}
+
+export function isGuardianOfAny(rows: RowView, kidIds: readonly string[], userId: string): boolean {
+  return kidIds.some((kidId) => rows.getRow('kids', kidId)?.guardianUserIds.includes(userId));
+}
+
+export function listOwnKids(rows: RowView, circleId: string, userId: string): Kid[] {
+  return listCircleKids(rows, circleId).filter((kid) => isGuardian(kid, userId));
+}
+
+/** Preselects the user's kid when they have exactly one in the circle. */
+export function getDefaultKidIds(rows: RowView, circleId: string, userId: string): string[] {
+  const ownKids = listOwnKids(rows, circleId, userId);
+  return ownKids.length === 1 ? ownKids.map((kid) => kid.id) : [];
 }

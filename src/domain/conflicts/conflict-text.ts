@@ -1,12 +1,12 @@
 import { differenceInCalendarDays, format } from 'date-fns';
 
+import { formatKidNames } from '../names';
 import type { Conflict } from './conflicts';
-import { formatNameList } from '../names';
 
 /** "Maya is", "Maya and Leo are" or "You’re". */
 function formatSubject({ kids }: Conflict): string {
   if (kids.length === 0) return 'You’re';
-  return `${formatNameList(kids.map((kid) => kid.name))} ${kids.length === 1 ? 'is' : 'are'}`;
+  return `${formatKidNames(kids)} ${kids.length === 1 ? 'is' : 'are'}`;
 }
 
 export function formatConflictTitle(conflict: Conflict): string {

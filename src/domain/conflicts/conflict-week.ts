@@ -1,9 +1,10 @@
 import { addDays, addWeeks, max } from 'date-fns';
-import { daysInWeek } from 'date-fns/constants';
 
-import { hasOverlap, listConflicts, toTimeInterval, type Conflict } from './conflicts';
-import type { RowView } from '../row-view';
+import { listSevenDates } from '../dates';
 import { listEntriesNearRange } from '../events/schedule';
+import { hasOverlap, toTimeInterval } from '../intervals';
+import type { RowView } from '../row-view';
+import { listConflicts, type Conflict } from './conflicts';
 
 /** How far past the visible week to look for further conflicts. */
 const LATER_WEEK_COUNT = 4;
@@ -21,8 +22,7 @@ export function buildConflictWeek(rows: RowView, userId: string, weekStart: Date
   const to = addWeeks(weekEnd, LATER_WEEK_COUNT);
   const allConflicts = listConflicts(listEntriesNearRange(rows, from, to, userId), from, to);
   const conflicts = allConflicts.filter(({ overlap }) => overlap.startMs < weekEnd.getTime());
-  const days = Array.from({ length: daysInWeek }, (_, index) => {
-    const date = addDays(weekStart, index);
+  const days = listSevenDates(weekStart).map((date) => {
     const interval = toTimeInterval(date, addDays(date, 1));
     return { date, isDoubleBooked: conflicts.some(({ overlap }) => hasOverlap(overlap, interval)) };
   });

@@ -4,12 +4,7 @@ import type { Event, Kid } from '../../services/api/types';
 import type { Drive } from '../drives/drives';
 import { isTimedEvent } from '../events/events';
 import { listSharedKids, type ScheduleEntry } from '../events/schedule';
-
-/** In epoch milliseconds. `endMs` is exclusive, so intervals that only touch do not overlap. */
-export interface TimeInterval {
-  startMs: number;
-  endMs: number;
-}
+import { getSpan, hasOverlap, toTimeInterval, type TimeInterval } from '../intervals';
 
 /** The time that an event takes, or, with `drive`, the time that one of the user's drives takes. */
 export interface ConflictSide extends TimeInterval {
@@ -26,14 +21,6 @@ export interface Conflict {
   overlap: TimeInterval;
   /** Rounded up. */
   overlapMinutes: number;
-}
-
-export function toTimeInterval(from: Date, to: Date): TimeInterval {
-  return { startMs: from.getTime(), endMs: to.getTime() };
-}
-
-export function hasOverlap(first: TimeInterval, second: TimeInterval): boolean {
-  return first.startMs < second.endMs && second.startMs < first.endMs;
 }
 
 function buildEventSide(entry: ScheduleEntry): ConflictSide {
@@ -87,14 +74,6 @@ function findDriveConflict(first: ScheduleEntry, second: ScheduleEntry): Conflic
     if (secondSide) return buildConflict(firstSide, secondSide, []);
   }
   return undefined;
-}
-
-/** Returns the shortest interval that contains all of `intervals`. */
-export function getSpan(intervals: TimeInterval[]): TimeInterval {
-  return {
-    startMs: Math.min(...intervals.map(({ startMs }) => startMs)),
-    endMs: Math.max(...intervals.map(({ endMs }) => endMs)),
-  };
 }
 
 /** Sweeps the entries by start, and pairs only those whose events or drives can overlap. */

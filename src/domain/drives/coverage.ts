@@ -3,10 +3,11 @@ import { z } from 'zod';
 
 import { LIMITS } from '../../services/api/limits';
 import type { CoverageRequest, DriveSlot } from '../../services/api/types';
-import { listDrivesInRange, type Drive } from './drives';
-import { createTextSchema } from '../forms/field-schemas';
 import { listMembers } from '../circles/people';
+import { createTextSchema } from '../forms/field-schemas';
+import { compareNewestFirst } from '../ordering';
 import type { RowView } from '../row-view';
+import { listDrivesInRange, type Drive } from './drives';
 
 const COVERABLE_DAY_COUNT = 14;
 
@@ -35,7 +36,7 @@ export function findCurrentRequest(rows: RowView, slot: DriveSlot): CoverageRequ
     findPendingRequest(rows, slot.id) ??
     rows
       .listRowsBy('coverageRequests', 'driveSlotId', slot.id)
-      .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
+      .sort(compareNewestFirst)
       .find(({ acceptedBy }) => acceptedBy !== null && acceptedBy === slot.driverUserId)
   );
 }

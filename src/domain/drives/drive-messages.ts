@@ -1,18 +1,18 @@
 import type { Member, StandInDriver, StandInNotice, User } from '../../services/api/types';
 import type { LocaleSettings } from '../../services/device/runtime';
 import type { SmsDraft } from '../../services/device/sharing';
+import { isGuardian, listMembers } from '../circles/people';
 import { formatShortDate } from '../dates';
-import { formatArrivalTime, formatDriveTitle, formatRiderNames } from './drive-text';
-import type { Drive } from './drives';
 import { formatNameList, getFirstName } from '../names';
-import { listMembers } from '../circles/people';
 import { formatPhone } from '../phone';
 import type { RowView } from '../row-view';
+import { formatArrivalTime, formatDriveTitle, formatRiderNames } from './drive-text';
+import type { Drive } from './drives';
 
 /** Returns each guardian of the drive's riders once. */
 function listRiderGuardians(rows: RowView, { slot, riders }: Drive): Member[] {
   return listMembers(rows, slot.circleId).filter(({ userId }) =>
-    riders.some((kid) => kid.guardianUserIds.includes(userId)),
+    riders.some((kid) => isGuardian(kid, userId)),
   );
 }
 

@@ -1,9 +1,8 @@
-import type { DriveSlot } from '../../services/api/types';
-import { findPendingRequest, listAskableUserIds } from './coverage';
-import type { Drive } from './drives';
-import { isDriveToday } from './next-drive';
-import { canReplaceDriver } from '../circles/permissions';
+import { canChangeDriver } from '../permissions';
 import type { RowView } from '../row-view';
+import { findPendingRequest, listAskableUserIds } from './coverage';
+import { getResponsibleUserId, type Drive } from './drives';
+import { isDriveToday } from './next-drive';
 
 /** What the server would accept from one user. A finished or cancelled drive allows no write. */
 export interface DrivePermissions {
@@ -16,15 +15,6 @@ export interface DrivePermissions {
   canWithdrawCover: boolean;
   /** Holds after the drive's planned end too, because the driver may be late. */
   canTextArrival: boolean;
-}
-
-export function canChangeDriver(rows: RowView, slot: DriveSlot, userId: string): boolean {
-  return slot.state === 'open' || canReplaceDriver(rows, slot, userId);
-}
-
-/** Returns the driver, or for a stand-in, whoever assigned them. */
-function getResponsibleUserId(slot: DriveSlot): string | null {
-  return slot.standInDriverId ? slot.assignedByUserId : slot.driverUserId;
 }
 
 export function getDrivePermissions(

@@ -1,17 +1,27 @@
-import type { Direction } from '../../services/api/types';
+import type { Direction, Event } from '../../services/api/types';
 import { formatRelativeDay, formatTime, type ClockFormat } from '../dates';
+import { formatKidNames, getFirstName } from '../names';
 import type { Drive } from './drives';
-import { formatNameList, getFirstName } from '../names';
 
 export const DIRECTION_LABELS: Record<Direction, string> = { to: 'Drop-off', from: 'Pick-up' };
 
 /** "Soccer practice pick-up". */
+export function formatDirectionTitle(event: Event, direction: Direction): string {
+  return `${event.title} ${DIRECTION_LABELS[direction].toLowerCase()}`;
+}
+
 export function formatDriveTitle({ event, slot }: Drive): string {
-  return `${event.title} ${DIRECTION_LABELS[slot.direction].toLowerCase()}`;
+  return formatDirectionTitle(event, slot.direction);
 }
 
 export function formatRiderNames({ riders }: Drive): string {
-  return formatNameList(riders.map((kid) => kid.name)) || 'No riders';
+  return formatKidNames(riders) || 'No riders';
+}
+
+/** Names the riders, and also the driver where the status pill does not: "Maya with Sam Okafor". */
+export function formatDrivePeople(drive: Drive): string {
+  if (drive.status === 'open' || drive.status === 'confirmed') return formatRiderNames(drive);
+  return `${formatRiderNames(drive)} with ${drive.isMine ? 'you' : drive.driverName}`;
 }
 
 /** A pill's label: "Needs driver", "Unconfirmed", "Needs cover", "You drive" or "Sam drives". */

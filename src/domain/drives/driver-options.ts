@@ -8,11 +8,12 @@ import {
   startOfMonth,
 } from 'date-fns';
 
-import { formatTime, type ClockFormat } from '../dates';
-import { getDriverId, listDrivesInRange, type Drive } from './drives';
 import { listMembers } from '../circles/people';
+import { formatTime, type ClockFormat } from '../dates';
+import { compareByName } from '../ordering';
 import type { RowView } from '../row-view';
-import { compareByName, formatCount } from '../text';
+import { formatCount } from '../text';
+import { getDriverId, listDrivesInRange, type Drive } from './drives';
 
 interface Candidate {
   /** A member's user id, or a stand-in's id. */

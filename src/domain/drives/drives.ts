@@ -1,8 +1,9 @@
 import { addMinutes, subDays, subMinutes, addDays } from 'date-fns';
 
 import type { Direction, DriveSlot, Event, Kid } from '../../services/api/types';
-import { isTimedEvent } from '../events/events';
 import { getMemberName, listKidsByIds } from '../circles/people';
+import { isTimedEvent } from '../events/events';
+import { compareByPosition } from '../ordering';
 import type { RowView } from '../row-view';
 
 export const DIRECTIONS: readonly Direction[] = ['to', 'from'];
@@ -41,9 +42,13 @@ function getDriverName(rows: RowView, slot: DriveSlot): string | undefined {
   return rows.getRow('standInDrivers', slot.standInDriverId)?.name ?? 'Former stand-in';
 }
 
+/** Returns when the car must be at the venue. */
+export function getArriveAt(event: Event, direction: Direction): Date {
+  return direction === 'to' ? subMinutes(event.start, event.arrivalOffsetMinutes) : new Date(event.end);
+}
+
 export function buildDrive(rows: RowView, event: Event, slot: DriveSlot, userId: string): Drive {
-  const isDropOff = slot.direction === 'to';
-  const arriveAt = isDropOff ? subMinutes(event.start, event.arrivalOffsetMinutes) : new Date(event.end);
+  const arriveAt = getArriveAt(event, slot.direction);
   return {
     slot,
     event,
@@ -52,7 +57,7 @@ export function buildDrive(rows: RowView, event: Event, slot: DriveSlot, userId:
     driverName: getDriverName(rows, slot),
     isMine: slot.driverUserId === userId,
     arriveAt,
-    endAt: isDropOff ? arriveAt : addMinutes(arriveAt, slot.travelMinutes),
+    endAt: slot.direction === 'to' ? arriveAt : addMinutes(arriveAt, slot.travelMinutes),
   };
 }
 
@@ -65,9 +70,7 @@ export function findDrive(rows: RowView, driveSlotId: string, userId: string): D
 /** Returns the slots of the directions that need a ride: "to" before "from", then by position. */
 export function listEventDriveSlots(rows: RowView, event: Event): DriveSlot[] {
   if (!isTimedEvent(event)) return [];
-  const slots = rows
-    .listRowsBy('driveSlots', 'eventId', event.id)
-    .sort((first, second) => first.position - second.position);
+  const slots = rows.listRowsBy('driveSlots', 'eventId', event.id).sort(compareByPosition);
   return DIRECTIONS.filter((direction) => !event.noRideDirections.includes(direction)).flatMap((direction) =>
     slots.filter((slot) => slot.direction === direction),
   );
@@ -85,5 +88,26 @@ export function listDrivesInRange(rows: RowView, from: Date, to: Date, userId: s
     .filter((event) => !event.cancelled)
     .flatMap((event) => listEventDrives(rows, event, userId))
     .filter((drive) => drive.endAt >= from && drive.arriveAt < to)
-    .sort((first, second) => first.arriveAt.getTime() - second.arriveAt.getTime());
+    .sort(compareByArriveAt);
+}
+
+/** Returns the driver, or for a stand-in, whoever assigned them. */
+export function getResponsibleUserId(slot: DriveSlot): string | null {
+  return slot.standInDriverId ? slot.assignedByUserId : slot.driverUserId;
+}
+
+export function compareByArriveAt(first: Drive, second: Drive): number {
+  return first.arriveAt.getTime() - second.arriveAt.getTime();
+}
+
+export function compareByDepartAt(first: Drive, second: Drive): number {
+  return Date.parse(first.slot.departAt) - Date.parse(second.slot.departAt);
+}
+
+export function listDirectionSlots(rows: RowView, eventId: string, direction: Direction): DriveSlot[] {
+  return rows.listRowsBy('driveSlots', 'eventId', eventId).filter((slot) => slot.direction === direction);
+}
+
+export function selectDrivesAfter(slots: DriveSlot[], instant: string): DriveSlot[] {
+  return slots.filter((slot) => Date.parse(slot.departAt) > Date.parse(instant));
 }

@@ -1,7 +1,7 @@
 import { addDays, addMinutes, isSameDay, subHours, subMinutes } from 'date-fns';
 
-import { listDrivesInRange, type Drive } from './drives';
 import type { RowView } from '../row-view';
+import { compareByDepartAt, listDrivesInRange, type Drive } from './drives';
 
 const IMMINENT_HOURS = 2;
 /** How long after its planned end a driver may still be on the way. */
@@ -26,7 +26,7 @@ export function findNextDrive(rows: RowView, userId: string, now: Date): Drive |
   const from = subMinutes(now, GRACE_PERIOD_MINUTES);
   const drives = listDrivesInRange(rows, from, addDays(now, SEARCH_DAY_COUNT), userId)
     .filter((drive) => drive.isMine && isCurrentDrive(drive, now))
-    .sort((first, second) => Date.parse(first.slot.departAt) - Date.parse(second.slot.departAt));
+    .sort(compareByDepartAt);
   const departingDrive = drives.find(
     ({ slot, endAt }) => now >= subMinutes(slot.departAt, GRACE_PERIOD_MINUTES) && now <= endAt,
   );

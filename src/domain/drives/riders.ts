@@ -1,11 +1,12 @@
 import { LIMITS } from '../../services/api/limits';
 import type { Direction, Event, Kid } from '../../services/api/types';
-import { listEventDrives, type Drive } from './drives';
-import { formatNameList } from '../names';
 import { listKidsByIds } from '../circles/people';
+import { formatKidNames } from '../names';
 import type { RowView } from '../row-view';
 import { formatCount } from '../text';
+import { listEventDrives, type Drive } from './drives';
 
+export const DEFAULT_SEATS = 4;
 const MAX_CARS_PER_DIRECTION = 30;
 
 /** Where each kid is for one direction of an event. */
@@ -61,7 +62,7 @@ export function formatCarName({ cars }: Seating, car: Drive): string {
 
 /** "Maya needs a ride", "Leo and Maya need a ride". */
 export function formatRideNeed(kids: Kid[]): string {
-  return `${formatNameList(kids.map((kid) => kid.name))} ${kids.length === 1 ? 'needs' : 'need'} a ride`;
+  return `${formatKidNames(kids)} ${kids.length === 1 ? 'needs' : 'need'} a ride`;
 }
 
 /** "In Car 1", "Needs a ride", "Not riding" or "Not on this event". */

@@ -1,9 +1,10 @@
 import type { Direction, Event, Kid } from '../../services/api/types';
-import { DIRECTIONS, type Drive } from './drives';
-import { getEventDate, isTimedEvent, needsTime } from '../events/events';
 import { listKidsByIds } from '../circles/people';
-import { buildSeating, type Seating } from './riders';
+import { getEventDate, isTimedEvent, needsTime } from '../events/events';
+import { compareByDueAt } from '../ordering';
 import type { RowView } from '../row-view';
+import { DIRECTIONS, type Drive } from './drives';
+import { buildSeating, type Seating } from './riders';
 
 interface TripFields {
   id: string;
@@ -95,8 +96,4 @@ export function mergeTrips(trips: Trip[]): Trip[] {
     .map((trip) => ({ ...trip, kids: trip.kids.filter((kid) => findBestTrip(kid, trip.direction) === trip) }))
     .filter((trip) => trip.kids.length > 0 || hasDriver(trip))
     .sort(compareByDueAt);
-}
-
-export function compareByDueAt(first: { dueAt: Date }, second: { dueAt: Date }): number {
-  return first.dueAt.getTime() - second.dueAt.getTime();
 }

@@ -1,12 +1,13 @@
-import { format, isSameDay, isSameMonth, startOfISOWeek, endOfISOWeek } from 'date-fns';
+import { isSameDay, startOfISOWeek, endOfISOWeek } from 'date-fns';
 
-import { formatShortDate, listWeekDates, type ClockFormat } from '../dates';
-import { DIRECTION_LABELS, formatArrivalTime, formatDriveTitle, formatRiderNames } from './drive-text';
+import { formatShortDate, formatWeekRange, listSevenDates, type ClockFormat } from '../dates';
+import { listEntriesNearRange } from '../events/schedule';
+import { compareByDueAt } from '../ordering';
+import type { RowView } from '../row-view';
+import { formatArrivalTime, formatDirectionTitle, formatDriveTitle, formatRiderNames } from './drive-text';
 import type { Drive } from './drives';
 import { formatRideNeed } from './riders';
-import type { RowView } from '../row-view';
-import { listEntriesNearRange } from '../events/schedule';
-import { compareByDueAt, hasDriver, type Trip } from './trips';
+import { hasDriver, type Trip } from './trips';
 
 export type RecapScope = 'everyone' | 'mine';
 
@@ -36,18 +37,12 @@ function listTripDrives(trip: Trip): Drive[] {
 function listTripWarnings({ kind, event, direction, kids }: Trip): string[] {
   if (kind === 'drive') return [];
   if (kind === 'timeNotSet') return [`${event.title}: time not set`];
-  return [`${event.title} ${DIRECTION_LABELS[direction].toLowerCase()}: ${formatRideNeed(kids)}`];
+  return [`${formatDirectionTitle(event, direction)}: ${formatRideNeed(kids)}`];
 }
 
 function buildRecapDay(date: Date, trips: Trip[]): RecapDay {
   const dayTrips = trips.filter(({ dueAt }) => isSameDay(dueAt, date));
   return { date, drives: dayTrips.flatMap(listTripDrives), warnings: dayTrips.flatMap(listTripWarnings) };
-}
-
-function formatWeekRange(dateInWeek: Date): string {
-  const monday = startOfISOWeek(dateInWeek);
-  const sunday = endOfISOWeek(dateInWeek);
-  return `${format(monday, 'MMM d')}–${format(sunday, isSameMonth(monday, sunday) ? 'd' : 'MMM d')}`;
 }
 
 /** Covers Monday to Sunday, whatever the device's first weekday. */
@@ -57,18 +52,19 @@ export function buildWeekRecap(
   scope: RecapScope,
   userId: string,
 ): WeekRecap {
-  const trips = listEntriesNearRange(rows, startOfISOWeek(dateInWeek), endOfISOWeek(dateInWeek), userId)
+  const monday = startOfISOWeek(dateInWeek);
+  const trips = listEntriesNearRange(rows, monday, endOfISOWeek(monday), userId)
     .flatMap((entry) => entry.trips)
     .filter((trip) => scope === 'everyone' || (trip.kind === 'drive' && trip.drive.isMine))
     .sort(compareByDueAt);
-  const days = listWeekDates(dateInWeek, { weekStartsOn: 1 })
+  const days = listSevenDates(monday)
     .map((date) => buildRecapDay(date, trips))
     .filter(({ drives, warnings }) => drives.length + warnings.length > 0);
   const drives = days.flatMap((day) => day.drives);
   const warningCount = days.flatMap((day) => day.warnings).length;
   return {
     scope,
-    rangeText: formatWeekRange(dateInWeek),
+    rangeText: formatWeekRange(monday),
     days,
     driveCount: drives.length,
     unsettledCount: drives.filter(({ status }) => status !== 'confirmed').length + warningCount,

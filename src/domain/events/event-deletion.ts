@@ -2,8 +2,8 @@ import { isSameDay, parseISO } from 'date-fns';
 
 import type { Event, SignupSlot } from '../../services/api/types';
 import type { RowView } from '../row-view';
-import { getDateInEventZone } from './series';
 import { formatCount } from '../text';
+import { getDateInEventZone } from './time-zones';
 
 function hasOtherGameOnDate(rows: RowView, event: Event, date: string): boolean {
   if (!event.feedId) return false;

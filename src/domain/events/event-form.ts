@@ -2,14 +2,15 @@ import { addHours, isSameDay, setHours, startOfDay, startOfHour } from 'date-fns
 import { z } from 'zod';
 
 import { LIMITS } from '../../services/api/limits';
-import type { Circle, Event, Kid, RecurrenceRule, UpdateEventInput } from '../../services/api/types';
+import type { Circle, Event, RecurrenceRule, UpdateEventInput } from '../../services/api/types';
 import type { LocationResult } from '../../services/device/location';
-import { getEventDate, isTimedEvent } from './events';
+import { getDefaultKidIds, listCircles, listOwnKids } from '../circles/people';
 import { createRequiredTextSchema, createTextSchema } from '../forms/field-schemas';
-import { listCircleKids, listCircles } from '../circles/people';
-import { findRuleError, getFirstWeekdayDate, normalizeRule, type RuleError } from './recurrence';
+import { isEqualJson } from '../json';
 import type { RowView } from '../row-view';
-import { getDateInEventZone } from './series';
+import { getEventDate, isTimedEvent } from './events';
+import { findRuleError, getFirstWeekdayDate, normalizeRule, type RuleError } from './recurrence';
+import { getDateInEventZone } from './time-zones';
 import { toLocationResult } from './venues';
 
 const DEFAULT_START_HOUR = 16;
@@ -61,8 +62,7 @@ export function findFormRuleError(
   start: Date,
   { event, savedRule }: EditedRows,
 ): RuleError | undefined {
-  const isUnchanged =
-    savedRule && JSON.stringify(normalizeRule(rule)) === JSON.stringify(normalizeRule(savedRule));
+  const isUnchanged = savedRule && isEqualJson(normalizeRule(rule), normalizeRule(savedRule));
   return isUnchanged ? undefined : findRuleError(rule, getRuleStartDate(rule, start, event));
 }
 
@@ -80,20 +80,10 @@ export function createEventFormSchema(editedRows: EditedRows): typeof fieldsSche
     );
 }
 
-function listOwnKids(rows: RowView, circleId: string, userId: string): Kid[] {
-  return listCircleKids(rows, circleId).filter((kid) => kid.guardianUserIds.includes(userId));
-}
-
 /** Returns the circle in which the user has the most kids. */
 function getDefaultCircleId(rows: RowView, userId: string): string {
   const countOwnKids = ({ id }: Circle): number => listOwnKids(rows, id, userId).length;
   return listCircles(rows).sort((first, second) => countOwnKids(second) - countOwnKids(first))[0]?.id ?? '';
-}
-
-/** Preselects the user's kid when they have exactly one in the circle. */
-export function getDefaultKidIds(rows: RowView, circleId: string, userId: string): string[] {
-  const ownKids = listOwnKids(rows, circleId, userId);
-  return ownKids.length === 1 ? ownKids.map((kid) => kid.id) : [];
 }
 
 /** Fills the form from an event or a request body. Without times, it lasts an hour from `defaultStart`. */

@@ -1,8 +1,10 @@
-import { addMinutes, startOfDay } from 'date-fns';
+import { addDays, startOfDay } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Event, EventSetting, EventType } from '../../services/api/types';
-import { formatTime, formatTimeRange, type ClockFormat } from '../dates';
+import { formatRelativeDay, formatTime, formatTimeRange, type ClockFormat } from '../dates';
 import { joinDetails } from '../text';
+import { getWallClockStart, getZoneDifferenceMinutes } from './time-zones';
 
 export const EVENT_TYPE_LABELS: Record<EventType, string> = {
   practice: 'Practice',
@@ -26,24 +28,38 @@ export function needsTime(event: Event): boolean {
   return !isTimedEvent(event) && (event.type === 'game' || event.type === 'practice');
 }
 
-/** Returns a Date whose device-local fields are the wall clock at the event's start, in its own zone. */
-function getWallClockStart(event: Event): Date {
-  // An ISO string without its "Z" is parsed as device time.
-  return new Date(addMinutes(event.start, event.utcOffsetMinutes).toISOString().slice(0, -1));
-}
-
 /** Returns local midnight of the event's first day. An untimed event keeps its date in every time zone. */
 export function getEventDate(event: Event): Date {
   return startOfDay(isTimedEvent(event) ? event.start : getWallClockStart(event));
+}
+
+/** An untimed event takes whole local days, so it stays on its dates in every time zone. `end` is exclusive. */
+export function getLocalTimes(event: Event): { start: Date; end: Date } {
+  if (isTimedEvent(event)) return { start: new Date(event.start), end: new Date(event.end) };
+  const start = getEventDate(event);
+  // Rounding absorbs a daylight-saving change.
+  const dayCount = Math.round((Date.parse(event.end) - Date.parse(event.start)) / millisecondsInDay);
+  return { start, end: addDays(start, Math.max(1, dayCount)) };
 }
 
 /** Formats device time. It labels a guessed end, and adds the event's own time where the offset differs. */
 export function formatEventTime(event: Event, clock: ClockFormat): string {
   if (event.isTimeTbd) return 'Time TBD';
   if (event.allDay) return 'All day';
-  const isInOtherZone = event.utcOffsetMinutes !== -new Date(event.start).getTimezoneOffset();
+  const isInOtherZone = getZoneDifferenceMinutes(event) !== 0;
   return joinDetails(
     formatTimeRange(event.start, event.end, clock) + (event.isEndEstimated ? ' (end is a guess)' : ''),
     isInOtherZone && `${formatTime(getWallClockStart(event), clock)} at the venue`,
   );
+}
+
+/** "Tomorrow 9:00 AM". */
+export function formatEventStart(event: Event, now: Date, clock: ClockFormat): string {
+  if (event.cancelled) return 'Cancelled';
+  const day = formatRelativeDay(getEventDate(event), now);
+  return isTimedEvent(event) ? `${day} ${formatTime(event.start, clock)}` : day;
+}
+
+export function listEventKidIds(events: Event[]): string[] {
+  return [...new Set(events.flatMap((event) => event.kidIds))];
 }

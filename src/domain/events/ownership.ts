@@ -1,10 +1,8 @@
 import type { Event } from '../../services/api/types';
+import { isGuardianOfAny } from '../circles/people';
 import { listEventDriveSlots } from '../drives/drives';
 import type { RowView } from '../row-view';
-
-export function isGuardianOfAny(rows: RowView, kidIds: readonly string[], userId: string): boolean {
-  return kidIds.some((kidId) => rows.getRow('kids', kidId)?.guardianUserIds.includes(userId));
-}
+import { isClaimedBy } from '../signups/signups';
 
 /** Returns the event's own kids, and those who only ride to or from it. */
 export function listAttendingKidIds(rows: RowView, event: Event): string[] {
@@ -17,10 +15,7 @@ export function isDrivingForEvent(rows: RowView, event: Event, userId: string): 
 }
 
 export function hasClaimForEvent(rows: RowView, event: Event, userId: string): boolean {
-  return rows
-    .listRowsBy('signupSlots', 'eventId', event.id)
-    .flatMap((slot) => rows.listRowsBy('claims', 'slotId', slot.id))
-    .some((claim) => claim.claimantUserId === userId);
+  return rows.listRowsBy('signupSlots', 'eventId', event.id).some((slot) => isClaimedBy(rows, slot, userId));
 }
 
 /** An event that is not "mine" is look-ahead: it is shown, and causes no notification. */

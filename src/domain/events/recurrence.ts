@@ -8,11 +8,11 @@ import {
   getISODay,
   isSameYear,
   parseISO,
-  setISODay,
 } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 
 import type { RecurrenceRule } from '../../services/api/types';
+import { formatIsoDate, formatWeekdays, listSevenDates } from '../dates';
 
 const MAX_SERIES_YEARS = 2;
 const DEFAULT_SERIES_WEEKS = 12;
@@ -20,10 +20,6 @@ const DEFAULT_SERIES_WEEKS = 12;
 export interface RuleError {
   field: 'weekdays' | 'until';
   message: string;
-}
-
-export function formatIsoDate(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
 }
 
 export function buildDefaultRule(startDate: Date): RecurrenceRule {
@@ -56,8 +52,7 @@ export function getMaxUntilDate(startDate: Date): Date {
 
 /** Returns the first of the rule's weekdays from `date` on, or `date` when the rule has none. */
 export function getFirstWeekdayDate({ weekdays }: RecurrenceRule, date: Date): Date {
-  const weekDates = Array.from({ length: daysInWeek }, (_, index) => addDays(date, index));
-  return weekDates.find((candidate) => weekdays.includes(getISODay(candidate))) ?? date;
+  return listSevenDates(date).find((candidate) => weekdays.includes(getISODay(candidate))) ?? date;
 }
 
 /** Lists local midnights from `firstDate` on. The Monday-to-Sunday week of `startDate` is an active one. */
@@ -88,7 +83,7 @@ export function findRuleError(rule: RecurrenceRule, startDate: Date): RuleError 
 /** "Every Tue, Thu", "Every second Sat" or "Every weekday". */
 export function formatRuleDays(rule: RecurrenceRule): string {
   const { weekdays, intervalWeeks } = normalizeRule(rule);
-  const names = weekdays.map((weekday) => format(setISODay(new Date(), weekday), 'EEE')).join(', ');
+  const names = formatWeekdays(weekdays);
   if (intervalWeeks === 2) return `Every second ${names}`;
   if (weekdays.length === daysInWeek) return 'Every day';
   return names === 'Mon, Tue, Wed, Thu, Fri' ? 'Every weekday' : `Every ${names}`;

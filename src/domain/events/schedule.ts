@@ -6,7 +6,7 @@ import { isMyEvent, listAttendingKidIds } from './ownership';
 import { listKidsByIds } from '../circles/people';
 import type { RowView } from '../row-view';
 import { hasDriver, listEventTrips, mergeTrips, type Trip } from '../drives/trips';
-import { listUniqueBy } from '../unique';
+import { listUniqueBy } from '../arrays';
 
 /** Travel, the arrival offset and the lead buffer place a drive less than this far outside its event. */
 const RANGE_MARGIN_DAYS = 2;

@@ -1,6 +1,5 @@
 import {
   addDays,
-  addMinutes,
   addWeeks,
   differenceInCalendarDays,
   differenceInWeeks,
@@ -10,24 +9,14 @@ import {
   max,
   min,
   parseISO,
-  startOfDay,
 } from 'date-fns';
 
 import type { Event, RecurrenceRule, UpdateEventInput } from '../../services/api/types';
-import type { Instant } from '../dates';
-import { formatIsoDate, getMaxUntilDate, listRuleDates } from './recurrence';
+import { formatIsoDate } from '../dates';
 import type { RowView } from '../row-view';
 import { formatCount } from '../text';
-
-/** Returns how far the event's time zone is ahead of the device's. */
-export function getZoneDifferenceMinutes(event: Event): number {
-  return event.utcOffsetMinutes + new Date(event.start).getTimezoneOffset();
-}
-
-/** Returns the date that `instant` has in the event's time zone, as a local midnight. Rules use that zone. */
-export function getDateInEventZone(event: Event, instant: Instant = event.start): Date {
-  return startOfDay(addMinutes(instant, getZoneDifferenceMinutes(event)));
-}
+import { getMaxUntilDate, listRuleDates } from './recurrence';
+import { getDateInEventZone } from './time-zones';
 
 /** Returns `event` and the later events of its series. */
 export function listFutureEvents(rows: RowView, event: Event): Event[] {

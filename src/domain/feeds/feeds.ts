@@ -1,9 +1,11 @@
-import { differenceInHours, differenceInMinutes, formatDistanceStrict } from 'date-fns';
+import { differenceInHours } from 'date-fns';
 
 import type { ScheduleFeed } from '../../services/api/types';
-import { canEditEventOrFeed } from '../circles/permissions';
+import { formatTimeAgo } from '../dates';
+import { compareByName } from '../ordering';
+import { canEditEventOrFeed } from '../permissions';
 import type { RowView } from '../row-view';
-import { compareByName, formatCount, joinDetails } from '../text';
+import { formatCount, joinDetails } from '../text';
 
 const FAILURE_ALERT_HOURS = 24;
 
@@ -57,12 +59,6 @@ export function formatFeedContents({ gameCount, practiceCount, otherCount }: Sch
     otherCount > 0 && formatCount(otherCount, gameCount + practiceCount > 0 ? 'other event' : 'event'),
   ];
   return parts.filter(Boolean).join(', ') || 'No events yet';
-}
-
-/** "just now", "12 minutes ago". An instant that a clock difference puts after `now` is "just now". */
-export function formatTimeAgo(instant: string, now: Date): string {
-  if (differenceInMinutes(now, instant) < 1) return 'just now';
-  return formatDistanceStrict(instant, now, { addSuffix: true, roundingMethod: 'floor' });
 }
 
 /** "2 feeds · synced 12 minutes ago". The time is that of the link that synced longest ago. */

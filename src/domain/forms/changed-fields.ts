@@ -6,3 +6,7 @@ export function pickChangedFields<Fields extends object>(previous: Fields, next:
   }
   return changedFields;
 }
+
+export function hasFields(fields: object): boolean {
+  return Object.keys(fields).length > 0;
+}

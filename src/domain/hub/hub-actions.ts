@@ -1,4 +1,4 @@
-import { addDays, addHours, endOfDay, parseISO, startOfDay, subMinutes } from 'date-fns';
+import { addDays, addHours, endOfDay, parseISO, startOfDay } from 'date-fns';
 
 import type {
   CoverageRequest,
@@ -10,21 +10,22 @@ import type {
   StandInDriver,
   StandInNotice,
 } from '../../services/api/types';
-import { findDrive, type Drive } from '../drives/drives';
-import { listUnclaimedDuties } from '../signups/duties';
+import { listUniqueBy } from '../arrays';
+import { isGuardian, listStandInDrivers } from '../circles/people';
+import { compareByArriveAt, findDrive, getArriveAt, type Drive } from '../drives/drives';
+import { getTripStatus, isUnsettled, type Trip } from '../drives/trips';
 import { isTimedEvent } from '../events/events';
 import { listFailingFeeds } from '../feeds/feeds';
-import { listStandInDrivers } from '../circles/people';
+import { compareByDueAt } from '../ordering';
 import {
   isAwaitingRotationAnswer,
   listDrivesToConfirm,
   type ConfirmationTarget,
 } from '../rotations/rotations';
 import type { RowView } from '../row-view';
+import { listUnclaimedDuties } from '../signups/duties';
 import { listEditableSheets, listNewGames } from '../signups/season-import';
 import type { SlotSummary } from '../signups/signups';
-import { compareByDueAt, getTripStatus, isUnsettled, type Trip } from '../drives/trips';
-import { listUniqueBy } from '../unique';
 
 /** Today and tomorrow. */
 const ACTION_DAY_COUNT = 2;
@@ -72,7 +73,7 @@ function isDueSoon(dueAt: Date, now: Date): boolean {
 }
 
 function isInAlertWindow(event: Event, dueAt: Date, now: Date): boolean {
-  const dropOffAt = subMinutes(event.start, event.arrivalOffsetMinutes);
+  const dropOffAt = getArriveAt(event, 'to');
   const isPaired = dueAt <= addHours(dropOffAt, MAX_PAIRED_ALERT_HOURS);
   return (isPaired ? dropOffAt : dueAt) <= addHours(now, ALERT_WINDOW_HOURS);
 }
@@ -109,7 +110,7 @@ function listAnswerActions(context: ActionContext): HubAction[] {
     .listUnconfirmedDriveSlots(context.userId)
     .filter((slot) => !isAwaitingRotationAnswer(context.rows, slot, context.userId, context.now))
     .flatMap((slot) => findUpcomingDrive(context, slot.id) ?? [])
-    .sort((first, second) => first.arriveAt.getTime() - second.arriveAt.getTime());
+    .sort(compareByArriveAt);
   const laterDrives = drives.filter((drive) => !isInAlertWindow(drive.event, drive.arriveAt, context.now));
   const [firstLaterDrive] = laterDrives;
   if (!firstLaterDrive || laterDrives.length === 1)
@@ -155,7 +156,7 @@ function listNoticeActions({ rows, userId }: ActionContext): HubAction[] {
 }
 
 export function isResponsibleForTrip(trip: Trip, userId: string): boolean {
-  if (trip.kids.some((kid) => kid.guardianUserIds.includes(userId))) return true;
+  if (trip.kids.some((kid) => isGuardian(kid, userId))) return true;
   return trip.kind === 'drive' && (trip.drive.isMine || trip.drive.slot.assignedByUserId === userId);
 }
 

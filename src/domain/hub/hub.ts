@@ -3,13 +3,14 @@ import { daysInWeek } from 'date-fns/constants';
 
 import type { Event } from '../../services/api/types';
 import { listConflicts, type Conflict } from '../conflicts/conflicts';
-import { buildDrive, listEventDriveSlots, type Drive } from '../drives/drives';
-import { listClaimedDuties } from '../signups/duties';
-import { isResponsibleForTrip, listHubActions, type HubAction } from './hub-actions';
-import type { RowView } from '../row-view';
+import { buildDrive, compareByDepartAt, listEventDriveSlots, type Drive } from '../drives/drives';
+import { isUnsettled, type Trip } from '../drives/trips';
 import { listEntriesNearRange } from '../events/schedule';
+import { compareByDueAt } from '../ordering';
+import type { RowView } from '../row-view';
+import { listClaimedDuties } from '../signups/duties';
 import type { SlotSummary } from '../signups/signups';
-import { compareByDueAt, isUnsettled, type Trip } from '../drives/trips';
+import { isResponsibleForTrip, listHubActions, type HubAction } from './hub-actions';
 
 const MAX_COMMITMENT_COUNT = 5;
 /** A search widens through these ranges until it has enough results. The last covers the longest series. */
@@ -57,7 +58,7 @@ function listNextDrives(rows: RowView, userId: string, now: Date): Drive[] {
     events
       .flatMap(listMyDrives)
       .filter((drive) => drive.endAt >= now)
-      .sort((first, second) => Date.parse(first.slot.departAt) - Date.parse(second.slot.departAt)),
+      .sort(compareByDepartAt),
   );
 }
 

@@ -2,8 +2,8 @@ import { differenceInCalendarDays } from 'date-fns';
 
 import type { Event, Forecast } from '../../services/api/types';
 import type { LocaleSettings } from '../../services/device/runtime';
-import { formatIsoDate } from '../events/recurrence';
-import { getDateInEventZone } from '../events/series';
+import { formatIsoDate } from '../dates';
+import { getDateInEventZone } from '../events/time-zones';
 
 const MAX_DAYS_AHEAD = 7;
 

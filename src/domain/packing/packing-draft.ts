@@ -1,6 +1,6 @@
 import { getItemKey } from './packing-form';
 import type { SuggestedItem } from './packing-rules';
-import { listUniqueBy } from '../unique';
+import { listUniqueBy } from '../arrays';
 
 export interface DraftItem extends SuggestedItem {
   /** A suggestion's key derives from its original text, and an added item's is a generated id. */

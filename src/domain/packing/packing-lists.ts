@@ -2,9 +2,8 @@ import { addDays } from 'date-fns';
 
 import type { Event, PackingItem, PackingList } from '../../services/api/types';
 import type { SmsDraft } from '../../services/device/sharing';
-import { formatRelativeDay, formatTime, type ClockFormat } from '../dates';
-import { getEventDate, isTimedEvent } from '../events/events';
 import { isMyEvent } from '../events/ownership';
+import { compareByPosition, compareNewestFirst } from '../ordering';
 import type { RowView } from '../row-view';
 
 export const PACKABLE_DAY_COUNT = 30;
@@ -15,9 +14,7 @@ interface PackingProgress {
 }
 
 export function listPackingItems(rows: RowView, listId: string): PackingItem[] {
-  return rows
-    .listRowsBy('packingItems', 'listId', listId)
-    .sort((first, second) => first.position - second.position);
+  return rows.listRowsBy('packingItems', 'listId', listId).sort(compareByPosition);
 }
 
 export function getPackingProgress(rows: RowView, listId: string): PackingProgress {
@@ -27,10 +24,6 @@ export function getPackingProgress(rows: RowView, listId: string): PackingProgre
 
 export function isFullyPacked({ checkedCount, itemCount }: PackingProgress): boolean {
   return itemCount > 0 && checkedCount === itemCount;
-}
-
-function compareNewestFirst(first: PackingList, second: PackingList): number {
-  return Date.parse(second.createdAt) - Date.parse(first.createdAt);
 }
 
 /** Returns the lists of events that are not over, soonest first, then the other lists and templates, newest first. */
@@ -59,13 +52,6 @@ export function listPackableEvents(rows: RowView, userId: string, now: Date): Ev
   return rows
     .listEventsInRange(now, addDays(now, PACKABLE_DAY_COUNT))
     .filter((event) => !event.cancelled && isMyEvent(rows, event, userId));
-}
-
-/** "Tomorrow 9:00 AM". */
-export function formatEventStart(event: Event, now: Date, clock: ClockFormat): string {
-  if (event.cancelled) return 'Cancelled';
-  const day = formatRelativeDay(getEventDate(event), now);
-  return isTimedEvent(event) ? `${day} ${formatTime(event.start, clock)}` : day;
 }
 
 /** Returns the new order up to the last index that changes. The server leaves the other items in order. */

@@ -1,8 +1,7 @@
-import { format, setISODay } from 'date-fns';
-
 import type { Direction, RotationDriver } from '../../services/api/types';
-import { DIRECTION_LABELS } from '../drives/drive-text';
 import { listKidsByIds, listMembers, listStandInDrivers } from '../circles/people';
+import { formatWeekdays } from '../dates';
+import { DIRECTION_LABELS } from '../drives/drive-text';
 import type { RowView } from '../row-view';
 import { joinDetails } from '../text';
 
@@ -42,8 +41,9 @@ export function listDefaultDrivers(rows: RowView, kidIds: string[], userId: stri
   return (driverIds.length > 1 ? driverIds : allGuardianIds).map((id) => ({ userId: id }));
 }
 
-export function getRotationDriverId(driver: RotationDriver): string | undefined {
-  return driver.userId ?? driver.standInDriverId;
+/** A valid driver has exactly one of the two ids. */
+export function getRotationDriverId(driver: RotationDriver): string {
+  return driver.userId ?? driver.standInDriverId ?? '';
 }
 
 export function buildRotationDriver({ id, isStandIn }: CircleDriver): RotationDriver {
@@ -53,10 +53,6 @@ export function buildRotationDriver({ id, isStandIn }: CircleDriver): RotationDr
 /** Returns undefined for a driver who does both directions. */
 export function getOnlyDirection({ directions }: RotationDriver): Direction | undefined {
   return directions?.length === 1 ? directions[0] : undefined;
-}
-
-function formatWeekdays(weekdays: number[]): string {
-  return weekdays.map((weekday) => format(setISODay(new Date(), weekday), 'EEE')).join(', ');
 }
 
 /** Names the allowed days or the excluded ones, whichever are fewer. */

@@ -1,8 +1,14 @@
 import type { DriveSlot, Event, Rotation, RotationPlan } from '../../services/api/types';
-import { findDrive, getDriverId, getDriveStatus, type Drive } from '../drives/drives';
+import {
+  compareByArriveAt,
+  findDrive,
+  getDriverId,
+  getDriveStatus,
+  getResponsibleUserId,
+  type Drive,
+} from '../drives/drives';
 import { isTimedEvent } from '../events/events';
-import { isGuardianOfAny } from '../events/ownership';
-import { isOrganizer } from '../circles/permissions';
+import { compareByStart } from '../ordering';
 import type { RowView } from '../row-view';
 
 /** The series or feed whose drives a rotation shares. */
@@ -38,9 +44,7 @@ export function listSourceEvents(rows: RowView, source: RotationSource): Event[]
     'feedId' in source
       ? rows.listRowsBy('events', 'feedId', source.feedId)
       : rows.listRowsBy('events', 'seriesId', source.seriesId);
-  return events
-    .filter((event) => !event.cancelled)
-    .sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
+  return events.filter((event) => !event.cancelled).sort(compareByStart);
 }
 
 /** Returns the name of the event's feed, or else its own title. */
@@ -48,28 +52,11 @@ export function getSourceTitle(rows: RowView, event: Event): string {
   return rows.getRow('scheduleFeeds', event.feedId)?.name || event.title;
 }
 
-export function listEventKidIds(events: Event[]): string[] {
-  return [...new Set(events.flatMap((event) => event.kidIds))];
-}
-
-export function canManageRotation(
-  rows: RowView,
-  rotation: Rotation,
-  events: Event[],
-  userId: string,
-): boolean {
-  return (
-    rotation.createdByUserId === userId ||
-    isGuardianOfAny(rows, listEventKidIds(events), userId) ||
-    isOrganizer(rows, rotation.circleId, userId)
-  );
-}
-
 /** Returns the drives that the device has, soonest first. */
 export function listDrivesByIds(rows: RowView, driveSlotIds: string[], userId: string): Drive[] {
   return driveSlotIds
     .flatMap((driveSlotId) => findDrive(rows, driveSlotId, userId) ?? [])
-    .sort((first, second) => first.arriveAt.getTime() - second.arriveAt.getTime());
+    .sort(compareByArriveAt);
 }
 
 /** Counts the drives that `plan` would give another driver, or reopen. */
@@ -83,9 +70,8 @@ export function countChangedDrives(rows: RowView, plan: RotationPlan): number {
 
 /** True if `userId` can confirm `slot` through a running rotation: as its driver, or for a stand-in whom they assigned. */
 export function isAwaitingRotationAnswer(rows: RowView, slot: DriveSlot, userId: string, now: Date): boolean {
-  const answeringUserId = slot.standInDriverId ? slot.assignedByUserId : slot.driverUserId;
   return (
-    answeringUserId === userId &&
+    getResponsibleUserId(slot) === userId &&
     getDriveStatus(slot) === 'unconfirmed' &&
     new Date(slot.departAt) > now &&
     rows.getRow('rotations', slot.rotationId) !== undefined

@@ -1,16 +1,27 @@
-import { addDays } from 'date-fns';
-import { daysInWeek } from 'date-fns/constants';
+import { parseISO, setHours, subDays } from 'date-fns';
 
-import { formatIsoDate } from '../events/recurrence';
+import type { SignupSlot } from '../../services/api/types';
+import { formatIsoDate, listSevenDates } from '../dates';
+import { compareByPosition } from '../ordering';
 import type { RowView } from '../row-view';
-import { findSlotSummary, type SignupViewer, type SlotSummary } from './signups';
+import { findSlotSummary, isClaimedBy, type SignupViewer, type SlotSummary } from './signups';
+
+/** On the day before the duty. */
+const DUTY_REMINDER_HOUR = 18;
+
+export function isMyDuty(rows: RowView, slot: SignupSlot, userId: string): boolean {
+  return !slot.cancelled && isClaimedBy(rows, slot, userId);
+}
+
+export function getDutyReminderTime(slot: SignupSlot): Date {
+  return setHours(subDays(parseISO(slot.date), 1), DUTY_REMINDER_HOUR);
+}
 
 /** Returns the open slots of the next seven days on which the user holds no claim, soonest first. */
 export function listUnclaimedDuties(rows: RowView, viewer: SignupViewer): SlotSummary[] {
-  return Array.from({ length: daysInWeek }, (_, index) => formatIsoDate(addDays(viewer.today, index)))
-    .flatMap((date) =>
-      rows.listRowsBy('signupSlots', 'date', date).sort((first, second) => first.position - second.position),
-    )
+  return listSevenDates(viewer.today)
+    .map(formatIsoDate)
+    .flatMap((date) => rows.listRowsBy('signupSlots', 'date', date).sort(compareByPosition))
     .flatMap((slot) => findSlotSummary(rows, slot.id, viewer) ?? [])
     .filter(({ isOpen, myClaim }) => isOpen && !myClaim);
 }

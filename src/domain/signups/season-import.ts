@@ -2,14 +2,16 @@ import { addDays, addMinutes } from 'date-fns';
 import { z } from 'zod';
 
 import type { Event, ScheduleFeed, SignupSheet, SignupSlot } from '../../services/api/types';
+import { listUniqueBy } from '../arrays';
+import { formatIsoDate } from '../dates';
 import { listCircleFeeds } from '../feeds/feeds';
-import { formatIsoDate } from '../events/recurrence';
+import { compareByStart } from '../ordering';
+import { canManageSheet } from '../permissions';
 import type { RowView } from '../row-view';
 import { sheetTitleSchema, slotLabelSchema } from './sheet-form';
 import { SNACK_SHEET } from './sheet-starters';
-import { canManageSheet, listActiveSheets, listSheetSlots } from './signups';
+import { listActiveSheets, listSheetSlots } from './signups';
 import { findTeamByName, listManagedTeams, NEW_TEAM_ID, teamFieldsSchema } from './team-form';
-import { listUniqueBy } from '../unique';
 
 /** The `sheetId` of a form whose sheet is yet to be created from `title`. */
 export const NEW_SHEET_ID = 'new-sheet';
@@ -39,10 +41,7 @@ function isActiveGame(event: Event): boolean {
 }
 
 function listGames(rows: RowView, feedId: string): Event[] {
-  return rows
-    .listRowsBy('events', 'feedId', feedId)
-    .filter(isActiveGame)
-    .sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
+  return rows.listRowsBy('events', 'feedId', feedId).filter(isActiveGame).sort(compareByStart);
 }
 
 function getVenueDate(event: Event): string {

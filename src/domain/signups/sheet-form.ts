@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { LIMITS } from '../../services/api/limits';
 import type { SignupSheet, SignupSlotPatch, UpdateSheetInput } from '../../services/api/types';
-import { pickChangedFields } from '../forms/changed-fields';
-import { createRequiredTextSchema, createTextSchema } from '../forms/field-schemas';
 import { listCircles } from '../circles/people';
+import { hasFields, pickChangedFields } from '../forms/changed-fields';
+import { createRequiredTextSchema, createTextSchema } from '../forms/field-schemas';
 import type { RowView } from '../row-view';
 import { listSheetSlots } from './signups';
 import { getDefaultTeamId, teamFieldsSchema } from './team-form';
@@ -52,7 +52,7 @@ export function buildSheetUpdate(saved: SheetFormValues, edited: SheetFormValues
   const slots = edited.slots.filter(({ id }) => !savedSlotsById.has(id));
   const slotPatches = edited.slots.flatMap((slot): SignupSlotPatch[] => {
     const changedFields = pickChangedFields(savedSlotsById.get(slot.id) ?? slot, slot);
-    return Object.keys(changedFields).length > 0 ? [{ id: slot.id, ...changedFields }] : [];
+    return hasFields(changedFields) ? [{ id: slot.id, ...changedFields }] : [];
   });
   const deletedSlotIds = saved.slots.map((slot) => slot.id).filter((id) => !keptSlotIds.has(id));
   return pickChangedFields<UpdateSheetInput>(

@@ -1,7 +1,7 @@
 import { addWeeks, nextSaturday } from 'date-fns';
 
 import type { SignupSlotInput } from '../../services/api/types';
-import { formatIsoDate } from '../events/recurrence';
+import { formatIsoDate } from '../dates';
 
 export const SNACK_SHEET = { title: 'Game-day snacks', label: 'Snacks and drinks', needed: 1 };
 

@@ -1,8 +1,8 @@
 import type { Claim, SignupSheet, SignupSlot } from '../../services/api/types';
-import { canManageTeam } from '../circles/permissions';
-import { formatIsoDate } from '../events/recurrence';
+import { formatIsoDate } from '../dates';
+import { compareNewestFirst, compareText } from '../ordering';
+import { canManageSheet } from '../permissions';
 import type { RowView } from '../row-view';
-import { compareText } from '../text';
 
 export interface SignupViewer {
   userId: string;
@@ -37,11 +37,6 @@ export function listSheetSlots(rows: RowView, sheetId: string): SignupSlot[] {
   return rows
     .listRowsBy('signupSlots', 'sheetId', sheetId)
     .sort((first, second) => compareText(first.date, second.date) || first.position - second.position);
-}
-
-export function canManageSheet(rows: RowView, sheet: SignupSheet, userId: string): boolean {
-  const team = rows.getRow('teams', sheet.teamId);
-  return team !== undefined && canManageTeam(rows, team, userId);
 }
 
 export function summarizeSlot(
@@ -93,10 +88,6 @@ export function summarizeSheet(rows: RowView, sheet: SignupSheet, viewer: Signup
   };
 }
 
-function compareNewestFirst(first: SignupSheet, second: SignupSheet): number {
-  return Date.parse(second.createdAt) - Date.parse(first.createdAt);
-}
-
 /** Returns the published sheets, and the drafts that the user manages. */
 export function listActiveSheets(rows: RowView, userId: string): SignupSheet[] {
   const drafts = rows
@@ -111,4 +102,8 @@ export function listFinishedSheets(rows: RowView): SignupSheet[] {
 
 export function canClaimOrRelease({ slot, sheet, myClaim, isOpen, isPast }: SlotSummary): boolean {
   return myClaim ? sheet.state === 'published' && !slot.cancelled && !isPast : isOpen;
+}
+
+export function isClaimedBy(rows: RowView, slot: SignupSlot, userId: string): boolean {
+  return rows.listRowsBy('claims', 'slotId', slot.id).some((claim) => claim.claimantUserId === userId);
 }

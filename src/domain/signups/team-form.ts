@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { LIMITS } from '../../services/api/limits';
 import type { Team } from '../../services/api/types';
 import { createTextSchema } from '../forms/field-schemas';
-import { canManageTeam } from '../circles/permissions';
+import { compareByName } from '../ordering';
+import { canManageTeam } from '../permissions';
 import type { RowView } from '../row-view';
-import { compareByName } from '../text';
 
 /** The `teamId` of a form whose team is yet to be created from `teamName`. */
 export const NEW_TEAM_ID = 'new-team';

@@ -4,20 +4,15 @@ import { useMemo, useState } from 'react';
 import { listAgendaItems, type AgendaItem } from '../../domain/calendar/agenda';
 import { listCalendarDays, listFilterKids, type CalendarDay } from '../../domain/calendar/calendar';
 import type { CalendarViewer } from '../../domain/calendar/calendar-markers';
-import {
-  formatWeekRange,
-  getPeriodStart,
-  getVisibleRange,
-  type CalendarPeriod,
-} from '../../domain/calendar/calendar-period';
-import { formatNameList } from '../../domain/names';
+import { getPeriodStart, getVisibleRange, type CalendarPeriod } from '../../domain/calendar/calendar-period';
 import { listCircles } from '../../domain/circles/people';
-import { formatIsoDate } from '../../domain/events/recurrence';
+import { formatIsoDate, formatWeekRange } from '../../domain/dates';
+import { formatNameList } from '../../domain/names';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Kid } from '../../services/api/types';
 import { useCurrentUser } from '../data/use-current-user';
-import { useLocale } from '../device/use-locale';
 import { useRows } from '../data/use-rows';
+import { useLocale } from '../device/use-locale';
 import { useSelectedDate, type DateSelection } from './use-selected-date';
 
 export interface Calendar extends DateSelection {

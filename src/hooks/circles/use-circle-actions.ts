@@ -1,14 +1,11 @@
-import { useStore } from 'zustand';
-
 import { describeLeaving, describeRemoval } from '../../domain/circles/membership-end';
-import { isOrganizer } from '../../domain/circles/permissions';
+import { isOrganizer } from '../../domain/permissions';
 import type { Circle, Member } from '../../services/api/types';
-import { isPending, type QueuedMutation } from '../../stores/mutation-queue-store';
-import { useAppServices } from '../data/use-app-services';
-import { useConfirm } from '../device/use-confirm';
 import { useCurrentUser } from '../data/use-current-user';
 import { useMutate } from '../data/use-mutate';
+import { useHasPendingMutation } from '../data/use-pending-mutations';
 import { useRows } from '../data/use-rows';
+import { useConfirm } from '../device/use-confirm';
 
 const NEW_CODE_DIALOG = {
   title: 'Get a new invite code?',
@@ -26,18 +23,16 @@ interface CircleActions {
   confirmRemoval: (member: Member, onConfirm: () => void) => void;
 }
 
-function isPendingRemoval(mutation: QueuedMutation, circleId: string, userId: string): boolean {
-  if (mutation.name !== 'removeMember' || !isPending(mutation)) return false;
-  return mutation.params.circleId === circleId && mutation.params.userId === userId;
-}
-
 export function useCircleActions({ id: circleId, name }: Circle): CircleActions {
   const rows = useRows();
   const userId = useCurrentUser().id;
   const mutate = useMutate();
   const confirm = useConfirm();
-  const isLeaving = useStore(useAppServices().stores.mutationQueue, ({ mutations }) =>
-    mutations.some((mutation) => isPendingRemoval(mutation, circleId, userId)),
+  const isLeaving = useHasPendingMutation(
+    (mutation) =>
+      mutation.name === 'removeMember' &&
+      mutation.params.circleId === circleId &&
+      mutation.params.userId === userId,
   );
   return {
     canManage: isOrganizer(rows, circleId, userId),

@@ -2,22 +2,22 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
-import { pickChangedFields } from '../../domain/forms/changed-fields';
 import { findKidByName, listCopyableKids } from '../../domain/circles/kid-copies';
 import { kidFormSchema, type KidFormValues } from '../../domain/circles/kid-form';
 import { listCircleKids, listCircles } from '../../domain/circles/people';
+import { hasFields, pickChangedFields } from '../../domain/forms/changed-fields';
 import type { RowView } from '../../domain/row-view';
 import type { RootStackParamList } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Kid, UpdateKidInput } from '../../services/api/types';
-import { KID_COLORS } from '../../theme';
-import { useConfirm } from '../device/use-confirm';
+import { getUnusedColor } from '../../theme';
 import { useCurrentUser } from '../data/use-current-user';
-import { useDevice } from '../device/use-device';
 import { useMutate } from '../data/use-mutate';
-import { useOnce } from '../use-once';
-import { useRejections, type Rejection } from '../data/use-rejections';
+import { useRejection, type Rejection } from '../data/use-rejections';
 import { useRows } from '../data/use-rows';
+import { useConfirm } from '../device/use-confirm';
+import { useDevice } from '../device/use-device';
+import { useOnce } from '../use-once';
 import { useUnsavedChangesGuard } from '../use-unsaved-changes-guard';
 
 interface KidForm {
@@ -34,9 +34,8 @@ function buildNewKidValues(
   requestedCircleId: string | undefined,
 ): KidFormValues {
   const circleId = (rows.getRow('circles', requestedCircleId) ?? listCircles(rows)[0])?.id ?? '';
-  const usedColors = listCircleKids(rows, circleId).map((kid) => kid.color.toUpperCase());
-  const color = KID_COLORS.find(({ hex }) => !usedColors.includes(hex)) ?? KID_COLORS[0];
-  return { circleId, name: '', color: color.hex, driverNotes: '', guardianUserIds: [userId] };
+  const color = getUnusedColor(listCircleKids(rows, circleId));
+  return { circleId, name: '', color, driverNotes: '', guardianUserIds: [userId] };
 }
 
 function getRejectedInput(rejection: Rejection | undefined): UpdateKidInput {
@@ -53,7 +52,7 @@ export function useKidForm(params: RootStackParamList['KidEditor']): KidForm {
   const { idGenerator } = useDevice();
   const [newKidId] = useState(() => params.newKidId ?? idGenerator.generateId());
   const kid = rows.getRow('kids', params.kidId);
-  const rejection = useRejections().find(({ id }) => id === params.rejectionId);
+  const rejection = useRejection(params.rejectionId);
   const [savedValues] = useState<KidFormValues>(
     () => kid ?? buildNewKidValues(rows, user.id, params.circleId),
   );
@@ -78,7 +77,7 @@ export function useKidForm(params: RootStackParamList['KidEditor']): KidForm {
   const saveKid = useOnce(({ circleId, ...fields }: KidFormValues) => {
     const input = pickChangedFields<UpdateKidInput>(savedValues, fields);
     if (!kid) createKid({ circleId, ...fields });
-    else if (Object.keys(input).length > 0) mutate('updateKid', { kidId: kid.id, input });
+    else if (hasFields(input)) mutate('updateKid', { kidId: kid.id, input });
     closeEditor();
   });
 

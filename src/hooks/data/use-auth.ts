@@ -1,7 +1,9 @@
 import { useStore } from 'zustand';
+
 import type { AuthState } from '../../stores/auth-store';
 import type { Session } from '../../sync/session';
 import { useAppServices } from './use-app-services';
+import { useRowSelector } from './use-row-selector';
 
 type Auth = Pick<AuthState, 'status' | 'user'> &
   Pick<Session, 'requestSignInCode' | 'signIn' | 'signOut' | 'deleteAccount'>;
@@ -10,6 +12,6 @@ export function useAuth(): Auth {
   const { stores, requestSignInCode, signIn, signOut, deleteAccount } = useAppServices();
   const status = useStore(stores.auth, (state) => state.status);
   const userId = useStore(stores.auth, (state) => state.user?.id);
-  const user = useStore(stores.rowView, (state) => state.rows.getRow('users', userId) ?? null);
+  const user = useRowSelector((rows) => rows.getRow('users', userId) ?? null);
   return { status, user, requestSignInCode, signIn, signOut, deleteAccount };
 }

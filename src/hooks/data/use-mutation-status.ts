@@ -1,6 +1,4 @@
-import { useStore } from 'zustand';
-import { isPending } from '../../stores/mutation-queue-store';
-import { useAppServices } from './use-app-services';
+import { useHasPendingMutation } from './use-pending-mutations';
 import { useRejections, type Rejection } from './use-rejections';
 
 export interface MutationStatus {
@@ -11,8 +9,6 @@ export interface MutationStatus {
 
 /** Re-renders only when the status of the row with id `itemId` changes. */
 export function useMutationStatus(itemId: string): MutationStatus {
-  const hasPendingMutation = useStore(useAppServices().stores.mutationQueue, (state) =>
-    state.mutations.some((mutation) => isPending(mutation) && mutation.itemIds.includes(itemId)),
-  );
-  return { isPending: hasPendingMutation, rejection: useRejections(itemId).at(-1) };
+  const isPending = useHasPendingMutation(({ itemIds }) => itemIds.includes(itemId));
+  return { isPending, rejection: useRejections(itemId).at(-1) };
 }

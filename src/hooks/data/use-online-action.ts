@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { toApiError, type ApiError } from '../../services/api/api-error';
 import { addIdempotencyKey, type ApiOperation } from '../../services/api/client';
-import { isEqualJson } from '../../sync/is-equal-json';
+import { isEqualJson } from '../../domain/json';
 import { useAppServices } from './use-app-services';
 
 type Outcome<Result> = { ok: true; result: Result } | { ok: false; error: ApiError };

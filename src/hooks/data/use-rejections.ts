@@ -44,3 +44,7 @@ export function useRejections(itemId?: string): Rejection[] {
     [mutations, mutate, discardMutation],
   );
 }
+
+export function useRejection(rejectionId: string | undefined): Rejection | undefined {
+  return useRejections().find(({ id }) => id === rejectionId);
+}

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { isPending } from '../../stores/mutation-queue-store';
+
 import { useAppServices } from './use-app-services';
 
 interface SyncStatus {
@@ -28,9 +28,4 @@ export function useSyncStatus(): SyncStatus {
     })),
   );
   return { ...status, hasLoaded, refresh: syncOnce };
-}
-
-/** Returns the number of changes that have not synced yet. */
-export function usePendingCount(): number {
-  return useStore(useAppServices().stores.mutationQueue, (state) => state.mutations.filter(isPending).length);
 }

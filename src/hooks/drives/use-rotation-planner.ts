@@ -2,20 +2,20 @@ import { startOfDay } from 'date-fns';
 import { useState } from 'react';
 
 import { showToast } from '../../components/shared';
+import { listEventKidIds } from '../../domain/events/events';
+import { isEqualJson } from '../../domain/json';
 import { listDefaultDrivers } from '../../domain/rotations/rotation-drivers';
-import { listEventKidIds } from '../../domain/rotations/rotations';
 import { formatCount } from '../../domain/text';
 import type { RootStackParamList } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { createRotation, previewRotation, rebalanceRotation } from '../../services/api/rotations';
 import type { Event, Rotation, RotationDriver, RotationPlan } from '../../services/api/types';
-import { isEqualJson } from '../../sync/is-equal-json';
 import { useApiQuery, type ApiQuery } from '../data/use-api-query';
 import { useAppServices } from '../data/use-app-services';
-import { useConfirm } from '../device/use-confirm';
 import { useCurrentUser } from '../data/use-current-user';
-import { useNow } from '../device/use-now';
 import { useOnlineAction } from '../data/use-online-action';
+import { useConfirm } from '../device/use-confirm';
+import { useNow } from '../device/use-now';
 import { useUnsavedChangesGuard } from '../use-unsaved-changes-guard';
 
 const STOP_DIALOG = {

@@ -1,7 +1,7 @@
 import { formatRelativeDay } from '../../domain/dates';
 import { formatEventTime, getEventDate } from '../../domain/events/events';
 import { listKidsByIds } from '../../domain/circles/people';
-import { canEditEventOrFeed } from '../../domain/circles/permissions';
+import { canEditEventOrFeed } from '../../domain/permissions';
 import { joinDetails } from '../../domain/text';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Event, Kid } from '../../services/api/types';

@@ -13,15 +13,16 @@ import {
   type EventFormValues,
 } from '../../domain/events/event-form';
 import { toEventFields, toUpdateInput } from '../../domain/events/event-inputs';
+import { hasFields } from '../../domain/forms/changed-fields';
 import type { RootStackParamList } from '../../navigation/routes';
 import type { ApplyTo, Event, UpdateEventInput } from '../../services/api/types';
 import { useCurrentUser } from '../data/use-current-user';
+import { useRejection, type Rejection } from '../data/use-rejections';
+import { useRows } from '../data/use-rows';
 import { useDisclosure, type Disclosure } from '../use-disclosure';
 import { useOnce } from '../use-once';
-import { useRejections, type Rejection } from '../data/use-rejections';
-import { useRows } from '../data/use-rows';
-import { useSaveEvent, type EventSubmission } from './use-save-event';
 import { useUnsavedChangesGuard } from '../use-unsaved-changes-guard';
+import { useSaveEvent, type EventSubmission } from './use-save-event';
 
 /** An edit to a repeating event, which is saved once the user chooses the events that it applies to. */
 export interface SeriesEdit {
@@ -56,7 +57,7 @@ function applyRejectedInput(values: EventFormValues, { mutation }: Rejection): E
 
 export function useEventForm(params: RootStackParamList['EventEditor']): EventForm {
   const event = useRows().getRow('events', params.eventId);
-  const rejection = useRejections().find(({ id }) => id === params.rejectionId);
+  const rejection = useRejection(params.rejectionId);
   const savedValues = useSavedValues(event, params.date);
   const savedRule = savedValues.recurrenceRule ?? undefined;
   const initialValues = params.isSettingTime ? { ...savedValues, hasTime: true } : savedValues;
@@ -76,7 +77,7 @@ export function useEventForm(params: RootStackParamList['EventEditor']): EventFo
   });
 
   function submitValues(values: EventFormValues): void {
-    const hasChanges = Object.keys(toUpdateInput(savedValues, values)).length > 0;
+    const hasChanges = hasFields(toUpdateInput(savedValues, values));
     if (!event?.seriesId || !hasChanges)
       return saveAndClose({ values, applyTo: values.recurrenceRule ? 'future' : undefined });
     setSubmittedValues(values);

@@ -2,6 +2,7 @@ import { addDays, addWeeks, isSameDay, max, parseISO, startOfDay, startOfISOWeek
 import { daysInWeek } from 'date-fns/constants';
 import { useController, useWatch } from 'react-hook-form';
 
+import { formatIsoDate } from '../../domain/dates';
 import {
   findFormRuleError,
   getRuleStartDate,
@@ -10,13 +11,12 @@ import {
 } from '../../domain/events/event-form';
 import {
   buildDefaultRule,
-  formatIsoDate,
   formatRuleEnd,
   listRuleDates,
   normalizeRule,
   type RuleError,
 } from '../../domain/events/recurrence';
-import { getDateInEventZone } from '../../domain/events/series';
+import { getDateInEventZone } from '../../domain/events/time-zones';
 import { formatCount, joinDetails } from '../../domain/text';
 import type { DateRange, Event, RecurrenceRule } from '../../services/api/types';
 

@@ -2,13 +2,14 @@ import { showToast } from '../../components/shared';
 import type { EventFormValues } from '../../domain/events/event-form';
 import { toNewEventFields, toUpdateInput } from '../../domain/events/event-inputs';
 import { listDroppedEvents } from '../../domain/events/series';
+import { hasFields } from '../../domain/forms/changed-fields';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { ApplyTo, Event } from '../../services/api/types';
 import { useAppServices } from '../data/use-app-services';
-import { useDevice } from '../device/use-device';
-import { useLocale } from '../device/use-locale';
 import { useMutate } from '../data/use-mutate';
 import { useRows } from '../data/use-rows';
+import { useDevice } from '../device/use-device';
+import { useLocale } from '../device/use-locale';
 
 export interface EventSubmission {
   values: EventFormValues;
@@ -46,7 +47,7 @@ export function useSaveEvent(
     const eventId = savedEvent.id;
     const input = toUpdateInput(savedValues, values);
     const isDropped = listDroppedEvents(rows, savedEvent, input).some(({ id }) => id === eventId);
-    if (Object.keys(input).length > 0) mutate('updateEvent', { eventId, applyTo, input });
+    if (hasFields(input)) mutate('updateEvent', { eventId, applyTo, input });
     if (input.locationText && needsGeocoding(values)) venueGeocoder.enqueueLookup(eventId, applyTo);
     if (!isDropped) return navigation.goBack();
     // The new rule deletes this event, so its detail screen closes too.

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { pickChangedFields } from '../../domain/forms/changed-fields';
 import { feedEditSchema, type FeedEditValues } from '../../domain/feeds/feed-form';
+import { hasFields, pickChangedFields } from '../../domain/forms/changed-fields';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { ScheduleFeed } from '../../services/api/types';
 import { useMutate } from '../data/use-mutate';
@@ -24,7 +24,7 @@ export function useFeedEditForm({ id, name, kidIds, color }: ScheduleFeed): Feed
 
   const saveFeed = useOnce((values: FeedEditValues) => {
     const input = pickChangedFields(savedValues, values);
-    if (Object.keys(input).length > 0) mutate('updateFeed', { feedId: id, input });
+    if (hasFields(input)) mutate('updateFeed', { feedId: id, input });
     allowLeaving();
     navigation.goBack();
   });

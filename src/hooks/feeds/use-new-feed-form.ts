@@ -3,21 +3,19 @@ import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { showToast } from '../../components/shared/toast';
-import { getDefaultKidIds } from '../../domain/events/event-form';
+import { getDefaultKidIds, listCircleKids } from '../../domain/circles/people';
 import { newFeedSchema, type NewFeedValues } from '../../domain/feeds/feed-form';
 import { listCircleFeeds, listFeedsOfFile } from '../../domain/feeds/feeds';
-import { listCircleKids } from '../../domain/circles/people';
-import type { RowView } from '../../domain/row-view';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { createFeed, uploadFeed } from '../../services/api/feeds';
 import type { ScheduleFeed } from '../../services/api/types';
-import { KID_COLORS } from '../../theme';
-import { useCalendarFilePicker } from './use-calendar-file-picker';
+import { getUnusedColor } from '../../theme';
 import { useCurrentUser } from '../data/use-current-user';
-import { useDevice } from '../device/use-device';
 import { useOnlineAction } from '../data/use-online-action';
 import { useRows } from '../data/use-rows';
+import { useDevice } from '../device/use-device';
 import { useUnsavedChangesGuard } from '../use-unsaved-changes-guard';
+import { useCalendarFilePicker } from './use-calendar-file-picker';
 
 export interface NewFeedForm {
   form: UseFormReturn<NewFeedValues>;
@@ -31,13 +29,6 @@ export interface NewFeedForm {
   submitForm: () => void;
 }
 
-function getUnusedColor(rows: RowView, circleId: string): string {
-  const usedColors = [...listCircleKids(rows, circleId), ...listCircleFeeds(rows, circleId)].map(
-    ({ color }) => color.toUpperCase(),
-  );
-  return (KID_COLORS.find(({ hex }) => !usedColors.includes(hex)) ?? KID_COLORS[0]).hex;
-}
-
 export function useNewFeedForm(circleId: string): NewFeedForm {
   const navigation = useAppNavigation();
   const rows = useRows();
@@ -49,7 +40,7 @@ export function useNewFeedForm(circleId: string): NewFeedForm {
   const [newFeed] = useState(() => ({
     id: idGenerator.generateId(),
     kidIds: getDefaultKidIds(rows, circleId, user.id),
-    color: getUnusedColor(rows, circleId),
+    color: getUnusedColor([...listCircleKids(rows, circleId), ...listCircleFeeds(rows, circleId)]),
   }));
   const form = useForm<NewFeedValues>({
     resolver: zodResolver(newFeedSchema),

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { showToast } from '../../components/shared/toast';
+import { hasFields } from '../../domain/forms/changed-fields';
 import type { RowView } from '../../domain/row-view';
 import {
   applySheetUpdate,
@@ -14,13 +15,13 @@ import {
 } from '../../domain/signups/sheet-form';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { SignupSheet } from '../../services/api/types';
-import { useCreateSheet } from './use-create-sheet';
 import { useCurrentUser } from '../data/use-current-user';
 import { useMutate } from '../data/use-mutate';
-import { useOnce } from '../use-once';
-import { useRejections, type Rejection } from '../data/use-rejections';
+import { useRejection, type Rejection } from '../data/use-rejections';
 import { useRows } from '../data/use-rows';
+import { useOnce } from '../use-once';
 import { useUnsavedChangesGuard } from '../use-unsaved-changes-guard';
+import { useCreateSheet } from './use-create-sheet';
 
 interface SheetForm {
   form: UseFormReturn<SheetFormValues>;
@@ -54,7 +55,7 @@ export function useSheetForm(sheet: SignupSheet | undefined, rejectionId: string
   const user = useCurrentUser();
   const mutate = useMutate();
   const createSheet = useCreateSheet();
-  const rejection = useRejections().find(({ id }) => id === rejectionId);
+  const rejection = useRejection(rejectionId);
   const [savedValues] = useState(() =>
     sheet ? toSheetFormValues(rows, sheet) : buildNewSheetValues(rows, user.id),
   );
@@ -71,7 +72,7 @@ export function useSheetForm(sheet: SignupSheet | undefined, rejectionId: string
     const { title, note, slots, ...team } = values;
     if (!sheet) return createSheet(team, { title, note, slots });
     const input = buildSheetUpdate(savedValues, values);
-    if (Object.keys(input).length > 0) mutate('updateSheet', { sheetId: sheet.id, input });
+    if (hasFields(input)) mutate('updateSheet', { sheetId: sheet.id, input });
     return sheet.id;
   }
 

@@ -1,11 +1,7 @@
+import { findMember } from '../../domain/circles/people';
 import type { RowView } from '../../domain/row-view';
 import * as api from '../../services/api/circles';
-import type { Member } from '../../services/api/types';
 import { defineMutation } from './definition';
-
-function findMember(rows: RowView, circleId: string, userId: string): Member | undefined {
-  return rows.listRowsBy('members', 'userId', userId).find((member) => member.circleId === circleId);
-}
 
 function describeCircle(rows: RowView, circleId: string): string {
   return rows.getRow('circles', circleId)?.name ?? 'a circle';

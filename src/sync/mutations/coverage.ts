@@ -1,10 +1,11 @@
+import { setIncluded } from '../../domain/arrays';
 import { listAskableUserIds } from '../../domain/drives/coverage';
 import { getDriverId } from '../../domain/drives/drives';
 import type { RowView } from '../../domain/row-view';
 import * as api from '../../services/api/coverage';
 import { defineMutation } from './definition';
-import { assignToSelf, describeDrive } from './drive-helpers';
-import { setIncluded } from './set-membership';
+import { describeDrive } from './descriptions';
+import { assignToSelf } from './drive-writes';
 
 function getRequestItemIds({ coverageRequestId }: { coverageRequestId: string }, rows: RowView): string[] {
   const request = rows.getRow('coverageRequests', coverageRequestId);

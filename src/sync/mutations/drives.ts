@@ -1,18 +1,10 @@
-import { getDriverId } from '../../domain/drives/drives';
+import { getDriverId, listDirectionSlots } from '../../domain/drives/drives';
+import { DEFAULT_SEATS } from '../../domain/drives/riders';
 import * as api from '../../services/api/drives';
 import { defineMutation } from './definition';
-import {
-  assignToSelf,
-  deleteDrive,
-  describeDirection,
-  describeDrive,
-  listDirectionSlots,
-  reopenDrive,
-  setAssignment,
-} from './drive-helpers';
+import { describeDirection, describeDrive } from './descriptions';
+import { assignToSelf, deleteDrive, reopenDrive, setAssignment } from './drive-writes';
 import { getNextPosition } from './position';
-
-const DEFAULT_SEATS = 4;
 
 // A reducer shows no change that the server is going to refuse because the driver has changed.
 export const driveMutations = {

@@ -1,14 +1,19 @@
-import { differenceInMinutes, format } from 'date-fns';
+import { addMilliseconds, differenceInMilliseconds, differenceInMinutes, format } from 'date-fns';
 
-import { formatIsoDate } from '../../domain/events/recurrence';
-import { getDateInEventZone, listFutureEvents } from '../../domain/events/series';
+import { formatIsoDate } from '../../domain/dates';
+import { getArriveAt } from '../../domain/drives/drives';
+import { listFutureEvents } from '../../domain/events/series';
+import {
+  getDateInEventZone,
+  getDeviceUtcOffsetMinutes,
+  getZoneDifferenceMinutes,
+} from '../../domain/events/time-zones';
 import * as api from '../../services/api/events';
 import type { Event, RecurrenceRule, UpdateEventInput } from '../../services/api/types';
 import type { RowDraft } from '../rows/row-overlay';
 import { defineMutation } from './definition';
-import { deleteDrive, describeEvent } from './drive-helpers';
-
-const MINUTE_MS = 60_000;
+import { describeEvent } from './descriptions';
+import { deleteDrive } from './drive-writes';
 
 const EVENT_DEFAULTS = {
   sport: null,
@@ -31,34 +36,27 @@ const EVENT_DEFAULTS = {
   editedFields: [],
 } satisfies Partial<Event>;
 
-function getDeviceUtcOffsetMinutes(instant: string): number {
-  return -new Date(instant).getTimezoneOffset();
-}
-
 function mergeEventInput(event: Event, { recurrenceRule, ...fields }: UpdateEventInput): Event {
   const merged = { ...event, ...fields };
   if (event.feedId) merged.editedFields = [...new Set([...event.editedFields, ...Object.keys(fields)])];
   if (fields.end) merged.isEndEstimated = false;
   if (Date.parse(merged.start) === Date.parse(event.start)) return merged;
 
-  const isInDeviceZone = event.utcOffsetMinutes === getDeviceUtcOffsetMinutes(event.start);
+  const isInDeviceZone = getZoneDifferenceMinutes(event) === 0;
   if (isInDeviceZone) merged.utcOffsetMinutes = getDeviceUtcOffsetMinutes(merged.start);
   return { ...merged, allDay: false, isTimeTbd: false };
 }
 
 /** Moves each `departAt` with the event, so that an old leave-by time never shows beside a new start. */
 function shiftDepartures(draft: RowDraft, previous: Event, next: Event): void {
-  const getArrivalMs = (event: Event): number =>
-    Date.parse(event.start) - event.arrivalOffsetMinutes * MINUTE_MS;
-  const shiftsMs = {
-    to: getArrivalMs(next) - getArrivalMs(previous),
-    from: Date.parse(next.end) - Date.parse(previous.end),
-  };
   for (const slot of draft.listRowsBy('driveSlots', 'eventId', next.id)) {
-    const shiftMs = shiftsMs[slot.direction];
+    const shiftMs = differenceInMilliseconds(
+      getArriveAt(next, slot.direction),
+      getArriveAt(previous, slot.direction),
+    );
     if (shiftMs === 0) continue;
     draft.updateRow('driveSlots', slot.id, {
-      departAt: new Date(Date.parse(slot.departAt) + shiftMs).toISOString(),
+      departAt: addMilliseconds(slot.departAt, shiftMs).toISOString(),
     });
   }
 }

@@ -1,10 +1,6 @@
-import type { RowView } from '../../domain/row-view';
 import * as api from '../../services/api/kids';
 import { defineMutation } from './definition';
-
-export function describeKid(rows: RowView, kidId: string): string {
-  return rows.getRow('kids', kidId)?.name ?? 'a kid';
-}
+import { describeKid } from './descriptions';
 
 export const kidMutations = {
   createKid: defineMutation({

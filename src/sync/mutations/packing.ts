@@ -1,13 +1,10 @@
+import { listPackingItems } from '../../domain/packing/packing-lists';
 import type { RowView } from '../../domain/row-view';
 import * as api from '../../services/api/packing';
-import type { PackingItem, PackingItemInput } from '../../services/api/types';
+import type { PackingItemInput } from '../../services/api/types';
 import type { RowDraft } from '../rows/row-overlay';
 import { defineMutation } from './definition';
 import { getNextPosition } from './position';
-
-function listItems(rows: RowView, listId: string): PackingItem[] {
-  return rows.listRowsBy('packingItems', 'listId', listId);
-}
 
 function insertItem(draft: RowDraft, listId: string, item: PackingItemInput, position: number): void {
   draft.insertRow('packingItems', {
@@ -22,7 +19,7 @@ function insertItem(draft: RowDraft, listId: string, item: PackingItemInput, pos
 
 /** The items that `itemIds` does not name follow in their old order. */
 function reorderItems(draft: RowDraft, listId: string, itemIds: string[]): void {
-  const items = listItems(draft, listId).sort((first, second) => first.position - second.position);
+  const items = listPackingItems(draft, listId);
   const orderedIds = [...new Set([...itemIds, ...items.map((item) => item.id)])];
   orderedIds.forEach((itemId, position) => draft.updateRow('packingItems', itemId, { position }));
 }
@@ -67,7 +64,7 @@ export const packingMutations = {
   deletePackingList: defineMutation({
     send: api.deletePackingList,
     reduce(draft, { listId }) {
-      for (const item of listItems(draft, listId)) draft.deleteRow('packingItems', item.id);
+      for (const item of listPackingItems(draft, listId)) draft.deleteRow('packingItems', item.id);
       draft.deleteRow('packingLists', listId);
     },
     getItemIds: ({ listId }) => [listId],
@@ -77,7 +74,7 @@ export const packingMutations = {
   uncheckPackingList: defineMutation({
     send: api.uncheckPackingList,
     reduce(draft, { listId }) {
-      for (const item of listItems(draft, listId)) {
+      for (const item of listPackingItems(draft, listId)) {
         if (item.checked) draft.updateRow('packingItems', item.id, { checked: false });
       }
     },
@@ -89,7 +86,7 @@ export const packingMutations = {
     send: api.createPackingItem,
     reduce(draft, { listId, input }) {
       if (!draft.getRow('packingLists', listId)) return;
-      insertItem(draft, listId, input, getNextPosition(listItems(draft, listId)));
+      insertItem(draft, listId, input, getNextPosition(listPackingItems(draft, listId)));
     },
     getItemIds: ({ listId, input }) => [input.id, listId],
     describe: ({ listId, input }, rows) => `Add ${input.text} to ${describeList(rows, listId)}`,

@@ -1,9 +1,10 @@
+import { setIncluded } from '../../domain/arrays';
+import { listDirectionSlots } from '../../domain/drives/drives';
 import * as api from '../../services/api/drives';
 import type { DriveSlot } from '../../services/api/types';
 import { defineMutation } from './definition';
-import { deleteDrive, describeDirection, listDirectionSlots } from './drive-helpers';
-import { describeKid } from './kids';
-import { setIncluded } from './set-membership';
+import { describeDirection, describeKid } from './descriptions';
+import { deleteDrive } from './drive-writes';
 
 function hasSeatForKid(slot: DriveSlot | undefined, kidId: string): boolean {
   return slot !== undefined && (slot.riderKidIds.includes(kidId) || slot.riderKidIds.length < slot.seats);

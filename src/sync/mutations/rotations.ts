@@ -1,7 +1,6 @@
-import { getDriverId } from '../../domain/drives/drives';
+import { getDriverId, selectDrivesAfter } from '../../domain/drives/drives';
 import * as api from '../../services/api/rotations';
 import { defineMutation } from './definition';
-import { selectDrivesAfter } from './drive-helpers';
 
 export const rotationMutations = {
   confirmRotationDrives: defineMutation({

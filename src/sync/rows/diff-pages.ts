@@ -1,5 +1,5 @@
 import type { EntityType, SyncPage, SyncScope } from '../../services/api/types';
-import { isEqualJson } from '../is-equal-json';
+import { isEqualJson } from '../../domain/json';
 import type { ConfirmedRows, RowChange } from './confirmed-rows';
 
 /**

@@ -1,6 +1,6 @@
 import type { IndexedField, RowView } from '../../domain/row-view';
 import type { DriveSlot, EntityType, Event, Row } from '../../services/api/types';
-import { isEqualJson } from '../is-equal-json';
+import { isEqualJson } from '../../domain/json';
 import type { ConfirmedRows } from './confirmed-rows';
 import { listEventsNearRange, selectEventsInRange } from './event-time-index';
 import type { IndexDefinition } from './row-table';

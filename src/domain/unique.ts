@@ -1,9 +1,0 @@
-/** Keeps the first item of each key, in order. */
-export function listUniqueBy<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
-  const itemsByKey = new Map<string, Item>();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!itemsByKey.has(key)) itemsByKey.set(key, item);
-  }
-  return [...itemsByKey.values()];
-}
