@@ -21,7 +21,7 @@ func TestAssignmentAsksTheNewDriver(t *testing.T) {
 	notice := requireOne(t, f.Member.ListPushItems("driver_changed"))
 	require.Equal(t, "Can you drive Soccer practice drop-off?", notice.Title)
 	require.Equal(t, "Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM. You’ve been asked to drive. Leave by 4:25 PM (a guess).\n"+
-		"Dana made this change. Open Thirdrow to confirm who’s driving.", notice.Body)
+		"Dana made this change. Confirm who’s driving in Thirdrow.", notice.Body)
 }
 
 func TestReplacementTellsTheOldDriverToIgnoreTheReminder(t *testing.T) {
@@ -44,6 +44,15 @@ func TestGuardianHearsOfDriverChangesWithin48Hours(t *testing.T) {
 
 	expectedTitles := []string{"Sam is driving Soccer practice drop-off", "Soccer practice drop-off needs a driver"}
 	require.Equal(t, expectedTitles, listTitles(listNotices(f.Guardian)))
+}
+
+func TestNoticeOfOneTakenDriveNamesTheDriverOnlyInItsTitle(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+
+	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
+
+	require.Equal(t, "Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM.", requireOne(t, listNotices(f.Guardian)).Body)
 }
 
 func TestGuardianDoesNotHearOfALaterDriverChange(t *testing.T) {

@@ -22,7 +22,7 @@ func TestMovedEventTellsTheDriverTheOldAndNewTimes(t *testing.T) {
 	require.Equal(t, "Soccer practice has changed", notice.Title)
 	require.Equal(t, "Soccer practice moved from Tue, Mar 9 at 5:00 PM to Tue, Mar 9 at 6:00 PM. "+
 		"Leave by 5:25 PM (a guess) for the drop-off, not 4:25 PM (a guess).\n"+
-		"Dana made this change. Please ignore any earlier reminder. Open Thirdrow to confirm who’s driving.", notice.Body)
+		"Dana made this change. Please ignore any earlier reminder. Confirm who’s driving in Thirdrow.", notice.Body)
 }
 
 func TestEditGivesTheGuardianTheOldAndNewValue(t *testing.T) {

@@ -94,7 +94,7 @@ func TestUserWithNoDeviceGetsAnEmailWithTheFactsAndTheOptOut(t *testing.T) {
 
 Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM.
 “Stuck at work”
-Can you drive? Open Thirdrow to answer.
+Can you drive? Answer in Thirdrow.
 
 To turn off requests for cover, open Settings in Thirdrow.
 `, text)
@@ -122,7 +122,7 @@ func TestIOSDeviceGetsAPushInsteadOfAnEmail(t *testing.T) {
 	require.JSONEq(t, fmt.Sprintf(`{"notifications": [{
 		"tokens": ["apns-token"], "platform": 1, "topic": "app.thirdrow", "priority": "high", "sound": "default", "expiration": 1804635000,
 		"title": "Dana needs cover for Soccer practice drop-off",
-		"message": "Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM.\n“Stuck at work”\nCan you drive? Open Thirdrow to answer.\nTo turn off requests for cover, open Settings in Thirdrow.",
+		"message": "Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM.\n“Stuck at work”\nCan you drive? Answer in Thirdrow.\nTo turn off requests for cover, open Settings in Thirdrow.",
 		"data": {"body": {"notificationId": %q, "targetType": "event", "targetId": %q}}
 	}]}`, f.Member.ListNotifications("coverage_requested")[0].ID, f.EventID), <-f.relayRequests)
 }

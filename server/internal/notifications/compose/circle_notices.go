@@ -21,7 +21,7 @@ func (r Recipient) ComposeCoverageRequest(request store.CoverageRequest, plan *c
 		Kind:       store.NotificationKindCoverageRequested,
 		RefID:      request.ID,
 		Title:      fmt.Sprintf("%s needs cover for %s", r.getName(request.FromUserID), formatRideName(ride)),
-		Body:       joinNonEmpty("\n", r.formatRide(ride), note, "Can you drive? Open Thirdrow to answer."),
+		Body:       joinNonEmpty("\n", r.formatRide(ride), note, "Can you drive? Answer in Thirdrow."),
 		TargetType: store.NotificationTargetEvent,
 		TargetID:   &plan.Event.ID,
 		SendAt:     request.CreatedAt,

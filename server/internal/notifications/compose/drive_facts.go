@@ -116,6 +116,8 @@ func (r Recipient) describeDriverChange(write Write, kind store.NotificationKind
 	f.text = r.formatRide(ride) + " " + r.formatHandover(drive)
 	if r.isResponsibleFor(drive.newSlot) {
 		f.text += " " + r.formatLeaveBy(ride) + "."
+	} else if drive.oldSlot.State == store.DriveStateOpen {
+		f.shortText = r.formatRide(ride)
 	}
 	return f
 }

@@ -77,8 +77,10 @@ type fact struct {
 	topic   topic
 	subject subject
 	// title heads a notice that has no other fact. text is complete without it.
-	title     string
-	text      string
+	title string
+	text  string
+	// shortText, if set, replaces text under title, which text would repeat.
+	shortText string
 	expiresAt time.Time
 
 	namesActor        bool
@@ -96,7 +98,7 @@ func (r Recipient) ComposeNotice(write Write) *Message {
 		Kind:       facts[0].kind,
 		RefID:      facts[0].subject.id,
 		Title:      facts[0].title,
-		Body:       facts[0].text,
+		Body:       cmp.Or(facts[0].shortText, facts[0].text),
 		TargetType: store.NotificationTargetHub,
 		SendAt:     write.Now,
 		ExpiresAt:  slices.MaxFunc(facts, func(a, b fact) int { return a.expiresAt.Compare(b.expiresAt) }).expiresAt,
@@ -161,7 +163,7 @@ func (r Recipient) formatClosing(write Write, facts []fact) string {
 		sentences = append(sentences, "Please ignore any earlier reminder.")
 	}
 	if slices.ContainsFunc(facts, func(f fact) bool { return f.needsConfirmation }) {
-		sentences = append(sentences, "Open Thirdrow to confirm who’s driving.")
+		sentences = append(sentences, "Confirm who’s driving in Thirdrow.")
 	}
 	return joinNonEmpty(" ", sentences...)
 }
