@@ -668,7 +668,7 @@ paths:
     patch:
       operationId: updateFeed
       tags: [feeds]
-      summary: Changes the name, kids or color.
+      summary: Changes the name, kids, color or link. A job imports a new link.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -1821,6 +1821,7 @@ components:
     UpdateFeedInput:
       type: object
       properties:
+        url: { $ref: '#/components/schemas/FeedUrl' }
         name: { $ref: '#/components/schemas/Title' }
         kidIds: { type: array, items: { type: string, format: uuid }, minItems: 1, maxItems: 100, uniqueItems: true }
         color: { $ref: '#/components/schemas/Color' }

@@ -10,6 +10,7 @@ import { DrivingTallyScreen } from '../screens/driving-tally-screen';
 import { EventDetailScreen } from '../screens/event-detail-screen';
 import { EventEditorScreen } from '../screens/event-editor-screen';
 import { FeedEditorScreen } from '../screens/feed-editor-screen';
+import { FeedLinkScreen } from '../screens/feed-link-screen';
 import { FirstSyncScreen } from '../screens/first-sync-screen';
 import { HomeLocationScreen } from '../screens/home-location-screen';
 import { KidEditorScreen } from '../screens/kid-editor-screen';
@@ -78,6 +79,7 @@ export function RootStack({ stage }: { stage: AppStage }): ReactElement {
           <Stack.Screen name="ScheduleFeeds" component={ScheduleFeedsScreen} />
           <Stack.Screen name="NewFeed" component={NewFeedScreen} />
           <Stack.Screen name="FeedEditor" component={FeedEditorScreen} />
+          <Stack.Screen name="FeedLink" component={FeedLinkScreen} />
           <Stack.Screen name="SignupSheet" component={SignupSheetScreen} />
           <Stack.Screen name="SignupSlot" component={SignupSlotScreen} />
           <Stack.Screen name="SheetEditor" component={SheetEditorScreen} />

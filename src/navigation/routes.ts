@@ -50,6 +50,7 @@ export type RootStackParamList = {
   ScheduleFeeds: { circleId: string };
   NewFeed: { circleId: string };
   FeedEditor: { feedId: string };
+  FeedLink: { feedId: string };
   SignupSheet: { sheetId: string };
   SignupSlot: { slotId: string };
   SheetEditor: { sheetId?: string; rejectionId?: string };

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
+import { ReplaceLinkButton } from '../components/feeds/feed-buttons';
 import { FeedOptionFields } from '../components/feeds/feed-option-fields';
-import { Button, FormTextField, MissingItemScreen, Note, StackScreen } from '../components/shared';
+import { Button, FormTextField, MissingItemScreen, StackScreen } from '../components/shared';
 import { isUploadedFeed } from '../domain/feeds/feeds';
 import { useFeedEditForm } from '../hooks/feeds/use-feed-edit-form';
 import { useRows } from '../hooks/data/use-rows';
@@ -16,9 +17,7 @@ function FeedEditor({ feed }: { feed: ScheduleFeed }): ReactElement {
       <StackScreen title="Edit feed" footer={<Button label="Save feed" size="large" onPress={submitForm} />}>
         <FormTextField control={form.control} name="name" label="Name" />
         <FeedOptionFields circleId={feed.circleId} />
-        {!isUploadedFeed(feed) && (
-          <Note text="Got a new link? Delete this feed but keep its events, then add the new link. Drivers and riders stay." />
-        )}
+        {!isUploadedFeed(feed) && <ReplaceLinkButton feed={feed} />}
       </StackScreen>
     </FormProvider>
   );

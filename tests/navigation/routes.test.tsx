@@ -41,6 +41,7 @@ const STACK_CASES = [
   ['EventDetail', 'Soccer practice', { eventId: 'event-1' }],
   ['EventEditor', 'Edit event', { eventId: 'event-1' }],
   ['FeedEditor', 'Edit feed', { feedId: 'feed-1' }],
+  ['FeedLink', 'Replace link', { feedId: 'feed-1' }],
   ['HomeLocation', 'Home location', {}],
   ['KidEditor', 'Edit kid', { kidId: 'kid-1' }],
   ['NewFeed', 'Add a schedule', { circleId: 'circle-1' }],

@@ -54,6 +54,16 @@ test('shows a refused link’s error beside the field', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('That isn’t a link.');
 });
 
+test('replaces the link of a failing feed', async () => {
+  const { user, transport } = await renderFeed({ lastError: 'There’s no calendar at this link.' });
+
+  await user.press(getButton(/^Replace link/));
+  await user.paste(screen.getByLabelText('Calendar link'), ' webcal://league.example/new.ics ');
+  await user.press(getButton('Save link'));
+
+  expect(transport.listWrites()).toMatchObject([{ body: { url: 'webcal://league.example/new.ics' } }]);
+});
+
 test('says that adding a link needs a connection', async () => {
   const { user } = await renderNewFeed(false);
 

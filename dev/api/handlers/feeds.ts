@@ -47,8 +47,9 @@ export const feedHandlers = {
     return { feedId: feed.id };
   },
 
-  updateFeed(context, { feedId, input }) {
+  updateFeed(context, { feedId, input: { url, ...input } }) {
     applyReducer(context, 'updateFeed', { feedId, input });
+    if (url) context.rows.updateRow('scheduleFeeds', feedId, { host: parseHost(url) });
     if (!input.kidIds) return;
     for (const event of context.rows.listRowsBy('events', 'feedId', feedId)) {
       setEventKids(context, event, input.kidIds);

@@ -15,6 +15,16 @@ returning *;
 -- name: UpdateFeed :exec
 update schedule_feeds set name = $2, kid_ids = $3, color = $4 where id = $1;
 
+-- name: ReplaceFeedURL :exec
+-- It also discards the old URL's cache validators, and the result of any fetch of it that is running.
+update schedule_feeds set
+    url = @url::text,
+    host = @host::text,
+    name = case when name = host then @host::text else name end,
+    downloaded_at = null,
+    applied_fetch_started_at = clock_timestamp()
+where id = @id;
+
 -- name: SetFeedFileName :exec
 update schedule_feeds set file_name = @file_name::text where id = @id;
 

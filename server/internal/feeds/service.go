@@ -28,6 +28,7 @@ const maxFeedsPerCircle = 50
 var (
 	errTooManyFeeds = apperror.NewLimitExceeded("This circle has reached 50 schedule feeds. Delete an old one first.")
 	errFeedIsUpload = apperror.New(apperror.Conflict, "feed_is_upload", "This schedule came from a file. Upload the new file to update it.")
+	errDuplicateURL = apperror.New(apperror.Conflict, "duplicate_feed_url", "Another feed in this circle already uses that link.")
 )
 
 // Service implements the feed operations.
@@ -74,16 +75,41 @@ func insertLink(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, link *ur
 	return requestFetch(ctx, tx, input.ID)
 }
 
-// UpdateFeed changes the name, color or kids. A change of kids also applies to the future events.
+// UpdateFeed changes the name, color, kids or link. A change of kids also applies to the future events.
 func (s *Service) UpdateFeed(ctx context.Context, feedID uuid.UUID, input api.UpdateFeedInput) error {
 	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
 		feed, err := lockFeedForEditing(ctx, tx, feedID)
 		if err != nil {
 			return err
 		}
-		_, err = editFeed(ctx, tx, feed, input)
-		return err
+		feed, err = editFeed(ctx, tx, feed, input)
+		if err != nil || input.URL == nil {
+			return err
+		}
+		return s.replaceURL(ctx, tx, feed, *input.URL)
 	})
+}
+
+// replaceURL enqueues a fetch of the new link, which is matched to the feed's events like any refresh.
+func (s *Service) replaceURL(ctx context.Context, tx *writes.Tx, feed store.ScheduleFeed, rawURL string) error {
+	if feed.URL == nil {
+		return fmt.Errorf("replace url of feed %s: %w", feed.ID, errFeedIsUpload)
+	}
+	link, err := normalizeURL(rawURL)
+	if err != nil {
+		return err
+	}
+	match, err := tx.FindFeedByURL(ctx, store.FindFeedByURLParams{CircleID: feed.CircleID, Urls: listEquivalentURLs(*link)})
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return err
+	}
+	if err == nil && match.ID != feed.ID {
+		return fmt.Errorf("replace url of feed %s: feed %s has it: %w", feed.ID, match.ID, errDuplicateURL)
+	}
+	if err := tx.ReplaceFeedURL(ctx, store.ReplaceFeedURLParams{ID: feed.ID, URL: link.String(), Host: link.Hostname()}); err != nil {
+		return err
+	}
+	return s.requestRefresh(ctx, tx, feed.ID)
 }
 
 // DeleteFeed deletes the feed. Events that are kept become ordinary events, with their drives.

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useFeedReupload } from '../../hooks/feeds/use-feed-reupload';
 import { useMutate } from '../../hooks/data/use-mutate';
 import { useSyncStatus } from '../../hooks/data/use-sync-status';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { ScheduleFeed } from '../../services/api/types';
 import { Button } from '../shared';
 
@@ -18,6 +19,19 @@ export function RefreshFeedButton({ feed }: { feed: ScheduleFeed }): ReactElemen
       isDisabled={feed.isSyncing}
       isLoading={feed.isSyncing && !isOffline}
       onPress={() => mutate('refreshFeed', { feedId: feed.id })}
+    />
+  );
+}
+
+export function ReplaceLinkButton({ feed }: { feed: ScheduleFeed }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      label="Replace link"
+      aria-label={`Replace link: ${feed.name}`}
+      icon="link-outline"
+      variant="tonal"
+      onPress={() => navigation.navigate('FeedLink', { feedId: feed.id })}
     />
   );
 }

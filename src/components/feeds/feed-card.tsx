@@ -10,7 +10,7 @@ import type { ScheduleFeed } from '../../services/api/types';
 import { RotationLink } from '../rotations/rotation-link';
 import { Button, ButtonRow, Card, Divider, KidAvatarStack, ListRow, RejectionList, Row } from '../shared';
 import { DeleteFeedButton } from './delete-feed-button';
-import { RefreshFeedButton, UploadAgainButton } from './feed-buttons';
+import { RefreshFeedButton, ReplaceLinkButton, UploadAgainButton } from './feed-buttons';
 import { FeedTile } from './feed-marker';
 import { FeedStatus } from './feed-status';
 
@@ -31,6 +31,7 @@ export function FeedCard({ feed }: { feed: ScheduleFeed }): ReactElement {
       <RejectionList itemId={feed.id} />
       <ButtonRow>
         {!isUploadedFeed(feed) && <RefreshFeedButton feed={feed} />}
+        {!isUploadedFeed(feed) && canEdit && feed.lastError !== null && <ReplaceLinkButton feed={feed} />}
         {isUploadedFeed(feed) && canEdit && <UploadAgainButton feed={feed} />}
         {feed.gameCount > 0 && (
           <Button

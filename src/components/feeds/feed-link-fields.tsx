@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import type { NewFeedValues } from '../../domain/feeds/feed-form';
+import type { FeedLinkValues } from '../../domain/feeds/feed-form';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { Banner, BottomSheet, FormTextField, ListRow, RowGroup } from '../shared';
 
@@ -17,7 +17,7 @@ const LINK_INSTRUCTIONS = [
 ];
 
 export function FeedLinkFields(): ReactElement {
-  const { control } = useFormContext<NewFeedValues>();
+  const { control } = useFormContext<FeedLinkValues>();
   const help = useDisclosure();
 
   return (

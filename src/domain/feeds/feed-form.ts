@@ -4,6 +4,8 @@ import { LIMITS } from '../../services/api/limits';
 import type { PickedDocument } from '../../services/device/interaction';
 import { createRequiredTextSchema, createTextSchema } from '../forms/field-schemas';
 
+const MISSING_URL_MESSAGE = 'Paste the calendar’s link.';
+
 const feedOptionsSchema = z.object({
   kidIds: z.array(z.string()).min(1, 'Choose at least one kid.'),
   color: z.string(),
@@ -19,7 +21,7 @@ export const newFeedSchema = feedOptionsSchema
   })
   .refine(({ source, url }) => source !== 'link' || url !== '', {
     path: ['url'],
-    error: 'Paste the calendar’s link.',
+    error: MISSING_URL_MESSAGE,
   })
   .refine(({ source, file }) => source !== 'file' || file !== null, {
     path: ['file'],
@@ -30,6 +32,11 @@ export const feedEditSchema = feedOptionsSchema.extend({
   name: createRequiredTextSchema(LIMITS.Title, 'Enter a name for this feed.'),
 });
 
+export const feedLinkSchema = z.object({
+  url: createRequiredTextSchema(LIMITS.FeedUrl, MISSING_URL_MESSAGE),
+});
+
+export type FeedLinkValues = z.infer<typeof feedLinkSchema>;
 export type FeedOptionValues = z.infer<typeof feedOptionsSchema>;
 export type NewFeedValues = z.infer<typeof newFeedSchema>;
 export type FeedEditValues = z.infer<typeof feedEditSchema>;

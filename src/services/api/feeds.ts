@@ -30,7 +30,7 @@ export function uploadFeed(
   });
 }
 
-/** Changes the name, kids or color. */
+/** Changes the name, kids, color or link. A job imports a new link. */
 export function updateFeed(
   send: SendRequest,
   { feedId, input }: { feedId: string; input: Api.UpdateFeedInput },
