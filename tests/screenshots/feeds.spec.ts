@@ -34,3 +34,12 @@ test('empty', async ({ newUser, openApp, captureState }) => {
   await pressButton(page, 'Import schedule');
   await captureState(page, 'new-file-invalid', 'Choose a file');
 });
+
+test('replace link', async ({ scenario, openApp, captureState }) => {
+  const page = await openApp(scenario.dana);
+  await openScheduleFeeds(page);
+  await pressButton(page, 'Replace link');
+  await page.getByRole('textbox', { name: 'Calendar link' }).fill('otters');
+  await pressButton(page, 'Save link');
+  await captureState(page, 'replace-link-rejected', 'doesn’t look like a calendar link');
+});

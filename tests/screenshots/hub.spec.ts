@@ -1,4 +1,13 @@
-import { failSync, pressButton, rejectWrites, selectOption, setOffline, test } from './support';
+import {
+  evaluateFakes,
+  failSync,
+  pressButton,
+  rejectWrites,
+  restartAppAt,
+  selectOption,
+  setOffline,
+  test,
+} from './support';
 
 test('filled @extreme', async ({ scenario, openApp, captureState }) => {
   const page = await openApp(scenario.dana);
@@ -37,4 +46,44 @@ test('rejected, and error', async ({ scenario, openApp, captureState }) => {
   await pressButton(page, /^(Discard|Dismiss)/);
   await failSync(page);
   await captureState(page, 'error', 'Retry');
+});
+
+test('running late', async ({ scenario, openApp, captureState }) => {
+  const page = await openApp(scenario.dana);
+  await restartAppAt(page, new Date('2027-03-09T17:05:00-06:00'));
+  await captureState(page, 'running-late', 'Running late?');
+});
+
+test('lost queue', async ({ newUser, openApp, captureState }) => {
+  const page = await openApp(newUser);
+  await page.getByText('Nothing needs you today').waitFor();
+  await page.evaluate((userId) => localStorage.setItem(`queue/${userId}`, 'not JSON'), newUser.id);
+  await page.reload();
+  await captureState(page, 'lost-queue', 'may be lost');
+});
+
+test('storage full', async ({ scenario, openApp, captureState }) => {
+  const page = await openApp(scenario.dana);
+  await page.getByText('Coming up').waitFor();
+  await setOffline(page, true);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = function () {
+      if (this === localStorage) throw new DOMException('setItem: storage is full', 'QuotaExceededError');
+    };
+  });
+  await pressButton(page, 'Take it');
+  await captureState(page, 'storage-full', 'storage is full');
+});
+
+test('error boundary', async ({ newUser, openApp, captureState }) => {
+  const page = await openApp(newUser);
+  await page.getByText('Nothing needs you today').waitFor();
+  // The inbox calls this while it renders.
+  await evaluateFakes(page, ({ notifications }) => {
+    notifications.isDeliveryKnownExact = () => {
+      throw new Error('isDeliveryKnownExact: injected failure');
+    };
+  });
+  await pressButton(page, /^Notifications$/);
+  await captureState(page, 'error-boundary', 'couldn’t show that screen');
 });

@@ -22,3 +22,15 @@ test('empty, and permission denied', async ({ newUser, openApp, captureState }) 
   await pressButton(page, 'Notification settings');
   await captureState(page, 'settings', 'These apply to email too');
 });
+
+test('inexact alarms', async ({ newUser, openApp, captureState }) => {
+  const page = await openApp(newUser, {
+    configureFakes: ({ notifications }) => {
+      notifications.permission = 'granted';
+      notifications.hasExactDelivery = false;
+    },
+  });
+  await pressButton(page, /^Notifications$/);
+  await pressButton(page, 'Notification settings');
+  await captureState(page, 'settings-inexact-alarms', 'Alarms & reminders');
+});

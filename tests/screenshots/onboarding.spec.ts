@@ -1,5 +1,13 @@
 import { generateEmail } from '../e2e/support';
-import { failRequests, pressButton, selectOption, setOffline, stallRequests, test } from './support';
+import {
+  expireToken,
+  failRequests,
+  pressButton,
+  selectOption,
+  setOffline,
+  stallRequests,
+  test,
+} from './support';
 
 test('sign-up', async ({ openApp, server, captureState }) => {
   const email = generateEmail();
@@ -49,4 +57,11 @@ test('first load', async ({ newUser, openApp, server, captureState }) => {
 
   await setOffline(page, true);
   await captureState(page, 'first-load-offline', 'You’re offline');
+});
+
+test('expired sign-in', async ({ newUser, openApp, captureState }) => {
+  const page = await openApp(newUser);
+  await page.getByText('Nothing needs you today').waitFor();
+  await expireToken(page);
+  await captureState(page, 'sign-in-expired', 'Please sign in again.');
 });

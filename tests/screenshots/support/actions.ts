@@ -54,3 +54,15 @@ export async function rejectWrites(page: Page, error: { code: string; message: s
       : route.fulfill({ status: 409, headers: CORS_HEADERS, json: error }),
   );
 }
+
+/** Moves only this page's clock, so the shared scenario is unaffected. */
+export async function restartAppAt(page: Page, now: Date): Promise<void> {
+  await page.context().clock.setSystemTime(now);
+  await page.reload();
+}
+
+/** Starts a poll that gets status 401. */
+export async function expireToken(page: Page): Promise<void> {
+  await page.route('**/sync*', (route) => route.fulfill({ status: 401, headers: CORS_HEADERS }));
+  await resumeApp(page);
+}
