@@ -4,7 +4,7 @@ import { createNotificationService, type NotificationService } from './notificat
 import { createConnectionError } from './services/api/api-error';
 import { createRequestSender, type SendRequest } from './services/api/client';
 import type { DeviceAdapters } from './services/device/adapters';
-import type { Unsubscribe } from './services/device/common';
+import type { Unsubscribe } from './services/device/subscription';
 import { createAppStores, type AppStores } from './stores/app-stores';
 import type { RejectedMutation } from './stores/mutation-queue-store';
 import { startBackgroundRegistration } from './sync/background-registration';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { DeviceAdapters } from '../../src/services/device/adapters';
-import type { PermissionStatus } from '../../src/services/device/common';
 import { locale } from '../../src/services/device/expo/locale';
 import { keyValueStorage } from '../../src/services/device/expo/storage';
+import type { PermissionStatus } from '../../src/services/device/permission';
 import { createFakeAdapters, type FakeAdapters } from '../fakes';
 import type { FakePermissionGate } from '../fakes/permission';
 import { BrowserDateTimePicker } from './date-time-picker';

@@ -1,4 +1,4 @@
-import type { PermissionGate, PermissionStatus } from '../../src/services/device/common';
+import type { PermissionGate, PermissionStatus } from '../../src/services/device/permission';
 
 export class FakePermissionGate implements PermissionGate {
   permission: PermissionStatus = 'undetermined';

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../src/services/device/common';
+import type { Unsubscribe } from '../../src/services/device/subscription';
 import type {
   AppLifecycle,
   BackgroundTask,

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 
 import { findLinkedInviteCode } from '../domain/circles/invites';
-import type { Unsubscribe } from '../services/device/common';
+import type { Unsubscribe } from '../services/device/subscription';
 import { openRoute } from './navigation-ref';
 import type { AppRoute } from './routes';
 

@@ -1,7 +1,7 @@
 import { isSunday } from 'date-fns';
 
 import type { AppServices } from '../app-services';
-import type { Unsubscribe } from '../services/device/common';
+import type { Unsubscribe } from '../services/device/subscription';
 import { openRoute } from './navigation-ref';
 import type { AppRoute } from './routes';
 

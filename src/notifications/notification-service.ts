@@ -2,7 +2,7 @@ import { listLocalReminders } from '../domain/notifications';
 import { registerDevice, replaceReminderAcknowledgments } from '../services/api/notifications';
 import type { RegisterDeviceInput, ReplaceReminderAcknowledgmentsInput } from '../services/api/types';
 import type { DeviceAdapters } from '../services/device/adapters';
-import type { Unsubscribe } from '../services/device/common';
+import type { Unsubscribe } from '../services/device/subscription';
 import type { AppStores } from '../stores/app-stores';
 import type { Poller } from '../sync/poller';
 import type { Session } from '../sync/session';

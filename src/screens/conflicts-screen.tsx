@@ -6,7 +6,7 @@ import { WeekStrip } from '../components/conflicts/week-strip';
 import { Banner, EmptyState, StackListScreen } from '../components/shared';
 import { formatLongDate } from '../domain/dates';
 import { formatCount } from '../domain/text';
-import { useConflicts } from '../hooks/calendar/use-conflicts';
+import { useConflicts } from '../hooks/conflicts/use-conflicts';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ConflictsScreen({ route }: ScreenProps<'Conflicts'>): ReactElement {

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { ListSummaryRow, TemplateSummaryRow } from '../components/packing/list-summary-row';
+import { ListSummaryRow } from '../components/packing/list-summary-row';
 import { NextEventCard } from '../components/packing/next-event-card';
+import { TemplateSummaryRow } from '../components/packing/template-summary-row';
 import {
   Button,
   EmptyState,
@@ -11,8 +12,8 @@ import {
   TabListScreen,
 } from '../components/shared';
 import { listPackingLists } from '../domain/packing/packing-lists';
-import { useNow } from '../hooks/device/use-now';
 import { useRowSelector } from '../hooks/data/use-row-selector';
+import { useNow } from '../hooks/device/use-now';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 
 const SECTION_OPTIONS = [

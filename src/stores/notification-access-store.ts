@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { PermissionStatus } from '../services/device/common';
+
 import type { PushToken } from '../services/device/notifications';
+import type { PermissionStatus } from '../services/device/permission';
 
 /** What the system last reported. Each field is null until it has been read. */
 export interface NotificationAccessState {

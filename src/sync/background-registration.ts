@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../services/device/common';
+import type { Unsubscribe } from '../services/device/subscription';
 import type { BackgroundTask } from '../services/device/runtime';
 import type { AppStores } from '../stores/app-stores';
 

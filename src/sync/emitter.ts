@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../services/device/common';
+import type { Unsubscribe } from '../services/device/subscription';
 
 export type Subscribe<Payload = void> = (listener: (payload: Payload) => void) => Unsubscribe;
 

@@ -1,5 +1,5 @@
 import type { DeviceAdapters } from '../services/device/adapters';
-import type { Unsubscribe } from '../services/device/common';
+import type { Unsubscribe } from '../services/device/subscription';
 import type { AppStores } from '../stores/app-stores';
 import type { Poller } from './poller';
 import type { QueueRunner } from './queue-runner';

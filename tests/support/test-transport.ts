@@ -3,7 +3,7 @@ import { createHttpClient } from '../../src/services/api/client';
 import type { SyncChanges, SyncScope, Tombstone } from '../../src/services/api/types';
 import { buildSyncPage, buildSyncScope, buildUser } from './builders';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** The method and path, such as `POST /drive-slots/drive-slot-1/take`. */
   route: string;
   query: Record<string, unknown>;

@@ -1,7 +1,7 @@
 // What the server's foreign keys and listeners do when a row is deleted.
 import { setIncluded } from '../../../src/domain/arrays';
 import { listCircleKids, listMembers } from '../../../src/domain/circles/people';
-import { selectDrivesAfter } from '../../../src/domain/drives/drives';
+import { selectSlotsDepartingAfter } from '../../../src/domain/drives/drives';
 import { getRotationDriverId } from '../../../src/domain/rotations/rotation-drivers';
 import { findRotation } from '../../../src/domain/rotations/rotations';
 import type { Member } from '../../../src/services/api/types';
@@ -67,7 +67,7 @@ export function deleteMember(context: HandlerContext, { id, circleId, userId, ro
   const isInCircle = (row: { circleId: string }): boolean => row.circleId === circleId;
 
   const slots = rows.listRowsBy('driveSlots', 'driverUserId', userId).filter(isInCircle);
-  for (const slot of selectDrivesAfter(slots, now.toISOString())) reopenDrive(rows, slot.id);
+  for (const slot of selectSlotsDepartingAfter(slots, now.toISOString())) reopenDrive(rows, slot.id);
   for (const claim of rows.listRowsBy('claims', 'claimantUserId', userId).filter(isInCircle)) {
     rows.deleteRow('claims', claim.id);
   }

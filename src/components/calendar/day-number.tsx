@@ -23,10 +23,6 @@ function getTextColor({ isSelected, isDoubleBooked, isOutsideMonth }: DayNumberP
   return isOutsideMonth ? 'textSecondary' : 'textPrimary';
 }
 
-export function DoubleBookedIcon(): ReactElement {
-  return <Icon name="alert-circle" size={14} color="danger" />;
-}
-
 export function DayNumber(props: DayNumberProps): ReactElement {
   const { date, isToday, isDoubleBooked, isSelected, isOutsideMonth } = props;
   const styles = useStyles();
@@ -48,7 +44,7 @@ export function DayNumber(props: DayNumberProps): ReactElement {
       </Text>
       {isDoubleBooked && (
         <View style={styles.badge}>
-          <DoubleBookedIcon />
+          <Icon name="alert-circle" size={14} color="danger" />
         </View>
       )}
     </View>

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
 import type { Kid } from '../../services/api/types';
-import { Chip, Row } from '../shared';
+import { Chip, ScrollingChipRow } from '../shared';
 import { useStyles } from './kid-filter.styles';
 
 interface KidFilterProps {
@@ -15,20 +14,18 @@ export function KidFilter({ kids, profileId, onChange }: KidFilterProps): ReactE
   const styles = useStyles();
   if (kids.length === 0) return null;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
-      <Row role="radiogroup" aria-label="Filter by kid" gap="sm" style={styles.chips}>
-        <Chip role="radio" label="Everyone" isSelected={!profileId} onPress={() => onChange(undefined)} />
-        {kids.map((kid) => (
-          <Chip
-            key={kid.profileId}
-            role="radio"
-            label={kid.name}
-            dotColor={kid.color}
-            isSelected={kid.profileId === profileId}
-            onPress={() => onChange(kid.profileId)}
-          />
-        ))}
-      </Row>
-    </ScrollView>
+    <ScrollingChipRow label="Filter by kid" style={styles.row}>
+      <Chip role="radio" label="Everyone" isSelected={!profileId} onPress={() => onChange(undefined)} />
+      {kids.map((kid) => (
+        <Chip
+          key={kid.profileId}
+          role="radio"
+          label={kid.name}
+          dotColor={kid.color}
+          isSelected={kid.profileId === profileId}
+          onPress={() => onChange(kid.profileId)}
+        />
+      ))}
+    </ScrollingChipRow>
   );
 }

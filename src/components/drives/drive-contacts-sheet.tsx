@@ -14,8 +14,7 @@ import { useLocale } from '../../hooks/device/use-locale';
 import { useNow } from '../../hooks/device/use-now';
 import type { Disclosure } from '../../hooks/use-disclosure';
 import type { Kid, Member } from '../../services/api/types';
-import { VenueCard } from '../event-detail/venue-card';
-import { Avatar, BottomSheet, Field, IconButton, ListRow, Note, RowGroup } from '../shared';
+import { Avatar, BottomSheet, Field, IconButton, ListRow, Note, RowGroup, VenueCard } from '../shared';
 
 function GuardianRow({ guardian, riders }: { guardian: Member; riders: Kid[] }): ReactElement {
   const callPhone = useCallPhone();

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { SETTING_LABELS } from '../../domain/events/events';
-import { formatForecastLine } from '../../domain/packing/forecast';
 import { formatRuleDays, formatRuleEnd, formatSkippedRanges } from '../../domain/events/recurrence';
+import { formatForecastLine } from '../../domain/packing/forecast';
 import { joinDetails } from '../../domain/text';
-import { useLocale } from '../../hooks/device/use-locale';
 import { useRows } from '../../hooks/data/use-rows';
+import { useLocale } from '../../hooks/device/use-locale';
 import type { Event, Forecast } from '../../services/api/types';
 import { FeedTag } from '../feeds/feed-marker';
-import { Note } from '../shared';
+import { Note, VenueCard } from '../shared';
 import { LocateVenueButton } from './locate-venue-button';
-import { VenueCard } from './venue-card';
 
 /** The venue, and the series or feed that the event belongs to. */
 export function EventFacts({

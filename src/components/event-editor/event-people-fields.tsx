@@ -5,8 +5,7 @@ import { getDefaultKidIds } from '../../domain/circles/people';
 import type { EventFormValues } from '../../domain/events/event-form';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useRows } from '../../hooks/data/use-rows';
-import { CircleSelect } from '../circle/circle-select';
-import { KidMultiSelect } from '../circle/kid-multi-select';
+import { CircleSelect, KidMultiSelect } from '../shared';
 
 export function EventPeopleFields({ canChangeCircle }: { canChangeCircle: boolean }): ReactElement {
   const rows = useRows();

@@ -6,10 +6,9 @@ import type { EditedRows } from '../../domain/events/event-form';
 import { getMaxUntilDate } from '../../domain/events/recurrence';
 import { useRepeatField } from '../../hooks/events/use-repeat-field';
 import { LIMITS } from '../../services/api/limits';
-import { Column, DateTimeRow, FieldError, IconTile, ListRow, RowGroup } from '../shared';
+import { Column, DateTimeRow, FieldError, IconTile, ListRow, RowGroup, WeekdayPicker } from '../shared';
 import { RepeatIntervalRow } from './repeat-interval-row';
 import { SkippedRangeFields } from './skipped-range-fields';
-import { WeekdayPicker } from './weekday-picker';
 
 export function EventRepeatFields(editedRows: EditedRows): ReactElement {
   const {

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
 import type { EventFormValues } from '../../domain/events/event-form';
-import { FormTextField } from '../shared';
-import { FieldPair } from './field-pair';
-import { SettingField } from './setting-field';
+import { FieldPair, FormTextField, SettingField } from '../shared';
 
 export function EventSportFields(): ReactElement {
   const { control } = useFormContext<EventFormValues>();

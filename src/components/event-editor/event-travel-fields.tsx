@@ -4,8 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { hasHome } from '../../domain/account/home-location';
 import type { EventFormValues } from '../../domain/events/event-form';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
-import { Column, FormTextField, Note } from '../shared';
-import { FieldPair } from './field-pair';
+import { Column, FieldPair, FormTextField, Note } from '../shared';
 
 interface TravelSources {
   hasOverride: boolean;

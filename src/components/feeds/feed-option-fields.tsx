@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import type { FeedOptionValues } from '../../domain/feeds/feed-form';
-import { KidMultiSelect } from '../circle/kid-multi-select';
-import { ColorField } from '../shared';
+import { ColorField, KidMultiSelect } from '../shared';
 
 /** The kids and the color, bound to the enclosing FormProvider. */
 export function FeedOptionFields({ circleId }: { circleId: string }): ReactElement {

@@ -3,8 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { formatKidNames } from '../../domain/names';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Kid } from '../../services/api/types';
-import { Column, KidsLine, ListRow } from '../shared';
-import { CaptionPair } from '../trips/caption-pair';
+import { CaptionPair, Column, KidsLine, ListRow } from '../shared';
 
 interface ActionSummaryProps {
   eventId: string;

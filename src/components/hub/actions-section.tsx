@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
-import type { HubAction } from '../../domain/hub/hub-actions';
+import type { HubAction } from '../../domain/hub/action-types';
 import { usePagedItems } from '../../hooks/use-paged-items';
-import { Column, DoubleTapGuard } from '../shared';
+import { Column, DoubleTapGuard, ShowMoreButton } from '../shared';
 import { NewGamesBanner } from '../signups/new-games-banner';
 import { CoverageRequestCard, UnansweredDrivesCard, UnsettledDriveCard } from './drive-action-cards';
 import { TimeNotSetCard, UnseatedKidsCard } from './event-action-cards';
 import { FailingFeedCard } from './failing-feed-card';
 import { RotationDrivesCard } from './rotation-drives-card';
-import { ShowMoreButton } from './show-more-button';
 import { StandInNoticeCard } from './stand-in-notice-card';
 import { UnclaimedDutiesCard } from './unclaimed-duties-card';
 

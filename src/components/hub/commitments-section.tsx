@@ -9,8 +9,16 @@ import type { SlotSummary } from '../../domain/signups/signups';
 import { useLocale } from '../../hooks/device/use-locale';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { DriveStatusPill } from '../drives/drive-status-pill';
-import { DateTile, Icon, ItemPendingPill, KidAvatarStack, ListRow, RowGroup, SectionHeader } from '../shared';
-import { CaptionPair } from '../trips/caption-pair';
+import {
+  CaptionPair,
+  DateTile,
+  Icon,
+  ItemPendingPill,
+  KidAvatarStack,
+  ListRow,
+  RowGroup,
+  SectionHeader,
+} from '../shared';
 
 function CommitmentDateTile({ date, now }: { date: Date; now: Date }): ReactElement {
   const isWithinWeek = differenceInCalendarDays(date, now) < daysInWeek;

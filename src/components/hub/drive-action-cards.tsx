@@ -1,22 +1,32 @@
 import { Fragment, useState, type ReactElement } from 'react';
 
+import { getMemberName } from '../../domain/circles/people';
 import { formatShortDate } from '../../domain/dates';
 import { formatDriveSchedule, formatDriveTitle } from '../../domain/drives/drive-text';
 import type { Drive } from '../../domain/drives/drives';
-import { getFirstName } from '../../domain/names';
-import { getMemberName } from '../../domain/circles/people';
 import { formatUnsettledReason } from '../../domain/drives/trip-text';
-import { useLocale } from '../../hooks/device/use-locale';
-import { usePagedItems } from '../../hooks/use-paged-items';
+import { getFirstName } from '../../domain/names';
 import { useRows } from '../../hooks/data/use-rows';
+import { useLocale } from '../../hooks/device/use-locale';
 import { useToday } from '../../hooks/device/use-today';
+import { usePagedItems } from '../../hooks/use-paged-items';
 import type { CoverageRequest } from '../../services/api/types';
 import { CoverageAnswerButtons } from '../coverage/coverage-answer-buttons';
 import { AnswerButtons } from '../drives/answer-buttons';
 import { DriveActions } from '../drives/drive-actions';
-import { Avatar, Button, Card, DateTile, Divider, IconTile, ItemPendingPill, ListRow, Note } from '../shared';
+import {
+  Avatar,
+  Button,
+  Card,
+  DateTile,
+  Divider,
+  IconTile,
+  ItemPendingPill,
+  ListRow,
+  Note,
+  ShowMoreButton,
+} from '../shared';
 import { ActionSummary } from './action-summary';
-import { ShowMoreButton } from './show-more-button';
 
 const REVIEW_PAGE_SIZE = 3;
 

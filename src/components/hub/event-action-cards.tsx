@@ -4,7 +4,7 @@ import { formatRelativeDay } from '../../domain/dates';
 import { formatDirectionTitle } from '../../domain/drives/drive-text';
 import { formatRideNeed } from '../../domain/drives/riders';
 import { formatTripTime } from '../../domain/drives/trip-text';
-import type { HubActionOf } from '../../domain/hub/hub-actions';
+import type { HubActionOf } from '../../domain/hub/action-types';
 import { useLocale } from '../../hooks/device/use-locale';
 import { useToday } from '../../hooks/device/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';

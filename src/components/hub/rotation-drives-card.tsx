@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { formatDriveSchedule } from '../../domain/drives/drive-text';
-import type { HubActionOf } from '../../domain/hub/hub-actions';
+import type { HubActionOf } from '../../domain/hub/action-types';
 import { getSourceTitle } from '../../domain/rotations/rotations';
-import { useLocale } from '../../hooks/device/use-locale';
 import { useRows } from '../../hooks/data/use-rows';
+import { useLocale } from '../../hooks/device/use-locale';
 import { useToday } from '../../hooks/device/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { ConfirmDrivesButton } from '../rotations/confirm-drives-button';

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import type { HubActionOf } from '../../domain/hub/hub-actions';
+import type { HubActionOf } from '../../domain/hub/action-types';
 import { formatCount, joinDetails } from '../../domain/text';
-import { usePagedItems } from '../../hooks/use-paged-items';
 import { useRows } from '../../hooks/data/use-rows';
+import { usePagedItems } from '../../hooks/use-paged-items';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { Card, Divider, IconTile, ListRow } from '../shared';
+import { Card, Divider, IconTile, ListRow, ShowMoreButton } from '../shared';
 import { SlotRow } from '../signups/slot-row';
-import { ShowMoreButton } from './show-more-button';
 
 const PAGE_SIZE = 2;
 

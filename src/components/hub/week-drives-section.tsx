@@ -7,11 +7,10 @@ import type { Trip } from '../../domain/drives/trips';
 import { useLocale } from '../../hooks/device/use-locale';
 import { usePagedItems } from '../../hooks/use-paged-items';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { SectionHeader } from '../shared';
+import { SectionHeader, ShowMoreButton } from '../shared';
 import { DayGroup } from '../trips/day-group';
 import { TripRow } from '../trips/trip-row';
 import { TripStatusPill } from '../trips/trip-status-pill';
-import { ShowMoreButton } from './show-more-button';
 
 const PAGE_SIZE = 12;
 

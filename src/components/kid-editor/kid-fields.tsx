@@ -5,8 +5,7 @@ import type { KidFormValues } from '../../domain/circles/kid-form';
 import { listMembers } from '../../domain/circles/people';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useRows } from '../../hooks/data/use-rows';
-import { CircleSelect } from '../circle/circle-select';
-import { ChipMultiSelect, ColorField, FormTextField } from '../shared';
+import { ChipMultiSelect, CircleSelect, ColorField, FormTextField } from '../shared';
 import { DuplicateKidBanner } from './duplicate-kid-banner';
 
 interface KidFieldsProps {

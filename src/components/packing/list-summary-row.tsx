@@ -8,16 +8,7 @@ import { useLocale } from '../../hooks/device/use-locale';
 import { useToday } from '../../hooks/device/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { PackingList } from '../../services/api/types';
-import {
-  Button,
-  Column,
-  DateTile,
-  IconTile,
-  ItemPendingPill,
-  ListRow,
-  ProgressBar,
-  StatusPill,
-} from '../shared';
+import { Column, DateTile, IconTile, ItemPendingPill, ListRow, ProgressBar, StatusPill } from '../shared';
 import { useStyles } from './list-summary-row.styles';
 
 export function ListSummaryRow({ list }: { list: PackingList }): ReactElement {
@@ -49,27 +40,5 @@ export function ListSummaryRow({ list }: { list: PackingList }): ReactElement {
         <ProgressBar label={`Items packed for ${list.title}`} value={checkedCount} max={itemCount} />
       )}
     </Column>
-  );
-}
-
-export function TemplateSummaryRow({ template }: { template: PackingList }): ReactElement {
-  const navigation = useAppNavigation();
-  const { itemCount } = useRowSelector((rows) => getPackingProgress(rows, template.id));
-  return (
-    <ListRow
-      leading={<IconTile icon="bookmark-outline" />}
-      title={template.title}
-      subtitle={formatCount(itemCount, 'item')}
-      trailing={<ItemPendingPill itemId={template.id} />}
-      action={
-        <Button
-          label="Use"
-          aria-label={`Use ${template.title}`}
-          variant="tonal"
-          onPress={() => navigation.navigate('PackingEventPicker', { templateId: template.id })}
-        />
-      }
-      onPress={() => navigation.navigate('PackingList', { listId: template.id })}
-    />
   );
 }

@@ -4,9 +4,7 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { findActivity } from '../../domain/packing/packing-activities';
 import type { PackingFormValues } from '../../domain/packing/packing-form';
 import type { PackingList } from '../../services/api/types';
-import { FieldPair } from '../event-editor/field-pair';
-import { SettingField } from '../event-editor/setting-field';
-import { FormTextField, Note } from '../shared';
+import { FieldPair, FormTextField, Note, SettingField } from '../shared';
 
 interface WizardFieldsProps {
   control: Control<PackingFormValues>;

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { ALL_WEEKDAYS, getOnlyDirection } from '../../domain/rotations/rotation-drivers';
 import type { Disclosure } from '../../hooks/use-disclosure';
 import type { RotationDriver } from '../../services/api/types';
-import { WeekdayPicker } from '../event-editor/weekday-picker';
-import { BottomSheet, Button, Field, SegmentedControl, showToast } from '../shared';
+import { BottomSheet, Button, Field, SegmentedControl, showToast, WeekdayPicker } from '../shared';
 
 const DIRECTION_OPTIONS = [
   { value: 'both', label: 'Both' },

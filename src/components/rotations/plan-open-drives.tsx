@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import { listDrivesByIds } from '../../domain/rotations/rotations';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
-import { usePagedItems } from '../../hooks/use-paged-items';
 import { useRows } from '../../hooks/data/use-rows';
-import { ShowMoreButton } from '../hub/show-more-button';
-import { Note, RowGroup, SectionHeader } from '../shared';
+import { usePagedItems } from '../../hooks/use-paged-items';
+import { Note, RowGroup, SectionHeader, ShowMoreButton } from '../shared';
 import { RotationDriveRow } from './rotation-drive-row';
 
 const PAGE_SIZE = 10;

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { formatCount } from '../../domain/text';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
-import { useRotationPlanner } from '../../hooks/drives/use-rotation-planner';
+import { useRotationPlanner } from '../../hooks/rotations/use-rotation-planner';
 import { useToday } from '../../hooks/device/use-today';
 import type { RootStackParamList } from '../../navigation/routes';
 import type { Event, Rotation } from '../../services/api/types';

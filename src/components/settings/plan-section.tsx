@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { usePlan } from '../../hooks/account/use-plan';
+import { useBillingPlan } from '../../hooks/account/use-billing-plan';
 import { Banner, Button, IconTile, ListRow, RowGroup, SectionHeader, Skeleton } from '../shared';
 
 function PlanRows(): ReactElement {
@@ -12,7 +12,7 @@ function PlanRows(): ReactElement {
     reloadPlan,
     purchaseProduct,
     restorePurchases,
-  } = usePlan();
+  } = useBillingPlan();
   if (hasLoadFailed) {
     return (
       <Banner tone="danger" icon="alert-circle-outline" message="Your plan didn’t load">

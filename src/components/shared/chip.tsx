@@ -15,8 +15,6 @@ interface ChipProps {
   /** A kid's color, shown as a dot while the chip is not selected. */
   dotColor?: string;
   icon?: IconName;
-  /** `circle` fits one or two characters, such as a weekday's initial. */
-  shape?: 'pill' | 'circle';
   'aria-label'?: string;
 }
 
@@ -27,11 +25,10 @@ export function Chip({
   isSelected = false,
   dotColor,
   icon,
-  shape = 'pill',
   'aria-label': ariaLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const iconName = isSelected && role === 'checkbox' && shape === 'pill' ? 'checkmark' : icon;
+  const iconName = isSelected && role === 'checkbox' ? 'checkmark' : icon;
   return (
     <Pressable
       role={role}
@@ -40,7 +37,7 @@ export function Chip({
       onPress={onPress}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, styles[shape], isSelected && styles.selected]}>
+      <View style={[styles.chip, isSelected && styles.selected]}>
         {iconName && <Icon name={iconName} size={16} color={isSelected ? 'onPrimary' : 'primary'} />}
         {dotColor && !isSelected ? <View style={[styles.dot, { backgroundColor: dotColor }]} /> : null}
         <Text

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { EmptyStateArtwork } from './empty-state-artwork';
 import { useStyles } from './empty-state.styles';
@@ -39,19 +38,5 @@ export function EmptyState({
       </Column>
       {children && <ButtonRow>{children}</ButtonRow>}
     </View>
-  );
-}
-
-interface ErrorStateProps {
-  title?: string;
-  message: string;
-  onRetry: () => void;
-}
-
-export function ErrorState({ title = 'That didn’t load', message, onRetry }: ErrorStateProps): ReactElement {
-  return (
-    <EmptyState icon="cloud-offline-outline" tone="danger" title={title} message={message}>
-      <Button label="Retry" icon="refresh" size="large" onPress={onRetry} />
-    </EmptyState>
   );
 }

@@ -1,8 +1,8 @@
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ErrorState } from './empty-state';
 import { useStyles } from './error-boundary.styles';
+import { ErrorState } from './error-state';
 
 function ErrorFallback({ onRetry }: { onRetry: () => void }): ReactElement {
   return (

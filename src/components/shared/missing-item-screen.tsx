@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from './button';
 import { EmptyState } from './empty-state';
-import { RejectionList } from './mutation-status';
+import { RejectionList } from './rejection-list';
 import { StackScreen } from './stack-screen';
 
 interface MissingItemScreenProps {

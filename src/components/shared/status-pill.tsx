@@ -33,7 +33,3 @@ export function StatusPill({ label, tone = 'primary', icon, size = 'small' }: St
     </View>
   );
 }
-
-export function PendingPill(): ReactElement {
-  return <StatusPill label="Pending" tone="warning" icon="time-outline" />;
-}

@@ -5,8 +5,7 @@ import type { SheetFormValues } from '../../domain/signups/sheet-form';
 import { getDefaultTeamId } from '../../domain/signups/team-form';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useRows } from '../../hooks/data/use-rows';
-import { CircleSelect } from '../circle/circle-select';
-import { FormTextField } from '../shared';
+import { CircleSelect, FormTextField } from '../shared';
 import { TeamFields } from '../signups/team-fields';
 
 /** A saved sheet cannot change its circle or team. */

@@ -7,8 +7,7 @@ import { isTimedEvent } from '../../domain/events/events';
 import type { ScheduleEntry } from '../../domain/events/schedule';
 import { formatKidNames } from '../../domain/names';
 import type { Direction } from '../../services/api/types';
-import { Column, FlexItem, Row, StatusPill } from '../shared';
-import { CaptionPair } from './caption-pair';
+import { CaptionPair, Column, FlexItem, Row, StatusPill } from '../shared';
 import { TripStatusPill } from './trip-status-pill';
 
 function Line({

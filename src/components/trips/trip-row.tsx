@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Event, Kid } from '../../services/api/types';
-import { ListRow } from '../shared';
-import { CaptionPair } from './caption-pair';
+import { CaptionPair, ListRow } from '../shared';
 import { useStyles } from './trip-row.styles';
 
 interface TripRowProps {

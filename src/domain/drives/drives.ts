@@ -104,10 +104,11 @@ export function compareByDepartAt(first: Drive, second: Drive): number {
   return Date.parse(first.slot.departAt) - Date.parse(second.slot.departAt);
 }
 
+/** Returns the stored slots, unordered. */
 export function listDirectionSlots(rows: RowView, eventId: string, direction: Direction): DriveSlot[] {
   return rows.listRowsBy('driveSlots', 'eventId', eventId).filter((slot) => slot.direction === direction);
 }
 
-export function selectDrivesAfter(slots: DriveSlot[], instant: string): DriveSlot[] {
+export function selectSlotsDepartingAfter(slots: DriveSlot[], instant: string): DriveSlot[] {
   return slots.filter((slot) => Date.parse(slot.departAt) > Date.parse(instant));
 }

@@ -1,5 +1,5 @@
 import type { Direction, Event, Kid } from '../../services/api/types';
-import { listKidsByIds } from '../circles/people';
+import { isGuardian, listKidsByIds } from '../circles/people';
 import { getEventDate, isTimedEvent, needsTime } from '../events/events';
 import { compareByDueAt } from '../ordering';
 import type { RowView } from '../row-view';
@@ -96,4 +96,9 @@ export function mergeTrips(trips: Trip[]): Trip[] {
     .map((trip) => ({ ...trip, kids: trip.kids.filter((kid) => findBestTrip(kid, trip.direction) === trip) }))
     .filter((trip) => trip.kids.length > 0 || hasDriver(trip))
     .sort(compareByDueAt);
+}
+
+export function isResponsibleForTrip(trip: Trip, userId: string): boolean {
+  if (trip.kids.some((kid) => isGuardian(kid, userId))) return true;
+  return trip.kind === 'drive' && (trip.drive.isMine || trip.drive.slot.assignedByUserId === userId);
 }

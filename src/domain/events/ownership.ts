@@ -10,11 +10,11 @@ export function listAttendingKidIds(rows: RowView, event: Event): string[] {
   return [...new Set([...event.kidIds, ...riderKidIds])];
 }
 
-export function isDrivingForEvent(rows: RowView, event: Event, userId: string): boolean {
+function isDrivingForEvent(rows: RowView, event: Event, userId: string): boolean {
   return listEventDriveSlots(rows, event).some((slot) => slot.driverUserId === userId);
 }
 
-export function hasClaimForEvent(rows: RowView, event: Event, userId: string): boolean {
+function hasClaimForEvent(rows: RowView, event: Event, userId: string): boolean {
   return rows.listRowsBy('signupSlots', 'eventId', event.id).some((slot) => isClaimedBy(rows, slot, userId));
 }
 

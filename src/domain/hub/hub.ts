@@ -4,13 +4,14 @@ import { daysInWeek } from 'date-fns/constants';
 import type { Event } from '../../services/api/types';
 import { listConflicts, type Conflict } from '../conflicts/conflicts';
 import { buildDrive, compareByDepartAt, listEventDriveSlots, type Drive } from '../drives/drives';
-import { isUnsettled, type Trip } from '../drives/trips';
+import { isResponsibleForTrip, isUnsettled, type Trip } from '../drives/trips';
 import { listEntriesNearRange } from '../events/schedule';
 import { compareByDueAt } from '../ordering';
 import type { RowView } from '../row-view';
 import { listClaimedDuties } from '../signups/duties';
 import type { SlotSummary } from '../signups/signups';
-import { isResponsibleForTrip, listHubActions, type HubAction } from './hub-actions';
+import type { HubAction } from './action-types';
+import { listHubActions } from './hub-actions';
 
 const MAX_COMMITMENT_COUNT = 5;
 /** A search widens through these ranges until it has enough results. The last covers the longest series. */

@@ -8,13 +8,13 @@ export interface DraftItem extends SuggestedItem {
 }
 
 /** The user's changes, kept apart from the suggestions so that new suggestions cannot overwrite them. */
-export interface DraftEdits {
+interface DraftEdits {
   addedItems: DraftItem[];
   renamedTexts: ReadonlyMap<string, string>;
   removedKeys: string[];
 }
 
-export type DraftAction =
+type DraftAction =
   { type: 'add' | 'rename'; key: string; text: string } | { type: 'remove'; item: DraftItem };
 
 export const NO_EDITS: DraftEdits = { addedItems: [], renamedTexts: new Map(), removedKeys: [] };

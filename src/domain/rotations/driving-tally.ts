@@ -11,12 +11,12 @@ const PLANNED_YEAR_COUNT = 3;
 /** `year` is the past 12 months and everything planned. */
 export type TallyPeriod = 'month' | 'year';
 
-export interface DriverTally extends CircleDriver {
+interface DriverTally extends CircleDriver {
   doneCount: number;
   plannedCount: number;
 }
 
-export interface DrivingTally {
+interface DrivingTally {
   /** The circle's current members and stand-ins, highest total first. */
   drivers: DriverTally[];
   /** The upcoming drives without a driver. */

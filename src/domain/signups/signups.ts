@@ -39,7 +39,7 @@ export function listSheetSlots(rows: RowView, sheetId: string): SignupSlot[] {
     .sort((first, second) => compareText(first.date, second.date) || first.position - second.position);
 }
 
-export function summarizeSlot(
+function summarizeSlot(
   rows: RowView,
   sheet: SignupSheet,
   slot: SignupSlot,

@@ -3,9 +3,8 @@ import { useEffect, useState } from 'react';
 import { showToast } from '../../components/shared';
 import type { ExportTarget } from '../../domain/calendar/calendar-entries';
 import { formatCount } from '../../domain/text';
-import type { PermissionStatus } from '../../services/device/common';
 import { useAppServices } from '../data/use-app-services';
-import { useDevice } from '../device/use-device';
+import { useCalendarPermission } from './use-calendar-permission';
 
 const FAILURE_MESSAGE = 'We couldn’t change your calendar. Check that this phone has one you can edit.';
 
@@ -14,26 +13,6 @@ interface CalendarExport {
   isPermissionDenied: boolean;
   exportEntry: () => void;
   removeEntry: () => void;
-}
-
-/** The status is read again on resume, because the user may have changed it in the system settings. */
-function useCalendarPermission(): { isDenied: boolean; requestAccess: () => Promise<boolean> } {
-  const { calendar, appLifecycle } = useDevice();
-  const [status, setStatus] = useState<PermissionStatus>('undetermined');
-
-  useEffect(() => {
-    const readStatus = (): void => void calendar.getPermission().then(setStatus);
-    readStatus();
-    return appLifecycle.subscribe(readStatus);
-  }, [calendar, appLifecycle]);
-
-  async function requestAccess(): Promise<boolean> {
-    const answer = await calendar.requestPermission();
-    setStatus(answer);
-    return answer === 'granted';
-  }
-
-  return { isDenied: status === 'denied', requestAccess };
 }
 
 function useIsExported({ type, id }: ExportTarget): boolean {

@@ -1,7 +1,8 @@
 import { formatInvitation } from '../../domain/circles/invites';
 import type { Circle } from '../../services/api/types';
-import { useComposeText, useShareText } from '../device/use-compose-text';
+import { useComposeText } from '../device/use-compose-text';
 import { useCopyText } from '../device/use-copy-text';
+import { useShareText } from '../device/use-share-text';
 
 interface InviteActions {
   copyCode: () => void;

@@ -1,7 +1,7 @@
 import { useHasPendingMutation } from './use-pending-mutations';
 import { useRejections, type Rejection } from './use-rejections';
 
-export interface MutationStatus {
+interface MutationStatus {
   isPending: boolean;
   /** The item's latest rejection. */
   rejection: Rejection | undefined;

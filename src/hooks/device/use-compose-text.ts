@@ -1,13 +1,6 @@
-import { showToast } from '../../components/shared/toast';
 import type { SmsDraft } from '../../services/device/sharing';
 import { useDevice } from './use-device';
-
-/** Returns a function that opens the share sheet. It reports a failure in a toast and never rejects. */
-export function useShareText(): (text: string) => Promise<void> {
-  const { shareSheet } = useDevice();
-  return (text) =>
-    shareSheet.shareText(text).catch(() => showToast('Sharing didn’t open. Try again.', 'error'));
-}
+import { useShareText } from './use-share-text';
 
 /**
  * Returns a function that opens the SMS composer, or the share sheet where the composer cannot open.

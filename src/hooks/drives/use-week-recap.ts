@@ -7,11 +7,12 @@ import {
   type RecapScope,
   type WeekRecap,
 } from '../../domain/drives/week-recap';
-import { useComposeText, useShareText } from '../device/use-compose-text';
 import { useCurrentUser } from '../data/use-current-user';
+import { useRows } from '../data/use-rows';
+import { useComposeText } from '../device/use-compose-text';
 import { useLocale } from '../device/use-locale';
 import { useNow } from '../device/use-now';
-import { useRows } from '../data/use-rows';
+import { useShareText } from '../device/use-share-text';
 
 interface WeekRecapState {
   recap: WeekRecap;

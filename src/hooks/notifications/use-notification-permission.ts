@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { PermissionStatus } from '../../services/device/common';
+import type { PermissionStatus } from '../../services/device/permission';
 import { useAppServices } from '../data/use-app-services';
 import { showSettingsFailure, useOpenSystemSettings } from '../device/use-open-system-settings';
 

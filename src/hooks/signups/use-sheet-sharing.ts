@@ -1,7 +1,8 @@
 import { formatOpenSlotsMessage, formatSheetInvitation } from '../../domain/signups/signup-text';
 import type { SheetSummary } from '../../domain/signups/signups';
-import { useComposeText, useShareText } from '../device/use-compose-text';
+import { useComposeText } from '../device/use-compose-text';
 import { useCopyText } from '../device/use-copy-text';
+import { useShareText } from '../device/use-share-text';
 
 interface SheetSharing {
   textLink: () => void;

@@ -2,19 +2,12 @@ import type { components } from './schema';
 
 type Schemas = components['schemas'];
 
-export type MemberRole = Schemas['MemberRole'];
 export type EventType = Schemas['EventType'];
 export type EventSetting = Schemas['EventSetting'];
 export type Direction = Schemas['Direction'];
 export type ApplyTo = Schemas['ApplyTo'];
-export type DriveState = Schemas['DriveState'];
-export type CoverageState = Schemas['CoverageState'];
-export type SheetState = Schemas['SheetState'];
 export type NotificationKind = Schemas['NotificationKind'];
-export type NotificationTarget = Schemas['NotificationTarget'];
-export type DevicePlatform = Schemas['DevicePlatform'];
 export type EntityType = Schemas['EntityType'];
-export type NotifyPrefs = Schemas['NotifyPrefs'];
 export type SyncPage = Schemas['SyncPage'];
 export type SyncScope = Schemas['SyncScope'];
 export type Tombstone = Schemas['Tombstone'];
@@ -69,7 +62,6 @@ export type RebalanceRotationInput = Schemas['RebalanceRotationInput'];
 export type ConfirmRotationDrivesInput = Schemas['ConfirmRotationDrivesInput'];
 export type RotationPlan = Schemas['RotationPlan'];
 export type RotationTotal = Schemas['RotationTotal'];
-export type RotationAssignment = Schemas['RotationAssignment'];
 export type RegisterDeviceInput = Schemas['RegisterDeviceInput'];
 export type ReminderAcknowledgment = Schemas['ReminderAcknowledgment'];
 export type ReplaceReminderAcknowledgmentsInput = Schemas['ReplaceReminderAcknowledgmentsInput'];

@@ -1,4 +1,4 @@
-import type { PermissionGate } from './common';
+import type { PermissionGate } from './permission';
 
 export interface CalendarEntry {
   title: string;

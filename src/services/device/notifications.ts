@@ -1,4 +1,5 @@
-import type { PermissionGate, Unsubscribe } from './common';
+import type { PermissionGate } from './permission';
+import type { Unsubscribe } from './subscription';
 
 export type NotificationData = Record<string, string>;
 

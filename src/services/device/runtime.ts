@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './common';
+import type { Unsubscribe } from './subscription';
 
 export interface Connectivity {
   /** Calls `listener` with the current state as soon as it is known, then on each change. */

@@ -1,4 +1,4 @@
-import { getDriverId, selectDrivesAfter } from '../../domain/drives/drives';
+import { getDriverId, selectSlotsDepartingAfter } from '../../domain/drives/drives';
 import * as api from '../../services/api/rotations';
 import { defineMutation } from './definition';
 
@@ -7,10 +7,8 @@ export const rotationMutations = {
     send: api.confirmRotationDrives,
     reduce(draft, { rotationId, input }, { userId, createdAt }) {
       const driverId = input.standInDriverId ?? userId;
-      for (const slot of selectDrivesAfter(
-        draft.listRowsBy('driveSlots', 'rotationId', rotationId),
-        createdAt,
-      )) {
+      const slots = draft.listRowsBy('driveSlots', 'rotationId', rotationId);
+      for (const slot of selectSlotsDepartingAfter(slots, createdAt)) {
         if (getDriverId(slot) === driverId) draft.updateRow('driveSlots', slot.id, { isConfirmed: true });
       }
     },

@@ -56,7 +56,7 @@ async function fitViewportToContent(page: Page, prepareContent?: (page: Page) =>
   await fitViewportToContent(page, prepareContent);
 }
 
-export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
   await page.emulateMedia({ colorScheme });
   await waitUntilStable(page);
 }

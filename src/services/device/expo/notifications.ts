@@ -3,7 +3,7 @@ import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { Unsubscribe } from '../common';
+import type { Unsubscribe } from '../subscription';
 import type { LocalNotification, LocalNotifications, NotificationData, PushToken } from '../notifications';
 import { createPermissionGate } from './permission';
 

@@ -1,6 +1,6 @@
 import type { PermissionResponse } from 'expo';
 
-import type { PermissionGate, PermissionStatus } from '../common';
+import type { PermissionGate, PermissionStatus } from '../permission';
 
 /**
  * Neither `status` nor `granted` is enough for notifications on Android 13: `status` is "denied" before the

@@ -1,5 +1,3 @@
-export type Unsubscribe = () => void;
-
 /** After `denied`, the system may not prompt again: lead the user to its settings. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 

@@ -9,7 +9,7 @@ const FAILURE_MESSAGES = {
   timeout: 'The store didn’t answer. If you were charged, tap Restore purchases.',
 };
 
-interface Plan {
+interface BillingPlan {
   /** Null until it has loaded. */
   entitlements: Entitlements | null;
   hasLoadFailed: boolean;
@@ -21,7 +21,7 @@ interface Plan {
   restorePurchases: () => void;
 }
 
-export function usePlan(): Plan {
+export function useBillingPlan(): BillingPlan {
   const { billing } = useDevice();
   const [entitlements, setEntitlements] = useState<Entitlements | null>(null);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);

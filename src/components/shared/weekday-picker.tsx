@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { setIncluded } from '../../domain/arrays';
 import { listWeekDates } from '../../domain/dates';
 import { useLocale } from '../../hooks/device/use-locale';
-import { Pressable, Text } from '../shared';
+import { Pressable } from './pressable';
+import { Text } from './text';
 import { useStyles } from './weekday-picker.styles';
 
 interface WeekdayPickerProps {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { EventSetting } from '../../services/api/types';
-import { Field, SegmentedControl } from '../shared';
+import { Field } from './field';
+import { SegmentedControl } from './segmented-control';
 
 const SETTING_OPTIONS: { value: EventSetting; label: string }[] = [
   { value: 'indoor', label: 'Indoor' },

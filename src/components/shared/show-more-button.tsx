@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { PagedItems } from '../../hooks/use-paged-items';
-import { Button } from '../shared';
+import { Button } from './button';
 
 interface ShowMoreButtonProps {
   items: PagedItems<unknown>;

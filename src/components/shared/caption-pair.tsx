@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '../../theme';
-import { Text } from '../shared';
 import { useStyles } from './caption-pair.styles';
+import { Text } from './text';
 
 interface CaptionPairProps {
   strongText?: string;

@@ -1,13 +1,11 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { useMutationStatus } from '../../hooks/data/use-mutation-status';
 import { useRejections, type Rejection } from '../../hooks/data/use-rejections';
 import { openRoute } from '../../navigation/navigation-ref';
 import { getEditRoute } from '../../navigation/rejection-routes';
 import { Banner } from './banner';
 import { Button } from './button';
 import { ButtonRow } from './button-row';
-import { PendingPill } from './status-pill';
 
 /** The item has changed since the user saw it, so a retry or an edit would be refused again. */
 const FINAL_REJECTION_CODES = [
@@ -20,11 +18,6 @@ const FINAL_REJECTION_CODES = [
   'slot_cancelled',
   'slot_full',
 ];
-
-/** Shows the Pending pill while a write to the row `itemId` has not synced, and `children` otherwise. */
-export function ItemPendingPill({ itemId, children }: PropsWithChildren<{ itemId: string }>): ReactNode {
-  return useMutationStatus(itemId).isPending ? <PendingPill /> : children;
-}
 
 function RejectionBanner({ rejection }: { rejection: Rejection }): ReactElement {
   const editRoute = getEditRoute(rejection.mutation);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { listCircles } from '../../domain/circles/people';
 import { useRows } from '../../hooks/data/use-rows';
-import { ChipSelect } from '../shared';
+import { ChipSelect } from './chip-select';
 
 interface CircleSelectProps {
   circleId: string;

@@ -1,6 +1,6 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 
-import { FlexItem, Row } from '../shared';
+import { FlexItem, Row } from './flex';
 
 /** Two fields side by side, or stacked on a narrow screen or with large text. */
 export function FieldPair({ children }: PropsWithChildren): ReactElement {

@@ -6,7 +6,7 @@ import { buildConflictWeek, type ConflictWeek } from '../../domain/conflicts/con
 import { useCurrentUser } from '../data/use-current-user';
 import { useLocale } from '../device/use-locale';
 import { useRows } from '../data/use-rows';
-import { useSelectedDate, type DateSelection } from './use-selected-date';
+import { useSelectedDate, type DateSelection } from '../calendar/use-selected-date';
 
 interface Conflicts extends ConflictWeek, DateSelection {
   weekStart: Date;

@@ -1,10 +1,11 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 
 import { listCircleKids } from '../../domain/circles/people';
-import { useDevice } from '../../hooks/device/use-device';
 import { useRows } from '../../hooks/data/use-rows';
+import { useDevice } from '../../hooks/device/use-device';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { Chip, ChipMultiSelect } from '../shared';
+import { Chip } from './chip';
+import { ChipMultiSelect } from './chip-select';
 
 interface KidMultiSelectProps {
   circleId: string;

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 
 import { useDevice } from '../../hooks/device/use-device';
 import type { Event } from '../../services/api/types';
-import { Icon, IconTile, ListRow, RowGroup, showToast } from '../shared';
+import { Icon } from './icon';
+import { ListRow } from './list-row';
+import { RowGroup } from './row-group';
+import { IconTile } from './tiles';
+import { showToast } from './toast';
 
 export function VenueCard({ event, subtitle }: { event: Event; subtitle?: string }): ReactElement | null {
   const { linkOpener } = useDevice();
