@@ -23,7 +23,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             role="tab"
             aria-label={name}
             aria-selected={isFocused}
-            onPress={() => navigation.navigate(name, params)}
+            onPress={() => {
+              // useScrollToTop listens for this event.
+              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+              navigation.navigate(name, params);
+            }}
             style={styles.tab}
           >
             <View style={[styles.indicator, isFocused && styles.focusedIndicator]}>

@@ -1,4 +1,6 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -62,10 +64,12 @@ function TabContent({ heroSize = 'compact', children, ...titleProps }: TabScreen
 
 /** A tab's layout: the hero, the sync banner, `children` in a column, and pull to refresh. */
 export function TabScreen(props: TabScreenProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   return (
     <TabFrame
       renderScrollView={(scrollProps) => (
-        <ScrollView {...scrollProps}>
+        <ScrollView ref={scrollViewRef} {...scrollProps}>
           <TabContent {...props} />
         </ScrollView>
       )}
@@ -81,7 +85,9 @@ export function TabListScreen<Item>({
   heroSize,
   children,
   ...listProps
-}: TabScreenProps & ScreenListProps<Item>): ReactElement {
+}: TabScreenProps & Omit<ScreenListProps<Item>, 'listRef'>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   const header = (
     <TabContent overline={overline} title={title} actions={actions} heroSize={heroSize}>
       {children}
@@ -90,7 +96,7 @@ export function TabListScreen<Item>({
   return (
     <TabFrame
       renderScrollView={(scrollProps) => (
-        <ScreenList ListHeaderComponent={header} {...scrollProps} {...listProps} />
+        <ScreenList listRef={listRef} ListHeaderComponent={header} {...scrollProps} {...listProps} />
       )}
     />
   );
