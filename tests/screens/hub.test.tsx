@@ -43,14 +43,25 @@ test('sends a drive taken offline on reconnect', async () => {
   expect(transport.listRequests(TAKE_ROUTE)).toHaveLength(1);
 });
 
-test('lists a rejected write until it is discarded', async () => {
+async function renderRejectedWrite() {
   const { user, transport } = await renderApp({ rows });
   transport.reply(TAKE_ROUTE, buildErrorReply(409, 'already_covered', 'Already covered'));
 
   await user.press(getButton('Take it'));
-  expect(await screen.findByText('Not saved: Take the drop-off for Soccer practice')).toBeOnTheScreen();
+  return { user };
+}
 
-  await user.press(getButton('Discard'));
+test('lists a rejected write', async () => {
+  await renderRejectedWrite();
+
+  expect(await screen.findByText('Not saved: Take the drop-off for Soccer practice')).toBeOnTheScreen();
+});
+
+test('removes a rejected write on Discard', async () => {
+  const { user } = await renderRejectedWrite();
+
+  await user.press(await screen.findByRole('button', { name: 'Discard' }));
+
   expect(screen.queryByText(/Not saved/)).not.toBeOnTheScreen();
 });
 

@@ -67,17 +67,27 @@ test('does not send a write while it is being persisted', async () => {
   expect(transport.listWrites()).toEqual([]);
 });
 
-test('shows and sends a queued write after a restart', async () => {
+async function restartWithQueuedWrite() {
   const { services, transport, launchServices } = await createPackingFixture();
   transport.isReachable = false;
   checkItem(services, 'ball');
   await services.syncOnce();
 
-  const restartedServices = await launchServices();
-  expect(isChecked(restartedServices, 'ball')).toBe(true);
+  return { transport, restartedServices: await launchServices() };
+}
 
+test('shows a queued write after a restart', async () => {
+  const { restartedServices } = await restartWithQueuedWrite();
+
+  expect(isChecked(restartedServices, 'ball')).toBe(true);
+});
+
+test('sends a queued write after a restart', async () => {
+  const { restartedServices, transport } = await restartWithQueuedWrite();
   transport.isReachable = true;
+
   await restartedServices.syncOnce();
+
   expect(transport.listWrites()).toMatchObject([{ route: BALL_ROUTE, body: { checked: true } }]);
 });
 
