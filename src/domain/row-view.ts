@@ -1,4 +1,4 @@
-import type { DriveSlot, EntityType, Event, Row } from '../services/api/types';
+import type { DriveSlot, EntityType, Event, Row, SignupSlot } from '../services/api/types';
 
 /** The fields of a row that hold a string or null, such as `eventId`, `state` and `date`. */
 export type IndexedField<Type extends EntityType> = {
@@ -41,4 +41,7 @@ export interface RowView {
 
   /** Returns a new, unordered array of the slots assigned to `userId` that they have not confirmed. */
   listUnconfirmedDriveSlots(userId: string): DriveSlot[];
+
+  /** Returns a new, unordered array of the slots on or after `date` (`YYYY-MM-DD`). It reads no earlier month. */
+  listSignupSlotsFrom(date: string): SignupSlot[];
 }

@@ -58,6 +58,36 @@ test('a claim stays a duty after its sheet is closed', () => {
   expect(listClaimedDuties(rows, VIEWER)).toHaveLength(1);
 });
 
+test('claimed duties run from today into later years', () => {
+  const dates = ['2026-12-31', '2027-01-11', '2027-01-12', '2027-02-01', '2031-01-01'];
+  const rows = buildRows({
+    signupSlots: dates.map((date) => buildSignupSlot({ id: date, date })),
+    claims: dates.map((date) => buildClaim({ id: date, slotId: date })),
+  });
+
+  const duties = listClaimedDuties(rows, VIEWER);
+
+  expect(duties.map(({ slot }) => slot.date)).toEqual(['2027-01-12', '2027-02-01', '2031-01-01']);
+});
+
+test('a claimed slot becomes a duty when a pending edit moves it out of the past', () => {
+  const slot = buildSignupSlot({ date: '2026-12-01' });
+  const rows = buildRows({ signupSlots: [slot], claims: [buildClaim()] });
+
+  rows.updateRow('signupSlots', slot.id, { date: '2027-01-16' });
+
+  expect(listClaimedDuties(rows, VIEWER)).toHaveLength(1);
+});
+
+test('listing claimed duties reads no claim of a past slot', () => {
+  const rows = buildRows({ signupSlots: [buildSignupSlot({ date: '2026-12-01' })], claims: [buildClaim()] });
+  const listRowsBy = jest.spyOn(rows, 'listRowsBy');
+
+  listClaimedDuties(rows, VIEWER);
+
+  expect(listRowsBy).not.toHaveBeenCalled();
+});
+
 test('the text of open slots counts those after the eighth', () => {
   const rows = buildRows({ signupSlots: buildJanuarySlots(13, 14, 15, 16, 17, 18, 19, 20, 21, 22) });
 

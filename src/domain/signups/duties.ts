@@ -28,10 +28,8 @@ export function listUnclaimedDuties(rows: RowView, viewer: SignupViewer): SlotSu
 
 /** Returns the user's claimed slots from today on, unordered. Closing a sheet does not end its duties. */
 export function listClaimedDuties(rows: RowView, viewer: SignupViewer): SlotSummary[] {
-  const todayDate = formatIsoDate(viewer.today);
   return rows
-    .listRowsBy('claims', 'claimantUserId', viewer.userId)
-    .flatMap((claim) => rows.getRow('signupSlots', claim.slotId) ?? [])
-    .filter((slot) => !slot.cancelled && slot.date >= todayDate)
+    .listSignupSlotsFrom(formatIsoDate(viewer.today))
+    .filter((slot) => isMyDuty(rows, slot, viewer.userId))
     .flatMap((slot) => findSlotSummary(rows, slot.id, viewer) ?? []);
 }

@@ -1,9 +1,10 @@
-import type { IndexedField, RowView } from '../../domain/row-view';
-import type { DriveSlot, EntityType, Event, Row } from '../../services/api/types';
 import { isEqualJson } from '../../domain/json';
+import type { IndexedField, RowView } from '../../domain/row-view';
+import type { DriveSlot, EntityType, Event, Row, SignupSlot } from '../../services/api/types';
 import type { ConfirmedRows } from './confirmed-rows';
 import { listEventsNearRange, selectEventsInRange } from './event-time-index';
 import type { IndexDefinition } from './row-table';
+import { listSlotsFromMonth } from './slot-month-index';
 
 const UNCONFIRMED_DRIVER_INDEX: IndexDefinition<'driveSlots'> = {
   name: 'unconfirmedDriver',
@@ -50,6 +51,11 @@ export class RowOverlay implements RowDraft {
 
   listUnconfirmedDriveSlots(userId: string): DriveSlot[] {
     return this.listRowsByIndex('driveSlots', UNCONFIRMED_DRIVER_INDEX, userId);
+  }
+
+  listSignupSlotsFrom(date: string): SignupSlot[] {
+    const slots = listSlotsFromMonth(this.confirmedRows.getTable('signupSlots'), date);
+    return this.mergeOverrides('signupSlots', slots).filter((slot) => slot.date >= date);
   }
 
   listEventsInRange(from: Date, to: Date): Event[] {

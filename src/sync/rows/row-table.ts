@@ -18,6 +18,10 @@ class RowIndex<Type extends EntityType> {
 
   constructor(private readonly definition: IndexDefinition<Type>) {}
 
+  listKeys(): unknown[] {
+    return Array.from(this.rowsByKey.keys());
+  }
+
   listRows(key: unknown): Row<Type>[] {
     return Array.from(this.rowsByKey.get(key) ?? []);
   }
@@ -63,7 +67,11 @@ export class RowTable<Type extends EntityType> {
   }
 
   listRowsByIndex(definition: IndexDefinition<Type>, key: unknown): Row<Type>[] {
-    return (this.indexesByName.get(definition.name) ?? this.buildIndex(definition)).listRows(key);
+    return this.getIndex(definition).listRows(key);
+  }
+
+  listIndexKeys(definition: IndexDefinition<Type>): unknown[] {
+    return this.getIndex(definition).listKeys();
   }
 
   /** The table must not hold a row with the same id. */
@@ -75,6 +83,10 @@ export class RowTable<Type extends EntityType> {
   removeStoredRow({ row }: StoredRow<Type>): void {
     this.storedRowsById.delete(row.id);
     this.indexesByName.forEach((index) => index.removeRow(row));
+  }
+
+  private getIndex(definition: IndexDefinition<Type>): RowIndex<Type> {
+    return this.indexesByName.get(definition.name) ?? this.buildIndex(definition);
   }
 
   private buildIndex(definition: IndexDefinition<Type>): RowIndex<Type> {
