@@ -1,15 +1,33 @@
 // Workers inherit the variable. The zone has daylight saving and is not UTC, so date mistakes show.
 process.env.TZ = 'America/Chicago';
 
-const createProject = (platform) => ({
+const COMMON_OPTIONS = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
+  // A global lookup is slow in Jest's sandbox, and React makes several for each element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+};
+
+/** The preset's Babel options, plus the engine that Metro names for a phone. */
+const createTransform = (platform) => ({
+  '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } }],
+});
+
+/** Tests that neither render nor call a native module. They run once, without React Native's mocks. */
+const LOGIC_PROJECT = {
+  ...COMMON_OPTIONS,
+  displayName: 'logic',
+  testMatch: ['<rootDir>/tests/**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/tests/(components|device)/'],
+  transform: createTransform('ios'),
+};
+
+const createPlatformProject = (platform) => ({
+  ...COMMON_OPTIONS,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
-  testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
-  testPathIgnorePatterns: ['<rootDir>/tests/e2e/'],
+  testMatch: ['<rootDir>/tests/**/*.test.tsx', '<rootDir>/tests/{components,device}/**/*.test.ts'],
+  transform: createTransform(platform),
   moduleNameMapper: {
-    // Under React Native's export conditions, yaml resolves to an ES module build that Jest cannot load.
-    '^yaml$': require.resolve('yaml'),
     // The entry that Metro uses. In the CommonJS build, each worklet captures whole modules.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
@@ -20,6 +38,13 @@ const createProject = (platform) => ({
     '/node_modules/@react-native/babel-preset/',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mock-native-modules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/limit-stack-traces.ts'],
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: [LOGIC_PROJECT, ...['ios', 'android'].map(createPlatformProject)],
+  // The default leaves one core to the main process, which only waits.
+  maxWorkers: '100%',
+  // On a cold cache, the first test of a file also waits for Babel.
+  testTimeout: 120_000,
+};

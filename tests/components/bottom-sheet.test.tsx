@@ -62,3 +62,21 @@ test('a sheet releases the back button when another screen covers its own', asyn
 
   expect(removeBackHandler).toHaveBeenCalledTimes(1);
 });
+
+test('an open sheet hides the screen behind it from a screen reader', async () => {
+  const { user } = await renderApp({ route: { name: 'Settings' } });
+
+  await user.press(getButton(/Time buffer/));
+  await screen.findByRole('button', { name: 'Close' });
+
+  expect(screen.queryByRole('heading', { name: 'Settings' })).not.toBeOnTheScreen();
+});
+
+test('a closing sheet exposes the screen behind it to a screen reader', async () => {
+  const { user } = await renderApp({ route: { name: 'Settings' } });
+  await user.press(getButton(/Time buffer/));
+
+  await user.press(await screen.findByRole('button', { name: 'Close' }));
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});

@@ -5,6 +5,8 @@ import { addBearerToken, createRequestSender } from '../../src/services/api/clie
 import { APP_OPERATIONS, OPENAPI_DOCUMENT } from '../support/app-operations';
 import { createSeededApi, EMAIL } from './seeded-api';
 
+jest.useFakeTimers({ now: new Date('2027-03-08T09:00'), advanceTimers: true });
+
 /** Returns a seeded row's id for each path parameter, and a value for each query parameter. */
 function buildParams({ rows }: FakeApi) {
   const openDrive = rows.listRowsBy('driveSlots', 'state', 'open')[0]!;

@@ -7,6 +7,7 @@ import { createSeededApi } from './seeded-api';
 afterEach(() => jest.useRealTimers());
 
 test('the seed has a row of every entity type', () => {
+  jest.useFakeTimers({ now: new Date('2027-03-08T09:00') });
   const { rows } = createSeededApi();
 
   expect(ENTITY_TYPES.filter((entityType) => rows.listRows(entityType).length === 0)).toEqual([]);
