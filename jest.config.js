@@ -41,8 +41,14 @@ const createPlatformProject = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/support/limit-stack-traces.ts'],
 });
 
+const ANDROID_PROJECT = {
+  ...createPlatformProject('android'),
+  // No screen branches on the platform, and tests/navigation renders each one. Riders covers Android's picker.
+  testPathIgnorePatterns: ['<rootDir>/tests/screens/(?!riders)'],
+};
+
 module.exports = {
-  projects: [LOGIC_PROJECT, ...['ios', 'android'].map(createPlatformProject)],
+  projects: [LOGIC_PROJECT, createPlatformProject('ios'), ANDROID_PROJECT],
   // The default leaves one core to the main process, which only waits.
   maxWorkers: '100%',
   // On a cold cache, the first test of a file also waits for Babel.
