@@ -1,6 +1,17 @@
-import type { AppServices } from '../app-services';
 import { hasFields, pickChangedFields } from '../domain/forms/changed-fields';
+import type { RowView } from '../domain/row-view';
+import type { DeviceAdapters } from '../services/device/adapters';
+import type { AppStores } from '../stores/app-stores';
 import type { AccountLocale } from '../stores/device-state-store';
+import type { Mutate } from './mutation-queue';
+import type { Session } from './session';
+
+interface LocaleReporterDependencies extends Pick<Session, 'updateDeviceState'> {
+  adapters: DeviceAdapters;
+  stores: AppStores;
+  getRows(): RowView;
+  mutate: Mutate;
+}
 
 /**
  * Queues the device's time zone and clock format after sign-in, and afterwards only the one that changed
@@ -12,7 +23,7 @@ export function reportDeviceLocale({
   getRows,
   mutate,
   updateDeviceState,
-}: AppServices): void {
+}: LocaleReporterDependencies): void {
   const user = getRows().getRow('users', stores.auth.getState().user?.id);
   if (!user) return;
 
