@@ -15,6 +15,24 @@ sql:
         emit_pointers_for_null_types: true
         emit_enum_valid_method: true
         initialisms: [id, url, uid, utc, tbd, hmac]
+        # An initialism cannot spell the plural "IDs".
+        rename:
+          circle_ids: CircleIDs
+          declined_driver_ids: DeclinedDriverIDs
+          declined_user_ids: DeclinedUserIDs
+          driver_ids: DriverIDs
+          event_ids: EventIDs
+          feed_ids: FeedIDs
+          guardian_user_ids: GuardianUserIDs
+          ids: IDs
+          item_ids: ItemIDs
+          kid_ids: KidIDs
+          not_riding_kid_ids: NotRidingKidIDs
+          notification_ids: NotificationIDs
+          rider_kid_ids: RiderKidIDs
+          target_user_ids: TargetUserIDs
+          user_ids: UserIDs
+          urls: URLs
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }

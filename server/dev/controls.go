@@ -42,7 +42,7 @@ func (controls *devControls) wrapHandler(apiHandler http.Handler) http.Handler {
 	routes.PUT("/clock", controls.setClock)
 	routes.PUT("/forecast", controls.forecast.setWeather)
 	controls.registerPushRoutes(routes)
-	addFeedRoutes(routes)
+	registerFeedRoutes(routes)
 	return router
 }
 

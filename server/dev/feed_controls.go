@@ -17,8 +17,8 @@ const (
 	calendarContentType = "text/calendar; charset=utf-8"
 )
 
-// addFeedRoutes stands in for teams' websites: it serves the sample feed, and any body that a test stored.
-func addFeedRoutes(routes *gin.RouterGroup) {
+// registerFeedRoutes stands in for teams' websites: it serves the sample feed, and any body that a test stored.
+func registerFeedRoutes(routes *gin.RouterGroup) {
 	var bodiesByName sync.Map
 	routes.GET("/feeds/"+sampleFeedName, serveSampleFeed)
 	routes.PUT("/feeds/:name", func(c *gin.Context) {

@@ -34,7 +34,9 @@ func (s *seeder) signUp(person parent) user {
 	account := user{seeder: s}
 	account.sendRequest(http.MethodPost, "/auth/code", object{"email": person.email}, nil)
 	var result api.SignInResult
-	account.sendRequest(http.MethodPost, "/auth/verify", object{"email": person.email, "code": s.mailer.GetSignInCode(person.email)}, &result)
+	account.sendRequest(http.MethodPost, "/auth/verify", object{
+		"email": person.email, "code": s.mailer.GetSignInCode(person.email),
+	}, &result)
 	account.id, account.token = result.User.ID, result.Token
 	account.sendRequest(http.MethodPatch, "/me", object{
 		"displayName": person.name, "phone": person.phone, "timeZone": getLocalTimeZone(),

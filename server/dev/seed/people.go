@@ -40,7 +40,9 @@ func (s *seeder) seedCircle() circle {
 	kidsPath := c.path + "/kids"
 	coParent := []any{c.sam.id}
 	c.maya = c.dana.createRow(kidsPath, object{"name": "Maya", "color": "#2F6FDE", "guardianUserIds": coParent})
-	c.leo = c.dana.createRow(kidsPath, object{"name": "Leo", "color": "#C2540A", "guardianUserIds": coParent, "driverNotes": "Needs a booster seat."})
+	c.leo = c.dana.createRow(kidsPath, object{
+		"name": "Leo", "color": "#C2540A", "guardianUserIds": coParent, "driverNotes": "Needs a booster seat.",
+	})
 	c.zoe = c.priya.createRow(kidsPath, object{"name": "Zoe", "color": "#C9377E", "driverNotes": "Peanut allergy. EpiPen in her bag."})
 	c.omar = c.priya.createRow(kidsPath, object{"name": "Omar", "color": "#8257DE"})
 	c.theo = c.marcus.createRow(kidsPath, object{"name": "Theo", "color": "#2B8140"})

@@ -18,7 +18,9 @@ type signupSlot struct {
 // seedSignups leaves a published sheet with full, half-full and open slots, and a finished one.
 func (c circle) seedSignups() {
 	teamPath := "/teams/" + c.dana.createRow(c.path+"/teams", object{"name": "Otters U10"})
-	potluckPath := c.addSheet(teamPath, object{"title": "Kickoff potluck", "note": "Juniper Park pavilion, after the first practice."}, []signupSlot{
+	potluckPath := c.addSheet(teamPath, object{
+		"title": "Kickoff potluck", "note": "Juniper Park pavilion, after the first practice.",
+	}, []signupSlot{
 		{-3, "Main dish", 2, []user{c.sam}, []string{"Elena"}},
 		{-3, "Salad or side", 3, []user{c.priya}, []string{"Aiko", "Tom"}},
 		{-3, "Dessert", 2, []user{c.marcus}, []string{"Ben"}},

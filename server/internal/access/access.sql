@@ -9,3 +9,9 @@ select count(*) from stand_in_drivers where circle_id = @circle_id and id = any(
 
 -- name: IsGuardianOfAnyKid :one
 select exists (select from kids where id = any(@kid_ids::uuid[]) and @user_id::uuid = any(guardian_user_ids));
+
+-- name: IsSeriesOrFeedInCircle :one
+select (
+    exists (select from series where series.id = sqlc.narg(series_id)::uuid and series.circle_id = @circle_id)
+    or exists (select from schedule_feeds as feeds where feeds.id = sqlc.narg(feed_id)::uuid and feeds.circle_id = @circle_id)
+)::boolean;

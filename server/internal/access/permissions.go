@@ -15,7 +15,8 @@ import (
 var (
 	errNotOrganizer       = apperror.NewForbidden("Only the circle’s organizer can do that.")
 	errCannotEdit         = apperror.NewForbidden("Only whoever added this, a parent of a kid on it or the organizer can change it.")
-	errCannotChangeDriver = apperror.NewForbidden("Only the driver, whoever assigned them, a rider’s parent or the organizer can change the driver.")
+	errCannotChangeDriver = apperror.NewForbidden(
+		"Only the driver, whoever assigned them, a rider’s parent or the organizer can change the driver.")
 )
 
 // CheckOrganizer refuses every other member.
@@ -36,17 +37,18 @@ func CheckCanEdit(ctx context.Context, tx *writes.Tx, actor store.Member, creato
 
 // CheckCanChangeDriver guards every action that can replace or remove the slot's driver.
 func CheckCanChangeDriver(ctx context.Context, tx *writes.Tx, actor store.Member, slot *store.DriveSlot) error {
-	if slot.State == store.DriveStateOpen || ids.IsEqual(slot.DriverUserID, actor.UserID) || ids.IsEqual(slot.AssignedByUserID, actor.UserID) {
+	isDriverOrAssigner := ids.IsEqual(slot.DriverUserID, actor.UserID) || ids.IsEqual(slot.AssignedByUserID, actor.UserID)
+	if slot.State == store.DriveStateOpen || isDriverOrAssigner {
 		return nil
 	}
-	return checkOrganizerOrGuardian(ctx, tx, actor, slot.RiderKidIds, errCannotChangeDriver)
+	return checkOrganizerOrGuardian(ctx, tx, actor, slot.RiderKidIDs, errCannotChangeDriver)
 }
 
 func checkOrganizerOrGuardian(ctx context.Context, tx *writes.Tx, actor store.Member, kidIDs []uuid.UUID, refusal error) error {
 	if actor.Role == store.MemberRoleOrganizer {
 		return nil
 	}
-	isGuardian, err := tx.IsGuardianOfAnyKid(ctx, store.IsGuardianOfAnyKidParams{UserID: actor.UserID, KidIds: kidIDs})
+	isGuardian, err := tx.IsGuardianOfAnyKid(ctx, store.IsGuardianOfAnyKidParams{UserID: actor.UserID, KidIDs: kidIDs})
 	if err != nil {
 		return err
 	}

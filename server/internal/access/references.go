@@ -16,7 +16,7 @@ var errAmbiguousDriver = apperror.NewInvalidInput("Choose one driver.")
 
 // CheckMembers returns apperror.ErrNotFound unless userIDs are distinct members of the circle.
 func CheckMembers(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, userIDs ...uuid.UUID) error {
-	rowCount, err := tx.CountMembersAmong(ctx, store.CountMembersAmongParams{CircleID: circleID, UserIds: userIDs})
+	rowCount, err := tx.CountMembersAmong(ctx, store.CountMembersAmongParams{CircleID: circleID, UserIDs: userIDs})
 	if err != nil {
 		return err
 	}
@@ -25,7 +25,7 @@ func CheckMembers(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, userID
 
 // CheckKids returns apperror.ErrNotFound unless kidIDs are distinct kids of the circle.
 func CheckKids(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, kidIDs ...uuid.UUID) error {
-	rowCount, err := tx.CountKidsAmong(ctx, store.CountKidsAmongParams{CircleID: circleID, Ids: kidIDs})
+	rowCount, err := tx.CountKidsAmong(ctx, store.CountKidsAmongParams{CircleID: circleID, IDs: kidIDs})
 	if err != nil {
 		return err
 	}
@@ -41,7 +41,7 @@ func CheckDriver(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, driver 
 		return CheckMembers(ctx, tx, circleID, *driver.UserID)
 	}
 	standInIDs := []uuid.UUID{*driver.StandInDriverID}
-	rowCount, err := tx.CountStandInDriversAmong(ctx, store.CountStandInDriversAmongParams{CircleID: circleID, Ids: standInIDs})
+	rowCount, err := tx.CountStandInDriversAmong(ctx, store.CountStandInDriversAmongParams{CircleID: circleID, IDs: standInIDs})
 	if err != nil {
 		return err
 	}

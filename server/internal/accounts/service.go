@@ -106,7 +106,9 @@ func applyNotifyPrefs(user *store.User, input api.UpdateAccountInput) error {
 }
 
 func refreshDepartures(ctx context.Context, tx *writes.Tx, circleIDs []uuid.UUID) error {
-	events, err := tx.ListFutureEventsOfPerson(ctx, store.ListFutureEventsOfPersonParams{PersonID: tx.ActorID, CircleIds: circleIDs, Now: tx.Now})
+	events, err := tx.ListFutureEventsOfPerson(ctx, store.ListFutureEventsOfPersonParams{
+		PersonID: tx.ActorID, CircleIDs: circleIDs, Now: tx.Now,
+	})
 	if err != nil {
 		return err
 	}

@@ -11,12 +11,14 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
+type JSON = testserver.JSON
+
 func TestNewNameAndPhoneReachOtherMembers(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 	cache := f.Member.NewSyncCache().PollAllPages()
 
-	f.Guardian.Patch("/me", testserver.JSON{"displayName": "  Dana Rivera ", "phone": "(312) 555-0117"}).RequireSuccess()
+	f.Guardian.Patch("/me", JSON{"displayName": "  Dana Rivera ", "phone": "(312) 555-0117"}).RequireSuccess()
 
 	member := cache.PollAllPages().GetRows().GetMember(f.Guardian.UserID)
 	require.Equal(t, "Dana Rivera", member.DisplayName)
@@ -26,9 +28,9 @@ func TestNewNameAndPhoneReachOtherMembers(t *testing.T) {
 func TestEmptyPhoneClearsIt(t *testing.T) {
 	t.Parallel()
 	dana := testserver.Start(t).SignUp("Dana")
-	dana.Patch("/me", testserver.JSON{"phone": "3125550117"}).RequireSuccess()
+	dana.Patch("/me", JSON{"phone": "3125550117"}).RequireSuccess()
 
-	dana.Patch("/me", testserver.JSON{"phone": " "}).RequireSuccess()
+	dana.Patch("/me", JSON{"phone": " "}).RequireSuccess()
 
 	require.True(t, dana.SyncRows().Users[0].Phone.IsNull())
 }
@@ -36,9 +38,9 @@ func TestEmptyPhoneClearsIt(t *testing.T) {
 func TestAbsentFieldsStayUnchanged(t *testing.T) {
 	t.Parallel()
 	dana := testserver.Start(t).SignUp("Dana")
-	dana.Patch("/me", testserver.JSON{"leadBufferMin": 30}).RequireSuccess()
+	dana.Patch("/me", JSON{"leadBufferMin": 30}).RequireSuccess()
 
-	dana.Patch("/me", testserver.JSON{"displayName": "Dee"}).RequireSuccess()
+	dana.Patch("/me", JSON{"displayName": "Dee"}).RequireSuccess()
 
 	require.Equal(t, 30, dana.SyncRows().Users[0].LeadBufferMin)
 }
@@ -46,9 +48,9 @@ func TestAbsentFieldsStayUnchanged(t *testing.T) {
 func TestNotifyPrefsAreMerged(t *testing.T) {
 	t.Parallel()
 	dana := testserver.Start(t).SignUp("Dana")
-	dana.Patch("/me", testserver.JSON{"notifyPrefs": testserver.JSON{"member_joined": false}}).RequireSuccess()
+	dana.Patch("/me", JSON{"notifyPrefs": JSON{"member_joined": false}}).RequireSuccess()
 
-	dana.Patch("/me", testserver.JSON{"notifyPrefs": testserver.JSON{"needs_driver": false}}).RequireSuccess()
+	dana.Patch("/me", JSON{"notifyPrefs": JSON{"needs_driver": false}}).RequireSuccess()
 
 	require.Equal(t, api.NotifyPrefs{"member_joined": false, "needs_driver": false}, dana.SyncRows().Users[0].NotifyPrefs)
 }
@@ -57,7 +59,7 @@ func TestInconsistentProfileIsRefused(t *testing.T) {
 	t.Parallel()
 	dana := testserver.Start(t).SignUp("Dana")
 
-	for _, body := range []testserver.JSON{{"homeLat": 41.9}, {"timeZone": "Local"}, {"notifyPrefs": testserver.JSON{"newsletter": true}}} {
+	for _, body := range []JSON{{"homeLat": 41.9}, {"timeZone": "Local"}, {"notifyPrefs": JSON{"newsletter": true}}} {
 		dana.Patch("/me", body).RequireError(http.StatusBadRequest, "invalid_input")
 	}
 }
@@ -67,7 +69,7 @@ func TestNewBufferMovesDepartAt(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
 
-	f.Member.Patch("/me", testserver.JSON{"leadBufferMin": 30}).RequireSuccess()
+	f.Member.Patch("/me", JSON{"leadBufferMin": 30}).RequireSuccess()
 
 	require.Equal(t, "2027-03-09 16:10", testserver.FormatLocalTime(f.Member.SyncRows().GetSlot(f.ToSlotID).DepartAt))
 }
@@ -75,10 +77,10 @@ func TestNewBufferMovesDepartAt(t *testing.T) {
 func TestNewHomeMovesDepartAt(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	f.Guardian.Patch("/events/"+f.EventID.String(), testserver.JSON{"lat": 42.2, "lng": -87.7}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, JSON{"lat": 42.2, "lng": -87.7}).RequireSuccess()
 	f.Member.TakeSlot(f.FromSlotID).RequireSuccess()
 
-	f.Member.Patch("/me", testserver.JSON{"homeLat": 42.0, "homeLng": -87.7}).RequireSuccess()
+	f.Member.Patch("/me", JSON{"homeLat": 42.0, "homeLng": -87.7}).RequireSuccess()
 
 	// 22.24 km × 1.4 at 40 km/h is 46.7 minutes.
 	require.Equal(t, "2027-03-09 17:43", testserver.FormatLocalTime(f.Member.SyncRows().GetSlot(f.FromSlotID).DepartAt))
@@ -87,7 +89,7 @@ func TestNewHomeMovesDepartAt(t *testing.T) {
 func TestSyncHoldsNoEmailOrHomeOfAnotherMember(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	f.Guardian.Patch("/me", testserver.JSON{"homeAddress": "412 Alder Street", "homeLat": 41.97531, "homeLng": -87.67246}).RequireSuccess()
+	f.Guardian.Patch("/me", JSON{"homeAddress": "412 Alder Street", "homeLat": 41.97531, "homeLng": -87.67246}).RequireSuccess()
 
 	body := f.Member.Get("/sync").RequireSuccess().Body
 
@@ -141,9 +143,9 @@ func TestProfileChangeSucceedsWhileTheCircleListChanges(t *testing.T) {
 
 	statuses := testserver.CountConcurrentStatuses(30, func(index int) testserver.Response {
 		if index%2 == 0 {
-			return dana.Patch("/me", testserver.JSON{"displayName": "Dee"})
+			return dana.Patch("/me", JSON{"displayName": "Dee"})
 		}
-		return dana.Post("/circles", testserver.JSON{"id": uuid.New(), "name": "Northside", "timeZone": "UTC"})
+		return dana.Post("/circles", JSON{"id": uuid.New(), "name": "Northside", "timeZone": "UTC"})
 	})
 
 	require.Equal(t, map[int]int{http.StatusNoContent: 30}, statuses)

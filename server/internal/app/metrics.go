@@ -15,7 +15,8 @@ import (
 
 func (m *modules) newMetricsHandler(requestHistogram prometheus.Collector) http.Handler {
 	pool := m.adapters.Pool
-	collectors := append(m.notifications.ListCollectors(), requestHistogram, metrics.PoolCollector{Pool: pool}, jobs.NewDelayCollector(pool))
+	collectors := m.notifications.ListCollectors()
+	collectors = append(collectors, requestHistogram, metrics.PoolCollector{Pool: pool}, jobs.NewDelayCollector(pool))
 	return metrics.NewHandler(m.adapters.Logger, collectors...)
 }
 

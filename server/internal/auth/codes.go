@@ -34,7 +34,8 @@ var (
 // errInvalidCode is one error for every cause, so that it reveals nothing about an address.
 var errInvalidCode = apperror.New(apperror.Invalid, "invalid_code", "That code is wrong or has expired. Check it, or ask for a new one.")
 
-var errMailUnavailable = apperror.New(apperror.Unavailable, "mail_unavailable", "We couldn’t send the email. Check the address, or try again in a few minutes.")
+var errMailUnavailable = apperror.New(apperror.Unavailable, "mail_unavailable",
+	"We couldn’t send the email. Check the address, or try again in a few minutes.")
 
 var nonDigit = regexp.MustCompile(`\D`)
 

@@ -15,15 +15,17 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
+type JSON = testserver.JSON
+
 const email = "dana@example.com"
 
 func requestCode(server *testserver.Server) string {
-	server.NewClient().Post("/auth/code", testserver.JSON{"email": email}).RequireSuccess()
+	server.NewClient().Post("/auth/code", JSON{"email": email}).RequireSuccess()
 	return server.Mailer.GetSignInCode(email)
 }
 
 func verifyCode(server *testserver.Server, code string) testserver.Response {
-	return server.NewClient().Post("/auth/verify", testserver.JSON{"email": email, "code": code})
+	return server.NewClient().Post("/auth/verify", JSON{"email": email, "code": code})
 }
 
 func sendWrongCodes(server *testserver.Server, count int) {
@@ -51,7 +53,7 @@ func TestCodeIsSentToTheBareLowerCaseAddress(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 
-	server.NewClient().Post("/auth/code", testserver.JSON{"email": " Dana R <Dana@Example.COM> "}).RequireSuccess()
+	server.NewClient().Post("/auth/code", JSON{"email": " Dana R <Dana@Example.COM> "}).RequireSuccess()
 
 	require.Len(t, server.Mailer.ListMessages("dana@example.com"), 1)
 }
@@ -60,8 +62,10 @@ func TestMalformedAddressIsRefused(t *testing.T) {
 	t.Parallel()
 	client := testserver.Start(t).NewClient()
 
-	for _, text := range []string{"dana", "dana@example", "a@example.com, b@example.com", `"a b"@example.com`, "a@example.com\r\nBcc: b@example.com"} {
-		client.Post("/auth/code", testserver.JSON{"email": text}).RequireError(http.StatusBadRequest, "invalid_email")
+	for _, text := range []string{
+		"dana", "dana@example", "a@example.com, b@example.com", `"a b"@example.com`, "a@example.com\r\nBcc: b@example.com",
+	} {
+		client.Post("/auth/code", JSON{"email": text}).RequireError(http.StatusBadRequest, "invalid_email")
 	}
 }
 
@@ -136,13 +140,13 @@ func TestSixthSendToOneAddressIsRefused(t *testing.T) {
 		requestCode(server)
 	}
 
-	server.NewClient().Post("/auth/code", testserver.JSON{"email": "DANA@example.com"}).RequireError(http.StatusTooManyRequests, "rate_limited")
+	server.NewClient().Post("/auth/code", JSON{"email": "DANA@example.com"}).RequireError(http.StatusTooManyRequests, "rate_limited")
 }
 
 func sendCodesWithDistinctForwardedAddresses(server *testserver.Server, count int) map[int]int {
 	return testserver.CountConcurrentStatuses(count, func(index int) testserver.Response {
 		client := server.NewClient().WithHeader("X-Forwarded-For", fmt.Sprintf("198.51.100.%d", index))
-		return client.Post("/auth/code", testserver.JSON{"email": fmt.Sprintf("parent%d@example.com", index)})
+		return client.Post("/auth/code", JSON{"email": fmt.Sprintf("parent%d@example.com", index)})
 	})
 }
 
@@ -178,7 +182,7 @@ func TestMailFailureIsReportedWithoutItsCause(t *testing.T) {
 	server := testserver.Start(t)
 	server.Mailer.SetSendError(errors.New("smtp.internal refused the connection"))
 
-	body := server.NewClient().Post("/auth/code", testserver.JSON{"email": email}).RequireError(http.StatusServiceUnavailable, "mail_unavailable")
+	body := server.NewClient().Post("/auth/code", JSON{"email": email}).RequireError(http.StatusServiceUnavailable, "mail_unavailable")
 
 	require.Nil(t, body.Details)
 }

@@ -12,11 +12,15 @@ import (
 // Handler implements the contract's auth operations.
 type Handler struct{ Service *Service }
 
-func (h Handler) RequestSignInCode(ctx context.Context, request api.RequestSignInCodeRequestObject) (api.RequestSignInCodeResponseObject, error) {
+func (h Handler) RequestSignInCode(
+	ctx context.Context, request api.RequestSignInCodeRequestObject,
+) (api.RequestSignInCodeResponseObject, error) {
 	return api.RequestSignInCode204Response{}, h.Service.SendCode(ctx, request.Body.Email)
 }
 
-func (h Handler) VerifySignInCode(ctx context.Context, request api.VerifySignInCodeRequestObject) (api.VerifySignInCodeResponseObject, error) {
+func (h Handler) VerifySignInCode(
+	ctx context.Context, request api.VerifySignInCodeRequestObject,
+) (api.VerifySignInCodeResponseObject, error) {
 	return h.Service.SignIn(ctx, *request.Body)
 }
 

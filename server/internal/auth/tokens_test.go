@@ -26,7 +26,7 @@ func TestSignOutEndsWrites(t *testing.T) {
 
 	dana.Post("/auth/sign-out", nil).RequireSuccess()
 
-	dana.Patch("/me", testserver.JSON{"displayName": "Dana"}).RequireError(http.StatusUnauthorized, "unauthorized")
+	dana.Patch("/me", JSON{"displayName": "Dana"}).RequireError(http.StatusUnauthorized, "unauthorized")
 }
 
 func TestSignOutKeepsOtherDevicesSignedIn(t *testing.T) {
@@ -72,5 +72,5 @@ func TestMissingTokenIsReportedBeforeAnInvalidBody(t *testing.T) {
 	t.Parallel()
 	client := testserver.Start(t).NewClient()
 
-	client.Post("/circles", testserver.JSON{"name": 5}).RequireError(http.StatusUnauthorized, "unauthorized")
+	client.Post("/circles", JSON{"name": 5}).RequireError(http.StatusUnauthorized, "unauthorized")
 }

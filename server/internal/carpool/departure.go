@@ -24,6 +24,16 @@ func GetVenueTime(direction store.Direction, event store.Event) time.Time {
 	return event.StartAt.Add(-time.Duration(event.ArrivalOffsetMinutes) * time.Minute)
 }
 
+// IsVenueTimeGuess reports whether GetVenueTime depends on an estimated end.
+func IsVenueTimeGuess(direction store.Direction, event store.Event) bool {
+	return direction == store.DirectionFrom && event.IsEndEstimated
+}
+
+// IsDepartureGuess reports whether the slot's departAt depends on the fallback travel time or an estimated end.
+func IsDepartureGuess(slot *store.DriveSlot, event store.Event) bool {
+	return slot.IsTravelFallback || IsVenueTimeGuess(slot.Direction, event)
+}
+
 // SetDeparture computes the slot's departAt and travel time. driver is nil for an open or stand-in drive.
 func SetDeparture(slot *store.DriveSlot, event store.Event, driver *store.User) {
 	slot.TravelMinutes, slot.IsTravelFallback = estimateTravelMinutes(event, driver)

@@ -1,7 +1,6 @@
 package carpool
 
 import (
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -60,7 +59,7 @@ func RecordAnswer(slot *store.DriveSlot, isAccepted bool) {
 	if isAccepted {
 		slot.IsConfirmed = true
 	} else {
-		slot.DeclinedDriverIds = ids.Merge(slot.DeclinedDriverIds, GetDriverID(slot))
+		slot.DeclinedDriverIDs = ids.Merge(slot.DeclinedDriverIDs, GetDriverID(slot))
 		ReopenSlot(slot)
 	}
 }
@@ -78,13 +77,12 @@ func ReopenSlot(slot *store.DriveSlot) {
 // unconfirmMovedDrives asks every driver but the actor to agree to a drive that moved, and clears
 // the refusals of its old time and venue.
 func unconfirmMovedDrives(oldEvent store.Event, plan *Plan, actorID uuid.UUID) {
-	hasNewDate := !GetLocalDate(oldEvent).Equal(GetLocalDate(plan.Event))
-	hasNewVenue := !strings.EqualFold(oldEvent.LocationText, plan.Event.LocationText)
+	hasNewDateOrVenue := HasNewDate(oldEvent, plan.Event) || HasNewVenue(oldEvent, plan.Event)
 	for _, slot := range plan.ListSlots(Directions...) {
 		shift := GetVenueTime(slot.Direction, plan.Event).Sub(GetVenueTime(slot.Direction, oldEvent)).Abs()
-		hasMoved := hasNewDate || hasNewVenue || shift >= reconfirmationShift
+		hasMoved := hasNewDateOrVenue || shift >= reconfirmationShift
 		if hasMoved {
-			slot.DeclinedDriverIds = nil
+			slot.DeclinedDriverIDs = nil
 		}
 		if hasMoved && !ids.IsEqual(slot.DriverUserID, actorID) {
 			slot.IsConfirmed = false

@@ -1,5 +1,11 @@
 package carpool
 
+import (
+	"slices"
+
+	"thirdrow/server/internal/store"
+)
+
 // The values of Event.EditedFields. An edited field survives a feed refresh, and any edited field
 // keeps a series' occurrence out of "all future" edits.
 const (
@@ -14,3 +20,8 @@ const (
 	FieldArrivalOffset = "arrivalOffsetMinutes"
 	FieldTravel        = "travelDurationMinutes"
 )
+
+// IsEdited reports whether a user has changed the field.
+func IsEdited(event store.Event, field string) bool {
+	return slices.Contains(event.EditedFields, field)
+}

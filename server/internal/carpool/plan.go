@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 
 	"thirdrow/server/internal/store"
-	"thirdrow/server/internal/timezone"
 )
 
 // Directions lists both directions in the order in which they happen.
@@ -25,7 +24,7 @@ type Plan struct {
 // stay shared: replace them, never edit them in place.
 func (plan *Plan) Clone() *Plan {
 	clone := Plan{Event: plan.Event, Slots: slices.Clone(plan.Slots)}
-	clone.Event.NotRidingKidIds = maps.Clone(plan.Event.NotRidingKidIds)
+	clone.Event.NotRidingKidIDs = maps.Clone(plan.Event.NotRidingKidIDs)
 	return &clone
 }
 
@@ -72,14 +71,4 @@ func (change Change) GetEvent() store.Event {
 		return change.Old.Event
 	}
 	return change.New.Event
-}
-
-// IsTimed reports whether the event has a time of day, and so has drives.
-func IsTimed(event store.Event) bool {
-	return !event.AllDay && !event.IsTimeTBD
-}
-
-// GetLocalDate returns the date on which the event starts in its own time zone.
-func GetLocalDate(event store.Event) time.Time {
-	return timezone.GetDate(timezone.ToLocal(event.StartAt, event.TimeZone))
 }

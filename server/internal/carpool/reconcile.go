@@ -18,7 +18,7 @@ func ReconcilePlan(change Change, usersByID map[uuid.UUID]*store.User, actorID u
 
 	var oldKidIDs []uuid.UUID
 	if change.Old != nil {
-		oldKidIDs = change.Old.Event.KidIds
+		oldKidIDs = change.Old.Event.KidIDs
 		unconfirmMovedDrives(change.Old.Event, plan, actorID)
 	}
 	for _, direction := range Directions {
@@ -34,14 +34,13 @@ func ReconcilePlan(change Change, usersByID map[uuid.UUID]*store.User, actorID u
 func normalizeEvent(event *store.Event) {
 	event.StartAt = event.StartAt.UTC().Truncate(time.Microsecond)
 	event.EndAt = event.EndAt.UTC().Truncate(time.Microsecond)
-	_, offsetSeconds := timezone.ToLocal(event.StartAt, event.TimeZone).Zone()
-	event.UTCOffsetMinutes = offsetSeconds / 60
+	event.UTCOffsetMinutes = int(timezone.GetUTCOffset(timezone.ToLocal(event.StartAt, event.TimeZone)).Minutes())
 
-	event.KidIds = ids.Merge(event.KidIds)
+	event.KidIDs = ids.Merge(event.KidIDs)
 	event.NoRideDirections = append([]store.Direction{}, event.NoRideDirections...)
 	event.EditedFields = append([]string{}, event.EditedFields...)
-	event.NotRidingKidIds = store.KidIDsByDirection{
-		store.DirectionTo:   ids.Merge(event.NotRidingKidIds[store.DirectionTo]),
-		store.DirectionFrom: ids.Merge(event.NotRidingKidIds[store.DirectionFrom]),
+	event.NotRidingKidIDs = store.KidIDsByDirection{
+		store.DirectionTo:   ids.Merge(event.NotRidingKidIDs[store.DirectionTo]),
+		store.DirectionFrom: ids.Merge(event.NotRidingKidIDs[store.DirectionFrom]),
 	}
 }

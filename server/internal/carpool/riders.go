@@ -24,7 +24,7 @@ func (plan *Plan) AddSlot(slotID uuid.UUID, direction store.Direction) *store.Dr
 		Direction:   direction,
 		Position:    position,
 		Seats:       defaultSeats,
-		RiderKidIds: []uuid.UUID{},
+		RiderKidIDs: []uuid.UUID{},
 		State:       store.DriveStateOpen,
 	})
 	return &plan.Slots[len(plan.Slots)-1]
@@ -33,9 +33,23 @@ func (plan *Plan) AddSlot(slotID uuid.UUID, direction store.Direction) *store.Dr
 // RemoveRider takes the kid out of the direction's cars, and clears the kid's "Not riding" mark.
 func (plan *Plan) RemoveRider(direction store.Direction, kidID uuid.UUID) {
 	for _, slot := range plan.ListSlots(direction) {
-		slot.RiderKidIds = ids.Subtract(slot.RiderKidIds, kidID)
+		slot.RiderKidIDs = ids.Subtract(slot.RiderKidIDs, kidID)
 	}
-	plan.Event.NotRidingKidIds[direction] = ids.Subtract(plan.Event.NotRidingKidIds[direction], kidID)
+	plan.Event.NotRidingKidIDs[direction] = ids.Subtract(plan.Event.NotRidingKidIDs[direction], kidID)
+}
+
+// ListKidIDs returns the kids who are on the event or ride in one of its cars.
+func (plan *Plan) ListKidIDs() []uuid.UUID {
+	return ids.Merge(plan.Event.KidIDs, plan.ListRiderIDs(Directions...)...)
+}
+
+// ListRiderIDs returns the kids in the cars of the given directions.
+func (plan *Plan) ListRiderIDs(directions ...store.Direction) []uuid.UUID {
+	var kidIDs []uuid.UUID
+	for _, slot := range plan.ListSlots(directions...) {
+		kidIDs = append(kidIDs, slot.RiderKidIDs...)
+	}
+	return kidIDs
 }
 
 // ListUnseatedKidIDs returns the event's kids who need a ride in the direction and are in no car.
@@ -43,11 +57,8 @@ func (plan *Plan) ListUnseatedKidIDs(direction store.Direction) []uuid.UUID {
 	if !isRideNeeded(plan.Event, direction) {
 		return nil
 	}
-	kidIDs := ids.Subtract(plan.Event.KidIds, plan.Event.NotRidingKidIds[direction]...)
-	for _, slot := range plan.ListSlots(direction) {
-		kidIDs = ids.Subtract(kidIDs, slot.RiderKidIds...)
-	}
-	return kidIDs
+	kidIDs := ids.Subtract(plan.Event.KidIDs, plan.Event.NotRidingKidIDs[direction]...)
+	return ids.Subtract(kidIDs, plan.ListRiderIDs(direction)...)
 }
 
 func isRideNeeded(event store.Event, direction store.Direction) bool {
@@ -57,7 +68,7 @@ func isRideNeeded(event store.Event, direction store.Direction) bool {
 // reconcileCars makes the direction's cars follow the event. It seats only kids who are new to the
 // event or to the direction, so that a kid whom someone took out of a car stays out.
 func (plan *Plan) reconcileCars(direction store.Direction, oldKidIDs []uuid.UUID) {
-	for _, kidID := range ids.Subtract(oldKidIDs, plan.Event.KidIds...) {
+	for _, kidID := range ids.Subtract(oldKidIDs, plan.Event.KidIDs...) {
 		plan.RemoveRider(direction, kidID)
 	}
 	if !isRideNeeded(plan.Event, direction) {
@@ -72,14 +83,14 @@ func (plan *Plan) reconcileCars(direction store.Direction, oldKidIDs []uuid.UUID
 		newRiderIDs = ids.Subtract(newRiderIDs, oldKidIDs...)
 	}
 	for _, kidID := range newRiderIDs {
-		slot := plan.findOrAddSlotWithRoom(direction)
-		slot.RiderKidIds = ids.Merge(slot.RiderKidIds, kidID)
+		slot := plan.findOrAddSlotWithFreeSeat(direction)
+		slot.RiderKidIDs = ids.Merge(slot.RiderKidIDs, kidID)
 	}
 }
 
-func (plan *Plan) findOrAddSlotWithRoom(direction store.Direction) *store.DriveSlot {
+func (plan *Plan) findOrAddSlotWithFreeSeat(direction store.Direction) *store.DriveSlot {
 	for _, slot := range plan.ListSlots(direction) {
-		if len(slot.RiderKidIds) < slot.Seats {
+		if len(slot.RiderKidIDs) < slot.Seats {
 			return slot
 		}
 	}

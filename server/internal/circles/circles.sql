@@ -20,9 +20,9 @@ update circles set owner_id = @user_id where circles.id = @circle_id;
 -- name: GetMember :one
 select * from members where circle_id = $1 and user_id = $2;
 
--- name: ListMembers :many
+-- name: ListUserIDsOfCircle :many
 -- The organizer comes first, then the longest-standing member.
-select * from members where circle_id = $1 order by role, joined_at, id;
+select user_id from members where circle_id = $1 order by role, joined_at, id;
 
 -- name: ListCircleIDsOfUser :many
 select circle_id from members where user_id = $1 order by circle_id;

@@ -17,7 +17,9 @@ func (h Handler) RenameCircle(ctx context.Context, request api.RenameCircleReque
 	return api.RenameCircle204Response{}, h.Service.RenameCircle(ctx, request.ID, *request.Body)
 }
 
-func (h Handler) RotateInviteCode(ctx context.Context, request api.RotateInviteCodeRequestObject) (api.RotateInviteCodeResponseObject, error) {
+func (h Handler) RotateInviteCode(
+	ctx context.Context, request api.RotateInviteCodeRequestObject,
+) (api.RotateInviteCodeResponseObject, error) {
 	return api.RotateInviteCode204Response{}, h.Service.RotateInviteCode(ctx, request.ID)
 }
 

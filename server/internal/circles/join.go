@@ -28,15 +28,16 @@ var (
 )
 
 var (
-	errUnknownInviteCode = apperror.New(apperror.NotFound, "unknown_invite_code", "That invite code doesn’t match a circle. Check it, or ask for a new one.")
-	errTooManyCircles    = apperror.NewLimitExceeded("You’re already in 20 circles. Leave one first.")
-	errTooManyMembers    = apperror.NewLimitExceeded("That circle is full: it has 200 members.")
+	errUnknownInviteCode = apperror.New(apperror.NotFound, "unknown_invite_code",
+		"That invite code doesn’t match a circle. Check it, or ask for a new one.")
+	errTooManyCircles = apperror.NewLimitExceeded("You’re already in 20 circles. Leave one first.")
+	errTooManyMembers = apperror.NewLimitExceeded("That circle is full: it has 200 members.")
 )
 
 // JoinCircle adds the caller to the circle whose code is in inviteText, and returns the circle's id.
 func (s *Service) JoinCircle(ctx context.Context, inviteText string) (uuid.UUID, error) {
-	request := caller.FromContext(ctx)
-	guessCounters := []ratelimit.Counter{guessesPerUser.For(request.UserID.String()), guessesPerIP.For(request.IP)}
+	requestCaller := caller.FromContext(ctx)
+	guessCounters := []ratelimit.Counter{guessesPerUser.For(requestCaller.UserID.String()), guessesPerIP.For(requestCaller.IP)}
 	if err := s.Limiter.CountAttempt(ctx, guessCounters...); err != nil {
 		return uuid.Nil, err
 	}
@@ -81,7 +82,7 @@ func addActorAsMember(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, ro
 	if err != nil {
 		return err
 	}
-	members, err := tx.ListMembers(ctx, circleID)
+	memberIDs, err := tx.ListUserIDsOfCircle(ctx, circleID)
 	switch {
 	case err != nil:
 		return err
@@ -89,8 +90,8 @@ func addActorAsMember(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, ro
 		return nil
 	case len(circleIDs) >= maxCirclesPerUser:
 		return fmt.Errorf("circleCount=%d: %w", len(circleIDs), errTooManyCircles)
-	case len(members) >= maxMembersPerCircle:
-		return fmt.Errorf("memberCount=%d: %w", len(members), errTooManyMembers)
+	case len(memberIDs) >= maxMembersPerCircle:
+		return fmt.Errorf("memberCount=%d: %w", len(memberIDs), errTooManyMembers)
 	}
 
 	// A version 7 id is ordered by time, and so breaks a tie in joinedAt.

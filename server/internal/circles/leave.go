@@ -35,7 +35,7 @@ func (s *Service) RemoveMember(ctx context.Context, circleID, userID uuid.UUID) 
 	})
 }
 
-// EndMembership deletes the member and hands on or deletes the circle. Each module's listener then
+// EndMembership deletes the member and transfers or deletes the circle. Each module's listener then
 // releases what the member held. The caller holds the locks of the circle and the user.
 func EndMembership(ctx context.Context, tx *writes.Tx, circleID, userID uuid.UUID) error {
 	member, err := tx.DeleteMember(ctx, store.DeleteMemberParams{CircleID: circleID, UserID: userID})
@@ -43,11 +43,11 @@ func EndMembership(ctx context.Context, tx *writes.Tx, circleID, userID uuid.UUI
 		return err
 	}
 	tx.Changes.ReminderUserIDs = append(tx.Changes.ReminderUserIDs, userID)
-	remainingMembers, err := tx.ListMembers(ctx, circleID)
+	remainingUserIDs, err := tx.ListUserIDsOfCircle(ctx, circleID)
 	if err != nil {
 		return err
 	}
-	if len(remainingMembers) == 0 {
+	if len(remainingUserIDs) == 0 {
 		return tx.DeleteScope(ctx, circleID)
 	}
 
@@ -55,7 +55,7 @@ func EndMembership(ctx context.Context, tx *writes.Tx, circleID, userID uuid.UUI
 	if err != nil {
 		return err
 	}
-	organizerID := remainingMembers[0].UserID
+	organizerID := remainingUserIDs[0]
 	tx.Changes.FormerMembers = append(tx.Changes.FormerMembers, writes.FormerMember{
 		Member: member, DisplayName: user.DisplayName, OrganizerID: organizerID,
 	})

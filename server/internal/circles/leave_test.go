@@ -65,7 +65,7 @@ func TestLeavingKeepsDrivesInOtherCircles(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 	eventID := f.Member.CreateEvent(f.Member.CreateCircle("Southside"), nil)
-	slotID := f.Member.SyncRows().ListSlots(eventID, api.DirectionTo)[0].ID
+	slotID := f.Member.GetSlotID(eventID, api.DirectionTo)
 	f.Member.TakeSlot(slotID).RequireSuccess()
 
 	f.Member.RemoveMember(f.CircleID, f.Member).RequireSuccess()
@@ -76,7 +76,7 @@ func TestLeavingKeepsDrivesInOtherCircles(t *testing.T) {
 func TestOrganizerTakesOverTheStandInDrivesOfAFormerMember(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	f.Member.AssignSlot(f.ToSlotID, testserver.JSON{"standInDriverId": f.Member.CreateStandIn(f.CircleID, "Grandma Jo")}).RequireSuccess()
+	f.Member.AssignSlot(f.ToSlotID, JSON{"standInDriverId": f.Member.CreateStandIn(f.CircleID, "Grandma Jo")}).RequireSuccess()
 
 	f.Member.RemoveMember(f.CircleID, f.Member).RequireSuccess()
 

@@ -12,8 +12,10 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
+type JSON = testserver.JSON
+
 func joinCircle(client *testserver.Client, inviteText string) testserver.Response {
-	return client.Post("/circles/join", testserver.JSON{"inviteCode": inviteText})
+	return client.Post("/circles/join", JSON{"inviteCode": inviteText})
 }
 
 func getInviteCode(f testserver.Circle) string {
@@ -34,7 +36,7 @@ func TestCircleCannotTakeTheIDOfAnotherScope(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 
 	for _, id := range []uuid.UUID{f.CircleID, f.Guardian.UserID} {
-		f.Member.Post("/circles", testserver.JSON{"id": id, "name": "Mine", "timeZone": "UTC"}).RequireError(http.StatusConflict, "id_in_use")
+		f.Member.Post("/circles", JSON{"id": id, "name": "Mine", "timeZone": "UTC"}).RequireError(http.StatusConflict, "id_in_use")
 	}
 }
 
@@ -83,7 +85,7 @@ func TestOrganizerRenamesTheCircle(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	f.Organizer.Patch("/circles/"+f.CircleID.String(), testserver.JSON{"name": "Lakeside"}).RequireSuccess()
+	f.Organizer.Patch("/circles/"+f.CircleID.String(), JSON{"name": "Lakeside"}).RequireSuccess()
 
 	require.Equal(t, "Lakeside", f.Member.SyncRows().GetCircle(f.CircleID).Name)
 }
@@ -92,7 +94,7 @@ func TestMemberCannotRenameTheCircle(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	f.Member.Patch("/circles/"+f.CircleID.String(), testserver.JSON{"name": "Lakeside"}).RequireError(http.StatusForbidden, "forbidden")
+	f.Member.Patch("/circles/"+f.CircleID.String(), JSON{"name": "Lakeside"}).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestRotatedCodeStopsWorking(t *testing.T) {

@@ -30,7 +30,7 @@ func (s *Service) AcceptCoverageRequest(ctx context.Context, requestID uuid.UUID
 			return drives.ErrAlreadyCovered
 		case request.State == store.CoverageStateWithdrawn:
 			return errRequestWithdrawn
-		case !slices.Contains(request.TargetUserIds, tx.ActorID):
+		case !slices.Contains(request.TargetUserIDs, tx.ActorID):
 			return errNotAsked
 		}
 		// Saving a new driver ends the request.
@@ -44,11 +44,11 @@ func (s *Service) AcceptCoverageRequest(ctx context.Context, requestID uuid.UUID
 // DeclineCoverageRequest records that the caller cannot drive. The caller can still accept later.
 func (s *Service) DeclineCoverageRequest(ctx context.Context, requestID uuid.UUID) error {
 	return s.editRequest(ctx, requestID, func(tx *writes.Tx, request store.CoverageRequest) error {
-		if !slices.Contains(request.TargetUserIds, tx.ActorID) {
+		if !slices.Contains(request.TargetUserIDs, tx.ActorID) {
 			return errNotAsked
 		}
 		return tx.SetCoverageRequestRecipients(ctx, store.SetCoverageRequestRecipientsParams{
-			ID: request.ID, TargetUserIds: request.TargetUserIds, DeclinedUserIds: ids.Merge(request.DeclinedUserIds, tx.ActorID),
+			ID: request.ID, TargetUserIDs: request.TargetUserIDs, DeclinedUserIDs: ids.Merge(request.DeclinedUserIDs, tx.ActorID),
 		})
 	})
 }

@@ -42,7 +42,9 @@ func TestOneOfTwentySimultaneousAcceptorsWins(t *testing.T) {
 	}
 	f := requestCoverage(circle, nil)
 
-	statuses := testserver.CountConcurrentStatuses(20, func(index int) testserver.Response { return f.postAction(acceptors[index], "accept") })
+	statuses := testserver.CountConcurrentStatuses(20, func(index int) testserver.Response {
+		return f.postAction(acceptors[index], "accept")
+	})
 
 	require.Equal(t, map[int]int{http.StatusNoContent: 1, http.StatusConflict: 19}, statuses)
 }
@@ -58,7 +60,7 @@ func TestRetryOfTheWinnerSucceeds(t *testing.T) {
 func TestMemberWhoWasNotAskedCannotAccept(t *testing.T) {
 	t.Parallel()
 	circle := testserver.StartWithCircle(t)
-	f := requestCoverage(circle, testserver.JSON{"targetUserIds": []any{circle.Organizer.UserID}})
+	f := requestCoverage(circle, JSON{"targetUserIds": []any{circle.Organizer.UserID}})
 
 	f.postAction(f.Member, "accept").RequireError(http.StatusForbidden, "forbidden")
 }
@@ -77,5 +79,5 @@ func TestRequestListsWhoDeclined(t *testing.T) {
 
 	f.postAction(f.Member, "decline").RequireSuccess()
 
-	require.Equal(t, []uuid.UUID{f.Member.UserID}, f.getRequest().DeclinedUserIds)
+	require.Equal(t, []uuid.UUID{f.Member.UserID}, f.getRequest().DeclinedUserIDs)
 }

@@ -21,9 +21,11 @@ import (
 )
 
 var (
-	errAlreadyRequested = apperror.New(apperror.Conflict, "coverage_already_requested", "Someone has already asked for cover on this drive.")
-	errNoRecipients     = apperror.New(apperror.Conflict, "no_recipients", "There’s nobody else to ask yet. Invite someone to your circle first.")
-	errNotRequester     = apperror.NewForbidden("Only whoever asked for cover can withdraw the request.")
+	errAlreadyRequested = apperror.New(apperror.Conflict, "coverage_already_requested",
+		"Someone has already asked for cover on this drive.")
+	errNoRecipients = apperror.New(apperror.Conflict, "no_recipients",
+		"There’s nobody else to ask yet. Invite someone to your circle first.")
+	errNotRequester = apperror.NewForbidden("Only whoever asked for cover can withdraw the request.")
 )
 
 // Service implements the coverage operations.
@@ -57,9 +59,11 @@ func insertRequest(ctx context.Context, tx *writes.Tx, slot *store.DriveSlot, in
 		return fmt.Errorf("drive slot %s has pending request %s: %w", slot.ID, pendingRequests[0].ID, errAlreadyRequested)
 	}
 
-	params := store.InsertCoverageRequestParams{ID: input.ID, CircleID: slot.CircleID, DriveSlotID: slot.ID, FromUserID: tx.ActorID, CreatedAt: tx.Now}
+	params := store.InsertCoverageRequestParams{
+		ID: input.ID, CircleID: slot.CircleID, DriveSlotID: slot.ID, FromUserID: tx.ActorID, CreatedAt: tx.Now,
+	}
 	patch.Apply(&params.Note, input.Note)
-	if params.TargetUserIds, err = resolveRecipients(ctx, tx, slot, input.TargetUserIds); err != nil {
+	if params.TargetUserIDs, err = resolveRecipients(ctx, tx, slot, input.TargetUserIDs); err != nil {
 		return err
 	}
 	request, err := tx.InsertCoverageRequest(ctx, params)
@@ -73,13 +77,11 @@ func insertRequest(ctx context.Context, tx *writes.Tx, slot *store.DriveSlot, in
 // resolveRecipients returns the chosen members, or all if none is chosen, without the caller and the driver.
 func resolveRecipients(ctx context.Context, tx *writes.Tx, slot *store.DriveSlot, userIDs []uuid.UUID) ([]uuid.UUID, error) {
 	if len(userIDs) == 0 {
-		members, err := tx.ListMembers(ctx, slot.CircleID)
+		memberIDs, err := tx.ListUserIDsOfCircle(ctx, slot.CircleID)
 		if err != nil {
 			return nil, err
 		}
-		for _, member := range members {
-			userIDs = append(userIDs, member.UserID)
-		}
+		userIDs = memberIDs
 	}
 	userIDs = ids.Subtract(userIDs, tx.ActorID, carpool.GetDriverID(slot))
 	if len(userIDs) == 0 {
@@ -102,7 +104,9 @@ func (s *Service) WithdrawCoverageRequest(ctx context.Context, requestID uuid.UU
 	})
 }
 
-func (s *Service) editRequest(ctx context.Context, requestID uuid.UUID, edit func(tx *writes.Tx, request store.CoverageRequest) error) error {
+func (s *Service) editRequest(
+	ctx context.Context, requestID uuid.UUID, edit func(tx *writes.Tx, request store.CoverageRequest) error,
+) error {
 	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
 		if _, err := tx.LockCircleOf(ctx, writes.CoverageRequests, requestID); err != nil {
 			return err
@@ -130,11 +134,11 @@ func WithdrawRequestsOfMember(ctx context.Context, tx *writes.Tx, member writes.
 	for _, request := range requests {
 		if request.FromUserID == member.UserID {
 			err = withdrawRequest(ctx, tx, request)
-		} else if slices.Contains(request.TargetUserIds, member.UserID) {
+		} else if slices.Contains(request.TargetUserIDs, member.UserID) {
 			err = tx.SetCoverageRequestRecipients(ctx, store.SetCoverageRequestRecipientsParams{
 				ID:              request.ID,
-				TargetUserIds:   ids.Subtract(request.TargetUserIds, member.UserID),
-				DeclinedUserIds: ids.Subtract(request.DeclinedUserIds, member.UserID),
+				TargetUserIDs:   ids.Subtract(request.TargetUserIDs, member.UserID),
+				DeclinedUserIDs: ids.Subtract(request.DeclinedUserIDs, member.UserID),
 			})
 		}
 		if err != nil {

@@ -12,15 +12,17 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
+type JSON = testserver.JSON
+
 // coverageFixture is a Circle in which Guardian drives the drop-off and has asked for cover.
 type coverageFixture struct {
 	testserver.Circle
 	requestID uuid.UUID
 }
 
-func requestCoverage(f testserver.Circle, fields testserver.JSON) coverageFixture {
+func requestCoverage(f testserver.Circle, fields JSON) coverageFixture {
 	f.Guardian.TakeSlot(f.ToSlotID).RequireSuccess()
-	return coverageFixture{f, f.Guardian.CreateRow(getCoveragePath(f), fields)}
+	return coverageFixture{f, f.Guardian.RequestCoverage(f.ToSlotID, fields)}
 }
 
 func startWithRequest(t *testing.T) coverageFixture {
@@ -32,7 +34,7 @@ func getCoveragePath(f testserver.Circle) string {
 }
 
 func (f coverageFixture) postAction(client *testserver.Client, action string) testserver.Response {
-	return client.Post(fmt.Sprintf("/coverage/%s/%s", f.requestID, action), testserver.JSON{})
+	return client.Post(fmt.Sprintf("/coverage/%s/%s", f.requestID, action), JSON{})
 }
 
 func (f coverageFixture) getRequest() api.CoverageRequest {
@@ -47,7 +49,7 @@ func TestRequestGoesToEveryOtherMemberByDefault(t *testing.T) {
 	t.Parallel()
 	f := startWithRequest(t)
 
-	require.ElementsMatch(t, []uuid.UUID{f.Organizer.UserID, f.Member.UserID}, f.getRequest().TargetUserIds)
+	require.ElementsMatch(t, []uuid.UUID{f.Organizer.UserID, f.Member.UserID}, f.getRequest().TargetUserIDs)
 }
 
 func TestDriverStaysWhileTheRequestIsPending(t *testing.T) {
@@ -64,14 +66,14 @@ func TestSecondPendingRequestIsRefused(t *testing.T) {
 	t.Parallel()
 	f := startWithRequest(t)
 
-	f.Guardian.Post(getCoveragePath(f.Circle), testserver.JSON{"id": uuid.New()}).RequireError(http.StatusConflict, "coverage_already_requested")
+	f.Guardian.Post(getCoveragePath(f.Circle), JSON{"id": uuid.New()}).RequireError(http.StatusConflict, "coverage_already_requested")
 }
 
 func TestAnyMemberAsksForCoverOnAnOpenDrive(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	f.Member.Post(getCoveragePath(f), testserver.JSON{"id": uuid.New()}).RequireSuccess()
+	f.Member.Post(getCoveragePath(f), JSON{"id": uuid.New()}).RequireSuccess()
 }
 
 func TestMemberWithNoRoleCannotOfferTheDriveOfAnother(t *testing.T) {
@@ -79,7 +81,7 @@ func TestMemberWithNoRoleCannotOfferTheDriveOfAnother(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	f.Guardian.TakeSlot(f.ToSlotID).RequireSuccess()
 
-	f.Member.Post(getCoveragePath(f), testserver.JSON{"id": uuid.New()}).RequireError(http.StatusForbidden, "forbidden")
+	f.Member.Post(getCoveragePath(f), JSON{"id": uuid.New()}).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestWithdrawalRestoresTheAssignedState(t *testing.T) {
@@ -102,7 +104,7 @@ func TestRequestEndsWhenTheDriveIsAssignedAnotherWay(t *testing.T) {
 	t.Parallel()
 	f := startWithRequest(t)
 
-	f.Guardian.AssignSlot(f.ToSlotID, testserver.JSON{"userId": f.Member.UserID, "expectedDriverId": f.Guardian.UserID}).RequireSuccess()
+	f.Guardian.AssignSlot(f.ToSlotID, JSON{"userId": f.Member.UserID, "expectedDriverId": f.Guardian.UserID}).RequireSuccess()
 
 	require.Equal(t, api.CoverageStateCovered, f.getRequest().State)
 }
@@ -111,7 +113,7 @@ func TestRequestEndsWhenTheEventIsCancelled(t *testing.T) {
 	t.Parallel()
 	f := startWithRequest(t)
 
-	f.Guardian.Patch("/events/"+f.EventID.String(), testserver.JSON{"cancelled": true}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, JSON{"cancelled": true}).RequireSuccess()
 
 	require.Equal(t, api.CoverageStateWithdrawn, f.getRequest().State)
 }
@@ -119,9 +121,9 @@ func TestRequestEndsWhenTheEventIsCancelled(t *testing.T) {
 func TestRestoredDriveThatNeededCoverIsUnconfirmed(t *testing.T) {
 	t.Parallel()
 	f := startWithRequest(t)
-	f.Guardian.Patch("/events/"+f.EventID.String(), testserver.JSON{"cancelled": true}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, JSON{"cancelled": true}).RequireSuccess()
 
-	f.Guardian.Patch("/events/"+f.EventID.String(), testserver.JSON{"cancelled": false}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, JSON{"cancelled": false}).RequireSuccess()
 
 	require.False(t, f.Guardian.SyncRows().GetSlot(f.ToSlotID).IsConfirmed)
 }
@@ -141,5 +143,5 @@ func TestFormerMemberIsNoLongerAsked(t *testing.T) {
 
 	f.Member.Delete("/me").RequireSuccess()
 
-	require.Equal(t, []uuid.UUID{f.Organizer.UserID}, f.getRequest().TargetUserIds)
+	require.Equal(t, []uuid.UUID{f.Organizer.UserID}, f.getRequest().TargetUserIDs)
 }

@@ -16,7 +16,7 @@ import (
 const defaultMaxConnections = 20
 
 // idleTransactionTimeout frees the scope locks of a server that froze or lost its network mid-write.
-// Without it, the circle accepts no write until TCP gives up, which takes hours.
+// Without it, the circle accepts no write until the TCP connection times out, which takes hours.
 const idleTransactionTimeout = "20s"
 
 // Connect returns a pool that has reached the database. Instants are scanned in UTC.

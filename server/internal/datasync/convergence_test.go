@@ -20,11 +20,11 @@ func sendRandomWrite(f testserver.Circle, client *testserver.Client, rows testse
 	circlePath := "/circles/" + f.CircleID.String()
 	operation := random.IntN(8)
 	if len(rows.Kids) == 0 || operation == 0 {
-		return client.Post(circlePath+"/kids", testserver.JSON{"id": uuid.New(), "name": "Leo", "color": "#2F6FDE"})
+		return client.Post(circlePath+"/kids", JSON{"id": uuid.New(), "name": "Leo", "color": "#2F6FDE"})
 	}
 	kidID := rows.Kids[random.IntN(len(rows.Kids))].ID
 	if len(rows.DriveSlots) == 0 || operation <= 2 {
-		return client.Post(circlePath+"/events", testserver.BuildEvent(testserver.JSON{"kidIds": []any{kidID}}))
+		return client.Post(circlePath+"/events", testserver.BuildEvent(JSON{"kidIds": []any{kidID}}))
 	}
 
 	slot := rows.DriveSlots[random.IntN(len(rows.DriveSlots))]
@@ -32,13 +32,13 @@ func sendRandomWrite(f testserver.Circle, client *testserver.Client, rows testse
 	case 3:
 		return client.TakeSlot(slot.ID)
 	case 4:
-		return client.Patch("/events/"+slot.EventID.String(), testserver.JSON{"arrivalOffsetMinutes": random.IntN(60)})
+		return client.UpdateEvent(slot.EventID, JSON{"arrivalOffsetMinutes": random.IntN(60)})
 	case 5:
-		return client.Delete("/events/" + slot.EventID.String())
+		return client.DeleteEvent(slot.EventID)
 	case 6:
 		return client.Delete("/kids/" + kidID.String())
 	default:
-		return client.Patch("/me", testserver.JSON{"displayName": fmt.Sprint("Parent ", random.IntN(100)), "leadBufferMin": random.IntN(60)})
+		return client.Patch("/me", JSON{"displayName": fmt.Sprint("Parent ", random.IntN(100)), "leadBufferMin": random.IntN(60)})
 	}
 }
 

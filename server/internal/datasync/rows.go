@@ -14,13 +14,13 @@ import (
 func (s *Service) loadRows(ctx context.Context, queries *store.Queries, entityType api.EntityType, ids []uuid.UUID) (any, error) {
 	switch entityType {
 	case api.EntityTypeCircles:
-		return queries.ListCircleRows(ctx, store.ListCircleRowsParams{Ids: ids, PublicURL: s.PublicURL})
+		return queries.ListCircleRows(ctx, store.ListCircleRowsParams{IDs: ids, PublicURL: s.PublicURL})
 	case api.EntityTypeMembers:
 		return queries.ListMemberRows(ctx, ids)
 	case api.EntityTypeKids:
 		return queries.ListKidRows(ctx, ids)
 	case api.EntityTypeStandInDrivers:
-		return queries.ListStandInDriverRows(ctx, store.ListStandInDriverRowsParams{Ids: ids, PublicURL: s.PublicURL})
+		return queries.ListStandInDriverRows(ctx, store.ListStandInDriverRowsParams{IDs: ids, PublicURL: s.PublicURL})
 	case api.EntityTypeStandInNotices:
 		return queries.ListStandInNoticeRows(ctx, ids)
 	case api.EntityTypeSeries:
@@ -38,7 +38,7 @@ func (s *Service) loadRows(ctx context.Context, queries *store.Queries, entityTy
 	case api.EntityTypeTeams:
 		return queries.ListTeamRows(ctx, ids)
 	case api.EntityTypeSignupSheets:
-		return queries.ListSignupSheetRows(ctx, store.ListSignupSheetRowsParams{Ids: ids, PublicURL: s.PublicURL})
+		return queries.ListSignupSheetRows(ctx, store.ListSignupSheetRowsParams{IDs: ids, PublicURL: s.PublicURL})
 	case api.EntityTypeSignupSlots:
 		return queries.ListSignupSlotRows(ctx, ids)
 	case api.EntityTypeClaims:

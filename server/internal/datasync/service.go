@@ -50,8 +50,10 @@ func (s *Service) GetPage(ctx context.Context, cursorText string) (Page, error) 
 }
 
 func listReadableScopes(ctx context.Context, queries *store.Queries) ([]store.ListReadableScopesRow, error) {
-	reader := caller.FromContext(ctx)
-	scopes, err := queries.ListReadableScopes(ctx, store.ListReadableScopesParams{UserID: reader.UserID, TokenID: reader.TokenID})
+	requestCaller := caller.FromContext(ctx)
+	scopes, err := queries.ListReadableScopes(ctx, store.ListReadableScopesParams{
+		UserID: requestCaller.UserID, TokenID: requestCaller.TokenID,
+	})
 	if err != nil {
 		return nil, fmt.Errorf("list readable scopes: %w", err)
 	}

@@ -11,6 +11,8 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
+type JSON = testserver.JSON
+
 func getPage(client *testserver.Client, cursor string) api.SyncPage {
 	var page api.SyncPage
 	client.Get("/sync?since=" + cursor).RequireSuccess().DecodeJSON(&page)
@@ -23,7 +25,7 @@ func getCircleScope(f testserver.Circle, cursor string) api.SyncScope {
 
 // addYearOfEvents writes 366 events and 732 drive slots in one revision, which is more than a page.
 func addYearOfEvents(f testserver.Circle) uuid.UUID {
-	return f.Guardian.CreateEvent(f.CircleID, testserver.JSON{"recurrenceRule": testserver.JSON{"weekdays": []int{1, 2, 3, 4, 5, 6, 7}, "until": "2028-03-08"}})
+	return f.Guardian.CreateEvent(f.CircleID, JSON{"recurrenceRule": JSON{"weekdays": []int{1, 2, 3, 4, 5, 6, 7}, "until": "2028-03-08"}})
 }
 
 func TestFirstPollIsASnapshot(t *testing.T) {
@@ -75,7 +77,7 @@ func TestCascadedDeletionsHaveTombstones(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	cursor := getPage(f.Member, "").Cursor
 
-	f.Guardian.Delete("/events/" + f.EventID.String()).RequireSuccess()
+	f.Guardian.DeleteEvent(f.EventID).RequireSuccess()
 
 	require.ElementsMatch(t, []api.Tombstone{
 		{EntityType: "events", ID: f.EventID}, {EntityType: "driveSlots", ID: f.ToSlotID}, {EntityType: "driveSlots", ID: f.FromSlotID},
@@ -87,7 +89,7 @@ func TestRemovedRideSendsItsSlotAndNoTombstone(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	cursor := getPage(f.Member, "").Cursor
 
-	f.Guardian.Put(fmt.Sprintf("/events/%s/directions/to/rides/%s", f.EventID, f.KidID), testserver.JSON{"driveSlotId": nil}).RequireSuccess()
+	f.Guardian.Put(fmt.Sprintf("/events/%s/directions/to/rides/%s", f.EventID, f.KidID), JSON{"driveSlotId": nil}).RequireSuccess()
 
 	scope := getCircleScope(f, cursor)
 	require.Len(t, scope.Changes.DriveSlots, 1)

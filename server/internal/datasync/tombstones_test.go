@@ -10,11 +10,11 @@ import (
 )
 
 func createPackingList(client *testserver.Client, itemCount int) string {
-	items := make([]testserver.JSON, itemCount)
+	items := make([]JSON, itemCount)
 	for index := range items {
-		items[index] = testserver.JSON{"id": uuid.New(), "text": "Water bottle"}
+		items[index] = JSON{"id": uuid.New(), "text": "Water bottle"}
 	}
-	return "/packing-lists/" + client.CreateRow("/packing-lists", testserver.JSON{"title": "Away game", "items": items}).String()
+	return "/packing-lists/" + client.CreateRow("/packing-lists", JSON{"title": "Away game", "items": items}).String()
 }
 
 // pruneTombstones runs the daily scan.

@@ -50,7 +50,7 @@ func (s *Service) UpdateDriveSlot(ctx context.Context, slotID uuid.UUID, input a
 }
 
 func checkSeats(slot *store.DriveSlot) error {
-	if riderCount := len(slot.RiderKidIds); riderCount > slot.Seats {
+	if riderCount := len(slot.RiderKidIDs); riderCount > slot.Seats {
 		return fmt.Errorf("update drive slot %s: riderCount=%d exceeds seats=%d: %w", slot.ID, riderCount, slot.Seats, errSeatsExceeded)
 	}
 	return nil

@@ -11,19 +11,21 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
+type JSON = testserver.JSON
+
 func addCar(f testserver.Circle, seats int) uuid.UUID {
-	return f.Member.CreateRow("/events/"+f.EventID.String()+"/drive-slots", testserver.JSON{"direction": "to", "seats": seats})
+	return f.Member.CreateRow("/events/"+f.EventID.String()+"/drive-slots", JSON{"direction": "to", "seats": seats})
 }
 
 func setRideNeeded(f testserver.Circle, client *testserver.Client, isRideNeeded bool) testserver.Response {
-	return client.Put("/events/"+f.EventID.String()+"/directions/to", testserver.JSON{"isRideNeeded": isRideNeeded})
+	return client.Put("/events/"+f.EventID.String()+"/directions/to", JSON{"isRideNeeded": isRideNeeded})
 }
 
 func TestMemberChangesTheSeats(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	f.Member.Patch("/drive-slots/"+f.ToSlotID.String(), testserver.JSON{"seats": 8}).RequireSuccess()
+	f.Member.Patch("/drive-slots/"+f.ToSlotID.String(), JSON{"seats": 8}).RequireSuccess()
 
 	require.Equal(t, 8, getDropOff(f).Seats)
 }
@@ -31,9 +33,9 @@ func TestMemberChangesTheSeats(t *testing.T) {
 func TestSeatsCannotDropBelowTheRiders(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	setRide(f, f.Member.CreateKid(f.CircleID, "Leo"), testserver.JSON{"driveSlotId": f.ToSlotID}).RequireSuccess()
+	setRide(f, f.Member.CreateKid(f.CircleID, "Leo"), JSON{"driveSlotId": f.ToSlotID}).RequireSuccess()
 
-	f.Member.Patch("/drive-slots/"+f.ToSlotID.String(), testserver.JSON{"seats": 1}).RequireError(http.StatusConflict, "seats_exceeded")
+	f.Member.Patch("/drive-slots/"+f.ToSlotID.String(), JSON{"seats": 1}).RequireError(http.StatusConflict, "seats_exceeded")
 }
 
 func TestRidersOfADeletedCarAreInNoCar(t *testing.T) {
@@ -43,7 +45,7 @@ func TestRidersOfADeletedCarAreInNoCar(t *testing.T) {
 
 	f.Member.Delete("/drive-slots/" + f.ToSlotID.String()).RequireSuccess()
 
-	require.Empty(t, f.Member.SyncRows().GetSlot(secondCarID).RiderKidIds)
+	require.Empty(t, f.Member.SyncRows().GetSlot(secondCarID).RiderKidIDs)
 }
 
 func TestLastCarCannotBeDeleted(t *testing.T) {
@@ -80,7 +82,7 @@ func TestRideNeededAgainSeatsTheKids(t *testing.T) {
 
 	setRideNeeded(f, f.Member, true).RequireSuccess()
 
-	require.Equal(t, []uuid.UUID{f.KidID}, f.Member.SyncRows().ListSlots(f.EventID, api.DirectionTo)[0].RiderKidIds)
+	require.Equal(t, []uuid.UUID{f.KidID}, f.Member.SyncRows().ListSlots(f.EventID, api.DirectionTo)[0].RiderKidIDs)
 }
 
 func TestMemberWithNoRoleCannotRemoveADriverWithNoRideNeeded(t *testing.T) {

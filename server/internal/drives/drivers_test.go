@@ -16,7 +16,7 @@ func getDropOff(f testserver.Circle) api.DriveSlot {
 }
 
 func answerDropOff(f testserver.Circle, client *testserver.Client, driverID uuid.UUID, isAccepted bool) testserver.Response {
-	return client.Post("/drive-slots/"+f.ToSlotID.String()+"/answer", testserver.JSON{"isAccepted": isAccepted, "expectedDriverId": driverID})
+	return client.Post("/drive-slots/"+f.ToSlotID.String()+"/answer", JSON{"isAccepted": isAccepted, "expectedDriverId": driverID})
 }
 
 func TestTakenDropOffWithoutAHomeDepartsAt1625(t *testing.T) {
@@ -71,7 +71,7 @@ func TestOneOfSimultaneousTakersWins(t *testing.T) {
 func TestDriveOfACancelledEventCannotBeTaken(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	f.Guardian.Patch("/events/"+f.EventID.String(), testserver.JSON{"cancelled": true}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, JSON{"cancelled": true}).RequireSuccess()
 
 	f.Member.TakeSlot(f.ToSlotID).RequireError(http.StatusConflict, "event_cancelled")
 }
@@ -80,7 +80,7 @@ func TestDriveAssignedByAnotherIsUnconfirmed(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	f.Member.AssignSlot(f.ToSlotID, testserver.JSON{"userId": f.Guardian.UserID}).RequireSuccess()
+	f.Member.AssignSlot(f.ToSlotID, JSON{"userId": f.Guardian.UserID}).RequireSuccess()
 
 	slot := getDropOff(f)
 	require.Equal(t, f.Guardian.UserID, slot.DriverUserID.MustGet())
@@ -92,7 +92,7 @@ func TestStaleAssignmentCannotReplaceANewerDriver(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
 
-	f.Organizer.AssignSlot(f.ToSlotID, testserver.JSON{"userId": f.Guardian.UserID}).RequireError(http.StatusConflict, "already_covered")
+	f.Organizer.AssignSlot(f.ToSlotID, JSON{"userId": f.Guardian.UserID}).RequireError(http.StatusConflict, "already_covered")
 }
 
 func TestDriverFromOutsideTheCircleIsRefused(t *testing.T) {
@@ -101,7 +101,7 @@ func TestDriverFromOutsideTheCircleIsRefused(t *testing.T) {
 	stranger := f.SignUp("Priya")
 	foreignStandInID := stranger.CreateStandIn(stranger.CreateCircle("Southside"), "Nana")
 
-	for _, driver := range []testserver.JSON{{"userId": stranger.UserID}, {"standInDriverId": foreignStandInID}} {
+	for _, driver := range []JSON{{"userId": stranger.UserID}, {"standInDriverId": foreignStandInID}} {
 		f.Member.AssignSlot(f.ToSlotID, driver).RequireError(http.StatusNotFound, "not_found")
 	}
 }
@@ -112,8 +112,8 @@ func TestDriverAssignerGuardianAndOrganizerRemoveADriver(t *testing.T) {
 	driver := f.SignUpMember("Priya")
 
 	for _, remover := range []*testserver.Client{driver, f.Member, f.Guardian, f.Organizer} {
-		f.Member.AssignSlot(f.ToSlotID, testserver.JSON{"userId": driver.UserID}).RequireSuccess()
-		remover.AssignSlot(f.ToSlotID, testserver.JSON{"expectedDriverId": driver.UserID}).RequireSuccess()
+		f.Member.AssignSlot(f.ToSlotID, JSON{"userId": driver.UserID}).RequireSuccess()
+		remover.AssignSlot(f.ToSlotID, JSON{"expectedDriverId": driver.UserID}).RequireSuccess()
 		require.Equal(t, api.DriveStateOpen, getDropOff(f).State)
 	}
 }
@@ -123,14 +123,14 @@ func TestMemberWithNoRoleCannotReplaceADriver(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	f.Guardian.TakeSlot(f.ToSlotID).RequireSuccess()
 
-	f.Member.AssignSlot(f.ToSlotID, testserver.JSON{"userId": f.Member.UserID, "expectedDriverId": f.Guardian.UserID}).
+	f.Member.AssignSlot(f.ToSlotID, JSON{"userId": f.Member.UserID, "expectedDriverId": f.Guardian.UserID}).
 		RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestAcceptedAssignmentIsConfirmed(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	f.Guardian.AssignSlot(f.ToSlotID, testserver.JSON{"userId": f.Member.UserID}).RequireSuccess()
+	f.Guardian.AssignSlot(f.ToSlotID, JSON{"userId": f.Member.UserID}).RequireSuccess()
 
 	answerDropOff(f, f.Member, f.Member.UserID, true).RequireSuccess()
 
@@ -140,7 +140,7 @@ func TestAcceptedAssignmentIsConfirmed(t *testing.T) {
 func TestDeclinedAssignmentReopensTheDrive(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	f.Guardian.AssignSlot(f.ToSlotID, testserver.JSON{"userId": f.Member.UserID}).RequireSuccess()
+	f.Guardian.AssignSlot(f.ToSlotID, JSON{"userId": f.Member.UserID}).RequireSuccess()
 
 	answerDropOff(f, f.Member, f.Member.UserID, false).RequireSuccess()
 
@@ -150,7 +150,7 @@ func TestDeclinedAssignmentReopensTheDrive(t *testing.T) {
 func TestAssignerCannotAnswerForAMember(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	f.Guardian.AssignSlot(f.ToSlotID, testserver.JSON{"userId": f.Member.UserID}).RequireSuccess()
+	f.Guardian.AssignSlot(f.ToSlotID, JSON{"userId": f.Member.UserID}).RequireSuccess()
 
 	answerDropOff(f, f.Guardian, f.Member.UserID, true).RequireError(http.StatusForbidden, "forbidden")
 }
@@ -159,7 +159,7 @@ func TestAssignerAnswersForAStandIn(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 	standInID := f.Member.CreateStandIn(f.CircleID, "Grandma Jo")
-	f.Member.AssignSlot(f.ToSlotID, testserver.JSON{"standInDriverId": standInID}).RequireSuccess()
+	f.Member.AssignSlot(f.ToSlotID, JSON{"standInDriverId": standInID}).RequireSuccess()
 
 	answerDropOff(f, f.Member, standInID, true).RequireSuccess()
 

@@ -18,7 +18,9 @@ func (h Handler) AssignDriver(ctx context.Context, request api.AssignDriverReque
 	return api.AssignDriver204Response{}, h.Service.AssignDriver(ctx, request.ID, *request.Body)
 }
 
-func (h Handler) AnswerAssignment(ctx context.Context, request api.AnswerAssignmentRequestObject) (api.AnswerAssignmentResponseObject, error) {
+func (h Handler) AnswerAssignment(
+	ctx context.Context, request api.AnswerAssignmentRequestObject,
+) (api.AnswerAssignmentResponseObject, error) {
 	return api.AnswerAssignment204Response{}, h.Service.AnswerAssignment(ctx, request.ID, *request.Body)
 }
 
@@ -35,7 +37,8 @@ func (h Handler) DeleteDriveSlot(ctx context.Context, request api.DeleteDriveSlo
 }
 
 func (h Handler) SetRideNeeded(ctx context.Context, request api.SetRideNeededRequestObject) (api.SetRideNeededResponseObject, error) {
-	return api.SetRideNeeded204Response{}, h.Service.SetRideNeeded(ctx, request.ID, store.Direction(request.Direction), request.Body.IsRideNeeded)
+	return api.SetRideNeeded204Response{}, h.Service.SetRideNeeded(ctx, request.ID, store.Direction(request.Direction),
+		request.Body.IsRideNeeded)
 }
 
 func (h Handler) SetRide(ctx context.Context, request api.SetRideRequestObject) (api.SetRideResponseObject, error) {

@@ -15,7 +15,9 @@ import (
 )
 
 // SetRide puts any kid of the circle in one car of the direction, or in none.
-func (s *Service) SetRide(ctx context.Context, eventID uuid.UUID, direction store.Direction, kidID uuid.UUID, input api.SetRideInput) error {
+func (s *Service) SetRide(
+	ctx context.Context, eventID uuid.UUID, direction store.Direction, kidID uuid.UUID, input api.SetRideInput,
+) error {
 	return s.editPlan(ctx, eventID, func(edit planEdit) error {
 		event := &edit.plan.Event
 		if err := access.CheckKids(ctx, edit.tx, event.CircleID, kidID); err != nil {
@@ -24,8 +26,8 @@ func (s *Service) SetRide(ctx context.Context, eventID uuid.UUID, direction stor
 		edit.plan.RemoveRider(direction, kidID)
 
 		if input.DriveSlotID.IsNull() {
-			if input.IsNotRiding != nil && *input.IsNotRiding && slices.Contains(event.KidIds, kidID) {
-				event.NotRidingKidIds[direction] = ids.Merge(event.NotRidingKidIds[direction], kidID)
+			if input.IsNotRiding != nil && *input.IsNotRiding && slices.Contains(event.KidIDs, kidID) {
+				event.NotRidingKidIDs[direction] = ids.Merge(event.NotRidingKidIDs[direction], kidID)
 			}
 			return nil
 		}
@@ -35,7 +37,7 @@ func (s *Service) SetRide(ctx context.Context, eventID uuid.UUID, direction stor
 		if slot == nil || slot.Direction != direction {
 			return fmt.Errorf("driveSlotId=%s is not a car of direction=%s: %w", slotID, direction, apperror.ErrNotFound)
 		}
-		slot.RiderKidIds = ids.Merge(slot.RiderKidIds, kidID)
+		slot.RiderKidIDs = ids.Merge(slot.RiderKidIDs, kidID)
 		return checkSeats(slot)
 	})
 }

@@ -12,7 +12,7 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
-func setRide(f testserver.Circle, kidID uuid.UUID, fields testserver.JSON) testserver.Response {
+func setRide(f testserver.Circle, kidID uuid.UUID, fields JSON) testserver.Response {
 	return f.Member.Put(fmt.Sprintf("/events/%s/directions/to/rides/%s", f.EventID, kidID), fields)
 }
 
@@ -21,11 +21,11 @@ func TestMovedKidRidesInOneCar(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	secondCarID := addCar(f, 4)
 
-	setRide(f, f.KidID, testserver.JSON{"driveSlotId": secondCarID}).RequireSuccess()
+	setRide(f, f.KidID, JSON{"driveSlotId": secondCarID}).RequireSuccess()
 
 	rows := f.Member.SyncRows()
-	require.Empty(t, rows.GetSlot(f.ToSlotID).RiderKidIds)
-	require.Equal(t, []uuid.UUID{f.KidID}, rows.GetSlot(secondCarID).RiderKidIds)
+	require.Empty(t, rows.GetSlot(f.ToSlotID).RiderKidIDs)
+	require.Equal(t, []uuid.UUID{f.KidID}, rows.GetSlot(secondCarID).RiderKidIDs)
 }
 
 func TestSimultaneousRidersNeverExceedTheSeats(t *testing.T) {
@@ -38,7 +38,7 @@ func TestSimultaneousRidersNeverExceedTheSeats(t *testing.T) {
 	}
 
 	statuses := testserver.CountConcurrentStatuses(10, func(index int) testserver.Response {
-		return setRide(f, kidIDs[index], testserver.JSON{"driveSlotId": carID})
+		return setRide(f, kidIDs[index], JSON{"driveSlotId": carID})
 	})
 
 	require.Equal(t, map[int]int{http.StatusNoContent: 2, http.StatusConflict: 8}, statuses)
@@ -48,35 +48,35 @@ func TestNotRidingAppliesToOneDirection(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	setRide(f, f.KidID, testserver.JSON{"driveSlotId": nil, "isNotRiding": true}).RequireSuccess()
+	setRide(f, f.KidID, JSON{"driveSlotId": nil, "isNotRiding": true}).RequireSuccess()
 
-	expected := api.KidIdsByDirection{To: []uuid.UUID{f.KidID}, From: []uuid.UUID{}}
-	require.Equal(t, expected, f.Member.SyncRows().GetEvent(f.EventID).NotRidingKidIds)
+	expected := api.KidIDsByDirection{To: []uuid.UUID{f.KidID}, From: []uuid.UUID{}}
+	require.Equal(t, expected, f.Member.SyncRows().GetEvent(f.EventID).NotRidingKidIDs)
 }
 
 func TestSeatingAKidClearsNotRiding(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	setRide(f, f.KidID, testserver.JSON{"driveSlotId": nil, "isNotRiding": true}).RequireSuccess()
+	setRide(f, f.KidID, JSON{"driveSlotId": nil, "isNotRiding": true}).RequireSuccess()
 
-	setRide(f, f.KidID, testserver.JSON{"driveSlotId": f.ToSlotID}).RequireSuccess()
+	setRide(f, f.KidID, JSON{"driveSlotId": f.ToSlotID}).RequireSuccess()
 
-	require.Empty(t, f.Member.SyncRows().GetEvent(f.EventID).NotRidingKidIds.To)
+	require.Empty(t, f.Member.SyncRows().GetEvent(f.EventID).NotRidingKidIDs.To)
 }
 
 func TestKidTakenOutOfACarStaysOutAfterAnEdit(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	setRide(f, f.KidID, testserver.JSON{"driveSlotId": nil}).RequireSuccess()
+	setRide(f, f.KidID, JSON{"driveSlotId": nil}).RequireSuccess()
 
-	f.Guardian.Patch("/events/"+f.EventID.String(), testserver.JSON{"title": "Scrimmage"}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, JSON{"title": "Scrimmage"}).RequireSuccess()
 
-	require.Empty(t, getDropOff(f).RiderKidIds)
+	require.Empty(t, getDropOff(f).RiderKidIDs)
 }
 
 func TestCarOfTheOtherDirectionIsRefused(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	setRide(f, f.KidID, testserver.JSON{"driveSlotId": f.FromSlotID}).RequireError(http.StatusNotFound, "not_found")
+	setRide(f, f.KidID, JSON{"driveSlotId": f.FromSlotID}).RequireError(http.StatusNotFound, "not_found")
 }

@@ -38,7 +38,7 @@ func listChangedFields(oldEvent, newEvent store.Event) []string {
 		carpool.FieldType:          oldEvent.Type == newEvent.Type,
 		carpool.FieldSport:         reflect.DeepEqual(oldEvent.Sport, newEvent.Sport),
 		carpool.FieldSetting:       oldEvent.Setting == newEvent.Setting,
-		carpool.FieldKidIDs:        slices.Equal(oldEvent.KidIds, newEvent.KidIds),
+		carpool.FieldKidIDs:        slices.Equal(oldEvent.KidIDs, newEvent.KidIDs),
 		carpool.FieldStart:         oldEvent.StartAt.Equal(newEvent.StartAt),
 		carpool.FieldEnd:           oldEvent.EndAt.Equal(newEvent.EndAt),
 		carpool.FieldLocationText:  oldEvent.LocationText == newEvent.LocationText,
@@ -56,10 +56,10 @@ func listChangedFields(oldEvent, newEvent store.Event) []string {
 
 // isOwnedByFeed reports whether the feed gave the field. A user can supply and correct what it left out.
 func isOwnedByFeed(event store.Event, field string) bool {
-	if slices.Contains(event.EditedFields, field) {
+	if carpool.IsEdited(event, field) {
 		return false
 	}
-	hasFeedTime := carpool.IsTimed(event) && !slices.Contains(event.EditedFields, carpool.FieldStart)
+	hasFeedTime := carpool.IsTimed(event) && !carpool.IsEdited(event, carpool.FieldStart)
 	switch field {
 	case carpool.FieldTitle:
 		return true

@@ -2,11 +2,8 @@ package events
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
-
-	"github.com/jackc/pgx/v5"
 
 	"thirdrow/server/api"
 	"thirdrow/server/internal/access"
@@ -21,14 +18,11 @@ import (
 // estimatedDuration applies when an all-day or time-TBD event is given only a start.
 const estimatedDuration = time.Hour
 
-var (
-	errEndNotAfterStart      = apperror.New(apperror.Invalid, "end_not_after_start", "The end must be after the start.")
-	errIncompleteCoordinates = apperror.NewInvalidInput("We couldn’t save that location. Please enter it again.")
-)
+var errEndNotAfterStart = apperror.New(apperror.Invalid, "end_not_after_start", "The end must be after the start.")
 
 func convertToUpdateInput(input api.CreateEventInput) api.UpdateEventInput {
 	return api.UpdateEventInput{
-		Title: &input.Title, Type: &input.Type, KidIds: input.KidIds, Sport: input.Sport, Setting: input.Setting,
+		Title: &input.Title, Type: &input.Type, KidIDs: input.KidIDs, Sport: input.Sport, Setting: input.Setting,
 		Start: &input.Start, End: &input.End, TimeZone: &input.TimeZone,
 		LocationText: input.LocationText, Lat: input.Lat, Lng: input.Lng,
 		ArrivalOffsetMinutes: input.ArrivalOffsetMinutes, TravelDurationMinutes: input.TravelDurationMinutes,
@@ -44,7 +38,7 @@ func buildEditedEvent(ctx context.Context, tx *writes.Tx, event store.Event, inp
 	if err := applyVenue(ctx, tx, &event, input); err != nil {
 		return event, err
 	}
-	return event, access.CheckKids(ctx, tx, event.CircleID, event.KidIds...)
+	return event, access.CheckKids(ctx, tx, event.CircleID, event.KidIDs...)
 }
 
 func applyDetails(event *store.Event, input api.UpdateEventInput) {
@@ -55,8 +49,8 @@ func applyDetails(event *store.Event, input api.UpdateEventInput) {
 	patch.Apply(&event.Cancelled, input.Cancelled)
 	patch.ApplyNullableText(&event.Sport, input.Sport)
 	patch.ApplyNullable(&event.TravelDurationMinutes, input.TravelDurationMinutes)
-	if input.KidIds != nil {
-		event.KidIds = input.KidIds
+	if input.KidIDs != nil {
+		event.KidIDs = input.KidIDs
 	}
 }
 
@@ -75,28 +69,4 @@ func applyTimes(event *store.Event, input api.UpdateEventInput) error {
 	}
 	patch.Apply(&event.TimeZone, input.TimeZone)
 	return timezone.Validate(event.TimeZone)
-}
-
-// applyVenue drops the coordinates of a venue that changed. If input gives none, it takes those of
-// another event of the circle with the same location text.
-func applyVenue(ctx context.Context, tx *writes.Tx, event *store.Event, input api.UpdateEventInput) error {
-	hasNewText := input.LocationText != nil && *input.LocationText != event.LocationText
-	if hasNewText {
-		event.LocationText, event.Lat, event.Lng = *input.LocationText, nil, nil
-	}
-	patch.ApplyNullable(&event.Lat, input.Lat)
-	patch.ApplyNullable(&event.Lng, input.Lng)
-	if (event.Lat == nil) != (event.Lng == nil) {
-		return fmt.Errorf("lat and lng must be set or cleared together: %w", errIncompleteCoordinates)
-	}
-	if !hasNewText || event.LocationText == "" || event.Lat != nil {
-		return nil
-	}
-
-	venue, err := tx.FindVenueCoordinates(ctx, store.FindVenueCoordinatesParams{CircleID: event.CircleID, LocationText: event.LocationText})
-	if errors.Is(err, pgx.ErrNoRows) {
-		return nil
-	}
-	event.Lat, event.Lng = venue.Lat, venue.Lng
-	return err
 }

@@ -92,7 +92,7 @@ func setOccurrenceTimes(event *store.Event, series store.Series) {
 func buildOccurrences(template store.Event, series store.Series, dates []time.Time) []store.Event {
 	template.SeriesID = &series.ID
 	template.Cancelled = false
-	template.EditedFields, template.NoRideDirections, template.NotRidingKidIds = nil, nil, nil
+	template.EditedFields, template.NoRideDirections, template.NotRidingKidIDs = nil, nil, nil
 
 	events := make([]store.Event, len(dates))
 	for index, date := range dates {

@@ -19,7 +19,9 @@ import (
 
 var errRuleNeedsAllFuture = apperror.NewInvalidInput("To change how an event repeats, apply the change to all future events.")
 
-func insertSeries(ctx context.Context, tx *writes.Tx, template store.Event, rule api.RecurrenceRule, startDate time.Time) (store.Series, error) {
+func insertSeries(
+	ctx context.Context, tx *writes.Tx, template store.Event, rule api.RecurrenceRule, startDate time.Time,
+) (store.Series, error) {
 	series := store.Series{ID: uuid.New(), CircleID: template.CircleID, Rule: rule, StartDate: startDate, DeletedDates: []time.Time{}}
 	setSeriesTimes(&series, template)
 	if err := validateRule(rule, startDate); err != nil {

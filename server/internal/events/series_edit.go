@@ -27,8 +27,8 @@ type seriesEdit struct {
 // those edited or deleted one by one as they are.
 func updateFutureEvents(ctx context.Context, tx *writes.Tx, oldEvent, newEvent store.Event, input api.UpdateEventInput) error {
 	edit := seriesEdit{input: input, template: newEvent, oldDate: *oldEvent.OccurrenceDate, newDate: *oldEvent.OccurrenceDate}
-	if date := carpool.GetLocalDate(newEvent); !date.Equal(carpool.GetLocalDate(oldEvent)) {
-		edit.newDate = date
+	if carpool.HasNewDate(oldEvent, newEvent) {
+		edit.newDate = carpool.GetLocalDate(newEvent)
 	}
 	series, events, err := loadSeries(ctx, tx, *oldEvent.SeriesID)
 	if err != nil {

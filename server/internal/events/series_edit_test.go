@@ -1,6 +1,7 @@
 package events_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 
@@ -10,7 +11,7 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
-func (f seriesFixture) updateFuture(index int, fields testserver.JSON) {
+func (f seriesFixture) updateFuture(index int, fields JSON) {
 	f.Patch(f.getEventPath(index)+"?applyTo=future", fields).RequireSuccess()
 }
 
@@ -25,9 +26,10 @@ func TestAllFutureMovesThisAndLaterEvents(t *testing.T) {
 	t.Parallel()
 	f := startWithFourTuesdays(t)
 
-	f.updateFuture(1, buildTimes("2027-03-16 18:00", "2027-03-16 19:00"))
+	f.updateFuture(1, testserver.BuildTimes("2027-03-16 18:00", "2027-03-16 19:00"))
 
-	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-16 18:00", "2027-03-23 18:00", "2027-03-30 18:00"}, f.SyncRows().ListEventStarts())
+	expectedStarts := []string{"2027-03-09 17:00", "2027-03-16 18:00", "2027-03-23 18:00", "2027-03-30 18:00"}
+	require.Equal(t, expectedStarts, f.SyncRows().ListEventStarts())
 }
 
 func TestAllFutureKeepsDriversAndRiders(t *testing.T) {
@@ -35,18 +37,18 @@ func TestAllFutureKeepsDriversAndRiders(t *testing.T) {
 	f := startWithFourTuesdays(t)
 	oldSlot := f.takeDropOff(3)
 
-	f.updateFuture(0, buildTimes("2027-03-09 18:00", "2027-03-09 19:00"))
+	f.updateFuture(0, testserver.BuildTimes("2027-03-09 18:00", "2027-03-09 19:00"))
 
 	slot := f.SyncRows().GetSlot(oldSlot.ID)
 	require.Equal(t, f.UserID, slot.DriverUserID.MustGet())
-	require.Equal(t, oldSlot.RiderKidIds, slot.RiderKidIds)
+	require.Equal(t, oldSlot.RiderKidIDs, slot.RiderKidIDs)
 }
 
 func TestAllFutureCopiesTheNewVenue(t *testing.T) {
 	t.Parallel()
 	f := startWithFourTuesdays(t)
 
-	f.updateFuture(1, testserver.JSON{"locationText": "Lakeview Gym"})
+	f.updateFuture(1, JSON{"locationText": "Lakeview Gym"})
 
 	require.Equal(t, "Lakeview Gym", f.SyncRows().Events[3].LocationText)
 }
@@ -54,19 +56,20 @@ func TestAllFutureCopiesTheNewVenue(t *testing.T) {
 func TestAllFutureKeepsAnOccurrenceEditedAlone(t *testing.T) {
 	t.Parallel()
 	f := startWithFourTuesdays(t)
-	f.Patch(f.getEventPath(2), buildTimes("2027-03-24 15:00", "2027-03-24 16:00")).RequireSuccess()
+	f.Patch(f.getEventPath(2), testserver.BuildTimes("2027-03-24 15:00", "2027-03-24 16:00")).RequireSuccess()
 
-	f.updateFuture(0, buildTimes("2027-03-09 18:00", "2027-03-09 19:00"))
+	f.updateFuture(0, testserver.BuildTimes("2027-03-09 18:00", "2027-03-09 19:00"))
 
-	require.Equal(t, []string{"2027-03-09 18:00", "2027-03-16 18:00", "2027-03-24 15:00", "2027-03-30 18:00"}, f.SyncRows().ListEventStarts())
+	expectedStarts := []string{"2027-03-09 18:00", "2027-03-16 18:00", "2027-03-24 15:00", "2027-03-30 18:00"}
+	require.Equal(t, expectedStarts, f.SyncRows().ListEventStarts())
 }
 
 func TestAllFutureMovesACancelledOccurrence(t *testing.T) {
 	t.Parallel()
 	f := startWithFourTuesdays(t)
-	f.Patch(f.getEventPath(3), testserver.JSON{"cancelled": true}).RequireSuccess()
+	f.Patch(f.getEventPath(3), JSON{"cancelled": true}).RequireSuccess()
 
-	f.updateFuture(0, buildTimes("2027-03-09 18:00", "2027-03-09 19:00"))
+	f.updateFuture(0, testserver.BuildTimes("2027-03-09 18:00", "2027-03-09 19:00"))
 
 	event := f.SyncRows().Events[3]
 	require.True(t, event.Cancelled)
@@ -78,16 +81,17 @@ func TestNewRuleDoesNotRestoreADeletedOccurrence(t *testing.T) {
 	f := startWithFourTuesdays(t)
 	f.Delete(f.getEventPath(2)).RequireSuccess()
 
-	f.updateFuture(0, testserver.JSON{"recurrenceRule": buildRule("2027-04-06", 2)})
+	f.updateFuture(0, JSON{"recurrenceRule": buildRule("2027-04-06", 2)})
 
-	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-16 17:00", "2027-03-30 17:00", "2027-04-06 17:00"}, f.SyncRows().ListEventStarts())
+	expectedStarts := []string{"2027-03-09 17:00", "2027-03-16 17:00", "2027-03-30 17:00", "2027-04-06 17:00"}
+	require.Equal(t, expectedStarts, f.SyncRows().ListEventStarts())
 }
 
 func TestNewRuleAddsAndDropsDates(t *testing.T) {
 	t.Parallel()
 	f := startWithFourTuesdays(t)
 
-	f.updateFuture(1, testserver.JSON{"recurrenceRule": buildRule("2027-03-25", 4)})
+	f.updateFuture(1, JSON{"recurrenceRule": buildRule("2027-03-25", 4)})
 
 	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-18 17:00", "2027-03-25 17:00"}, f.SyncRows().ListEventStarts())
 }
@@ -95,19 +99,19 @@ func TestNewRuleAddsAndDropsDates(t *testing.T) {
 func TestAddedDateIgnoresAnEditOfOneOccurrence(t *testing.T) {
 	t.Parallel()
 	f := startWithFourTuesdays(t)
-	f.Patch(f.getEventPath(3), testserver.JSON{"kidIds": []any{}}).RequireSuccess()
+	f.Patch(f.getEventPath(3), JSON{"kidIds": []any{}}).RequireSuccess()
 
-	f.updateFuture(3, testserver.JSON{"recurrenceRule": buildRule("2027-04-06", 2)})
+	f.updateFuture(3, JSON{"recurrenceRule": buildRule("2027-04-06", 2)})
 
-	require.Len(t, f.SyncRows().Events[4].KidIds, 1)
+	require.Len(t, f.SyncRows().Events[4].KidIDs, 1)
 }
 
 func TestAddedDateHasTheVenueOfTheOccurrenceBeforeIt(t *testing.T) {
 	t.Parallel()
 	f := startWithFourTuesdays(t)
-	f.updateFuture(2, testserver.JSON{"locationText": "Lakeview Gym"})
+	f.updateFuture(2, JSON{"locationText": "Lakeview Gym"})
 
-	f.updateFuture(0, testserver.JSON{"recurrenceRule": buildRule("2027-04-06", 2)})
+	f.updateFuture(0, JSON{"recurrenceRule": buildRule("2027-04-06", 2)})
 
 	require.Equal(t, "Lakeview Gym", f.SyncRows().Events[4].LocationText)
 }
@@ -115,20 +119,22 @@ func TestAddedDateHasTheVenueOfTheOccurrenceBeforeIt(t *testing.T) {
 func TestAddedDateHasTheTimeOfTheOccurrenceBeforeIt(t *testing.T) {
 	t.Parallel()
 	f := startWithSeries(t, buildRule("2027-03-18", 2))
-	f.updateFuture(1, buildTimes("2027-03-16 18:00", "2027-03-16 19:00"))
+	f.updateFuture(1, testserver.BuildTimes("2027-03-16 18:00", "2027-03-16 19:00"))
 
-	f.updateFuture(0, testserver.JSON{"recurrenceRule": buildRule("2027-03-18", 2, 4)})
+	f.updateFuture(0, JSON{"recurrenceRule": buildRule("2027-03-18", 2, 4)})
 
-	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-11 17:00", "2027-03-16 18:00", "2027-03-18 18:00"}, f.SyncRows().ListEventStarts())
+	expectedStarts := []string{"2027-03-09 17:00", "2027-03-11 17:00", "2027-03-16 18:00", "2027-03-18 18:00"}
+	require.Equal(t, expectedStarts, f.SyncRows().ListEventStarts())
 }
 
 func TestNewWeekdayMovesOnlyTheEventsOfTheOldWeekday(t *testing.T) {
 	t.Parallel()
 	f := startWithSeries(t, buildRule("2027-03-18", 2, 4))
 
-	f.updateFuture(0, buildTimes("2027-03-10 17:00", "2027-03-10 18:30"))
+	f.updateFuture(0, testserver.BuildTimes("2027-03-10 17:00", "2027-03-10 18:30"))
 
-	require.Equal(t, []string{"2027-03-10 17:00", "2027-03-11 17:00", "2027-03-17 17:00", "2027-03-18 17:00"}, f.SyncRows().ListEventStarts())
+	expectedStarts := []string{"2027-03-10 17:00", "2027-03-11 17:00", "2027-03-17 17:00", "2027-03-18 17:00"}
+	require.Equal(t, expectedStarts, f.SyncRows().ListEventStarts())
 }
 
 func TestLaterWeekdayKeepsTheLastOccurrenceAndItsDriver(t *testing.T) {
@@ -136,7 +142,7 @@ func TestLaterWeekdayKeepsTheLastOccurrenceAndItsDriver(t *testing.T) {
 	f := startWithFourTuesdays(t)
 	slotID := f.takeDropOff(3).ID
 
-	f.updateFuture(0, buildTimes("2027-03-10 17:00", "2027-03-10 18:30"))
+	f.updateFuture(0, testserver.BuildTimes("2027-03-10 17:00", "2027-03-10 18:30"))
 
 	slot := f.SyncRows().GetSlot(slotID)
 	require.Equal(t, f.UserID, slot.DriverUserID.MustGet())
@@ -147,7 +153,7 @@ func TestNullRuleEndsTheSeriesAtThisEvent(t *testing.T) {
 	t.Parallel()
 	f := startWithFourTuesdays(t)
 
-	f.updateFuture(1, testserver.JSON{"recurrenceRule": nil})
+	f.updateFuture(1, JSON{"recurrenceRule": nil})
 
 	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-16 17:00"}, f.SyncRows().ListEventStarts())
 }
@@ -156,5 +162,16 @@ func TestNewRuleForThisOneIsRefused(t *testing.T) {
 	t.Parallel()
 	f := startWithFourTuesdays(t)
 
-	f.Patch(f.getEventPath(1), testserver.JSON{"recurrenceRule": buildRule("2027-04-06", 2)}).RequireError(http.StatusBadRequest, "invalid_input")
+	f.Patch(f.getEventPath(1), JSON{"recurrenceRule": buildRule("2027-04-06", 2)}).RequireError(http.StatusBadRequest, "invalid_input")
+}
+
+func TestMovingAllFutureEventsCannotExtendASeriesPastTwoYears(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	eventID := f.Guardian.CreateEvent(f.CircleID, JSON{"recurrenceRule": JSON{"weekdays": []int{2}, "until": "2027-03-30"}})
+
+	response := f.Guardian.Patch(fmt.Sprintf("/events/%s?applyTo=future", eventID),
+		JSON{"start": "2037-03-10T22:00:00Z", "end": "2037-03-10T23:00:00Z"})
+
+	require.Equal(t, "An event can repeat for up to 2 years.", response.RequireError(http.StatusBadRequest, "invalid_input").Message)
 }

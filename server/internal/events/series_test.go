@@ -16,19 +16,19 @@ type seriesFixture struct {
 	firstEventID uuid.UUID
 }
 
-func startWithSeries(t *testing.T, rule testserver.JSON) seriesFixture {
+func startWithSeries(t *testing.T, rule JSON) seriesFixture {
 	dana := testserver.Start(t).SignUp("Dana")
 	circleID := dana.CreateCircle("Northside")
 	kidIDs := []any{dana.CreateKid(circleID, "Maya")}
-	return seriesFixture{dana, dana.CreateEvent(circleID, testserver.JSON{"kidIds": kidIDs, "recurrenceRule": rule})}
+	return seriesFixture{dana, dana.CreateEvent(circleID, JSON{"kidIds": kidIDs, "recurrenceRule": rule})}
 }
 
 func startWithFourTuesdays(t *testing.T) seriesFixture {
 	return startWithSeries(t, buildRule("2027-03-30", 2))
 }
 
-func buildRule(until string, weekdays ...int) testserver.JSON {
-	return testserver.JSON{"weekdays": weekdays, "until": until}
+func buildRule(until string, weekdays ...int) JSON {
+	return JSON{"weekdays": weekdays, "until": until}
 }
 
 func (f seriesFixture) getEventPath(index int) string {
@@ -39,7 +39,8 @@ func TestSeriesHasTheChosenWeekdaysThroughItsLastDate(t *testing.T) {
 	t.Parallel()
 	f := startWithSeries(t, buildRule("2027-03-18", 2, 4))
 
-	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-11 17:00", "2027-03-16 17:00", "2027-03-18 17:00"}, f.SyncRows().ListEventStarts())
+	expectedStarts := []string{"2027-03-09 17:00", "2027-03-11 17:00", "2027-03-16 17:00", "2027-03-18 17:00"}
+	require.Equal(t, expectedStarts, f.SyncRows().ListEventStarts())
 }
 
 func TestRequestIDNamesTheFirstEvent(t *testing.T) {
@@ -61,15 +62,16 @@ func TestSeriesKeepsItsWallClockTimeAcrossBothDaylightSavingChanges(t *testing.T
 
 func TestSeriesRepeatsEverySecondWeek(t *testing.T) {
 	t.Parallel()
-	f := startWithSeries(t, testserver.JSON{"weekdays": []int{2, 4}, "until": "2027-04-01", "intervalWeeks": 2})
+	f := startWithSeries(t, JSON{"weekdays": []int{2, 4}, "until": "2027-04-01", "intervalWeeks": 2})
 
-	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-11 17:00", "2027-03-23 17:00", "2027-03-25 17:00"}, f.SyncRows().ListEventStarts())
+	expectedStarts := []string{"2027-03-09 17:00", "2027-03-11 17:00", "2027-03-23 17:00", "2027-03-25 17:00"}
+	require.Equal(t, expectedStarts, f.SyncRows().ListEventStarts())
 }
 
 func TestSeriesOmitsSkippedRanges(t *testing.T) {
 	t.Parallel()
-	f := startWithSeries(t, testserver.JSON{
-		"weekdays": []int{2}, "until": "2027-03-30", "skippedRanges": []testserver.JSON{{"from": "2027-03-16", "to": "2027-03-23"}},
+	f := startWithSeries(t, JSON{
+		"weekdays": []int{2}, "until": "2027-03-30", "skippedRanges": []JSON{{"from": "2027-03-16", "to": "2027-03-23"}},
 	})
 
 	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-30 17:00"}, f.SyncRows().ListEventStarts())
@@ -79,8 +81,10 @@ func TestImpossibleRuleIsRefused(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	for _, rule := range []testserver.JSON{buildRule("2029-03-10", 2), buildRule("2027-03-01", 2), buildRule("2027-03-10", 5), buildRule("2027-03-30", 8)} {
-		body := testserver.BuildEvent(testserver.JSON{"recurrenceRule": rule})
+	for _, rule := range []JSON{
+		buildRule("2029-03-10", 2), buildRule("2027-03-01", 2), buildRule("2027-03-10", 5), buildRule("2027-03-30", 8),
+	} {
+		body := testserver.BuildEvent(JSON{"recurrenceRule": rule})
 		f.Member.Post("/circles/"+f.CircleID.String()+"/events", body).RequireError(http.StatusBadRequest, "invalid_input")
 	}
 }
@@ -89,7 +93,7 @@ func TestSingleEventBecomesASeries(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	updateEvent(f.Guardian, f.EventID, testserver.JSON{"recurrenceRule": buildRule("2027-03-16", 2)}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, JSON{"recurrenceRule": buildRule("2027-03-16", 2)}).RequireSuccess()
 
 	require.Equal(t, []string{"2027-03-09 17:00", "2027-03-16 17:00"}, f.Member.SyncRows().ListEventStarts())
 }

@@ -3,7 +3,6 @@ package events
 
 import (
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -89,31 +88,12 @@ func lockEventForEditing(ctx context.Context, tx *writes.Tx, eventID uuid.UUID) 
 	if err != nil {
 		return store.Event{}, err
 	}
-	return event, access.CheckCanEdit(ctx, tx, actor, event.CreatedByUserID, event.KidIds)
+	return event, access.CheckCanEdit(ctx, tx, actor, event.CreatedByUserID, event.KidIDs)
 }
 
 func saveEvent(ctx context.Context, tx *writes.Tx, event store.Event) error {
 	return schedule.UpdatePlan(ctx, tx, event.ID, func(plan *carpool.Plan) error {
 		plan.Event = event
-		return nil
-	})
-}
-
-// copyCoordinatesWithinFeed gives source's coordinates to its feed's upcoming events that have the same
-// location text and no coordinates.
-func copyCoordinatesWithinFeed(ctx context.Context, tx *writes.Tx, source store.Event) error {
-	if source.FeedID == nil || source.Lat == nil {
-		return nil
-	}
-	events, err := tx.ListEventsOfFeed(ctx, store.ListEventsOfFeedParams{FeedID: *source.FeedID, EndsAfter: tx.Now})
-	if err != nil {
-		return err
-	}
-	events = slices.DeleteFunc(events, func(event store.Event) bool {
-		return event.Lat != nil || event.LocationText != source.LocationText
-	})
-	return schedule.UpdatePlans(ctx, tx, events, func(plan *carpool.Plan) error {
-		plan.Event.Lat, plan.Event.Lng = source.Lat, source.Lng
 		return nil
 	})
 }

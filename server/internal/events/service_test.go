@@ -11,13 +11,7 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
-func updateEvent(client *testserver.Client, eventID uuid.UUID, fields testserver.JSON) testserver.Response {
-	return client.Patch("/events/"+eventID.String(), fields)
-}
-
-func buildTimes(start, end string) testserver.JSON {
-	return testserver.JSON{"start": testserver.ParseLocalTime(start), "end": testserver.ParseLocalTime(end)}
-}
+type JSON = testserver.JSON
 
 func TestNewEventHasAnOpenCarEachWayWithItsKids(t *testing.T) {
 	t.Parallel()
@@ -29,7 +23,7 @@ func TestNewEventHasAnOpenCarEachWayWithItsKids(t *testing.T) {
 	for _, slot := range slots {
 		require.Equal(t, api.DriveStateOpen, slot.State)
 		require.Equal(t, 4, slot.Seats)
-		require.Equal(t, []uuid.UUID{f.KidID}, slot.RiderKidIds)
+		require.Equal(t, []uuid.UUID{f.KidID}, slot.RiderKidIDs)
 	}
 }
 
@@ -41,18 +35,18 @@ func TestFifthKidGetsASecondCar(t *testing.T) {
 		kidIDs = append(kidIDs, f.Member.CreateKid(f.CircleID, name))
 	}
 
-	updateEvent(f.Guardian, f.EventID, testserver.JSON{"kidIds": kidIDs}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, JSON{"kidIds": kidIDs}).RequireSuccess()
 
-	require.Equal(t, kidIDs[4:], f.Member.SyncRows().ListSlots(f.EventID, api.DirectionTo)[1].RiderKidIds)
+	require.Equal(t, kidIDs[4:], f.Member.SyncRows().ListSlots(f.EventID, api.DirectionTo)[1].RiderKidIDs)
 }
 
 func TestKidRemovedFromTheEventLeavesTheCar(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	updateEvent(f.Guardian, f.EventID, testserver.JSON{"kidIds": []any{}}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, JSON{"kidIds": []any{}}).RequireSuccess()
 
-	require.Empty(t, f.Member.SyncRows().GetSlot(f.ToSlotID).RiderKidIds)
+	require.Empty(t, f.Member.SyncRows().GetSlot(f.ToSlotID).RiderKidIDs)
 }
 
 func TestEndNotAfterStartIsRefused(t *testing.T) {
@@ -60,7 +54,8 @@ func TestEndNotAfterStartIsRefused(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 
 	for _, end := range []string{"2027-03-09 16:00", "2027-03-09 17:00"} {
-		updateEvent(f.Guardian, f.EventID, testserver.JSON{"end": testserver.ParseLocalTime(end)}).RequireError(http.StatusBadRequest, "end_not_after_start")
+		f.Guardian.UpdateEvent(f.EventID, JSON{"end": testserver.ParseLocalTime(end)}).
+			RequireError(http.StatusBadRequest, "end_not_after_start")
 	}
 }
 
@@ -68,7 +63,7 @@ func TestOvernightEventIsPickedUpTheNextDay(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-09 19:00", "2027-03-10 08:00")).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildTimes("2027-03-09 19:00", "2027-03-10 08:00")).RequireSuccess()
 
 	require.Equal(t, "2027-03-10 07:40", testserver.FormatLocalTime(f.Member.SyncRows().GetSlot(f.FromSlotID).DepartAt))
 }
@@ -77,7 +72,7 @@ func TestEventCarriesTheOffsetOfItsZone(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	require.Equal(t, -360, f.Member.SyncRows().GetEvent(f.EventID).UtcOffsetMinutes)
+	require.Equal(t, -360, f.Member.SyncRows().GetEvent(f.EventID).UTCOffsetMinutes)
 }
 
 func TestKidOfAnotherCircleIsRefused(t *testing.T) {
@@ -85,7 +80,7 @@ func TestKidOfAnotherCircleIsRefused(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	foreignKidID := f.Guardian.CreateKid(f.Guardian.CreateCircle("Southside"), "Leo")
 
-	updateEvent(f.Guardian, f.EventID, testserver.JSON{"kidIds": []any{foreignKidID}}).RequireError(http.StatusNotFound, "not_found")
+	f.Guardian.UpdateEvent(f.EventID, JSON{"kidIds": []any{foreignKidID}}).RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestNewEventCannotTakeTheIDOfAnother(t *testing.T) {
@@ -94,15 +89,15 @@ func TestNewEventCannotTakeTheIDOfAnother(t *testing.T) {
 	stranger := f.SignUp("Priya")
 	path := "/circles/" + stranger.CreateCircle("Southside").String() + "/events"
 
-	stranger.Post(path, testserver.BuildEvent(testserver.JSON{"id": f.EventID})).RequireError(http.StatusConflict, "id_in_use")
+	stranger.Post(path, testserver.BuildEvent(JSON{"id": f.EventID})).RequireError(http.StatusConflict, "id_in_use")
 }
 
 func TestEventTakesTheCoordinatesOfAKnownVenue(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	f.Member.CreateEvent(f.CircleID, testserver.JSON{"locationText": "Juniper Park", "lat": 42.0312345, "lng": -87.75})
+	f.Member.CreateEvent(f.CircleID, JSON{"locationText": "Juniper Park", "lat": 42.0312345, "lng": -87.75})
 
-	updateEvent(f.Guardian, f.EventID, testserver.JSON{"locationText": " juniper park"}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, JSON{"locationText": " juniper park"}).RequireSuccess()
 
 	require.InDelta(t, 42.0312345, f.Member.SyncRows().GetEvent(f.EventID).Lat.MustGet(), 1e-9)
 }
@@ -110,9 +105,9 @@ func TestEventTakesTheCoordinatesOfAKnownVenue(t *testing.T) {
 func TestNewVenueDropsTheOldCoordinates(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	updateEvent(f.Guardian, f.EventID, testserver.JSON{"locationText": "Juniper Park", "lat": 42.03, "lng": -87.75}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, JSON{"locationText": "Juniper Park", "lat": 42.03, "lng": -87.75}).RequireSuccess()
 
-	updateEvent(f.Guardian, f.EventID, testserver.JSON{"locationText": "Lakeview Gym"}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, JSON{"locationText": "Lakeview Gym"}).RequireSuccess()
 
 	require.True(t, f.Member.SyncRows().GetEvent(f.EventID).Lat.IsNull())
 }
@@ -120,10 +115,10 @@ func TestNewVenueDropsTheOldCoordinates(t *testing.T) {
 func TestCreatorGuardianAndOrganizerEditAnEvent(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	eventID := f.Member.CreateEvent(f.CircleID, testserver.JSON{"kidIds": []any{f.KidID}})
+	eventID := f.Member.CreateEvent(f.CircleID, JSON{"kidIds": []any{f.KidID}})
 
 	for _, editor := range []*testserver.Client{f.Member, f.Guardian, f.Organizer} {
-		updateEvent(editor, eventID, testserver.JSON{"title": "Scrimmage"}).RequireSuccess()
+		editor.UpdateEvent(eventID, JSON{"title": "Scrimmage"}).RequireSuccess()
 	}
 }
 
@@ -131,46 +126,56 @@ func TestMemberWithNoRoleCannotEditAnEvent(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	updateEvent(f.Member, f.EventID, testserver.JSON{"title": "Scrimmage"}).RequireError(http.StatusForbidden, "forbidden")
+	f.Member.UpdateEvent(f.EventID, JSON{"title": "Scrimmage"}).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestMemberWithNoRoleCannotDeleteAnEvent(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	f.Member.Delete("/events/"+f.EventID.String()).RequireError(http.StatusForbidden, "forbidden")
+	f.Member.DeleteEvent(f.EventID).RequireError(http.StatusForbidden, "forbidden")
 }
 
-func TestMovedEventKeepsItsDriverAndMovesDepartAt(t *testing.T) {
+func TestMovedEventKeepsItsDriver(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
 
-	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-10 18:00", "2027-03-10 19:00")).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildTimes("2027-03-10 18:00", "2027-03-10 19:00")).RequireSuccess()
 
 	slot := f.Member.SyncRows().GetSlot(f.ToSlotID)
 	require.Equal(t, f.Member.UserID, slot.DriverUserID.MustGet())
+}
+
+func TestMovedEventMovesDepartAt(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
+
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildTimes("2027-03-10 18:00", "2027-03-10 19:00")).RequireSuccess()
+
+	slot := f.Member.SyncRows().GetSlot(f.ToSlotID)
 	require.Equal(t, "2027-03-10 17:25", testserver.FormatLocalTime(slot.DepartAt))
 }
 
 func TestOnlyASignificantMoveUnconfirmsADrive(t *testing.T) {
 	t.Parallel()
 	for name, testCase := range map[string]struct {
-		fields              testserver.JSON
+		fields              JSON
 		expectedIsConfirmed bool
 	}{
-		"new title":          {testserver.JSON{"title": "Scrimmage"}, true},
-		"29 minutes later":   {buildTimes("2027-03-09 17:29", "2027-03-09 18:59"), true},
-		"30 minutes earlier": {buildTimes("2027-03-09 16:30", "2027-03-09 18:00"), false},
-		"new date":           {buildTimes("2027-03-10 17:00", "2027-03-10 18:30"), false},
-		"new venue":          {testserver.JSON{"locationText": "Lakeview Gym"}, false},
+		"new title":          {JSON{"title": "Scrimmage"}, true},
+		"29 minutes later":   {testserver.BuildTimes("2027-03-09 17:29", "2027-03-09 18:59"), true},
+		"30 minutes earlier": {testserver.BuildTimes("2027-03-09 16:30", "2027-03-09 18:00"), false},
+		"new date":           {testserver.BuildTimes("2027-03-10 17:00", "2027-03-10 18:30"), false},
+		"new venue":          {JSON{"locationText": "Lakeview Gym"}, false},
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
 			f := testserver.StartWithCircle(t)
 			f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
 
-			updateEvent(f.Guardian, f.EventID, testCase.fields).RequireSuccess()
+			f.Guardian.UpdateEvent(f.EventID, testCase.fields).RequireSuccess()
 
 			require.Equal(t, testCase.expectedIsConfirmed, f.Member.SyncRows().GetSlot(f.ToSlotID).IsConfirmed)
 		})
@@ -182,7 +187,7 @@ func TestDriveOfTheEditorStaysConfirmed(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	f.Guardian.TakeSlot(f.ToSlotID).RequireSuccess()
 
-	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-10 17:00", "2027-03-10 18:30")).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildTimes("2027-03-10 17:00", "2027-03-10 18:30")).RequireSuccess()
 
 	require.True(t, f.Member.SyncRows().GetSlot(f.ToSlotID).IsConfirmed)
 }

@@ -15,7 +15,9 @@ var typeRules = []struct {
 	{store.EventTypeOther, []string{"no practice", "no practices", "no training", "no rehearsal", "no game", "no games"}},
 	{store.EventTypePractice, []string{"practice", "practices"}},
 	{store.EventTypeGame, []string{"vs", "versus", "scrimmage"}},
-	{store.EventTypePractice, []string{"training", "workout", "conditioning", "clinic", "skills", "tryout", "tryouts", "rehearsal", "open gym"}},
+	{store.EventTypePractice, []string{
+		"training", "workout", "conditioning", "clinic", "skills", "tryout", "tryouts", "rehearsal", "open gym",
+	}},
 	{store.EventTypeSchool, []string{
 		"no school", "of school", "to school", "dismissal", "early release", "teacher", "teachers", "conferences",
 		"field trip", "pta", "pto", "open house", "assembly", "book fair", "science fair", "graduation",
@@ -50,7 +52,9 @@ var sports = []sport{
 	{"Volleyball", store.EventSettingIndoor, []string{"volleyball"}},
 	{"Swimming", store.EventSettingUnknown, []string{"swim", "swimming"}},
 	{"Tennis", store.EventSettingOutdoor, []string{"tennis"}},
-	{"Track", store.EventSettingOutdoor, []string{"track meet", "track practice", "track team", "track club", "track and field", "track field", "cross country"}},
+	{"Track", store.EventSettingOutdoor, []string{
+		"track meet", "track practice", "track team", "track club", "track and field", "track field", "cross country",
+	}},
 	{"Gymnastics", store.EventSettingIndoor, []string{"gymnastics"}},
 	{"Dance", store.EventSettingIndoor, []string{"dance", "ballet"}},
 	{"Wrestling", store.EventSettingIndoor, []string{"wrestling"}},
@@ -60,8 +64,11 @@ var sports = []sport{
 }
 
 var (
-	schoolPhrases       = []string{"school", "schools", "elementary", "preschool", "kindergarten", "daycare", "pta", "pto"}
-	indoorVenuePhrases  = []string{"gym", "gymnasium", "arena", "rink", "dome", "fieldhouse", "field house", "natatorium", "studio", "auditorium", "library"}
+	schoolPhrases      = []string{"school", "schools", "elementary", "preschool", "kindergarten", "daycare", "pta", "pto"}
+	indoorVenuePhrases = []string{
+		"gym", "gymnasium", "arena", "rink", "dome", "fieldhouse",
+		"field house", "natatorium", "studio", "auditorium", "library",
+	}
 	outdoorVenuePhrases = []string{"field", "fields", "stadium", "diamond", "pitch", "turf", "ballpark"}
 )
 

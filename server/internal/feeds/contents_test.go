@@ -16,7 +16,8 @@ type eventText struct{ title, description, location, calendarName string }
 func convertText(text eventText) store.Event {
 	start := time.Date(2027, time.March, 13, 15, 0, 0, 0, time.UTC)
 	return convertOccurrence(ical.Occurrence{
-		Title: text.title, Description: text.description, Location: text.location, Start: start, End: start.Add(time.Hour), TimeZone: time.UTC,
+		Title: text.title, Description: text.description, Location: text.location,
+		Start: start, End: start.Add(time.Hour), TimeZone: time.UTC,
 	}, text.calendarName)
 }
 
@@ -29,7 +30,10 @@ func TestTypeIsReadFromTitle(t *testing.T) {
 		},
 		"practice": {"Practice: Otters", "Otters - PRACTICE", "Practice at Field 2", "Weekly Training", "Dress rehearsal"},
 		"school":   {"No school", "Meet the teacher", "Early dismissal at 1", "School play"},
-		"other":    {"Team party at Luigi’s", "Parent meeting", "Family game night", "NO PRACTICE", "No game vs Herons", "Skate sharpening", ""},
+		"other": {
+			"Team party at Luigi’s", "Parent meeting", "Family game night", "NO PRACTICE",
+			"No game vs Herons", "Skate sharpening", "",
+		},
 	} {
 		for _, title := range titles {
 			assert.Equal(t, expected, convertText(eventText{title: title}).Type, title)

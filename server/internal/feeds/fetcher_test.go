@@ -43,14 +43,19 @@ func TestFailedFetchNamesCauseAndChangesNoEvent(t *testing.T) {
 		handler       http.HandlerFunc
 		expectedCause string
 	}{
-		"sign-in page":           {respondWith(http.StatusOK, "<!DOCTYPE html><html><form>Sign in</form></html>"), "a sign-in page, not a calendar"},
-		"server error":           {respondWith(http.StatusInternalServerError, buildCalendar(secondGame)), "is having trouble"},
-		"not found":              {respondWith(http.StatusNotFound, ""), "no calendar at this link"},
-		"forbidden":              {respondWith(http.StatusForbidden, ""), "private or needs a sign-in"},
-		"JSON":                   {respondWith(http.StatusOK, `{"error": "expired"}`), "isn’t a calendar"},
-		"empty body":             {respondWith(http.StatusOK, ""), "sent nothing back"},
-		"empty calendar":         {respondWith(http.StatusOK, buildCalendar()), "has no events"},
-		"truncated calendar":     {respondWith(http.StatusOK, "BEGIN:VCALENDAR\r\n"+secondGame+"\r\nBEGIN:VEVENT\r\nUID:thi"), "Only part of the schedule"},
+		"sign-in page": {
+			respondWith(http.StatusOK, "<!DOCTYPE html><html><form>Sign in</form></html>"), "a sign-in page, not a calendar",
+		},
+		"server error":   {respondWith(http.StatusInternalServerError, buildCalendar(secondGame)), "is having trouble"},
+		"not found":      {respondWith(http.StatusNotFound, ""), "no calendar at this link"},
+		"forbidden":      {respondWith(http.StatusForbidden, ""), "private or needs a sign-in"},
+		"JSON":           {respondWith(http.StatusOK, `{"error": "expired"}`), "isn’t a calendar"},
+		"empty body":     {respondWith(http.StatusOK, ""), "sent nothing back"},
+		"empty calendar": {respondWith(http.StatusOK, buildCalendar()), "has no events"},
+		"truncated calendar": {
+			respondWith(http.StatusOK, "BEGIN:VCALENDAR\r\n"+secondGame+"\r\nBEGIN:VEVENT\r\nUID:thi"),
+			"Only part of the schedule",
+		},
 		"over 10 MiB after gzip": {respondWithOversizedGzip, "too big"},
 		"six redirects":          {respondAfterRedirects(6), "keeps forwarding"},
 	}

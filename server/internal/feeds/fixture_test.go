@@ -54,7 +54,7 @@ func allowSiteNetworks(settings *config.Config, _ *app.Adapters) {
 // startFixture adds no feed, and works no jobs until StartJobs.
 func startFixture(t testing.TB) *fixture {
 	f := &fixture{Circle: testserver.StartWithCircle(t, allowSiteNetworks), feedID: uuid.New()}
-	f.Guardian.Delete("/events/" + f.EventID.String()).RequireSuccess()
+	f.Guardian.DeleteEvent(f.EventID).RequireSuccess()
 	f.serveBody(buildCalendar(firstGame))
 	f.site = httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		f.requestCount.Add(1)
@@ -132,7 +132,7 @@ func (f *fixture) getFirstEvent() api.Event {
 }
 
 func (f *fixture) editFirstEvent(fields JSON) {
-	f.Guardian.Patch("/events/"+f.getFirstEvent().ID.String(), fields).RequireSuccess()
+	f.Guardian.UpdateEvent(f.getFirstEvent().ID, fields).RequireSuccess()
 }
 
 // takeFirstDrive makes Sam the driver to the first event.

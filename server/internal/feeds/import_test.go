@@ -34,7 +34,7 @@ func TestImportSeatsKidsOfFeed(t *testing.T) {
 	t.Parallel()
 	f := startWithFeed(t, firstGame)
 
-	require.Equal(t, []uuid.UUID{f.KidID}, f.getFirstDrive().RiderKidIds)
+	require.Equal(t, []uuid.UUID{f.KidID}, f.getFirstDrive().RiderKidIDs)
 }
 
 func TestImportCountsWhatItFound(t *testing.T) {
@@ -64,7 +64,7 @@ func TestMovedGameKeepsDriverAndRiders(t *testing.T) {
 	f.importCalendar(buildEvent("first", "Otters vs Herons", "2027-03-14 13:00"))
 
 	require.Equal(t, []string{"2027-03-14 13:00 Otters vs Herons, Sam drives"}, f.describeEvents())
-	require.Equal(t, []uuid.UUID{f.KidID}, f.getFirstDrive().RiderKidIds)
+	require.Equal(t, []uuid.UUID{f.KidID}, f.getFirstDrive().RiderKidIDs)
 }
 
 func TestMissingFutureGameIsCancelled(t *testing.T) {

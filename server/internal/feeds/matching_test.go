@@ -42,7 +42,8 @@ func TestDriverFollowsEventAcrossExports(t *testing.T) {
 			before: buildNumberedPractices("13", "14", "15", "16"),
 			after:  buildNumberedPractices("14", "15", "16"),
 			expected: []string{
-				"2027-03-13 09:00 Practice, cancelled, Sam drives", "2027-03-14 09:00 Practice", "2027-03-15 09:00 Practice", "2027-03-16 09:00 Practice",
+				"2027-03-13 09:00 Practice, cancelled, Sam drives", "2027-03-14 09:00 Practice",
+				"2027-03-15 09:00 Practice", "2027-03-16 09:00 Practice",
 			},
 		},
 		"two events with one title swap dates": {
@@ -54,7 +55,8 @@ func TestDriverFollowsEventAcrossExports(t *testing.T) {
 			before: []string{buildEvent("a", herons, saturday), buildEvent("a", falcons, sunday)},
 			after:  []string{buildEvent("a", falcons, sunday), buildEvent("a", owls, nextWeek)},
 			expected: []string{
-				"2027-03-13 09:00 Otters vs Herons, cancelled, Sam drives", "2027-03-14 09:00 Otters at Falcons", "2027-03-20 09:00 Otters vs Owls",
+				"2027-03-13 09:00 Otters vs Herons, cancelled, Sam drives", "2027-03-14 09:00 Otters at Falcons",
+				"2027-03-20 09:00 Otters vs Owls",
 			},
 		},
 		"time changes without a UID": {
@@ -97,7 +99,7 @@ func TestDriverFollowsEventAcrossExports(t *testing.T) {
 func TestDeletedEventStaysDeleted(t *testing.T) {
 	t.Parallel()
 	f := startWithFeed(t, firstGame, secondGame)
-	f.Guardian.Delete("/events/" + f.getFirstEvent().ID.String()).RequireSuccess()
+	f.Guardian.DeleteEvent(f.getFirstEvent().ID).RequireSuccess()
 
 	f.syncFeed()
 
@@ -107,7 +109,7 @@ func TestDeletedEventStaysDeleted(t *testing.T) {
 func TestDeletedEventStaysDeletedThroughNewUIDAndTime(t *testing.T) {
 	t.Parallel()
 	f := startWithFeed(t, firstGame)
-	f.Guardian.Delete("/events/" + f.getFirstEvent().ID.String()).RequireSuccess()
+	f.Guardian.DeleteEvent(f.getFirstEvent().ID).RequireSuccess()
 
 	f.importCalendar(buildEvent("new", "Otters vs Herons", "2027-03-13 09:00"))
 	f.importCalendar(buildEvent("new", "Otters vs Herons", "2027-03-13 11:00"))
@@ -118,7 +120,7 @@ func TestDeletedEventStaysDeletedThroughNewUIDAndTime(t *testing.T) {
 func TestDeletedEventReturnsOnAnotherDate(t *testing.T) {
 	t.Parallel()
 	f := startWithFeed(t, firstGame)
-	f.Guardian.Delete("/events/" + f.getFirstEvent().ID.String()).RequireSuccess()
+	f.Guardian.DeleteEvent(f.getFirstEvent().ID).RequireSuccess()
 
 	f.importCalendar(buildEvent("first", "Otters vs Herons", "2027-04-03 11:00"))
 
@@ -129,7 +131,7 @@ func TestEventDeletedWhileCancelledReturnsWhenRestored(t *testing.T) {
 	t.Parallel()
 	f := startWithFeed(t, firstGame, secondGame)
 	f.importCalendar(secondGame)
-	f.Guardian.Delete("/events/" + f.getFirstEvent().ID.String()).RequireSuccess()
+	f.Guardian.DeleteEvent(f.getFirstEvent().ID).RequireSuccess()
 
 	f.importCalendar(firstGame, secondGame)
 
@@ -143,7 +145,8 @@ func TestReaddedFeedAdoptsKeptEvents(t *testing.T) {
 	f.Guardian.Delete(f.getFeedPath()).RequireSuccess()
 
 	f.addFeed(f.site.URL + "/new-link.ics")
-	f.importCalendar(buildEvent("first", "Otters vs Herons", "2027-03-14 13:00"), buildEvent("new", "Otters at Falcons", "2027-03-20 10:30"))
+	f.importCalendar(buildEvent("first", "Otters vs Herons", "2027-03-14 13:00"),
+		buildEvent("new", "Otters at Falcons", "2027-03-20 10:30"))
 
 	require.Equal(t, []string{"2027-03-14 13:00 Otters vs Herons, Sam drives", "2027-03-20 10:30 Otters at Falcons"}, f.describeEvents())
 	require.Equal(t, f.feedID, f.getFirstEvent().FeedID.MustGet())

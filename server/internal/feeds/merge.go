@@ -16,8 +16,8 @@ func mergeEvent(event *store.Event, incoming store.Event, feed store.ScheduleFee
 	mergeTimes(event, incoming)
 	mergeVenue(event, incoming)
 	mergeDetails(event, incoming)
-	if isFuture(*event, now) && !isEdited(event, carpool.FieldKidIDs) {
-		event.KidIds = ids.Merge(event.KidIds, feed.KidIds...)
+	if isFuture(*event, now) && !carpool.IsEdited(*event, carpool.FieldKidIDs) {
+		event.KidIDs = ids.Merge(event.KidIDs, feed.KidIDs...)
 	}
 	event.FeedID, event.ExternalUID, event.FeedState = &feed.ID, incoming.ExternalUID, incoming.FeedState
 }
@@ -25,13 +25,13 @@ func mergeEvent(event *store.Event, incoming store.Event, feed store.ScheduleFee
 // mergeTimes keeps a time that a user set until the feed gives a time or another date, and a duration
 // that a user corrected until the feed gives an end.
 func mergeTimes(event *store.Event, incoming store.Event) {
-	hasEditedTime := isEdited(event, carpool.FieldStart) || isEdited(event, carpool.FieldEnd)
+	hasEditedTime := carpool.IsEdited(*event, carpool.FieldStart) || carpool.IsEdited(*event, carpool.FieldEnd)
 	isStillUntimed := !carpool.IsTimed(incoming) && incoming.FeedState.StartUnix == event.FeedState.StartUnix
 	if hasEditedTime && isStillUntimed {
 		return
 	}
 
-	if isEdited(event, carpool.FieldEnd) && incoming.IsEndEstimated && carpool.IsTimed(incoming) && carpool.IsTimed(*event) {
+	if carpool.IsEdited(*event, carpool.FieldEnd) && incoming.IsEndEstimated && carpool.IsTimed(incoming) && carpool.IsTimed(*event) {
 		event.EndAt = incoming.StartAt.Add(event.EndAt.Sub(event.StartAt))
 	} else {
 		event.EndAt, event.IsEndEstimated = incoming.EndAt, incoming.IsEndEstimated
@@ -45,7 +45,7 @@ func mergeTimes(event *store.Event, incoming store.Event) {
 // mergeVenue keeps a location that a user typed until the feed gives one. While the location stays
 // the same, only GEO replaces its coordinates, which a phone may have supplied.
 func mergeVenue(event *store.Event, incoming store.Event) {
-	if incoming.LocationText == "" && isEdited(event, carpool.FieldLocationText) {
+	if incoming.LocationText == "" && carpool.IsEdited(*event, carpool.FieldLocationText) {
 		return
 	}
 	if incoming.FeedState.HasGeo || event.Lat == nil || incoming.LocationText != event.LocationText {
@@ -56,22 +56,18 @@ func mergeVenue(event *store.Event, incoming store.Event) {
 }
 
 func mergeDetails(event *store.Event, incoming store.Event) {
-	if !isEdited(event, carpool.FieldType) {
+	if !carpool.IsEdited(*event, carpool.FieldType) {
 		event.Type = incoming.Type
 	}
-	if !isEdited(event, carpool.FieldSport) {
+	if !carpool.IsEdited(*event, carpool.FieldSport) {
 		event.Sport = incoming.Sport
 	}
-	if !isEdited(event, carpool.FieldSetting) {
+	if !carpool.IsEdited(*event, carpool.FieldSetting) {
 		event.Setting = incoming.Setting
 	}
-	if !isEdited(event, carpool.FieldArrivalOffset) {
+	if !carpool.IsEdited(*event, carpool.FieldArrivalOffset) {
 		event.ArrivalOffsetMinutes = incoming.ArrivalOffsetMinutes
 	}
-}
-
-func isEdited(event *store.Event, field string) bool {
-	return slices.Contains(event.EditedFields, field)
 }
 
 // clearEdit returns the field to the feed's ownership.

@@ -23,7 +23,10 @@ func listScheduleChangeTexts(client *testserver.Client) []string {
 func TestRefreshTellsDriverAndGuardianOfChangeOnce(t *testing.T) {
 	t.Parallel()
 	cases := map[string]struct{ event, expectedText string }{
-		"moved":      {buildEvent("first", "Otters vs Herons", "2027-03-14 13:15"), "from Sat, Mar 13 at 9:00 AM to Sun, Mar 14 at 1:15 PM"},
+		"moved": {
+			buildEvent("first", "Otters vs Herons", "2027-03-14 13:15"),
+			"from Sat, Mar 13 at 9:00 AM to Sun, Mar 14 at 1:15 PM",
+		},
 		"turned TBD": {tbdGame, "time not set"},
 		"missing":    {secondGame, "is cancelled"},
 	}

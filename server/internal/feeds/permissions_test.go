@@ -28,7 +28,8 @@ func TestFeedPermissions(t *testing.T) {
 			f.postFeed(creator, JSON{"id": f.feedID}).RequireSuccess()
 			creator.UploadFeed(f.CircleID, uploadID, kidIDs, buildCalendar()).RequireSuccess()
 			client := map[string]*testserver.Client{
-				"creator": creator, "guardian": f.Guardian, "organizer": f.Organizer, "other member": f.Member, "stranger": f.SignUp("Stan"),
+				"creator": creator, "guardian": f.Guardian, "organizer": f.Organizer,
+				"other member": f.Member, "stranger": f.SignUp("Stan"),
 			}[role]
 
 			require.Equal(t, expected, statuses{
@@ -69,7 +70,7 @@ func TestLeavingDeletesFeedOfOwnKid(t *testing.T) {
 	f.Guardian.RemoveMember(f.CircleID, f.Guardian).RequireSuccess()
 
 	require.Empty(t, f.Organizer.SyncRows().ScheduleFeeds)
-	require.Empty(t, f.getFirstDrive().RiderKidIds)
+	require.Empty(t, f.getFirstDrive().RiderKidIDs)
 }
 
 func TestSharedFeedKeepsImportingAfterItsCreatorLeaves(t *testing.T) {
@@ -81,7 +82,7 @@ func TestSharedFeedKeepsImportingAfterItsCreatorLeaves(t *testing.T) {
 	f.Guardian.RemoveMember(f.CircleID, f.Guardian).RequireSuccess()
 	f.importCalendar(firstGame)
 
-	require.Equal(t, []uuid.UUID{zoeID}, f.getFirstDrive().RiderKidIds)
+	require.Equal(t, []uuid.UUID{zoeID}, f.getFirstDrive().RiderKidIDs)
 }
 
 func TestCreatorLosesAccessOnLeaving(t *testing.T) {

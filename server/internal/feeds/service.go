@@ -50,14 +50,14 @@ func (s *Service) CreateFeed(ctx context.Context, circleID uuid.UUID, input api.
 		if err != nil {
 			return uuid.Nil, err
 		}
-		feed, err := tx.FindFeedByURL(ctx, store.FindFeedByURLParams{CircleID: circleID, Urls: listEquivalentURLs(*link)})
+		feed, err := tx.FindFeedByURL(ctx, store.FindFeedByURLParams{CircleID: circleID, URLs: listEquivalentURLs(*link)})
 		if errors.Is(err, pgx.ErrNoRows) {
 			return input.ID, insertLink(ctx, tx, circleID, link, input)
 		}
 		if err != nil {
 			return uuid.Nil, err
 		}
-		if _, err := editFeed(ctx, tx, feed, api.UpdateFeedInput{KidIds: ids.Merge(feed.KidIds, input.KidIds...)}); err != nil {
+		if _, err := editFeed(ctx, tx, feed, api.UpdateFeedInput{KidIDs: ids.Merge(feed.KidIDs, input.KidIDs...)}); err != nil {
 			return uuid.Nil, err
 		}
 		return feed.ID, s.requestRefresh(ctx, tx, feed.ID)
@@ -66,7 +66,7 @@ func (s *Service) CreateFeed(ctx context.Context, circleID uuid.UUID, input api.
 
 func insertLink(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, link *url.URL, input api.CreateFeedInput) error {
 	_, err := insertFeed(ctx, tx, store.InsertFeedParams{
-		ID: input.ID, CircleID: circleID, CreatedByUserID: tx.ActorID, KidIds: input.KidIds, Color: input.Color,
+		ID: input.ID, CircleID: circleID, CreatedByUserID: tx.ActorID, KidIDs: input.KidIDs, Color: input.Color,
 		Name: link.Hostname(), URL: new(link.String()), Host: new(link.Hostname()),
 	})
 	if err != nil {
@@ -99,7 +99,7 @@ func (s *Service) replaceURL(ctx context.Context, tx *writes.Tx, feed store.Sche
 	if err != nil {
 		return err
 	}
-	match, err := tx.FindFeedByURL(ctx, store.FindFeedByURLParams{CircleID: feed.CircleID, Urls: listEquivalentURLs(*link)})
+	match, err := tx.FindFeedByURL(ctx, store.FindFeedByURLParams{CircleID: feed.CircleID, URLs: listEquivalentURLs(*link)})
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return err
 	}
@@ -157,11 +157,11 @@ func lockFeedForEditing(ctx context.Context, tx *writes.Tx, feedID uuid.UUID) (s
 	if err != nil {
 		return store.ScheduleFeed{}, err
 	}
-	return feed, access.CheckCanEdit(ctx, tx, actor, feed.CreatedByUserID, feed.KidIds)
+	return feed, access.CheckCanEdit(ctx, tx, actor, feed.CreatedByUserID, feed.KidIDs)
 }
 
 func insertFeed(ctx context.Context, tx *writes.Tx, params store.InsertFeedParams) (store.ScheduleFeed, error) {
-	if err := access.CheckKids(ctx, tx, params.CircleID, params.KidIds...); err != nil {
+	if err := access.CheckKids(ctx, tx, params.CircleID, params.KidIDs...); err != nil {
 		return store.ScheduleFeed{}, err
 	}
 	feedCount, err := tx.CountFeedsOfCircle(ctx, params.CircleID)
@@ -178,13 +178,13 @@ func insertFeed(ctx context.Context, tx *writes.Tx, params store.InsertFeedParam
 func editFeed(ctx context.Context, tx *writes.Tx, feed store.ScheduleFeed, input api.UpdateFeedInput) (store.ScheduleFeed, error) {
 	patch.Apply(&feed.Name, input.Name)
 	patch.Apply(&feed.Color, input.Color)
-	if input.KidIds != nil && !slices.Equal(input.KidIds, feed.KidIds) {
-		if err := changeKidsOfFutureEvents(ctx, tx, feed, input.KidIds); err != nil {
+	if input.KidIDs != nil && !slices.Equal(input.KidIDs, feed.KidIDs) {
+		if err := changeKidsOfFutureEvents(ctx, tx, feed, input.KidIDs); err != nil {
 			return feed, err
 		}
-		feed.KidIds = input.KidIds
+		feed.KidIDs = input.KidIDs
 	}
-	return feed, tx.UpdateFeed(ctx, store.UpdateFeedParams{ID: feed.ID, Name: feed.Name, KidIds: feed.KidIds, Color: feed.Color})
+	return feed, tx.UpdateFeed(ctx, store.UpdateFeedParams{ID: feed.ID, Name: feed.Name, KidIDs: feed.KidIDs, Color: feed.Color})
 }
 
 // changeKidsOfFutureEvents applies only the difference, so that a kid who was added to one event stays on it.
@@ -196,9 +196,9 @@ func changeKidsOfFutureEvents(ctx context.Context, tx *writes.Tx, feed store.Sch
 	if err != nil {
 		return err
 	}
-	addedIDs, removedIDs := ids.Subtract(newKidIDs, feed.KidIds...), ids.Subtract(feed.KidIds, newKidIDs...)
+	addedIDs, removedIDs := ids.Subtract(newKidIDs, feed.KidIDs...), ids.Subtract(feed.KidIDs, newKidIDs...)
 	return schedule.UpdatePlans(ctx, tx, events, func(plan *carpool.Plan) error {
-		plan.Event.KidIds = ids.Merge(ids.Subtract(plan.Event.KidIds, removedIDs...), addedIDs...)
+		plan.Event.KidIDs = ids.Merge(ids.Subtract(plan.Event.KidIDs, removedIDs...), addedIDs...)
 		return nil
 	})
 }

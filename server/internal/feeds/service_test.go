@@ -59,8 +59,8 @@ func TestAddingKnownURLAddsKidToThatFeed(t *testing.T) {
 		RequireSuccess().DecodeJSON(&result)
 
 	require.Equal(t, f.feedID, result.FeedID)
-	require.Equal(t, []uuid.UUID{f.KidID, zoeID}, f.getFeed().KidIds)
-	require.Equal(t, []uuid.UUID{f.KidID, zoeID}, f.getFirstDrive().RiderKidIds)
+	require.Equal(t, []uuid.UUID{f.KidID, zoeID}, f.getFeed().KidIDs)
+	require.Equal(t, []uuid.UUID{f.KidID, zoeID}, f.getFirstDrive().RiderKidIDs)
 }
 
 func TestCircleIsLimitedToFiftyFeeds(t *testing.T) {
@@ -81,8 +81,8 @@ func TestChangingKidsUpdatesOnlyFutureEvents(t *testing.T) {
 	f.Guardian.Patch(f.getFeedPath(), JSON{"kidIds": []any{leoID}}).RequireSuccess()
 
 	events := f.Guardian.SyncRows().Events
-	require.Equal(t, []uuid.UUID{f.KidID}, events[0].KidIds)
-	require.Equal(t, []uuid.UUID{leoID}, events[1].KidIds)
+	require.Equal(t, []uuid.UUID{f.KidID}, events[0].KidIDs)
+	require.Equal(t, []uuid.UUID{leoID}, events[1].KidIDs)
 }
 
 func TestDeletingFeedKeepsEventsByDefault(t *testing.T) {

@@ -71,7 +71,9 @@ func getCacheValidators(feed store.ScheduleFeed, now time.Time) cacheValidators 
 
 // finishFetch calls applyResult with the current feed and sets the next due time, in one write. It
 // does neither if the feed was deleted, or if a fetch that started later has been applied.
-func (s *Service) finishFetch(ctx context.Context, fetch store.StartFeedFetchRow, applyResult func(*writes.Tx, store.ScheduleFeed) error) error {
+func (s *Service) finishFetch(
+	ctx context.Context, fetch store.StartFeedFetchRow, applyResult func(*writes.Tx, store.ScheduleFeed) error,
+) error {
 	err := s.Writes.Run(ctx, func(tx *writes.Tx) error {
 		if err := tx.LockScope(ctx, fetch.ScheduleFeed.CircleID); err != nil {
 			return err

@@ -6,14 +6,13 @@ import (
 	"strings"
 	"unicode"
 	"unicode/utf8"
+
+	"thirdrow/server/internal/wording"
 )
 
 // cleanText returns text as one line of valid UTF-8, without control characters, of at most maxLength characters.
 func cleanText(text string, maxLength int) string {
-	words := strings.FieldsFunc(strings.ToValidUTF8(text, "\uFFFD"), func(character rune) bool {
-		return unicode.IsSpace(character) || unicode.IsControl(character)
-	})
-	return truncateText(strings.Join(words, " "), maxLength)
+	return truncateText(wording.CollapseWhitespace(strings.ToValidUTF8(text, "\uFFFD")), maxLength)
 }
 
 func truncateText(text string, maxLength int) string {

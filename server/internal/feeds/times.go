@@ -19,7 +19,8 @@ const (
 var (
 	// titleTBDPattern needs the word "time": a bare "TBD" is usually an opponent or a field.
 	// Its group is set where the time is not the event's start.
-	titleTBDPattern = regexp.MustCompile(`(?i)\b(?:(end|arrival|return)\W+)?times?\W+(?:is\W+)?(?:tb[acd]\b|to be (?:announced|confirmed|determined))|\btb[ad] time\b`)
+	titleTBDPattern = regexp.MustCompile(`(?i)\b(?:(end|arrival|return)\W+)?times?\W+(?:is\W+)?` +
+		`(?:tb[acd]\b|to be (?:announced|confirmed|determined))|\btb[ad] time\b`)
 	// descriptionTBDPattern must start a line, because a description also mentions other times.
 	descriptionTBDPattern = regexp.MustCompile(`(?im)^(?:(?:start|game|event) )?time\W+(?:is )?tb[acd]\b`)
 	// arrivalLeadPattern matches "Arrive 30 minutes early", "arrival: 1.5 hrs before" and "Arrive 1 hour 15 minutes early".
@@ -43,7 +44,8 @@ func setTimes(event *store.Event, occurrence ical.Occurrence) {
 		event.EndAt = timezone.ResolveWallClock(lastDate.AddDate(0, 0, 1), occurrence.TimeZone)
 		event.IsTimeTBD, event.IsEndEstimated = true, true
 	default:
-		if minutes := readArrivalOffset(occurrence.Title+"\n"+occurrence.Description, occurrence.Start); minutes <= maxArrivalOffsetMinutes {
+		minutes := readArrivalOffset(occurrence.Title+"\n"+occurrence.Description, occurrence.Start)
+		if minutes <= maxArrivalOffsetMinutes {
 			event.ArrivalOffsetMinutes = minutes
 		}
 	}

@@ -73,13 +73,15 @@ func (s *Service) parseUpload(ctx context.Context, circleID uuid.UUID, upload Up
 	return contents, nil
 }
 
-func saveUploadedFeed(ctx context.Context, tx *writes.Tx, actor store.Member, upload Upload, calendarName string) (store.ScheduleFeed, error) {
+func saveUploadedFeed(
+	ctx context.Context, tx *writes.Tx, actor store.Member, upload Upload, calendarName string,
+) (store.ScheduleFeed, error) {
 	feed, err := tx.GetFeed(ctx, upload.FeedID)
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
 		baseName := cleanText(strings.TrimSuffix(upload.FileName, path.Ext(upload.FileName)), maxTitleLength)
 		return insertFeed(ctx, tx, store.InsertFeedParams{
-			ID: upload.FeedID, CircleID: actor.CircleID, CreatedByUserID: actor.UserID, KidIds: upload.KidIDs, Color: upload.Color,
+			ID: upload.FeedID, CircleID: actor.CircleID, CreatedByUserID: actor.UserID, KidIDs: upload.KidIDs, Color: upload.Color,
 			Name: cmp.Or(calendarName, baseName, fallbackUploadName),
 		})
 	case err != nil:
@@ -89,8 +91,8 @@ func saveUploadedFeed(ctx context.Context, tx *writes.Tx, actor store.Member, up
 	case feed.URL != nil:
 		return feed, fmt.Errorf("id=%s names a feed with a URL: %w", feed.ID, writes.ErrIDInUse)
 	}
-	if err := access.CheckCanEdit(ctx, tx, actor, feed.CreatedByUserID, feed.KidIds); err != nil {
+	if err := access.CheckCanEdit(ctx, tx, actor, feed.CreatedByUserID, feed.KidIDs); err != nil {
 		return feed, err
 	}
-	return editFeed(ctx, tx, feed, api.UpdateFeedInput{KidIds: upload.KidIDs, Color: &upload.Color})
+	return editFeed(ctx, tx, feed, api.UpdateFeedInput{KidIDs: upload.KidIDs, Color: &upload.Color})
 }

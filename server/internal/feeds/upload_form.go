@@ -94,7 +94,10 @@ func (form uploadForm) buildUpload() (Upload, error) {
 	if err != nil {
 		return Upload{}, fmt.Errorf("read spool file: %w", err)
 	}
-	upload := Upload{FeedID: uuid.MustParse(form.values.Get("id")), Color: form.values.Get("color"), FileName: form.values.Get("file"), Body: body}
+	upload := Upload{
+		FeedID: uuid.MustParse(form.values.Get("id")), Color: form.values.Get("color"),
+		FileName: form.values.Get("file"), Body: body,
+	}
 	for _, kidID := range form.values["kidIds"] {
 		upload.KidIDs = append(upload.KidIDs, uuid.MustParse(kidID))
 	}

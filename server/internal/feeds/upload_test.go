@@ -90,7 +90,8 @@ func TestUploadRejectsTruncatedForm(t *testing.T) {
 	f := startFixture(t)
 	form := strings.NewReader("--b\r\nContent-Disposition: form-data; name=\"file\"; filename=\"a.ics\"\r\n\r\nBEGIN:VCAL")
 
-	response := f.Guardian.SendBody(http.MethodPost, fmt.Sprintf("/circles/%s/feed-uploads", f.CircleID), "multipart/form-data; boundary=b", form)
+	response := f.Guardian.SendBody(http.MethodPost, fmt.Sprintf("/circles/%s/feed-uploads", f.CircleID),
+		"multipart/form-data; boundary=b", form)
 
 	require.Contains(t, response.RequireError(http.StatusBadRequest, "invalid_input").Message, "didn’t arrive in one piece")
 }

@@ -15,7 +15,7 @@ var tbdGame = buildEvent("first", "Otters vs Herons (time is TBD)", "2027-03-13 
 func (f *fixture) describeFirstEventTimes() string {
 	event := f.getFirstEvent()
 	times := testserver.FormatLocalTime(event.Start) + " to " + testserver.FormatLocalTime(event.End)
-	if event.IsTimeTbd {
+	if event.IsTimeTBD {
 		return times + ", TBD"
 	}
 	if event.IsEndEstimated {
@@ -79,7 +79,7 @@ func TestFeedOwnsStartOnceItGivesOne(t *testing.T) {
 	f := startWithTimeSetByUser(t)
 	f.importCalendar(firstGame)
 
-	response := f.Guardian.Patch("/events/"+f.getFirstEvent().ID.String(), JSON{"start": parseLocalTime("2027-03-13 08:00")})
+	response := f.Guardian.UpdateEvent(f.getFirstEvent().ID, JSON{"start": parseLocalTime("2027-03-13 08:00")})
 
 	response.RequireError(http.StatusConflict, "owned_by_feed")
 }

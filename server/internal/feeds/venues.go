@@ -28,7 +28,9 @@ func fillCoordinates(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, eve
 		}
 		text := strings.ToLower(event.LocationText)
 		if _, isKnown := venuesByText[text]; !isKnown {
-			venue, err := tx.FindVenueCoordinates(ctx, store.FindVenueCoordinatesParams{CircleID: circleID, LocationText: event.LocationText})
+			venue, err := tx.FindVenueCoordinates(ctx, store.FindVenueCoordinatesParams{
+				CircleID: circleID, LocationText: event.LocationText,
+			})
 			if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 				return fmt.Errorf("find venue coordinates: %w", err)
 			}

@@ -81,7 +81,9 @@ func (s *Service) readForecast(ctx context.Context, target location, date time.T
 	if errors.Is(err, pgx.ErrNoRows) {
 		return api.Forecast{}, errUnavailable
 	}
-	return api.Forecast{Date: types.Date{Time: row.Date}, HighC: row.HighC, LowC: row.LowC, PrecipProb: row.PrecipProb, Summary: row.Summary}, err
+	return api.Forecast{
+		Date: types.Date{Time: row.Date}, HighC: row.HighC, LowC: row.LowC, PrecipProb: row.PrecipProb, Summary: row.Summary,
+	}, err
 }
 
 // recordRequest keeps the location among those that the periodic job refreshes.

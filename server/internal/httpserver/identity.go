@@ -1,6 +1,8 @@
 package httpserver
 
 import (
+	"crypto/sha256"
+	"fmt"
 	"net/netip"
 	"strings"
 
@@ -59,4 +61,14 @@ func authenticateRequest(routes routeIndex, tokens *auth.Tokens) gin.HandlerFunc
 		}
 		setCaller(c, requestCaller)
 	}
+}
+
+func setRequestHash(c *gin.Context, body []byte) {
+	requestCaller := caller.FromContext(c.Request.Context())
+	if requestCaller.IdempotencyKey == "" {
+		return
+	}
+	hash := sha256.Sum256(fmt.Appendf(nil, "%s %s %s", c.Request.Method, c.Request.URL.RequestURI(), body))
+	requestCaller.RequestHash = hash[:]
+	setCaller(c, requestCaller)
 }

@@ -2,7 +2,6 @@ package httpserver
 
 import (
 	"bytes"
-	"crypto/sha256"
 	"fmt"
 	"io"
 	"time"
@@ -11,8 +10,6 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
-
-	"thirdrow/server/internal/caller"
 )
 
 // Every date and instant in a request lies in these years.
@@ -83,14 +80,4 @@ func validateRequest(routes routeIndex) gin.HandlerFunc {
 
 func hasJSONBody(operation *openapi3.Operation) bool {
 	return operation.RequestBody != nil && operation.RequestBody.Value.Content["application/json"] != nil
-}
-
-func setRequestHash(c *gin.Context, body []byte) {
-	requestCaller := caller.FromContext(c.Request.Context())
-	if requestCaller.IdempotencyKey == "" {
-		return
-	}
-	hash := sha256.Sum256(fmt.Appendf(nil, "%s %s %s", c.Request.Method, c.Request.URL.RequestURI(), body))
-	requestCaller.RequestHash = hash[:]
-	setCaller(c, requestCaller)
 }

@@ -10,18 +10,20 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
+type JSON = testserver.JSON
+
 func TestLengthIsCheckedAfterTrimming(t *testing.T) {
 	t.Parallel()
 	dana := testserver.Start(t).SignUp("Dana")
 
-	dana.Patch("/me", testserver.JSON{"displayName": "  " + strings.Repeat("🚗", 40) + "\r\n"}).RequireSuccess()
+	dana.Patch("/me", JSON{"displayName": "  " + strings.Repeat("🚗", 40) + "\r\n"}).RequireSuccess()
 }
 
 func TestRejectionExplainsTheCauseToTheUser(t *testing.T) {
 	t.Parallel()
 	dana := testserver.Start(t).SignUp("Dana")
 
-	for expected, body := range map[string]testserver.JSON{
+	for expected, body := range map[string]JSON{
 		"The display name can’t be empty.":                 {"displayName": "   "},
 		"The display name can have at most 40 characters.": {"displayName": strings.Repeat("a", 41)},
 		"Please check the display name and try again.":     {"displayName": 5},
@@ -34,7 +36,7 @@ func TestDetailsNameTheParameterAndItsValue(t *testing.T) {
 	t.Parallel()
 	dana := testserver.Start(t).SignUp("Dana")
 
-	body := dana.Patch("/me", testserver.JSON{"leadBufferMin": -5}).RequireError(http.StatusBadRequest, "invalid_input")
+	body := dana.Patch("/me", JSON{"leadBufferMin": -5}).RequireError(http.StatusBadRequest, "invalid_input")
 
 	require.Contains(t, *body.Details, `leadBufferMin="-5"`)
 }
@@ -43,7 +45,7 @@ func TestFieldInAnotherCaseDoesNotBypassValidation(t *testing.T) {
 	t.Parallel()
 	dana := testserver.Start(t).SignUp("Dana")
 
-	dana.Patch("/me", testserver.JSON{"LEADBUFFERMIN": -5}).RequireSuccess()
+	dana.Patch("/me", JSON{"LEADBUFFERMIN": -5}).RequireSuccess()
 
 	require.Equal(t, 15, dana.SyncRows().Users[0].LeadBufferMin)
 }
@@ -52,21 +54,21 @@ func TestNULCharacterIsRefused(t *testing.T) {
 	t.Parallel()
 	dana := testserver.Start(t).SignUp("Dana")
 
-	dana.Patch("/me", testserver.JSON{"displayName": "Da\x00na"}).RequireError(http.StatusBadRequest, "invalid_input")
+	dana.Patch("/me", JSON{"displayName": "Da\x00na"}).RequireError(http.StatusBadRequest, "invalid_input")
 }
 
 func TestBodyOverOneMebibyteIsRefused(t *testing.T) {
 	t.Parallel()
 	dana := testserver.Start(t).SignUp("Dana")
 
-	dana.Patch("/me", testserver.JSON{"displayName": strings.Repeat(" ", 1<<20)}).RequireError(http.StatusRequestEntityTooLarge, "body_too_large")
+	dana.Patch("/me", JSON{"displayName": strings.Repeat(" ", 1<<20)}).RequireError(http.StatusRequestEntityTooLarge, "body_too_large")
 }
 
 func TestExtremeYearIsRefused(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	f.Guardian.Patch("/events/"+f.EventID.String(), testserver.JSON{"end": "9999-12-31T23:59:59Z"}).RequireError(http.StatusBadRequest, "invalid_input")
+	f.Guardian.UpdateEvent(f.EventID, JSON{"end": "9999-12-31T23:59:59Z"}).RequireError(http.StatusBadRequest, "invalid_input")
 }
 
 func TestUnknownRouteHasAnErrorBody(t *testing.T) {

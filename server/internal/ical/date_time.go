@@ -5,6 +5,8 @@ import (
 	"regexp"
 	"strings"
 	"time"
+
+	"thirdrow/server/internal/timezone"
 )
 
 const day = 24 * time.Hour
@@ -65,7 +67,7 @@ func parseDateTime(text string, localZone zone) (dateTime, error) {
 	case !strings.Contains(layout, "T"):
 		return dateTime{wallClock: parsed, isDate: true}, nil
 	case strings.Contains(layout, "-07"):
-		offset := getUTCOffset(parsed)
+		offset := timezone.GetUTCOffset(parsed)
 		return dateTime{wallClock: parsed.UTC().Add(offset), zone: fixedZone(offset)}, nil
 	case isUTC:
 		return dateTime{wallClock: parsed, zone: utcZone}, nil

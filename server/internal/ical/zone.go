@@ -29,7 +29,7 @@ func (z ianaZone) resolveWallClock(wallClock time.Time) time.Time {
 }
 
 func (z ianaZone) getWallClock(instant time.Time) time.Time {
-	return instant.UTC().Add(getUTCOffset(instant.In(z.location)))
+	return instant.UTC().Add(timezone.GetUTCOffset(instant.In(z.location)))
 }
 
 // fixedZone is a constant offset east of UTC.
@@ -51,9 +51,4 @@ func parseUTCOffset(text string) (fixedZone, error) {
 	}
 	offset, err := time.ParseDuration(fmt.Sprintf("%sh%sm%ss", match[1], cmp.Or(match[2], "0"), cmp.Or(match[3], "0")))
 	return fixedZone(offset), err
-}
-
-func getUTCOffset(localTime time.Time) time.Duration {
-	_, offsetSeconds := localTime.Zone()
-	return time.Duration(offsetSeconds) * time.Second
 }

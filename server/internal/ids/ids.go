@@ -1,4 +1,4 @@
-// Package ids has set operations on short lists of ids.
+// Package ids has set operations on ids. Those on lists keep the order, and take quadratic time.
 package ids
 
 import (

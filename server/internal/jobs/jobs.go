@@ -59,8 +59,9 @@ func AddWorker[Args river.JobArgs](registry *Registry, work func(ctx context.Con
 // AddPeriodicJob enqueues args at start and on schedule, on one server at a time. The schedule
 // restarts with the process, so the job must find its due work in rows.
 func (registry *Registry) AddPeriodicJob(schedule river.PeriodicSchedule, args river.JobArgs) {
-	construct := func() (river.JobArgs, *river.InsertOpts) { return args, nil }
-	registry.periodicJobs = append(registry.periodicJobs, river.NewPeriodicJob(schedule, construct, &river.PeriodicJobOpts{RunOnStart: true}))
+	constructJob := func() (river.JobArgs, *river.InsertOpts) { return args, nil }
+	job := river.NewPeriodicJob(schedule, constructJob, &river.PeriodicJobOpts{RunOnStart: true})
+	registry.periodicJobs = append(registry.periodicJobs, job)
 }
 
 // NewClient returns a River client that works the registered jobs once it is started.

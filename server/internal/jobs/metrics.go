@@ -12,13 +12,15 @@ import (
 )
 
 // queueDelayQuery is outside sqlc, which does not know River's tables.
-const queueDelayQuery = "select queue, now() - min(scheduled_at) from river_job where state = 'available' and scheduled_at <= now() group by queue"
+const queueDelayQuery = `select queue, now() - min(scheduled_at) from river_job
+	where state = 'available' and scheduled_at <= now() group by queue`
 
 // NewDelayCollector reports how long the oldest ready job of each queue has waited for a worker.
 func NewDelayCollector(pool *pgxpool.Pool) prometheus.Collector {
 	return metrics.DelayCollector{
-		Description: prometheus.NewDesc("thirdrow_job_delay_seconds", "Age of the oldest job that awaits a worker.", []string{"queue"}, nil),
-		ReadDelays:  func(ctx context.Context) (map[string]time.Duration, error) { return readQueueDelays(ctx, pool) },
+		Description: prometheus.NewDesc("thirdrow_job_delay_seconds",
+			"Age of the oldest job that awaits a worker.", []string{"queue"}, nil),
+		ReadDelays: func(ctx context.Context) (map[string]time.Duration, error) { return readQueueDelays(ctx, pool) },
 	}
 }
 

@@ -17,11 +17,11 @@ func RemoveGuardian(ctx context.Context, tx *writes.Tx, member writes.FormerMemb
 		return err
 	}
 	for _, kid := range circleKids {
-		remainingGuardianIDs := ids.Subtract(kid.GuardianUserIds, member.UserID)
+		remainingGuardianIDs := ids.Subtract(kid.GuardianUserIDs, member.UserID)
 		if len(remainingGuardianIDs) == 0 {
 			err = deleteKid(ctx, tx, kid)
-		} else if len(remainingGuardianIDs) < len(kid.GuardianUserIds) {
-			kid.GuardianUserIds = remainingGuardianIDs
+		} else if len(remainingGuardianIDs) < len(kid.GuardianUserIDs) {
+			kid.GuardianUserIDs = remainingGuardianIDs
 			err = saveKid(ctx, tx, kid)
 		}
 		if err != nil {
@@ -38,7 +38,7 @@ func deleteKid(ctx context.Context, tx *writes.Tx, kid store.Kid) error {
 		return err
 	}
 	err = schedule.UpdatePlans(ctx, tx, events, func(plan *carpool.Plan) error {
-		plan.Event.KidIds = ids.Subtract(plan.Event.KidIds, kid.ID)
+		plan.Event.KidIDs = ids.Subtract(plan.Event.KidIDs, kid.ID)
 		for _, direction := range carpool.Directions {
 			plan.RemoveRider(direction, kid.ID)
 		}

@@ -34,10 +34,10 @@ func (s *Service) CreateKid(ctx context.Context, circleID uuid.UUID, input api.C
 		}
 		kid := store.InsertKidParams{
 			ID: input.ID, CircleID: circleID, ProfileID: uuid.New(), Name: input.Name, Color: input.Color,
-			GuardianUserIds: ids.Merge(input.GuardianUserIds, tx.ActorID),
+			GuardianUserIDs: ids.Merge(input.GuardianUserIDs, tx.ActorID),
 		}
 		patch.Apply(&kid.DriverNotes, input.DriverNotes)
-		if err := access.CheckMembers(ctx, tx, circleID, kid.GuardianUserIds...); err != nil {
+		if err := access.CheckMembers(ctx, tx, circleID, kid.GuardianUserIDs...); err != nil {
 			return err
 		}
 		if input.SourceKidID != nil {
@@ -54,7 +54,7 @@ func getProfileIDForCopy(ctx context.Context, tx *writes.Tx, sourceKidID, circle
 	if err != nil {
 		return uuid.Nil, err
 	}
-	if !slices.Contains(source.GuardianUserIds, tx.ActorID) {
+	if !slices.Contains(source.GuardianUserIDs, tx.ActorID) {
 		return uuid.Nil, apperror.ErrNotFound
 	}
 	circleKids, err := tx.ListKidsOfCircle(ctx, circleID)
@@ -74,29 +74,21 @@ func (s *Service) UpdateKid(ctx context.Context, kidID uuid.UUID, input api.Upda
 		if err != nil {
 			return err
 		}
-		recordEdit(tx, kid, input)
-		patch.Apply(&kid.Name, input.Name)
+		if input.Name != nil && *input.Name != kid.Name {
+			kid.Name = *input.Name
+			tx.Changes.RenameCircleID = kid.CircleID
+		}
 		patch.Apply(&kid.Color, input.Color)
 		patch.Apply(&kid.DriverNotes, input.DriverNotes)
-		if input.GuardianUserIds != nil {
-			tx.Changes.ReminderUserIDs = ids.Subtract(input.GuardianUserIds, kid.GuardianUserIds...)
-			kid.GuardianUserIds = input.GuardianUserIds
+		if input.GuardianUserIDs != nil {
+			tx.Changes.ReminderUserIDs = ids.Subtract(input.GuardianUserIDs, kid.GuardianUserIDs...)
+			kid.GuardianUserIDs = input.GuardianUserIDs
 		}
-		if err := access.CheckMembers(ctx, tx, kid.CircleID, kid.GuardianUserIds...); err != nil {
+		if err := access.CheckMembers(ctx, tx, kid.CircleID, kid.GuardianUserIDs...); err != nil {
 			return err
 		}
 		return saveKid(ctx, tx, kid)
 	})
-}
-
-// recordEdit tells the listeners which stored texts, and whose alerts, the edit affects.
-func recordEdit(tx *writes.Tx, kid store.Kid, input api.UpdateKidInput) {
-	if input.Name != nil && *input.Name != kid.Name {
-		tx.Changes.RenameCircleID = kid.CircleID
-	}
-	if input.GuardianUserIds != nil {
-		tx.Changes.ReminderUserIDs = slices.Concat(tx.Changes.ReminderUserIDs, kid.GuardianUserIds, input.GuardianUserIds)
-	}
 }
 
 // DeleteKid is for the kid's guardians.
@@ -115,7 +107,7 @@ func lockKidAsGuardian(ctx context.Context, tx *writes.Tx, kidID uuid.UUID) (sto
 		return store.Kid{}, err
 	}
 	kid, err := tx.GetKid(ctx, kidID)
-	if err == nil && !slices.Contains(kid.GuardianUserIds, tx.ActorID) {
+	if err == nil && !slices.Contains(kid.GuardianUserIDs, tx.ActorID) {
 		return store.Kid{}, errNotGuardian
 	}
 	return kid, err
@@ -123,6 +115,6 @@ func lockKidAsGuardian(ctx context.Context, tx *writes.Tx, kidID uuid.UUID) (sto
 
 func saveKid(ctx context.Context, tx *writes.Tx, kid store.Kid) error {
 	return tx.UpdateKid(ctx, store.UpdateKidParams{
-		ID: kid.ID, Name: kid.Name, Color: kid.Color, GuardianUserIds: kid.GuardianUserIds, DriverNotes: kid.DriverNotes,
+		ID: kid.ID, Name: kid.Name, Color: kid.Color, GuardianUserIDs: kid.GuardianUserIDs, DriverNotes: kid.DriverNotes,
 	})
 }

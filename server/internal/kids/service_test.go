@@ -10,27 +10,31 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
-func updateKid(f testserver.Circle, client *testserver.Client, fields testserver.JSON) testserver.Response {
+type JSON = testserver.JSON
+
+func updateKid(f testserver.Circle, client *testserver.Client, fields JSON) testserver.Response {
 	return client.Patch("/kids/"+f.KidID.String(), fields)
 }
 
 func copyKid(f testserver.Circle, client *testserver.Client, circleID uuid.UUID) testserver.Response {
-	return client.Post("/circles/"+circleID.String()+"/kids", testserver.JSON{"id": uuid.New(), "name": "Maya", "color": "#2F6FDE", "sourceKidId": f.KidID})
+	return client.Post("/circles/"+circleID.String()+"/kids", JSON{
+		"id": uuid.New(), "name": "Maya", "color": "#2F6FDE", "sourceKidId": f.KidID,
+	})
 }
 
 func TestCreatorIsTheGuardian(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	require.Equal(t, []uuid.UUID{f.Guardian.UserID}, f.Member.SyncRows().GetKid(f.KidID).GuardianUserIds)
+	require.Equal(t, []uuid.UUID{f.Guardian.UserID}, f.Member.SyncRows().GetKid(f.KidID).GuardianUserIDs)
 }
 
 func TestCoParentEditsTheKid(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	updateKid(f, f.Guardian, testserver.JSON{"guardianUserIds": []any{f.Guardian.UserID, f.Member.UserID}}).RequireSuccess()
+	updateKid(f, f.Guardian, JSON{"guardianUserIds": []any{f.Guardian.UserID, f.Member.UserID}}).RequireSuccess()
 
-	updateKid(f, f.Member, testserver.JSON{"driverNotes": "Booster seat"}).RequireSuccess()
+	updateKid(f, f.Member, JSON{"driverNotes": "Booster seat"}).RequireSuccess()
 
 	require.Equal(t, "Booster seat", f.Organizer.SyncRows().GetKid(f.KidID).DriverNotes)
 }
@@ -39,7 +43,7 @@ func TestOrganizerCannotEditTheKidOfAnotherFamily(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	updateKid(f, f.Organizer, testserver.JSON{"name": "May"}).RequireError(http.StatusForbidden, "forbidden")
+	updateKid(f, f.Organizer, JSON{"name": "May"}).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestMemberCannotDeleteTheKidOfAnotherFamily(t *testing.T) {
@@ -53,7 +57,7 @@ func TestStrangerCannotBeAGuardian(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	updateKid(f, f.Guardian, testserver.JSON{"guardianUserIds": []any{f.SignUp("Priya").UserID}}).RequireError(http.StatusNotFound, "not_found")
+	updateKid(f, f.Guardian, JSON{"guardianUserIds": []any{f.SignUp("Priya").UserID}}).RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestCopyInAnotherCircleSharesTheProfile(t *testing.T) {
@@ -87,19 +91,19 @@ func TestDeletedKidLeavesEventsAndCars(t *testing.T) {
 	f.Guardian.Delete("/kids/" + f.KidID.String()).RequireSuccess()
 
 	rows := f.Member.SyncRows()
-	require.Empty(t, rows.GetEvent(f.EventID).KidIds)
-	require.Empty(t, rows.GetSlot(f.ToSlotID).RiderKidIds)
+	require.Empty(t, rows.GetEvent(f.EventID).KidIDs)
+	require.Empty(t, rows.GetSlot(f.ToSlotID).RiderKidIDs)
 }
 
 func TestDeletedKidLeavesTheCarOfAnotherKidsEvent(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 	riderID := f.Member.CreateKid(f.CircleID, "Leo").String()
-	f.Member.Put("/events/"+f.EventID.String()+"/directions/to/rides/"+riderID, testserver.JSON{"driveSlotId": f.ToSlotID}).RequireSuccess()
+	f.Member.Put("/events/"+f.EventID.String()+"/directions/to/rides/"+riderID, JSON{"driveSlotId": f.ToSlotID}).RequireSuccess()
 
 	f.Member.Delete("/kids/" + riderID).RequireSuccess()
 
-	require.Equal(t, []uuid.UUID{f.KidID}, f.Member.SyncRows().GetSlot(f.ToSlotID).RiderKidIds)
+	require.Equal(t, []uuid.UUID{f.KidID}, f.Member.SyncRows().GetSlot(f.ToSlotID).RiderKidIDs)
 }
 
 func TestKidLeavesWithTheOnlyGuardian(t *testing.T) {
@@ -114,9 +118,9 @@ func TestKidLeavesWithTheOnlyGuardian(t *testing.T) {
 func TestKidStaysWithAnotherGuardian(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	updateKid(f, f.Guardian, testserver.JSON{"guardianUserIds": []any{f.Guardian.UserID, f.Member.UserID}}).RequireSuccess()
+	updateKid(f, f.Guardian, JSON{"guardianUserIds": []any{f.Guardian.UserID, f.Member.UserID}}).RequireSuccess()
 
 	f.Guardian.RemoveMember(f.CircleID, f.Guardian).RequireSuccess()
 
-	require.Equal(t, []uuid.UUID{f.Member.UserID}, f.Member.SyncRows().GetKid(f.KidID).GuardianUserIds)
+	require.Equal(t, []uuid.UUID{f.Member.UserID}, f.Member.SyncRows().GetKid(f.KidID).GuardianUserIDs)
 }

@@ -6,8 +6,9 @@ import (
 	_ "embed"
 	"fmt"
 	"html/template"
-	"slices"
 	"strings"
+
+	"thirdrow/server/internal/wording"
 )
 
 // Mailer delivers a message, or returns an error if it was not accepted.
@@ -62,14 +63,10 @@ func ComposeMessage(to string, content Content) (Message, error) {
 	if err := layout.Execute(&html, content); err != nil {
 		return Message{}, fmt.Errorf("render email: %w", err)
 	}
-	paragraphs := slices.DeleteFunc(
-		[]string{content.Heading, content.Highlight, content.Body, content.Footer},
-		func(paragraph string) bool { return paragraph == "" },
-	)
 	return Message{
 		To:      to,
 		Subject: strings.Join(strings.Fields(content.Subject), " "), // A header holds no line break.
-		Text:    strings.Join(paragraphs, "\n\n") + "\n",
+		Text:    wording.JoinNonEmpty("\n\n", content.Heading, content.Highlight, content.Body, content.Footer) + "\n",
 		HTML:    html.String(),
 	}, nil
 }

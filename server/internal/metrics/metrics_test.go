@@ -96,7 +96,8 @@ func TestDeliveriesAreCountedByOutcome(t *testing.T) {
 
 			f.DeliverNotificationsAt(attempt.localTime)
 
-			require.Equal(t, "1", scrapeMetrics(f.Server)[`thirdrow_notification_deliveries_total{outcome="`+outcome+`",priority="reminder"}`])
+			series := `thirdrow_notification_deliveries_total{outcome="` + outcome + `",priority="reminder"}`
+			require.Equal(t, "1", scrapeMetrics(f.Server)[series])
 		})
 	}
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"thirdrow/server/api"
 	"thirdrow/server/dev/fakes"
 	"thirdrow/server/test/testserver"
 )
@@ -34,7 +35,7 @@ func TestAlertRepeatsOnceADay(t *testing.T) {
 	f := startCircle(t)
 	f.DeliverNotificationsAt("2027-03-08 09:05")
 
-	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-09 18:00"))
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-09 18:00")).RequireSuccess()
 
 	alerts := listAlerts(f, "2027-03-08 12:00", "2027-03-09 06:59", "2027-03-09 07:00", "2027-03-09 12:00", "2027-03-10 07:00")
 	require.Equal(t, []string{"2027-03-08 09:05", "2027-03-09 07:00"}, listSendTimes(alerts))
@@ -63,7 +64,7 @@ func TestEditJustBeforeTheNightGivesItsAlertThatEvening(t *testing.T) {
 func TestAlertStarts48HoursBeforeTheEvent(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
-	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-10 17:00"))
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-10 17:00")).RequireSuccess()
 
 	alerts := listAlerts(f, "2027-03-08 16:59", "2027-03-08 17:00", "2027-03-08 19:00")
 
@@ -95,7 +96,7 @@ func TestAlertSaysWhyARideIsNotSettled(t *testing.T) {
 		},
 		"Nobody has taken the request for cover.": func(f testserver.Circle) {
 			f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
-			askForCover(f.Member, f.ToSlotID, JSON{})
+			f.Member.RequestCoverage(f.ToSlotID, JSON{})
 		},
 		"Not in a car yet.": func(f testserver.Circle) { unseatKid(f, f.Guardian) },
 	} {
@@ -115,14 +116,16 @@ func TestAlertSaysWhyARideIsNotSettled(t *testing.T) {
 // copyPracticeToSecondCircle adds Maya and her practice to another circle of Dana's.
 func copyPracticeToSecondCircle(f testserver.Circle) (eventID uuid.UUID) {
 	circleID := f.Guardian.CreateCircle("Otters")
-	kidID := f.Guardian.CreateRow(fmt.Sprintf("/circles/%s/kids", circleID), JSON{"name": "Maya", "color": "#2F6FDE", "sourceKidId": f.KidID})
+	kidID := f.Guardian.CreateRow(fmt.Sprintf("/circles/%s/kids", circleID), JSON{
+		"name": "Maya", "color": "#2F6FDE", "sourceKidId": f.KidID,
+	})
 	return f.Guardian.CreateEvent(circleID, JSON{"kidIds": []uuid.UUID{kidID}})
 }
 
 func TestDriverInAnotherCircleSettlesTheSameKidsRide(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
-	f.Guardian.TakeSlot(getDropOffID(f.Guardian, copyPracticeToSecondCircle(f))).RequireSuccess()
+	f.Guardian.TakeSlot(f.Guardian.GetSlotID(copyPracticeToSecondCircle(f), api.DirectionTo)).RequireSuccess()
 
 	alert := requireOne(t, listAlerts(f, "2027-03-08 09:05"))
 
@@ -139,5 +142,6 @@ func TestUndeliveredAlertDropsARideThatWasSettled(t *testing.T) {
 	f.WaitForJobs()
 	f.PushGateway.SetScheduleError(nil)
 
-	require.Equal(t, []string{"Soccer practice pick-up isn’t settled yet"}, listTitles(listAlerts(f, "2027-03-08 09:06", "2027-03-08 09:10")))
+	expectedTitles := []string{"Soccer practice pick-up isn’t settled yet"}
+	require.Equal(t, expectedTitles, listTitles(listAlerts(f, "2027-03-08 09:06", "2027-03-08 09:10")))
 }

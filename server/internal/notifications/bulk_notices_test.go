@@ -29,7 +29,8 @@ func importGame(f testserver.Circle) (feedID, eventID uuid.UUID) {
 
 func claimGameSnacks(f testserver.Circle, feedID uuid.UUID) {
 	sheetID := f.Organizer.CreateSheet(f.Organizer.CreateTeam(f.CircleID))
-	f.Organizer.Post(fmt.Sprintf("/sheets/%s/season-import", sheetID), JSON{"feedId": feedID, "label": "Snacks", "needed": 1}).RequireSuccess()
+	f.Organizer.Post(fmt.Sprintf("/sheets/%s/season-import", sheetID), JSON{"feedId": feedID, "label": "Snacks", "needed": 1}).
+		RequireSuccess()
 	f.Organizer.PublishSheet(sheetID)
 	f.Member.ClaimSlot(f.Member.SyncRows().SignupSlots[0].ID, nil).RequireSuccess()
 }
@@ -62,6 +63,7 @@ func TestCancellationIsListedBeforeNewEvents(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 	feedID, _ := importGame(f)
+	f.WaitForJobs() // Only the notices about one event are delivered in order.
 
 	uploadFeed(f, feedID, buildDailyPractices(20)...)
 
@@ -80,15 +82,25 @@ func TestTomorrowsMoveIsListedBeforeDistantCancellations(t *testing.T) {
 	require.Regexp(t, "^• Game vs Eagles moved", f.Guardian.ListPushItems("schedule_changed")[1].Body)
 }
 
-func TestCancellationStopsTheReminderAndTellsTheDriver(t *testing.T) {
+func TestCancellationTellsTheDriver(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 	feedID, eventID := importGame(f)
-	f.Member.TakeSlot(getDropOffID(f.Member, eventID)).RequireSuccess()
+	f.Member.TakeSlot(f.Member.GetSlotID(eventID, api.DirectionTo)).RequireSuccess()
 
 	uploadFeed(f, feedID, buildGame("2027-03-13 09:00", "STATUS:CANCELLED"))
 
 	require.Equal(t, []string{"Game vs Eagles is cancelled"}, listTitles(listNotices(f.Member)))
+}
+
+func TestCancellationDeletesTheReminder(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+	feedID, eventID := importGame(f)
+	f.Member.TakeSlot(f.Member.GetSlotID(eventID, api.DirectionTo)).RequireSuccess()
+
+	uploadFeed(f, feedID, buildGame("2027-03-13 09:00", "STATUS:CANCELLED"))
+
 	require.Empty(t, f.Member.ListNotifications("drive_reminder"))
 }
 
@@ -96,7 +108,7 @@ func TestRestoredEventRepeatsAReminderThatTheDriverWasToldToIgnore(t *testing.T)
 	t.Parallel()
 	f := startCircle(t)
 	feedID, eventID := importGame(f)
-	f.Member.TakeSlot(getDropOffID(f.Member, eventID)).RequireSuccess()
+	f.Member.TakeSlot(f.Member.GetSlotID(eventID, api.DirectionTo)).RequireSuccess()
 	f.DeliverNotificationsAt("2027-03-13 07:25")
 	uploadFeed(f, feedID, buildGame("2027-03-13 09:00", "STATUS:CANCELLED"))
 	f.DeliverNotificationsAt("2027-03-13 07:45")
@@ -112,7 +124,7 @@ func TestPickUpReminderLabelsAnEstimatedEndAsAGuess(t *testing.T) {
 	f := startCircle(t)
 	_, eventID := importGame(f)
 
-	f.Member.TakeSlot(f.Member.SyncRows().ListSlots(eventID, api.DirectionFrom)[0].ID).RequireSuccess()
+	f.Member.TakeSlot(f.Member.GetSlotID(eventID, api.DirectionFrom)).RequireSuccess()
 
 	require.Contains(t, getDriveReminder(t, f.Member).Body, "Sat, Mar 13 at 10:00 AM (a guess)")
 }
@@ -120,7 +132,7 @@ func TestPickUpReminderLabelsAnEstimatedEndAsAGuess(t *testing.T) {
 func TestGameWithNoTimeGivesAnAlert(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
-	f.Guardian.Delete("/events/" + f.EventID.String()).RequireSuccess()
+	f.Guardian.DeleteEvent(f.EventID).RequireSuccess()
 
 	uploadFeed(f, uuid.New(), "BEGIN:VEVENT", "UID:1", "SUMMARY:Game vs Eagles", "DTSTART;VALUE=DATE:20270309", "END:VEVENT")
 
@@ -150,18 +162,30 @@ func TestCancelledGameAndItsDutyAreOneMessage(t *testing.T) {
 		"Please ignore any earlier reminder.", requireOne(t, listNotices(f.Member)).Body)
 }
 
-func TestRotationGivesEachDriverOneMessageAndEveryReminder(t *testing.T) {
-	t.Parallel()
+// startWithRotation returns two drivers, who each got 100 drives.
+func startWithRotation(t *testing.T) []*testserver.Client {
 	f := startCircle(t)
-	eventID := createPractice(f, "2027-03-15 17:00", JSON{"recurrenceRule": JSON{"weekdays": []int{1, 2, 3, 4, 5}, "until": "2027-07-30"}})
-
+	rule := JSON{"weekdays": []int{1, 2, 3, 4, 5}, "until": "2027-07-30"}
+	eventID := createPractice(f, "2027-03-15 17:00", JSON{"recurrenceRule": rule})
 	f.Guardian.CreateRow(fmt.Sprintf("/circles/%s/rotations", f.CircleID), JSON{
 		"seriesId": f.Guardian.SyncRows().GetEvent(eventID).SeriesID,
 		"drivers":  []JSON{{"userId": f.Member.UserID}, {"userId": f.Organizer.UserID}},
 	})
+	return []*testserver.Client{f.Member, f.Organizer}
+}
 
-	for _, driver := range []*testserver.Client{f.Member, f.Organizer} {
+func TestRotationGivesEachDriverOneMessage(t *testing.T) {
+	t.Parallel()
+
+	for _, driver := range startWithRotation(t) {
 		require.Equal(t, []string{"Soccer practice: 100 new drives for you"}, listTitles(listNotices(driver)))
+	}
+}
+
+func TestRotationGivesEachDriveAReminder(t *testing.T) {
+	t.Parallel()
+
+	for _, driver := range startWithRotation(t) {
 		require.Len(t, driver.ListNotifications("drive_reminder"), 100)
 	}
 }

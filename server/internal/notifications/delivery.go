@@ -54,7 +54,9 @@ type delivery struct {
 func (s *Service) deliverDueRows(ctx context.Context, priorities ...int) error {
 	return runBatches(func() (int, error) {
 		now := s.Now()
-		params := store.LeaseDueDeliveriesParams{Priorities: priorities, Now: now, LeasedUntil: now.Add(deliveryLease), MaxCount: deliveryBatchSize}
+		params := store.LeaseDueDeliveriesParams{
+			Priorities: priorities, Now: now, LeasedUntil: now.Add(deliveryLease), MaxCount: deliveryBatchSize,
+		}
 		rows, err := s.Queries.LeaseDueDeliveries(ctx, params)
 		if err != nil {
 			return 0, fmt.Errorf("lease deliveries: %w", err)

@@ -52,7 +52,7 @@ func TestRetriesOfACoverageRequestEndWhenItIsCovered(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 	f.PushGateway.SetScheduleError(errGatewayDown)
-	acceptCover(f.Organizer, askForCover(f.Guardian, f.ToSlotID, JSON{}))
+	acceptCoverage(f.Organizer, f.Guardian.RequestCoverage(f.ToSlotID, JSON{}))
 	f.WaitForJobs()
 
 	f.PushGateway.SetScheduleError(nil)
@@ -77,7 +77,7 @@ func TestNoticesThatWaitedForARestartArriveInTheOrderOfTheirWrites(t *testing.T)
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 	for _, title := range []string{"A", "B", "C", "D", "E"} {
-		updateEvent(f.Organizer, f.EventID, JSON{"title": title})
+		f.Organizer.UpdateEvent(f.EventID, JSON{"title": title}).RequireSuccess()
 	}
 
 	f.StartJobs()
@@ -157,7 +157,7 @@ func TestReminderIsNotHeldBehindOverviews(t *testing.T) {
 	t.Parallel()
 	gateway := newBlockingGateway("weekly_overview")
 	f := startWithReminder(t, gateway.wrapAdapter)
-	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-14 20:00"))
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-14 20:00")).RequireSuccess()
 	f.WaitForJobs()
 	f.Clock.Set(testserver.ParseLocalTime("2027-03-14 18:00"))
 	f.WaitUntil(func() bool { return len(gateway.blockedMessages) == 3 })

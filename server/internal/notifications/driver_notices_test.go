@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"thirdrow/server/api"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/test/testserver"
 )
@@ -59,7 +60,7 @@ func TestGuardianDoesNotHearOfALaterDriverChange(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 
-	f.Member.TakeSlot(getDropOffID(f.Member, createPractice(f, "2027-03-12 17:00", nil))).RequireSuccess()
+	f.Member.TakeSlot(f.Member.GetSlotID(createPractice(f, "2027-03-12 17:00", nil), api.DirectionTo)).RequireSuccess()
 
 	require.Empty(t, listNotices(f.Guardian))
 }
@@ -67,7 +68,7 @@ func TestGuardianDoesNotHearOfALaterDriverChange(t *testing.T) {
 func TestGuardianHearsOfALaterDriveWhoseDriverDeletedTheirAccount(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
-	f.Member.TakeSlot(getDropOffID(f.Member, createPractice(f, "2027-03-12 17:00", nil))).RequireSuccess()
+	f.Member.TakeSlot(f.Member.GetSlotID(createPractice(f, "2027-03-12 17:00", nil), api.DirectionTo)).RequireSuccess()
 
 	f.Member.Delete("/me").RequireSuccess()
 
@@ -99,7 +100,7 @@ func TestCoverageRequestReachesOnlyThoseAsked(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 
-	askForCover(f.Guardian, f.ToSlotID, JSON{"note": "Stuck at work", "targetUserIds": []uuid.UUID{f.Member.UserID}})
+	f.Guardian.RequestCoverage(f.ToSlotID, JSON{"note": "Stuck at work", "targetUserIds": []uuid.UUID{f.Member.UserID}})
 
 	notice := requireOne(t, f.Member.ListPushItems("coverage_requested"))
 	require.Equal(t, "Dana needs cover for Soccer practice drop-off", notice.Title)
@@ -110,10 +111,10 @@ func TestCoverageRequestReachesOnlyThoseAsked(t *testing.T) {
 func TestAcceptedCoverageGivesRequesterAndGuardianOneMessageEach(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
-	slotID := getDropOffID(f.Member, createPractice(f, "2027-03-12 17:00", nil))
+	slotID := f.Member.GetSlotID(createPractice(f, "2027-03-12 17:00", nil), api.DirectionTo)
 	f.Member.TakeSlot(slotID).RequireSuccess()
 
-	acceptCover(f.Organizer, askForCover(f.Member, slotID, JSON{"targetUserIds": []uuid.UUID{f.Organizer.UserID}}))
+	acceptCoverage(f.Organizer, f.Member.RequestCoverage(slotID, JSON{"targetUserIds": []uuid.UUID{f.Organizer.UserID}}))
 
 	for _, client := range []*testserver.Client{f.Member, f.Guardian} {
 		notice := requireOne(t, listNotices(client))
@@ -140,7 +141,7 @@ func TestStandInDeclineOfALaterDriveTellsTheAssignerAndTheGuardian(t *testing.T)
 	t.Parallel()
 	f := testserver.StartWithStandIn(t)
 	f.StartJobs()
-	slotID := getDropOffID(f.Member, createPractice(f.Circle, "2027-03-19 17:00", JSON{"title": "Swim lesson"}))
+	slotID := f.Member.GetSlotID(createPractice(f.Circle, "2027-03-19 17:00", JSON{"title": "Swim lesson"}), api.DirectionTo)
 	f.Organizer.AssignSlot(slotID, JSON{"standInDriverId": f.StandInID}).RequireSuccess()
 
 	f.NewBrowser().SubmitForm(f.GetPagePath()+"/answer", url.Values{"driveSlotId": {slotID.String()}, "isAccepted": {"false"}})

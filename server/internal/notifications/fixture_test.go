@@ -3,7 +3,6 @@ package notifications_test
 import (
 	"fmt"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -24,34 +23,17 @@ func startCircle(t *testing.T, options ...testserver.Option) testserver.Circle {
 	return f
 }
 
-func buildTimes(localStart string) JSON {
-	start := testserver.ParseLocalTime(localStart)
-	return JSON{"start": start, "end": start.Add(90 * time.Minute)}
-}
-
 // createPractice has Dana add an event for Maya.
 func createPractice(f testserver.Circle, localStart string, overrides JSON) uuid.UUID {
-	fields := testserver.MergeJSON(buildTimes(localStart), JSON{"kidIds": []uuid.UUID{f.KidID}})
+	fields := testserver.MergeJSON(testserver.BuildPracticeTimes(localStart), JSON{"kidIds": []uuid.UUID{f.KidID}})
 	return f.Guardian.CreateEvent(f.CircleID, testserver.MergeJSON(fields, overrides))
-}
-
-func updateEvent(client *testserver.Client, eventID uuid.UUID, fields JSON) {
-	client.Patch("/events/"+eventID.String(), fields).RequireSuccess()
-}
-
-func getDropOffID(client *testserver.Client, eventID uuid.UUID) uuid.UUID {
-	return client.SyncRows().ListSlots(eventID, api.DirectionTo)[0].ID
 }
 
 func releaseSlot(driver *testserver.Client, slotID uuid.UUID) {
 	driver.AssignSlot(slotID, JSON{"expectedDriverId": driver.UserID}).RequireSuccess()
 }
 
-func askForCover(client *testserver.Client, slotID uuid.UUID, fields JSON) uuid.UUID {
-	return client.CreateRow(fmt.Sprintf("/drive-slots/%s/coverage", slotID), fields)
-}
-
-func acceptCover(client *testserver.Client, requestID uuid.UUID) {
+func acceptCoverage(client *testserver.Client, requestID uuid.UUID) {
 	client.Post(fmt.Sprintf("/coverage/%s/accept", requestID), JSON{}).RequireSuccess()
 }
 

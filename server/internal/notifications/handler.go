@@ -13,10 +13,14 @@ func (h Handler) RegisterDevice(ctx context.Context, request api.RegisterDeviceR
 	return api.RegisterDevice204Response{}, h.Service.RegisterDevice(ctx, *request.Body)
 }
 
-func (h Handler) ReplaceReminderAcknowledgments(ctx context.Context, request api.ReplaceReminderAcknowledgmentsRequestObject) (api.ReplaceReminderAcknowledgmentsResponseObject, error) {
+func (h Handler) ReplaceReminderAcknowledgments(
+	ctx context.Context, request api.ReplaceReminderAcknowledgmentsRequestObject,
+) (api.ReplaceReminderAcknowledgmentsResponseObject, error) {
 	return api.ReplaceReminderAcknowledgments204Response{}, h.Service.ReplaceAcknowledgments(ctx, request.Body.Reminders)
 }
 
-func (h Handler) MarkNotificationsRead(ctx context.Context, request api.MarkNotificationsReadRequestObject) (api.MarkNotificationsReadResponseObject, error) {
-	return api.MarkNotificationsRead204Response{}, h.Service.MarkRead(ctx, request.Body.Ids)
+func (h Handler) MarkNotificationsRead(
+	ctx context.Context, request api.MarkNotificationsReadRequestObject,
+) (api.MarkNotificationsReadResponseObject, error) {
+	return api.MarkNotificationsRead204Response{}, h.Service.MarkRead(ctx, request.Body.IDs)
 }

@@ -21,7 +21,7 @@ const (
 	bulkCopyCount = 4
 )
 
-// bulkOptions keeps one unfinished job for each set of arguments, so that a long backlog piles up no
+// bulkOptions keeps one unfinished job for each set of arguments, so that a long backlog adds no
 // jobs. The next periodic job is the retry.
 var bulkOptions = river.InsertOpts{Queue: jobs.QueueBulk, MaxAttempts: 1, UniqueOpts: river.UniqueOpts{
 	ByArgs: true,

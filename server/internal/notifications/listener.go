@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"maps"
-	"reflect"
 	"slices"
 	"time"
 
@@ -16,27 +15,6 @@ import (
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/writes"
 )
-
-// RecordClaimants is a writes.Listener that fills tx.Changes.ClaimantIDsByEventID. It must run before
-// the listener that deletes a deleted event's claims.
-func RecordClaimants(ctx context.Context, tx *writes.Tx) error {
-	var eventIDs []uuid.UUID
-	for _, change := range tx.Changes.Plans {
-		if change.Old != nil && (change.New == nil || !reflect.DeepEqual(change.Old.Event, change.New.Event)) {
-			eventIDs = append(eventIDs, change.Old.Event.ID)
-		}
-	}
-	claimants, err := listByIDs(ctx, tx.ListEventClaimants, eventIDs)
-	if err != nil {
-		return fmt.Errorf("list claimants: eventCount=%d: %w", len(eventIDs), err)
-	}
-	claimantIDs := map[uuid.UUID][]uuid.UUID{}
-	for _, claimant := range claimants {
-		claimantIDs[claimant.EventID] = append(claimantIDs[claimant.EventID], claimant.UserID)
-	}
-	tx.Changes.ClaimantIDsByEventID = claimantIDs
-	return nil
-}
 
 // EnqueueNotices is the last writes.Listener. It composes at most one notice for each person, while
 // the old values are still known, and leaves the users' rows to a job: the write locks no user.
@@ -104,20 +82,19 @@ func (box *outbox) addScheduleChanges(ctx context.Context, tx *writes.Tx) error 
 // describeWrite returns the changes to events that are not over, and the old and new plans of those.
 func describeWrite(tx *writes.Tx) (compose.Write, []*carpool.Plan) {
 	write := compose.Write{
-		ActorID: tx.ActorID, NewFeedCreatorID: tx.Changes.NewFeedCreatorID, Now: tx.Now,
+		ActorID: tx.ActorID, NewFeedCreatorID: tx.Changes.NewFeedCreatorID, Now: tx.Now, Duties: tx.Changes.Duties,
 		CoverageRequests: tx.Changes.CoverageRequests, ClaimantIDsByEventID: tx.Changes.ClaimantIDsByEventID,
 	}
 	for _, member := range tx.Changes.FormerMembers {
 		write.FormerMemberIDs = append(write.FormerMemberIDs, member.UserID)
 	}
-	for _, duty := range tx.Changes.Duties {
-		write.Duties = append(write.Duties, compose.DutyChange(duty))
-	}
+
 	var plans []*carpool.Plan
 	for _, change := range tx.Changes.Plans {
 		versions := slices.DeleteFunc([]*carpool.Plan{change.Old, change.New}, func(plan *carpool.Plan) bool { return plan == nil })
 		if slices.ContainsFunc(versions, func(plan *carpool.Plan) bool { return !compose.IsOver(plan.Event, tx.Now) }) {
-			write.Plans, plans = append(write.Plans, change), append(plans, versions...)
+			write.Plans = append(write.Plans, change)
+			plans = append(plans, versions...)
 		}
 	}
 	return write, plans
@@ -142,11 +119,11 @@ func (box *outbox) addCoverageRequest(ctx context.Context, tx *writes.Tx, reques
 	if err != nil {
 		return err
 	}
-	recipients, err := loadRecipients(ctx, tx, plans, append([]uuid.UUID{request.FromUserID}, request.TargetUserIds...)...)
+	recipients, err := loadRecipients(ctx, tx, plans, append([]uuid.UUID{request.FromUserID}, request.TargetUserIDs...)...)
 	if err != nil {
 		return err
 	}
-	for _, userID := range request.TargetUserIds {
+	for _, userID := range request.TargetUserIDs {
 		box.setNotice(tx, recipients[userID].User, recipients[userID].ComposeCoverageRequest(request, plans[0]))
 	}
 	return nil
@@ -158,13 +135,9 @@ func (box *outbox) addJoin(ctx context.Context, tx *writes.Tx, newMember store.M
 	if err != nil {
 		return fmt.Errorf("get circle %s: %w", newMember.CircleID, err)
 	}
-	members, err := tx.ListMembers(ctx, circle.ID)
+	userIDs, err := tx.ListUserIDsOfCircle(ctx, circle.ID)
 	if err != nil {
 		return fmt.Errorf("list members of circle %s: %w", circle.ID, err)
-	}
-	userIDs := make([]uuid.UUID, len(members))
-	for index, member := range members {
-		userIDs[index] = member.UserID
 	}
 	recipients, err := loadRecipients(ctx, tx, nil, userIDs...)
 	if err != nil {

@@ -44,12 +44,14 @@ func (s *Service) ListCollectors() []prometheus.Collector {
 	return []prometheus.Collector{
 		s.DeliveryCounter,
 		metrics.DelayCollector{
-			Description: prometheus.NewDesc("thirdrow_notification_delay_seconds", "Age of the oldest message that is due and unsent.", []string{"priority"}, nil),
-			ReadDelays:  s.readDeliveryDelays,
+			Description: prometheus.NewDesc("thirdrow_notification_delay_seconds",
+				"Age of the oldest message that is due and unsent.", []string{"priority"}, nil),
+			ReadDelays: s.readDeliveryDelays,
 		},
 		metrics.DelayCollector{
-			Description: prometheus.NewDesc("thirdrow_notification_scan_delay_seconds", "Age of the oldest scan that is due.", []string{"kind"}, nil),
-			ReadDelays:  s.readScanDelays,
+			Description: prometheus.NewDesc("thirdrow_notification_scan_delay_seconds",
+				"Age of the oldest scan that is due.", []string{"kind"}, nil),
+			ReadDelays: s.readScanDelays,
 		},
 	}
 }

@@ -17,9 +17,11 @@ import (
 func TestMonthInTwoTimeZonesGivesExactlyTheExpectedMessages(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
-	f.Guardian.Delete("/events/" + f.EventID.String()).RequireSuccess()
+	f.Guardian.DeleteEvent(f.EventID).RequireSuccess()
 	f.Member.Patch("/me", JSON{"timeZone": "Europe/London", "leadBufferMin": 0}).RequireSuccess()
-	createPractice(f, "2027-03-11 17:00", JSON{"travelDurationMinutes": 30, "recurrenceRule": JSON{"weekdays": []int{4}, "until": "2027-04-01"}})
+	createPractice(f, "2027-03-11 17:00", JSON{
+		"travelDurationMinutes": 30, "recurrenceRule": JSON{"weekdays": []int{4}, "until": "2027-04-01"},
+	})
 	rows := f.Guardian.SyncRows()
 	for _, event := range rows.Events {
 		f.Member.TakeSlot(rows.ListSlots(event.ID, api.DirectionTo)[0].ID).RequireSuccess()

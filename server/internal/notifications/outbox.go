@@ -57,7 +57,8 @@ func (box *outbox) insertNotices(ctx context.Context, tx *writes.Tx) error {
 		if err != nil {
 			return err
 		}
-		params.UserIds, params.Messages = append(params.UserIds, userID), append(params.Messages, encodedNotice)
+		params.UserIDs = append(params.UserIDs, userID)
+		params.Messages = append(params.Messages, encodedNotice)
 	}
 	return tx.InsertUnpublishedNotices(ctx, params)
 }

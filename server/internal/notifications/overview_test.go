@@ -6,13 +6,14 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"thirdrow/server/api"
 	"thirdrow/server/test/testserver"
 )
 
 func TestOverviewListsOwnCommitmentsAndWhatIsOpen(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
-	f.Member.TakeSlot(getDropOffID(f.Member, createPractice(f, "2027-03-16 17:00", nil))).RequireSuccess()
+	f.Member.TakeSlot(f.Member.GetSlotID(createPractice(f, "2027-03-16 17:00", nil), api.DirectionTo)).RequireSuccess()
 	createPractice(f, "2027-03-22 17:00", nil)
 	claimedSlotID := uuid.New()
 	f.Organizer.PublishSheet(f.Organizer.CreateSheet(f.Organizer.CreateTeam(f.CircleID),

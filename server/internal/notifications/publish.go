@@ -65,7 +65,9 @@ func requestScans(ctx context.Context, tx *writes.Tx, userID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	return tx.RequestScans(ctx, store.RequestScansParams{UserID: userID, AlertDueAt: compose.GetAlertTimeAfterEdit(user, tx.Now), OverviewDueAt: tx.Now})
+	return tx.RequestScans(ctx, store.RequestScansParams{
+		UserID: userID, AlertDueAt: compose.GetAlertTimeAfterEdit(user, tx.Now), OverviewDueAt: tx.Now,
+	})
 }
 
 // publishNotices stores the notices of all of the user's committed writes, oldest first.

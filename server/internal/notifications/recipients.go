@@ -3,57 +3,39 @@ package notifications
 import (
 	"context"
 	"fmt"
-	"maps"
-	"slices"
 
 	"github.com/google/uuid"
 
 	"thirdrow/server/internal/carpool"
+	"thirdrow/server/internal/ids"
 	"thirdrow/server/internal/notifications/compose"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/writes"
 )
 
-// idSet collects the ids of thousands of plans, which package ids is too slow for.
-type idSet map[uuid.UUID]bool
-
-func (set idSet) addIDs(ids ...uuid.UUID) {
-	for _, id := range ids {
-		set[id] = true
-	}
-}
-
-func (set idSet) addOptionalID(id *uuid.UUID) {
-	if id != nil {
-		set[*id] = true
-	}
-}
-
-func (set idSet) listIDs() []uuid.UUID {
-	return slices.Collect(maps.Keys(set))
-}
-
 // loadRecipients returns, by id, the given users and the drivers and guardians of plans. It reads
 // no other member, so its cost does not grow with the circle.
-func loadRecipients(ctx context.Context, tx *writes.Tx, plans []*carpool.Plan, otherUserIDs ...uuid.UUID) (map[uuid.UUID]compose.Recipient, error) {
-	userIDs, kidIDs, standInIDs := idSet{}, idSet{}, idSet{}
-	userIDs.addIDs(otherUserIDs...)
+func loadRecipients(
+	ctx context.Context, tx *writes.Tx, plans []*carpool.Plan, otherUserIDs ...uuid.UUID,
+) (map[uuid.UUID]compose.Recipient, error) {
+	userIDs, kidIDs, standInIDs := ids.Set{}, ids.Set{}, ids.Set{}
+	userIDs.Add(otherUserIDs...)
 	for _, plan := range plans {
-		kidIDs.addIDs(compose.ListKidIDs(plan)...)
+		kidIDs.Add(plan.ListKidIDs()...)
 		for _, slot := range plan.Slots {
-			userIDs.addOptionalID(carpool.GetResponsibleUserID(&slot))
-			standInIDs.addOptionalID(slot.StandInDriverID)
+			userIDs.AddOptional(carpool.GetResponsibleUserID(&slot))
+			standInIDs.AddOptional(slot.StandInDriverID)
 		}
 	}
-	directory, err := loadDirectory(ctx, tx, kidIDs.listIDs(), standInIDs.listIDs())
+	directory, err := loadDirectory(ctx, tx, kidIDs.ListIDs(), standInIDs.ListIDs())
 	if err != nil {
 		return nil, err
 	}
 	for _, kid := range directory.KidsByID {
-		userIDs.addIDs(kid.GuardianUserIds...)
+		userIDs.Add(kid.GuardianUserIDs...)
 	}
 
-	users, err := tx.ListUsers(ctx, userIDs.listIDs())
+	users, err := tx.ListUsers(ctx, userIDs.ListIDs())
 	if err != nil {
 		return nil, fmt.Errorf("list recipients: %w", err)
 	}
@@ -92,9 +74,9 @@ func loadDirectory(ctx context.Context, tx *writes.Tx, kidIDs, standInIDs []uuid
 }
 
 // listByIDs saves the round trip of a query for no ids.
-func listByIDs[Row any](ctx context.Context, query func(context.Context, []uuid.UUID) ([]Row, error), ids []uuid.UUID) ([]Row, error) {
-	if len(ids) == 0 {
+func listByIDs[Row any](ctx context.Context, query func(context.Context, []uuid.UUID) ([]Row, error), rowIDs []uuid.UUID) ([]Row, error) {
+	if len(rowIDs) == 0 {
 		return nil, nil
 	}
-	return query(ctx, ids)
+	return query(ctx, rowIDs)
 }

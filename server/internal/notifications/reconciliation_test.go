@@ -17,14 +17,23 @@ func startWithReminder(t *testing.T, options ...testserver.Option) testserver.Ci
 	return f
 }
 
-func TestMovedEventMovesTheReminderAndIncrementsItsVersion(t *testing.T) {
+func TestMovedEventMovesTheReminder(t *testing.T) {
 	t.Parallel()
 	f := startWithReminder(t)
 
-	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-09 18:00"))
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-09 18:00")).RequireSuccess()
 
 	reminder := getDriveReminder(t, f.Member)
 	require.Equal(t, "2027-03-09 16:25", testserver.FormatLocalTime(reminder.SendAt))
+}
+
+func TestMovedEventIncrementsTheReminderVersion(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-09 18:00")).RequireSuccess()
+
+	reminder := getDriveReminder(t, f.Member)
 	require.Equal(t, 2, reminder.Version)
 }
 
@@ -40,7 +49,7 @@ func TestNewLeadBufferMovesTheReminder(t *testing.T) {
 func TestNewHomeMovesTheReminder(t *testing.T) {
 	t.Parallel()
 	f := startWithReminder(t)
-	updateEvent(f.Guardian, f.EventID, JSON{"locationText": "Lincoln Park", "lat": 41.92, "lng": -87.63})
+	f.Guardian.UpdateEvent(f.EventID, JSON{"locationText": "Lincoln Park", "lat": 41.92, "lng": -87.63}).RequireSuccess()
 
 	f.Member.Patch("/me", JSON{"homeLat": 41.93, "homeLng": -87.63}).RequireSuccess()
 
@@ -70,7 +79,7 @@ func TestDeletedEventDeletesTheReminder(t *testing.T) {
 	t.Parallel()
 	f := startWithReminder(t)
 
-	f.Guardian.Delete("/events/" + f.EventID.String()).RequireSuccess()
+	f.Guardian.DeleteEvent(f.EventID).RequireSuccess()
 
 	require.Empty(t, f.Member.ListNotifications("drive_reminder"))
 }
@@ -98,7 +107,7 @@ func TestSentReminderIsNotRepeatedByReconciliation(t *testing.T) {
 	f := startWithReminder(t)
 	f.DeliverNotificationsAt("2027-03-09 15:30")
 
-	updateEvent(f.Guardian, f.EventID, JSON{"title": "Scrimmage"})
+	f.Guardian.UpdateEvent(f.EventID, JSON{"title": "Scrimmage"}).RequireSuccess()
 	f.DeliverNotificationsAt("2027-03-09 15:40")
 
 	require.Equal(t, []string{"2027-03-09 15:25"}, listSendTimes(f.Member.ListPushItems("drive_reminder")))
@@ -109,7 +118,7 @@ func TestSentReminderIsSentAgainForANewDeparture(t *testing.T) {
 	f := startWithReminder(t)
 	f.DeliverNotificationsAt("2027-03-09 15:30")
 
-	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-09 19:00"))
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-09 19:00")).RequireSuccess()
 	f.DeliverNotificationsAt("2027-03-09 17:25")
 
 	require.Equal(t, []string{"2027-03-09 15:25", "2027-03-09 17:25"}, listSendTimes(f.Member.ListPushItems("drive_reminder")))

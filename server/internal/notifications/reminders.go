@@ -3,7 +3,6 @@ package notifications
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -75,7 +74,9 @@ func composeReminders(ctx context.Context, tx *writes.Tx, userID uuid.UUID) ([]c
 	if err != nil {
 		return nil, err
 	}
-	events, err := tx.ListFutureEventsOfPerson(ctx, store.ListFutureEventsOfPersonParams{PersonID: userID, CircleIds: circleIDs, Now: tx.Now})
+	events, err := tx.ListFutureEventsOfPerson(ctx, store.ListFutureEventsOfPersonParams{
+		PersonID: userID, CircleIDs: circleIDs, Now: tx.Now,
+	})
 	if err != nil {
 		return nil, err
 	}
@@ -93,32 +94,4 @@ func composeReminders(ctx context.Context, tx *writes.Tx, userID uuid.UUID) ([]c
 		return nil, err
 	}
 	return recipient.ComposeReminders(plans, duties, tx.Now), nil
-}
-
-func loadClaimedDuties(ctx context.Context, tx *writes.Tx, userID uuid.UUID, firstDate time.Time) ([]compose.Duty, error) {
-	rows, err := tx.ListClaimedDuties(ctx, store.ListClaimedDutiesParams{UserID: userID, FirstDate: firstDate})
-	if err != nil {
-		return nil, fmt.Errorf("list claimed duties: %w", err)
-	}
-	eventIDs := idSet{}
-	for _, row := range rows {
-		eventIDs.addOptionalID(row.SignupSlot.EventID)
-	}
-	events, err := listByIDs(ctx, tx.ListEventsOfDuties, eventIDs.listIDs())
-	if err != nil {
-		return nil, fmt.Errorf("list events of duties: %w", err)
-	}
-	eventsByID := map[uuid.UUID]*store.Event{}
-	for _, event := range events {
-		eventsByID[event.ID] = &event
-	}
-
-	duties := make([]compose.Duty, len(rows))
-	for index, row := range rows {
-		duties[index] = compose.Duty{Slot: row.SignupSlot, Sheet: row.SignupSheet}
-		if eventID := row.SignupSlot.EventID; eventID != nil {
-			duties[index].Event = eventsByID[*eventID]
-		}
-	}
-	return duties, nil
 }

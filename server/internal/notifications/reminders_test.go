@@ -34,7 +34,7 @@ func TestLookAheadEventGivesNoNotification(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 
-	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-09 18:00"))
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-09 18:00")).RequireSuccess()
 	f.DeliverNotificationsAt("2027-03-09 16:25")
 
 	require.Empty(t, f.Member.SyncRows().Notifications)
@@ -86,7 +86,7 @@ func TestReminderLabelsFallbackTravelAsAGuess(t *testing.T) {
 func TestReminderUsesTheRecipientsZoneAndClockFormat(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
-	updateEvent(f.Guardian, f.EventID, JSON{"travelDurationMinutes": 30})
+	f.Guardian.UpdateEvent(f.EventID, JSON{"travelDurationMinutes": 30}).RequireSuccess()
 	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
 
 	f.Member.Patch("/me", JSON{"timeZone": "America/New_York", "uses24HourClock": true}).RequireSuccess()
@@ -108,7 +108,7 @@ func TestDriverKeepsTheReminderWhileCoverageIsPending(t *testing.T) {
 	f := startCircle(t)
 	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
 
-	askForCover(f.Member, f.ToSlotID, JSON{})
+	f.Member.RequestCoverage(f.ToSlotID, JSON{})
 
 	require.Contains(t, getDriveReminder(t, f.Member).Body, "Nobody has covered this drive yet, so it’s still yours.")
 }

@@ -16,12 +16,10 @@ func RewordRemindersAfterRename(ctx context.Context, tx *writes.Tx) error {
 	if circleID == uuid.Nil {
 		return nil
 	}
-	members, err := tx.ListMembers(ctx, circleID)
+	userIDs, err := tx.ListUserIDsOfCircle(ctx, circleID)
 	if err != nil {
 		return fmt.Errorf("list members of circle %s: %w", circleID, err)
 	}
-	for _, member := range members {
-		tx.Changes.ReminderUserIDs = append(tx.Changes.ReminderUserIDs, member.UserID)
-	}
+	tx.Changes.ReminderUserIDs = append(tx.Changes.ReminderUserIDs, userIDs...)
 	return nil
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"thirdrow/server/api"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/test/testserver"
 )
@@ -16,7 +17,7 @@ func TestMovedEventTellsTheDriverTheOldAndNewTimes(t *testing.T) {
 	f := startCircle(t)
 	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
 
-	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-09 18:00"))
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-09 18:00")).RequireSuccess()
 
 	notice := requireOne(t, f.Member.ListPushItems("schedule_changed"))
 	require.Equal(t, "Soccer practice has changed", notice.Title)
@@ -36,9 +37,9 @@ func TestEditGivesTheGuardianTheOldAndNewValue(t *testing.T) {
 		t.Run(expectedSentence, func(t *testing.T) {
 			t.Parallel()
 			f := startCircle(t)
-			updateEvent(f.Guardian, f.EventID, JSON{"locationText": "Lincoln Park"})
+			f.Guardian.UpdateEvent(f.EventID, JSON{"locationText": "Lincoln Park"}).RequireSuccess()
 
-			updateEvent(f.Organizer, f.EventID, fields)
+			f.Organizer.UpdateEvent(f.EventID, fields).RequireSuccess()
 
 			require.Contains(t, requireOne(t, listNotices(f.Guardian)).Body, "is still on Tue, Mar 9 at 5:00 PM. "+expectedSentence)
 		})
@@ -49,7 +50,7 @@ func TestActorIsNotToldOfTheirOwnEdit(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 
-	updateEvent(f.Guardian, f.EventID, buildTimes("2027-03-09 18:00"))
+	f.Guardian.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-09 18:00")).RequireSuccess()
 
 	require.Empty(t, listNotices(f.Guardian))
 }
@@ -58,7 +59,7 @@ func TestEditThatAffectsNoPlanGivesNoNotice(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 
-	updateEvent(f.Organizer, f.EventID, JSON{"setting": "indoor"})
+	f.Organizer.UpdateEvent(f.EventID, JSON{"setting": "indoor"}).RequireSuccess()
 
 	require.Empty(t, listNotices(f.Guardian))
 }
@@ -68,7 +69,7 @@ func TestEditOfPastEventGivesNoNotice(t *testing.T) {
 	f := startCircle(t)
 	f.DeliverNotificationsAt("2027-03-10 09:00")
 
-	updateEvent(f.Organizer, f.EventID, buildTimes("2027-03-09 18:00"))
+	f.Organizer.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-09 18:00")).RequireSuccess()
 
 	require.Empty(t, listNotices(f.Guardian))
 }
@@ -88,7 +89,7 @@ func TestNoticeOfDeletedEventOpensTheHub(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 
-	f.Organizer.Delete("/events/" + f.EventID.String()).RequireSuccess()
+	f.Organizer.DeleteEvent(f.EventID).RequireSuccess()
 
 	notice := requireOne(t, listNotices(f.Guardian))
 	require.Equal(t, "Soccer practice was removed", notice.Title)
@@ -99,10 +100,10 @@ func TestEditOfFortyEventSeriesGivesEachAffectedPersonOneMessage(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 	eventID := createPractice(f, "2027-03-11 17:00", JSON{"recurrenceRule": JSON{"weekdays": []int{4}, "until": "2027-12-09"}})
-	f.Member.TakeSlot(getDropOffID(f.Member, eventID)).RequireSuccess()
+	f.Member.TakeSlot(f.Member.GetSlotID(eventID, api.DirectionTo)).RequireSuccess()
 	bystander := f.SignUpMember("Bea")
 
-	f.Organizer.Patch(fmt.Sprintf("/events/%s?applyTo=future", eventID), buildTimes("2027-03-11 18:00")).RequireSuccess()
+	f.Organizer.Patch(fmt.Sprintf("/events/%s?applyTo=future", eventID), testserver.BuildPracticeTimes("2027-03-11 18:00")).RequireSuccess()
 
 	require.Equal(t, []string{"Soccer practice: 40 events changed"}, listTitles(listNotices(f.Guardian)))
 	require.Equal(t, []string{"Soccer practice has changed"}, listTitles(listNotices(f.Member)))
@@ -114,7 +115,7 @@ func TestDisabledKindGivesNoNotice(t *testing.T) {
 	f := startCircle(t)
 	f.Guardian.Patch("/me", JSON{"notifyPrefs": JSON{"schedule_changed": false}}).RequireSuccess()
 
-	updateEvent(f.Organizer, f.EventID, buildTimes("2027-03-09 18:00"))
+	f.Organizer.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-09 18:00")).RequireSuccess()
 
 	require.Empty(t, f.Guardian.ListNotifications("schedule_changed"))
 }
@@ -123,7 +124,8 @@ func TestJoinTellsTheEarlierMembers(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 
-	require.ElementsMatch(t, []string{"Dana joined Northside", "Sam joined Northside"}, listTitles(f.Organizer.ListPushItems("member_joined")))
+	expectedTitles := []string{"Dana joined Northside", "Sam joined Northside"}
+	require.ElementsMatch(t, expectedTitles, listTitles(f.Organizer.ListPushItems("member_joined")))
 	require.Empty(t, f.Member.ListPushItems("member_joined"))
 }
 
@@ -150,10 +152,10 @@ func TestNoticeOfANewTitleDoesNotSayThatTheEventIsStillOn(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 
-	updateEvent(f.Organizer, f.EventID, JSON{"title": "POSTPONED: Soccer"})
+	f.Organizer.UpdateEvent(f.EventID, JSON{"title": "POSTPONED: Soccer"}).RequireSuccess()
 
-	require.Equal(t, "POSTPONED: Soccer (Tue, Mar 9 at 5:00 PM) has a new title. It used to be called “Soccer practice”.\nOlga made this change.",
-		requireOne(t, listNotices(f.Guardian)).Body)
+	require.Equal(t, "POSTPONED: Soccer (Tue, Mar 9 at 5:00 PM) has a new title. It used to be called “Soccer practice”.\n"+
+		"Olga made this change.", requireOne(t, listNotices(f.Guardian)).Body)
 }
 
 func TestGuardianHearsThatAKidWhoRodeAlongLostTheSeat(t *testing.T) {
@@ -161,7 +163,7 @@ func TestGuardianHearsThatAKidWhoRodeAlongLostTheSeat(t *testing.T) {
 	f := startCircle(t)
 	eventID := createPractice(f, "2027-03-23 17:00", nil)
 	ridePath := fmt.Sprintf("/events/%s/directions/to/rides/%s", eventID, f.Member.CreateKid(f.CircleID, "Leo"))
-	f.Member.Put(ridePath, JSON{"driveSlotId": getDropOffID(f.Member, eventID)}).RequireSuccess()
+	f.Member.Put(ridePath, JSON{"driveSlotId": f.Member.GetSlotID(eventID, api.DirectionTo)}).RequireSuccess()
 
 	f.Guardian.Put(ridePath, JSON{"driveSlotId": nil}).RequireSuccess()
 

@@ -43,7 +43,7 @@ func (s *Service) ReplaceAcknowledgments(ctx context.Context, reminders []api.Re
 	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
 		params := store.InsertReminderAcknowledgmentsParams{AuthTokenID: caller.FromContext(ctx).TokenID, Now: tx.Now}
 		for _, reminder := range reminders {
-			params.NotificationIds = append(params.NotificationIds, reminder.ID)
+			params.NotificationIDs = append(params.NotificationIDs, reminder.ID)
 			params.Versions = append(params.Versions, reminder.Version)
 		}
 		if err := tx.DeleteReminderAcknowledgments(ctx, params.AuthTokenID); err != nil {
@@ -59,6 +59,6 @@ func (s *Service) MarkRead(ctx context.Context, notificationIDs []uuid.UUID) err
 		if err := tx.LockScope(ctx, tx.ActorID); err != nil {
 			return err
 		}
-		return tx.MarkNotificationsRead(ctx, store.MarkNotificationsReadParams{UserID: tx.ActorID, Ids: notificationIDs, Now: tx.Now})
+		return tx.MarkNotificationsRead(ctx, store.MarkNotificationsReadParams{UserID: tx.ActorID, IDs: notificationIDs, Now: tx.Now})
 	})
 }

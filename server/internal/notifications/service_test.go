@@ -40,9 +40,11 @@ func TestAcknowledgedReminderIsMarkedSentWithoutTheGateway(t *testing.T) {
 func TestReminderIsSentAfterItsAcknowledgmentEnds(t *testing.T) {
 	t.Parallel()
 	for name, endAcknowledgment := range map[string]func(f testserver.Circle){
-		"new version": func(f testserver.Circle) { updateEvent(f.Guardian, f.EventID, JSON{"locationText": "Oak Field"}) },
-		"empty set":   func(f testserver.Circle) { acknowledgeReminders(f.Member) },
-		"sign-out":    func(f testserver.Circle) { f.Member.Post("/auth/sign-out", nil).RequireSuccess() },
+		"new version": func(f testserver.Circle) {
+			f.Guardian.UpdateEvent(f.EventID, JSON{"locationText": "Oak Field"}).RequireSuccess()
+		},
+		"empty set": func(f testserver.Circle) { acknowledgeReminders(f.Member) },
+		"sign-out":  func(f testserver.Circle) { f.Member.Post("/auth/sign-out", nil).RequireSuccess() },
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()

@@ -67,7 +67,7 @@ func appendItems(ctx context.Context, tx *writes.Tx, listID uuid.UUID, items ...
 	for _, item := range items {
 		var reason string
 		patch.Apply(&reason, item.Reason)
-		params.Ids = append(params.Ids, item.ID)
+		params.IDs = append(params.IDs, item.ID)
 		params.Texts = append(params.Texts, item.Text)
 		params.Reasons = append(params.Reasons, reason)
 	}

@@ -55,10 +55,10 @@ func (s *Service) UpdateList(ctx context.Context, listID uuid.UUID, input api.Up
 				return err
 			}
 		}
-		if input.ItemIds == nil {
+		if input.ItemIDs == nil {
 			return nil
 		}
-		return tx.ReorderPackingItems(ctx, store.ReorderPackingItemsParams{ListID: listID, ItemIds: input.ItemIds})
+		return tx.ReorderPackingItems(ctx, store.ReorderPackingItemsParams{ListID: listID, ItemIDs: input.ItemIDs})
 	})
 }
 

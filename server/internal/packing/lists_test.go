@@ -46,7 +46,7 @@ func TestCreateListStoresTemplate(t *testing.T) {
 func TestCreateListDropsIDOfDeletedEvent(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	f.Organizer.Delete("/events/" + f.EventID.String()).RequireSuccess()
+	f.Organizer.DeleteEvent(f.EventID).RequireSuccess()
 
 	createList(f.Guardian, JSON{"eventId": f.EventID})
 
@@ -68,7 +68,7 @@ func TestListWorksAfterItsEventIsDeleted(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	items := buildItems("Cleats")
 	createList(f.Guardian, JSON{"eventId": f.EventID, "items": items})
-	f.Organizer.Delete("/events/" + f.EventID.String()).RequireSuccess()
+	f.Organizer.DeleteEvent(f.EventID).RequireSuccess()
 
 	f.Guardian.Patch(getItemPath(items[0]), JSON{"checked": true}).RequireSuccess()
 

@@ -28,7 +28,7 @@ var (
 	stylesheetPath = assets.addStylesheet()
 )
 
-// assetSet maps URL paths to contents. A path holds the hash of its content, so it can be cached for good.
+// assetSet maps URL paths to contents. A path holds the hash of its content, so it can be cached without expiry.
 type assetSet map[string][]byte
 
 // addAsset returns the asset's URL path.

@@ -23,3 +23,12 @@ func Normalize(text string) (string, error) {
 	}
 	return phonenumbers.Format(number, phonenumbers.E164), nil
 }
+
+// Format returns a number from Normalize as people in its country write it.
+func Format(normalizedPhone string) string {
+	number, err := phonenumbers.Parse(normalizedPhone, defaultRegion)
+	if err != nil {
+		return normalizedPhone
+	}
+	return phonenumbers.Format(number, phonenumbers.NATIONAL)
+}

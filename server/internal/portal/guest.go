@@ -13,6 +13,7 @@ import (
 
 	"thirdrow/server/internal/apperror"
 	"thirdrow/server/internal/linktoken"
+	"thirdrow/server/internal/wording"
 )
 
 const (
@@ -60,8 +61,7 @@ func (h Handler) setCookie(c *gin.Context, name, value string) {
 
 // normalizeName joins the words of text with single spaces, and drops what PostgreSQL cannot store.
 func normalizeName(text string) string {
-	isSeparator := func(character rune) bool { return unicode.IsSpace(character) || unicode.IsControl(character) }
-	return strings.Join(strings.FieldsFunc(strings.ToValidUTF8(text, ""), isSeparator), " ")
+	return wording.CollapseWhitespace(strings.ToValidUTF8(text, ""))
 }
 
 func validateName(name string) error {

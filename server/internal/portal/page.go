@@ -12,6 +12,7 @@ import (
 
 	"thirdrow/server/internal/apperror"
 	"thirdrow/server/internal/pages"
+	"thirdrow/server/internal/wording"
 )
 
 // yearlessDateRange is how far from today a date is clear without its year.
@@ -46,7 +47,10 @@ type slotRow struct {
 }
 
 func buildSheetPage(sheet guestSheet, path, guestName string, targetSlotID uuid.UUID) *sheetPage {
-	page := &sheetPage{Layout: pages.Layout{Eyebrow: sheet.teamName, Title: sheet.title}, Path: path, Note: sheet.note, GuestName: guestName}
+	page := &sheetPage{
+		Layout: pages.Layout{Eyebrow: sheet.teamName, Title: sheet.title}, Path: path,
+		Note: sheet.note, GuestName: guestName,
+	}
 	page.Slots = make([]slotRow, 0, len(sheet.slots))
 	for _, slot := range sheet.slots {
 		row := buildSlotRow(sheet, slot, guestName)
@@ -81,7 +85,7 @@ func buildRefusalPage(sheet guestSheet, path, guestName string, slotID uuid.UUID
 func buildSlotRow(sheet guestSheet, slot guestSlot, guestName string) slotRow {
 	row := slotRow{
 		ID: slot.id.String(), Month: slot.date.Format("Jan"), Day: slot.date.Format("2"), Weekday: slot.date.Format("Mon"),
-		Label: slot.label, AccessibleName: slot.label + ", " + slot.date.Format("January 2"),
+		Label: slot.label, AccessibleName: slot.label + ", " + slot.date.Format(wording.LongDateLayout),
 		Names: listClaimantNames(slot, guestName), IsCancelled: slot.isCancelled,
 	}
 	if slot.date.Sub(sheet.today).Abs() > yearlessDateRange {
@@ -141,7 +145,7 @@ func formatConfirmation(sheet guestSheet, slotID uuid.UUID, isRelease bool) stri
 		return ""
 	}
 	slot := sheet.slots[index]
-	switch date := slot.date.Format("January 2"); {
+	switch date := slot.date.Format(wording.LongDateLayout); {
 	case slot.findOwnClaim() != nil:
 		return "You’re down for " + date + ". Thanks!"
 	case isRelease:

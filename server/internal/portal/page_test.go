@@ -157,7 +157,7 @@ func TestOpeningAFormAddressClaimsNothing(t *testing.T) {
 	response.RequirePage(http.StatusOK, "Sat · 2 left Claim")
 }
 
-func TestThePageIsPrivateAndRunsNoScript(t *testing.T) {
+func TestThePageIsPrivate(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithSheet(t)
 
@@ -166,6 +166,14 @@ func TestThePageIsPrivateAndRunsNoScript(t *testing.T) {
 	require.Equal(t, "no-store", header.Get("Cache-Control"))
 	require.Equal(t, "noindex", header.Get("X-Robots-Tag"))
 	require.Equal(t, "same-origin", header.Get("Referrer-Policy"))
+}
+
+func TestThePageAllowsNoScript(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithSheet(t)
+
+	header := f.NewBrowser().OpenPage(f.PortalPath).Header
+
 	require.Contains(t, header.Get("Content-Security-Policy"), "default-src 'none'")
 }
 

@@ -53,7 +53,7 @@ func TestA14SlotPageIsAtMost15kBWithoutFontsAnd50kBWithThem(t *testing.T) {
 	require.LessOrEqual(t, totalBytes, 50_000)
 }
 
-func TestAssetsAreCachedForGood(t *testing.T) {
+func TestAssetsAreCachedAsImmutable(t *testing.T) {
 	t.Parallel()
 	browser := testserver.Start(t).NewBrowser()
 	assetPath := assetPathPattern.FindString(browser.OpenPage("/portal/unknown").Body)

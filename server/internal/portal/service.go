@@ -46,7 +46,9 @@ func (s *Service) claimSlot(ctx context.Context, token string, slotID uuid.UUID,
 		if slot.SheetID != sheetID {
 			return errUnknownSlot
 		}
-		return signups.AddClaim(ctx, tx, slot, uuid.New(), signups.Claimant{GuestName: &claimant.name, DeviceKeyHash: claimant.deviceKeyHash})
+		return signups.AddClaim(ctx, tx, slot, uuid.New(), signups.Claimant{
+			GuestName: &claimant.name, DeviceKeyHash: claimant.deviceKeyHash,
+		})
 	})
 }
 

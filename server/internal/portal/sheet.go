@@ -75,7 +75,7 @@ func (s *Service) loadSheet(ctx context.Context, token string, deviceKeyHash []b
 	return guestSheet{
 		teamName: firstRow.TeamName, title: firstRow.Title, note: firstRow.Note,
 		isFinished: firstRow.State == store.SheetStateFinished,
-		today:      timezone.GetDate(timezone.ToLocal(s.Now(), firstRow.TimeZone)),
+		today:      timezone.GetLocalDate(s.Now(), firstRow.TimeZone),
 		slots:      groupRowsBySlot(rows, deviceKeyHash),
 	}, nil
 }
@@ -96,7 +96,9 @@ func groupRowsBySlot(rows []store.ListPortalRowsRow, deviceKeyHash []byte) []gue
 	slots := make([]guestSlot, 0, len(rows))
 	for _, row := range rows {
 		if row.SlotID != nil && (len(slots) == 0 || slots[len(slots)-1].id != *row.SlotID) {
-			slots = append(slots, guestSlot{id: *row.SlotID, date: *row.Date, label: *row.Label, needed: *row.Needed, isCancelled: *row.Cancelled})
+			slots = append(slots, guestSlot{
+				id: *row.SlotID, date: *row.Date, label: *row.Label, needed: *row.Needed, isCancelled: *row.Cancelled,
+			})
 		}
 		if row.ClaimID != nil {
 			slot := &slots[len(slots)-1]

@@ -11,10 +11,12 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
+type JSON = testserver.JSON
+
 func countRowsAfterPruning(t *testing.T, age time.Duration) map[string]int {
 	server := testserver.Start(t)
 	server.SignUp("Dana")
-	server.NewClient().Post("/auth/code", testserver.JSON{"email": "dana@example.com"}).RequireSuccess()
+	server.NewClient().Post("/auth/code", JSON{"email": "dana@example.com"}).RequireSuccess()
 	require.NoError(t, pruning.DeleteExpiredRows(t.Context(), store.New(server.Pool), server.Clock.Now().Add(age)))
 
 	rowCounts := map[string]int{}

@@ -45,7 +45,9 @@ func startFixture(t *testing.T, relayStatus int, relayResponse string) fixture {
 	t.Cleanup(relay.Close)
 
 	f.Circle = testserver.StartWithCircle(t, func(_ *config.Config, adapters *app.Adapters) {
-		adapters.PushGateway = &push.Sender{Queries: store.New(adapters.Pool), Mailer: smtpMailer, RelayURL: relay.URL, Logger: adapters.Logger}
+		adapters.PushGateway = &push.Sender{
+			Queries: store.New(adapters.Pool), Mailer: smtpMailer, RelayURL: relay.URL, Logger: adapters.Logger,
+		}
 	})
 	for _, client := range []*testserver.Client{f.Organizer, f.Guardian} {
 		client.Patch("/me", JSON{"notifyPrefs": JSON{"member_joined": false}}).RequireSuccess()
@@ -54,8 +56,8 @@ func startFixture(t *testing.T, relayStatus int, relayResponse string) fixture {
 	return f
 }
 
-func (f fixture) askSamForCover(note string) {
-	f.Guardian.CreateRow(fmt.Sprintf("/drive-slots/%s/coverage", f.ToSlotID), JSON{"note": note, "targetUserIds": []uuid.UUID{f.Member.UserID}})
+func (f fixture) requestCoverageFromSam(note string) {
+	f.Guardian.RequestCoverage(f.ToSlotID, JSON{"note": note, "targetUserIds": []uuid.UUID{f.Member.UserID}})
 	f.WaitForJobs()
 }
 
@@ -85,7 +87,7 @@ func TestUserWithNoDeviceGetsAnEmailWithTheFactsAndTheOptOut(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t, http.StatusOK, acceptedResponse)
 
-	f.askSamForCover("Stuck at work")
+	f.requestCoverageFromSam("Stuck at work")
 
 	header, text, _ := f.readEmail()
 	require.Equal(t, "<sam@example.com>", header.Get("To"))
@@ -104,7 +106,7 @@ func TestMarkupInANoteStaysTextInTheEmail(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t, http.StatusOK, acceptedResponse)
 
-	f.askSamForCover("<b>Please</b>")
+	f.requestCoverageFromSam("<b>Please</b>")
 
 	_, _, html := f.readEmail()
 	require.Contains(t, html, "&lt;b&gt;Please&lt;/b&gt;")
@@ -115,16 +117,18 @@ func TestIOSDeviceGetsAPushInsteadOfAnEmail(t *testing.T) {
 	f := startFixture(t, http.StatusOK, acceptedResponse)
 	registerDevice(f.Member, "ios", "apns-token")
 
-	f.askSamForCover("Stuck at work")
+	f.requestCoverageFromSam("Stuck at work")
 
 	require.Empty(t, f.emails)
 	require.Len(t, f.relayRequests, 1)
+	expectedMessage := "Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM.\n“Stuck at work”\n" +
+		"Can you drive? Answer in Thirdrow.\nTo turn off requests for cover, open Settings in Thirdrow."
 	require.JSONEq(t, fmt.Sprintf(`{"notifications": [{
 		"tokens": ["apns-token"], "platform": 1, "topic": "app.thirdrow", "priority": "high", "sound": "default", "expiration": 1804635000,
 		"title": "Dana needs cover for Soccer practice drop-off",
-		"message": "Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM.\n“Stuck at work”\nCan you drive? Answer in Thirdrow.\nTo turn off requests for cover, open Settings in Thirdrow.",
+		"message": %q,
 		"data": {"body": {"notificationId": %q, "targetType": "event", "targetId": %q}}
-	}]}`, f.Member.ListNotifications("coverage_requested")[0].ID, f.EventID), <-f.relayRequests)
+	}]}`, expectedMessage, f.Member.ListNotifications("coverage_requested")[0].ID, f.EventID), <-f.relayRequests)
 }
 
 func TestAndroidPushCarriesItsTargetAsJSONText(t *testing.T) {
@@ -132,7 +136,7 @@ func TestAndroidPushCarriesItsTargetAsJSONText(t *testing.T) {
 	f := startFixture(t, http.StatusOK, acceptedResponse)
 	registerDevice(f.Member, "android", "fcm-token")
 
-	f.askSamForCover("Stuck at work")
+	f.requestCoverageFromSam("Stuck at work")
 
 	require.Len(t, f.relayRequests, 1)
 	require.Regexp(t, `"platform":2,.*"data":\{"body":"\{.*\\"targetType\\":\\"event\\"\}"\}\}`, <-f.relayRequests)
@@ -144,7 +148,9 @@ func TestRelayFailureFallsBackToEmail(t *testing.T) {
 		status int
 		body   string
 	}{
-		"refused token":     {http.StatusOK, `{"success": "ok", "counts": 1, "logs": [{"type": "failed-push", "error": "BadDeviceToken"}]}`},
+		"refused token": {
+			http.StatusOK, `{"success": "ok", "counts": 1, "logs": [{"type": "failed-push", "error": "BadDeviceToken"}]}`,
+		},
 		"disabled platform": {http.StatusOK, `{"success": "ok", "counts": 0, "logs": []}`},
 		"server error":      {http.StatusBadGateway, ""},
 		"not a relay":       {http.StatusOK, "<html>"},
@@ -154,7 +160,7 @@ func TestRelayFailureFallsBackToEmail(t *testing.T) {
 			f := startFixture(t, response.status, response.body)
 			registerDevice(f.Member, "ios", "apns-token")
 
-			f.askSamForCover("Stuck at work")
+			f.requestCoverageFromSam("Stuck at work")
 
 			require.Len(t, f.emails, 1)
 		})
@@ -174,7 +180,7 @@ func TestDeviceGetsNoPushAfterItsRegistrationEnds(t *testing.T) {
 			registerDevice(f.Member, "ios", "apns-token")
 
 			endRegistration(f)
-			f.askSamForCover("Stuck at work")
+			f.requestCoverageFromSam("Stuck at work")
 
 			require.Empty(t, f.relayRequests)
 			require.Len(t, f.emails, 1)

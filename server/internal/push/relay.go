@@ -76,7 +76,7 @@ func buildRelayNotification(device store.Device, message Message) (relayNotifica
 		Tokens: []string{device.PushToken}, Priority: "high", Sound: "default",
 		Title: message.Title, Message: truncateBody(message.Body) + "\n" + formatOptOut(message.Kind),
 	}
-	if device.Platform == string(api.DevicePlatformIos) {
+	if device.Platform == string(api.DevicePlatformIOS) {
 		notification.Platform, notification.Data = relayPlatformIOS, map[string]any{"body": target}
 		notification.Topic, notification.Expiration = apnsTopic, message.ExpiresAt.Unix()
 		return notification, nil

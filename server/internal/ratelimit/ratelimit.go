@@ -11,8 +11,7 @@ import (
 	"thirdrow/server/internal/store"
 )
 
-// ErrRateLimited refuses an attempt over a Rule's limit.
-var ErrRateLimited = apperror.New(apperror.RateLimited, "rate_limited", "Too many tries. Please wait a while, then try again.")
+var errRateLimited = apperror.New(apperror.RateLimited, "rate_limited", "Too many tries. Please wait a while, then try again.")
 
 // Rule allows each subject Limit attempts per Window.
 type Rule struct {
@@ -32,7 +31,7 @@ func (rule Rule) For(subject string) Counter {
 	return Counter{rule: rule, key: fmt.Sprintf("%s:%x", rule.Name, sha256.Sum256([]byte(subject)))}
 }
 
-// Limiter counts attempts. Use it outside a write: a rejected write must still count.
+// Limiter counts attempts. With the queries of a write, it counts only those whose write succeeds.
 type Limiter struct {
 	queries *store.Queries
 	now     func() time.Time
@@ -43,7 +42,7 @@ func NewLimiter(queries *store.Queries, now func() time.Time) *Limiter {
 	return &Limiter{queries: queries, now: now}
 }
 
-// CountAttempt increments the counters in order, and stops with ErrRateLimited at the first over its limit.
+// CountAttempt increments the counters in order, and stops with errRateLimited at the first over its limit.
 func (l *Limiter) CountAttempt(ctx context.Context, counters ...Counter) error {
 	now := l.now()
 	for _, counter := range counters {
@@ -55,7 +54,7 @@ func (l *Limiter) CountAttempt(ctx context.Context, counters ...Counter) error {
 			return fmt.Errorf("increment rate limit %s: %w", rule.Name, err)
 		}
 		if attemptCount > rule.Limit {
-			return fmt.Errorf("%s: limit=%d per %s: %w", rule.Name, rule.Limit, rule.Window, ErrRateLimited)
+			return fmt.Errorf("%s: limit=%d per %s: %w", rule.Name, rule.Limit, rule.Window, errRateLimited)
 		}
 	}
 	return nil

@@ -31,7 +31,8 @@ func TestEveryOperationByStrangerIsNotFound(t *testing.T) {
 
 	for _, response := range []testserver.Response{
 		f.postRotation(stranger, nil),
-		stranger.Post(fmt.Sprintf("/circles/%s/rotation-preview", f.circleID), testserver.MergeJSON(f.source, JSON{"drivers": buildDrivers(f.dana)})),
+		stranger.Post(fmt.Sprintf("/circles/%s/rotation-preview", f.circleID),
+			testserver.MergeJSON(f.source, JSON{"drivers": buildDrivers(f.dana)})),
 		stranger.Post(f.getRotationPath()+"/rebalance", JSON{}),
 		stranger.Post(f.getRotationPath()+"/confirm", JSON{}),
 		stranger.Delete(f.getRotationPath()),

@@ -15,7 +15,9 @@ import (
 
 // applyPlan computes a plan and stores it. A drive that keeps its driver is unchanged. assignerID
 // becomes responsible for the drives that go to stand-ins.
-func applyPlan(ctx context.Context, tx *writes.Tx, rotation store.Rotation, selection driveSelection, assignerID uuid.UUID) (api.RotationPlan, error) {
+func applyPlan(
+	ctx context.Context, tx *writes.Tx, rotation store.Rotation, selection driveSelection, assignerID uuid.UUID,
+) (api.RotationPlan, error) {
 	plan, err := computePlan(ctx, tx, rotation, selection)
 	if err != nil {
 		return plan, err
@@ -24,7 +26,7 @@ func applyPlan(ctx context.Context, tx *writes.Tx, rotation store.Rotation, sele
 	for _, assignment := range plan.Assignments {
 		driversBySlotID[assignment.DriveSlotID] = convertToDriver(rotation.Drivers[findDriverIndex(rotation.Drivers, assignment.DriverID)])
 	}
-	for _, slotID := range plan.OpenDriveSlotIds {
+	for _, slotID := range plan.OpenDriveSlotIDs {
 		driversBySlotID[slotID] = carpool.Driver{}
 	}
 

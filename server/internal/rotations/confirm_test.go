@@ -1,7 +1,6 @@
 package rotations_test
 
 import (
-	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -24,10 +23,8 @@ func TestDriverGetsOneMessageForWholeRotation(t *testing.T) {
 	f.createRotation(buildDrivers(f.dana, f.sam))
 
 	f.StartJobs()
-	f.WaitForJobs()
 
-	messages := slices.DeleteFunc(f.sam.SyncRows().Notifications, func(row api.Notification) bool { return row.Kind != api.NotificationKindDriverChanged })
-	require.Len(t, messages, 1)
+	require.Len(t, f.sam.ListNotifications(api.NotificationKindDriverChanged), 1)
 }
 
 func TestConfirmCoversAllOfCallersDrivesAndNoOthers(t *testing.T) {

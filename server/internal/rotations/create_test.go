@@ -1,7 +1,6 @@
 package rotations_test
 
 import (
-	"fmt"
 	"net/http"
 	"slices"
 	"strings"
@@ -101,13 +100,13 @@ func TestRotationListsDrivesThatNobodyCanDo(t *testing.T) {
 	})
 
 	require.Equal(t, "DD-S", f.describeDrivers())
-	require.Equal(t, []uuid.UUID{f.listSlots()[2].ID}, plan.OpenDriveSlotIds)
+	require.Equal(t, []uuid.UUID{f.listSlots()[2].ID}, plan.OpenDriveSlotIDs)
 }
 
 func TestWeekdaysAreLocalToEvent(t *testing.T) {
 	t.Parallel()
 	f := startWithSchoolRun(t, "2027-03-16")
-	f.dana.Patch(f.getFirstEventPath(), buildTimes("2027-03-15 20:00", "2027-03-15 22:00")).RequireSuccess() // Tuesday in UTC.
+	f.dana.Patch(f.getFirstEventPath(), testserver.BuildTimes("2027-03-15 20:00", "2027-03-15 22:00")).RequireSuccess() // Tuesday in UTC.
 
 	f.createRotation([]JSON{{"userId": f.dana.UserID, "weekdays": []int{1}}})
 
@@ -117,7 +116,7 @@ func TestWeekdaysAreLocalToEvent(t *testing.T) {
 func TestRotationAvoidsDriversOtherDriveInCircle(t *testing.T) {
 	t.Parallel()
 	f := startWithSchoolRun(t, "2027-03-15")
-	f.sam.CreateEvent(f.circleID, buildTimes("2027-03-15 15:45", "2027-03-15 17:00"))
+	f.sam.CreateEvent(f.circleID, testserver.BuildTimes("2027-03-15 15:45", "2027-03-15 17:00"))
 	f.sam.TakeSlot(f.listSlots()[2].ID).RequireSuccess() // Departs at 15:10, before the pick-up returns at 15:20.
 
 	f.createRotation(buildDrivers(f.sam))
@@ -127,8 +126,8 @@ func TestRotationAvoidsDriversOtherDriveInCircle(t *testing.T) {
 
 // takeDriveInOtherCircle gives Sam a drive that overlaps the school run's first pick-up.
 func (f rotationFixture) takeDriveInOtherCircle() {
-	eventID := f.sam.CreateEvent(f.sam.CreateCircle("Otters"), buildTimes("2027-03-15 15:45", "2027-03-15 17:00"))
-	f.sam.TakeSlot(f.sam.SyncRows().ListSlots(eventID, api.DirectionTo)[0].ID).RequireSuccess()
+	eventID := f.sam.CreateEvent(f.sam.CreateCircle("Otters"), testserver.BuildTimes("2027-03-15 15:45", "2027-03-15 17:00"))
+	f.sam.TakeSlot(f.sam.GetSlotID(eventID, api.DirectionTo)).RequireSuccess()
 }
 
 func TestRotationAvoidsDriversDriveInAnotherCircle(t *testing.T) {
@@ -164,7 +163,7 @@ func TestDriverGetsOneCarOfADirection(t *testing.T) {
 func TestRotationOfOneDrivesBothWaysToDistantVenue(t *testing.T) {
 	t.Parallel()
 	f := startWithSchoolRun(t, "2027-03-15")
-	fields := testserver.MergeJSON(buildTimes("2027-03-15 08:00", "2027-03-15 09:00"), JSON{"travelDurationMinutes": 120})
+	fields := testserver.MergeJSON(testserver.BuildTimes("2027-03-15 08:00", "2027-03-15 09:00"), JSON{"travelDurationMinutes": 120})
 	f.dana.Patch(f.getFirstEventPath(), fields).RequireSuccess()
 
 	f.createRotation(buildDrivers(f.dana))
@@ -192,14 +191,5 @@ func TestCreateRotationRejectsInvalidInput(t *testing.T) {
 		{"drivers": []JSON{{"userId": f.sam.UserID, "weekdays": []int{0}}}},
 	} {
 		f.postRotation(f.dana, fields).RequireError(http.StatusBadRequest, "invalid_input")
-	}
-}
-
-func BenchmarkPreviewSchoolYear(b *testing.B) {
-	f := startWithSchoolRun(b, "2027-11-19")
-	path := fmt.Sprintf("/circles/%s/rotation-preview", f.circleID)
-	body := testserver.MergeJSON(f.source, JSON{"drivers": buildDrivers(f.olga, f.dana, f.sam)})
-	for b.Loop() {
-		f.dana.Post(path, body).RequireSuccess()
 	}
 }

@@ -26,14 +26,15 @@ func startWithFeedRotation(t *testing.T, events ...string) rotationFixture {
 }
 
 func (f rotationFixture) importFeed(events ...string) {
-	f.dana.UploadFeed(f.circleID, f.source["feedId"].(uuid.UUID), []uuid.UUID{f.kidID}, testserver.BuildCalendar(events...)).RequireSuccess()
+	f.dana.UploadFeed(f.circleID, f.source["feedId"].(uuid.UUID), []uuid.UUID{f.kidID}, testserver.BuildCalendar(events...)).
+		RequireSuccess()
 }
 
-// buildOversizedFeed returns 2,500 events, which have 5,000 drives.
+// buildOversizedFeed returns 2,004 events, whose drives are just over the limit of 4,000.
 func buildOversizedFeed() []string {
 	var events []string
-	for _, hour := range []string{"06", "09", "12", "15", "18"} {
-		events = append(events, testserver.BuildFeedEvent(hour, "Practice", "2027-03-21 "+hour+":00", "RRULE:FREQ=DAILY;COUNT=500"))
+	for _, hour := range []string{"06", "09", "12", "15"} {
+		events = append(events, testserver.BuildFeedEvent(hour, "Practice", "2027-03-21 "+hour+":00", "RRULE:FREQ=DAILY;COUNT=501"))
 	}
 	return events
 }
@@ -67,7 +68,7 @@ func TestCancelledFeedEventJoinsRotationWhenRestored(t *testing.T) {
 	require.Equal(t, "ODOS", f.describeDrivers())
 }
 
-func TestImportOverDriveLimitSucceedsAndRebalanceNamesTheLimit(t *testing.T) {
+func TestDriveLimitRefusesARebalanceButNotAnImport(t *testing.T) {
 	t.Parallel()
 	f := startWithFeedRotation(t, firstGame)
 

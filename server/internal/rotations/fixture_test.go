@@ -36,7 +36,7 @@ func startWithMembers(t testing.TB) rotationFixture {
 func startWithSchoolRun(t testing.TB, until string) rotationFixture {
 	t.Helper()
 	f := startWithMembers(t)
-	eventID := f.dana.CreateEvent(f.circleID, testserver.MergeJSON(buildTimes("2027-03-15 08:00", "2027-03-15 15:00"), JSON{
+	eventID := f.dana.CreateEvent(f.circleID, testserver.MergeJSON(testserver.BuildTimes("2027-03-15 08:00", "2027-03-15 15:00"), JSON{
 		"title": "School", "kidIds": []uuid.UUID{f.kidID}, "recurrenceRule": buildRule(until),
 	}))
 	f.source = JSON{"seriesId": f.dana.SyncRows().GetEvent(eventID).SeriesID.MustGet()}
@@ -45,10 +45,6 @@ func startWithSchoolRun(t testing.TB, until string) rotationFixture {
 
 func buildRule(until string) JSON {
 	return JSON{"weekdays": []int{1, 2, 3, 4, 5}, "until": until}
-}
-
-func buildTimes(start, end string) JSON {
-	return JSON{"start": testserver.ParseLocalTime(start), "end": testserver.ParseLocalTime(end)}
 }
 
 func buildDrivers(members ...*testserver.Client) []JSON {

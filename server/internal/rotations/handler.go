@@ -19,12 +19,16 @@ func (h Handler) CreateRotation(ctx context.Context, request api.CreateRotationR
 	return api.CreateRotation200JSONResponse(plan), err
 }
 
-func (h Handler) RebalanceRotation(ctx context.Context, request api.RebalanceRotationRequestObject) (api.RebalanceRotationResponseObject, error) {
+func (h Handler) RebalanceRotation(
+	ctx context.Context, request api.RebalanceRotationRequestObject,
+) (api.RebalanceRotationResponseObject, error) {
 	plan, err := h.Service.RebalanceRotation(ctx, request.ID, *request.Body)
 	return api.RebalanceRotation200JSONResponse(plan), err
 }
 
-func (h Handler) ConfirmRotationDrives(ctx context.Context, request api.ConfirmRotationDrivesRequestObject) (api.ConfirmRotationDrivesResponseObject, error) {
+func (h Handler) ConfirmRotationDrives(
+	ctx context.Context, request api.ConfirmRotationDrivesRequestObject,
+) (api.ConfirmRotationDrivesResponseObject, error) {
 	return api.ConfirmRotationDrives204Response{}, h.Service.ConfirmDrives(ctx, request.ID, *request.Body)
 }
 

@@ -13,6 +13,7 @@ import (
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/ids"
 	"thirdrow/server/internal/rotations/planner"
+	"thirdrow/server/internal/schedule"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/timezone"
 	"thirdrow/server/internal/writes"
@@ -53,14 +54,11 @@ type planInput struct {
 
 // computePlan changes no row.
 func computePlan(ctx context.Context, tx *writes.Tx, rotation store.Rotation, selection driveSelection) (api.RotationPlan, error) {
-	input := planInput{drivers: rotation.Drivers, usersByID: map[uuid.UUID]*store.User{}, existingCountsByDriverID: map[uuid.UUID]int{}}
-	users, err := tx.ListUsers(ctx, listDriverIDs(rotation.Drivers))
+	usersByID, err := schedule.LoadUsersByID(ctx, tx, listDriverIDs(rotation.Drivers))
 	if err != nil {
 		return api.RotationPlan{}, err
 	}
-	for _, user := range users {
-		input.usersByID[user.ID] = &user
-	}
+	input := planInput{drivers: rotation.Drivers, usersByID: usersByID, existingCountsByDriverID: map[uuid.UUID]int{}}
 	if err := input.loadSourceDrives(ctx, tx, rotation, selection); err != nil {
 		return api.RotationPlan{}, err
 	}
@@ -104,7 +102,7 @@ func (input *planInput) loadFixedDrives(ctx context.Context, tx *writes.Tx) erro
 		return nil
 	}
 	events, err := tx.ListEventsDrivenBy(ctx, store.ListEventsDrivenByParams{
-		DriverIds:    listDriverIDs(input.drivers),
+		DriverIDs:    listDriverIDs(input.drivers),
 		EndsAfter:    input.drives[0].getVenueTime().Add(-overlapMargin),
 		StartsBefore: input.drives[len(input.drives)-1].getVenueTime().Add(overlapMargin),
 	})
@@ -150,7 +148,7 @@ func (input *planInput) buildPlannerDrives() []planner.Drive {
 		}
 		for driverIndex, driverID := range driverIDs {
 			drives[index].Trips = append(drives[index].Trips, d.getTrip(input.usersByID[driverID]))
-			if slices.Contains(d.slot.DeclinedDriverIds, driverID) {
+			if slices.Contains(d.slot.DeclinedDriverIDs, driverID) {
 				drives[index].ExcludedDrivers = append(drives[index].ExcludedDrivers, driverIndex)
 			}
 		}
@@ -160,13 +158,13 @@ func (input *planInput) buildPlannerDrives() []planner.Drive {
 
 // describePlan converts the planner's driver indexes to the contract's form.
 func (input *planInput) describePlan(driverIndexes []int) api.RotationPlan {
-	plan := api.RotationPlan{Assignments: []api.RotationAssignment{}, OpenDriveSlotIds: []uuid.UUID{}}
+	plan := api.RotationPlan{Assignments: []api.RotationAssignment{}, OpenDriveSlotIDs: []uuid.UUID{}}
 	for _, driverID := range listDriverIDs(input.drivers) {
 		plan.Totals = append(plan.Totals, api.RotationTotal{DriverID: driverID, ExistingCount: input.existingCountsByDriverID[driverID]})
 	}
 	for index, d := range input.drives {
 		if driverIndexes[index] == planner.NoDriver {
-			plan.OpenDriveSlotIds = append(plan.OpenDriveSlotIds, d.slot.ID)
+			plan.OpenDriveSlotIDs = append(plan.OpenDriveSlotIDs, d.slot.ID)
 			continue
 		}
 		total := &plan.Totals[driverIndexes[index]]

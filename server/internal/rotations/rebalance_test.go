@@ -102,7 +102,7 @@ func TestDeclinedDriveCanReturnToDriverAfterItMoves(t *testing.T) {
 	f := startWithSchoolRun(t, "2027-03-15")
 	f.createRotation(buildDrivers(f.sam))
 	f.declineFirstDrive(f.sam)
-	f.dana.Patch(f.getFirstEventPath(), buildTimes("2027-03-15 10:00", "2027-03-15 15:00")).RequireSuccess()
+	f.dana.Patch(f.getFirstEventPath(), testserver.BuildTimes("2027-03-15 10:00", "2027-03-15 15:00")).RequireSuccess()
 
 	f.rebalanceRotation(JSON{})
 

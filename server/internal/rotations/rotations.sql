@@ -21,12 +21,6 @@ update rotations set created_by_user_id = @new_user_id where circle_id = @circle
 -- name: DeleteRotation :exec
 delete from rotations where id = $1;
 
--- name: IsRotationSourceInCircle :one
-select (
-    exists (select from series where series.id = sqlc.narg(series_id)::uuid and series.circle_id = @circle_id)
-    or exists (select from schedule_feeds as feeds where feeds.id = sqlc.narg(feed_id)::uuid and feeds.circle_id = @circle_id)
-)::boolean;
-
 -- name: ListEventsOfRotationSource :many
 select * from events
 where (series_id = sqlc.narg(series_id)::uuid or feed_id = sqlc.narg(feed_id)::uuid) and end_at > @ends_after and not cancelled

@@ -2,7 +2,6 @@
 package rotations
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -52,7 +51,8 @@ func (s *Service) PreviewRotation(ctx context.Context, circleID uuid.UUID, input
 func (s *Service) CreateRotation(ctx context.Context, circleID uuid.UUID, input api.CreateRotationInput) (api.RotationPlan, error) {
 	return writes.RunWithResult(ctx, s.Writes, func(tx *writes.Tx) (api.RotationPlan, error) {
 		rotation := store.Rotation{
-			ID: input.ID, CircleID: circleID, CreatedByUserID: tx.ActorID, SeriesID: input.SeriesID, FeedID: input.FeedID, Drivers: input.Drivers,
+			ID: input.ID, CircleID: circleID, CreatedByUserID: tx.ActorID,
+			SeriesID: input.SeriesID, FeedID: input.FeedID, Drivers: input.Drivers,
 		}
 		storedRotation, err := lockSource(ctx, tx, rotation)
 		if err != nil {
@@ -145,56 +145,4 @@ func clampToFuture(from *time.Time, now time.Time) time.Time {
 
 func updateRotation(ctx context.Context, tx *writes.Tx, rotation store.Rotation) error {
 	return tx.UpdateRotation(ctx, store.UpdateRotationParams{ID: rotation.ID, Drivers: rotation.Drivers, CountedFrom: rotation.CountedFrom})
-}
-
-// lockSource locks the circle of an unsaved rotation, and checks that it holds the series or feed.
-// It returns the rotation that this source already has, or nil.
-func lockSource(ctx context.Context, tx *writes.Tx, rotation store.Rotation) (*store.Rotation, error) {
-	if _, err := tx.LockCircle(ctx, rotation.CircleID); err != nil {
-		return nil, err
-	}
-	if (rotation.SeriesID == nil) == (rotation.FeedID == nil) {
-		return nil, fmt.Errorf("expected either seriesId or feedId: %w", errAmbiguousSource)
-	}
-	sourceID := *cmp.Or(rotation.SeriesID, rotation.FeedID)
-	isInCircle, err := tx.IsRotationSourceInCircle(ctx, store.IsRotationSourceInCircleParams{
-		CircleID: rotation.CircleID, SeriesID: rotation.SeriesID, FeedID: rotation.FeedID,
-	})
-	if err != nil {
-		return nil, err
-	}
-	if !isInCircle {
-		return nil, fmt.Errorf("series or feed %s is not in the circle: %w", sourceID, apperror.ErrNotFound)
-	}
-	storedRotations, err := tx.ListRotationsOfSources(ctx, []uuid.UUID{sourceID})
-	if err != nil || len(storedRotations) == 0 {
-		return nil, err
-	}
-	return &storedRotations[0], nil
-}
-
-func lockRotation(ctx context.Context, tx *writes.Tx, rotationID uuid.UUID) (store.Member, store.Rotation, error) {
-	actor, err := tx.LockCircleOf(ctx, writes.Rotations, rotationID)
-	if err != nil {
-		return actor, store.Rotation{}, err
-	}
-	rotation, err := tx.GetRotation(ctx, rotationID)
-	return actor, rotation, err
-}
-
-// lockRotationForEditing admits the rotation's creator, the organizer, and the guardians of the kids on its future events.
-func lockRotationForEditing(ctx context.Context, tx *writes.Tx, rotationID uuid.UUID) (store.Rotation, error) {
-	actor, rotation, err := lockRotation(ctx, tx, rotationID)
-	if err != nil {
-		return rotation, err
-	}
-	events, err := listSourceEvents(ctx, tx, rotation, tx.Now)
-	if err != nil {
-		return rotation, err
-	}
-	var kidIDs []uuid.UUID
-	for _, event := range events {
-		kidIDs = ids.Merge(kidIDs, event.KidIds...)
-	}
-	return rotation, access.CheckCanEdit(ctx, tx, actor, rotation.CreatedByUserID, kidIDs)
 }

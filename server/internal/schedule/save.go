@@ -4,9 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"maps"
 	"reflect"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -16,7 +14,7 @@ import (
 )
 
 func saveChanges(ctx context.Context, tx *writes.Tx, changes []carpool.Change) error {
-	driversByID, err := loadDrivers(ctx, tx, changes)
+	driversByID, err := LoadUsersByID(ctx, tx, listDriverUserIDs(changes))
 	if err != nil {
 		return err
 	}
@@ -38,25 +36,6 @@ func saveChanges(ctx context.Context, tx *writes.Tx, changes []carpool.Change) e
 		}
 	}
 	return batch.writeRows(ctx, tx)
-}
-
-func loadDrivers(ctx context.Context, tx *writes.Tx, changes []carpool.Change) (map[uuid.UUID]*store.User, error) {
-	driversByID := map[uuid.UUID]*store.User{}
-	for _, change := range changes {
-		for _, slot := range change.New.Slots {
-			if slot.DriverUserID != nil {
-				driversByID[*slot.DriverUserID] = nil
-			}
-		}
-	}
-	users, err := tx.ListUsers(ctx, slices.Collect(maps.Keys(driversByID)))
-	if err != nil {
-		return nil, fmt.Errorf("list drivers: %w", err)
-	}
-	for _, user := range users {
-		driversByID[user.ID] = &user
-	}
-	return driversByID, nil
 }
 
 type rowBatch struct {

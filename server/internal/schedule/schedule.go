@@ -6,6 +6,7 @@ package schedule
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -18,8 +19,7 @@ import (
 
 const maxEventsPerCircle = 50_000
 
-// ErrTooManyEvents refuses events that would take a circle over its limit.
-var ErrTooManyEvents = apperror.NewLimitExceeded("This circle has reached 50,000 events. Delete some old ones first.")
+var errTooManyEvents = apperror.NewLimitExceeded("This circle has reached 50,000 events. Delete some old ones first.")
 
 // LoadPlans returns the events with their drive slots, in the order of events.
 func LoadPlans(ctx context.Context, queries *store.Queries, events []store.Event) ([]*carpool.Plan, error) {
@@ -41,6 +41,15 @@ func LoadPlans(ctx context.Context, queries *store.Queries, events []store.Event
 		plan.Slots = append(plan.Slots, slot)
 	}
 	return plans, nil
+}
+
+// ListEventsOfPerson returns the circle's events with a drive that a member or stand-in drives or is responsible for.
+func ListEventsOfPerson(
+	ctx context.Context, queries *store.Queries, circleID, personID uuid.UUID, endsAfter time.Time,
+) ([]store.Event, error) {
+	return queries.ListFutureEventsOfPerson(ctx, store.ListFutureEventsOfPersonParams{
+		CircleIDs: []uuid.UUID{circleID}, PersonID: personID, Now: endsAfter,
+	})
 }
 
 // CheckIDUnused must pass before a client's id names a new event or drive slot, because saving is an upsert.
@@ -65,7 +74,7 @@ func CreateEvents(ctx context.Context, tx *writes.Tx, events []store.Event) erro
 		return err
 	}
 	if int(eventCount)+len(events) > maxEventsPerCircle {
-		return fmt.Errorf("create %d events: eventCount=%d: %w", len(events), eventCount, ErrTooManyEvents)
+		return fmt.Errorf("create %d events: eventCount=%d: %w", len(events), eventCount, errTooManyEvents)
 	}
 
 	changes := make([]carpool.Change, len(events))
@@ -119,9 +128,7 @@ func UpdateSlot(ctx context.Context, tx *writes.Tx, slotID uuid.UUID, edit func(
 // UpdateFutureSlotsOf calls edit on each future drive in the circle that a member or stand-in
 // drives or is responsible for.
 func UpdateFutureSlotsOf(ctx context.Context, tx *writes.Tx, circleID, personID uuid.UUID, edit func(slot *store.DriveSlot)) error {
-	events, err := tx.ListFutureEventsOfPerson(ctx, store.ListFutureEventsOfPersonParams{
-		CircleIds: []uuid.UUID{circleID}, PersonID: personID, Now: tx.Now,
-	})
+	events, err := ListEventsOfPerson(ctx, tx.Queries, circleID, personID, tx.Now)
 	if err != nil {
 		return err
 	}

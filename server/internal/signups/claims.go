@@ -17,8 +17,7 @@ import (
 	"thirdrow/server/internal/writes"
 )
 
-// ErrSlotFull refuses a claim on a slot that has all the claims it needs.
-var ErrSlotFull = apperror.New(apperror.Conflict, "slot_full", "Slot just filled")
+var errSlotFull = apperror.New(apperror.Conflict, "slot_full", "Slot just filled")
 
 var (
 	errSlotCancelled     = apperror.New(apperror.Conflict, "slot_cancelled", "That game was cancelled, so nothing is needed.")
@@ -53,7 +52,7 @@ func AddClaim(ctx context.Context, tx *writes.Tx, slot store.SignupSlot, claimID
 	case slices.ContainsFunc(claims, claimant.holdsClaim):
 		return nil
 	case len(claims) >= slot.Needed:
-		return fmt.Errorf("claim slot %s: needed=%d: %w", slot.ID, slot.Needed, ErrSlotFull)
+		return fmt.Errorf("claim slot %s: needed=%d: %w", slot.ID, slot.Needed, errSlotFull)
 	}
 	recordDuty(tx, claimant.UserID, nil, &slot)
 	return tx.InsertClaim(ctx, store.InsertClaimParams{
@@ -115,7 +114,9 @@ func resolveClaimant(ctx context.Context, tx *writes.Tx, actor store.Member, inp
 }
 
 // getSlotForClaimChange requires a published sheet, and an actor who is the claimant or manages the team.
-func getSlotForClaimChange(ctx context.Context, tx *writes.Tx, actor store.Member, slotID uuid.UUID, claimantUserID *uuid.UUID) (store.SignupSlot, error) {
+func getSlotForClaimChange(
+	ctx context.Context, tx *writes.Tx, actor store.Member, slotID uuid.UUID, claimantUserID *uuid.UUID,
+) (store.SignupSlot, error) {
 	slot, err := tx.GetSignupSlot(ctx, slotID)
 	if err != nil {
 		return slot, err

@@ -51,12 +51,19 @@ func TestADraftRefusesClaims(t *testing.T) {
 	f.Member.ClaimSlot(slotID, nil).RequireError(http.StatusConflict, "sheet_not_published")
 }
 
-func TestAStrangerCannotHoldAClaim(t *testing.T) {
+func TestAStrangerCannotClaimASlot(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithSheet(t)
 	stranger := f.SignUp("Eve")
 
 	stranger.ClaimSlot(f.SlotID, nil).RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestTheTeamOwnerCannotClaimForAStranger(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithSheet(t)
+	stranger := f.SignUp("Eve")
+
 	f.Guardian.ClaimSlot(f.SlotID, JSON{"claimantUserId": stranger.UserID}).RequireError(http.StatusNotFound, "not_found")
 }
 

@@ -31,7 +31,7 @@ func ReconcileGameSlots(ctx context.Context, tx *writes.Tx) error {
 		return nil
 	}
 	slots, err := tx.ListUnfinishedSlotsOfGames(ctx, store.ListUnfinishedSlotsOfGamesParams{
-		EventIds: slices.Collect(maps.Keys(index.eventsByID)), FeedIds: index.feedIDs,
+		EventIDs: slices.Collect(maps.Keys(index.eventsByID)), FeedIDs: index.feedIDs,
 	})
 	if err != nil || len(slots) == 0 {
 		return err
@@ -78,7 +78,7 @@ func canAffectSlots(change carpool.Change) bool {
 		return change.New.Event.FeedID != nil && change.New.Event.Type == store.EventTypeGame
 	default:
 		oldEvent, newEvent := change.Old.Event, change.New.Event
-		return oldEvent.Cancelled != newEvent.Cancelled || !carpool.GetLocalDate(oldEvent).Equal(carpool.GetLocalDate(newEvent))
+		return oldEvent.Cancelled != newEvent.Cancelled || carpool.HasNewDate(oldEvent, newEvent)
 	}
 }
 

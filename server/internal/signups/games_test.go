@@ -64,7 +64,7 @@ func TestDeletingAGameDeletesItsSlotAndClaims(t *testing.T) {
 	t.Parallel()
 	f := startClaimedSeason(t, morningGame)
 
-	f.deleteGame("a")
+	f.deleteMorningGame()
 
 	require.Empty(t, describeSlots(f.Sheet))
 	require.Empty(t, f.ListClaims())
@@ -74,7 +74,7 @@ func TestDeletingHalfOfADoubleheaderMovesTheSlotToTheOtherGame(t *testing.T) {
 	t.Parallel()
 	f := startClaimedSeason(t, morningGame, afternoonGame)
 
-	f.deleteGame("a")
+	f.deleteMorningGame()
 
 	rows := f.Member.SyncRows()
 	require.Equal(t, "Game vs b", rows.GetEvent(rows.SignupSlots[0].EventID.MustGet()).Title)
@@ -86,7 +86,7 @@ func TestAFinishedSheetIgnoresItsGames(t *testing.T) {
 	f.Guardian.CloseSheet(f.SheetID).RequireSuccess()
 
 	f.uploadGames(buildGame("a", "03-20 09:00", cancelled))
-	f.deleteGame("a")
+	f.deleteMorningGame()
 
 	require.Equal(t, []string{"03-13 claimed"}, describeSlots(f.Sheet))
 }
@@ -115,7 +115,7 @@ func TestAPatchWithoutADateLeavesASlotOnItsMovedGame(t *testing.T) {
 func TestAPatchDoesNotRestoreTheSlotOfADeletedGame(t *testing.T) {
 	t.Parallel()
 	f := startClaimedSeason(t, morningGame)
-	f.deleteGame("a")
+	f.deleteMorningGame()
 
 	f.Guardian.Patch(f.SheetPath, JSON{"slotPatches": []JSON{{"id": f.SlotID, "label": "Oranges"}}}).RequireSuccess()
 

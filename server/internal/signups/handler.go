@@ -35,7 +35,9 @@ func (h Handler) PublishSheet(ctx context.Context, request api.PublishSheetReque
 	return api.PublishSheet200JSONResponse(link), err
 }
 
-func (h Handler) RegeneratePortalLink(ctx context.Context, request api.RegeneratePortalLinkRequestObject) (api.RegeneratePortalLinkResponseObject, error) {
+func (h Handler) RegeneratePortalLink(
+	ctx context.Context, request api.RegeneratePortalLinkRequestObject,
+) (api.RegeneratePortalLinkResponseObject, error) {
 	link, err := h.Service.RegeneratePortalLink(ctx, request.ID)
 	return api.RegeneratePortalLink200JSONResponse(link), err
 }

@@ -38,7 +38,7 @@ func (s *Service) ImportSeason(ctx context.Context, sheetID uuid.UUID, input api
 // assignGamesToTeam sets the teamId of the feed's games, by which the app finds a team's feed again,
 // and returns the games in order of start.
 func assignGamesToTeam(ctx context.Context, tx *writes.Tx, feedID uuid.UUID, sheet store.SignupSheet) ([]store.Event, error) {
-	isInCircle, err := tx.IsFeedOfSheetCircle(ctx, store.IsFeedOfSheetCircleParams{FeedID: feedID, SheetID: sheet.ID})
+	isInCircle, err := tx.IsSeriesOrFeedInCircle(ctx, store.IsSeriesOrFeedInCircleParams{CircleID: sheet.CircleID, FeedID: &feedID})
 	if err != nil {
 		return nil, err
 	}

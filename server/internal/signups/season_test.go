@@ -10,16 +10,28 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
-func TestTenGamesGiveTenSlotsAndARerunGivesNone(t *testing.T) {
-	t.Parallel()
+func buildTenGames() []string {
 	var games []string
 	for index := range 10 {
 		games = append(games, buildGame(fmt.Sprint(index), fmt.Sprintf("04-1%d 09:00", index)))
 	}
-	f := startSeason(t, games...)
+	return games
+}
+
+func TestTenGamesGiveTenSlots(t *testing.T) {
+	t.Parallel()
+	f := startSeason(t, buildTenGames()...)
 
 	require.Equal(t, 10, f.importSeason(nil))
-	require.Equal(t, 0, f.importSeason(nil))
+	require.Len(t, describeSlots(f.Sheet), 10)
+}
+
+func TestASecondImportCreatesNoSlot(t *testing.T) {
+	t.Parallel()
+	f := startSeason(t, buildTenGames()...)
+	f.importSeason(nil)
+
+	require.Zero(t, f.importSeason(nil))
 	require.Len(t, describeSlots(f.Sheet), 10)
 }
 
@@ -57,7 +69,9 @@ func TestImportRefusesAFeedOfAnotherCircle(t *testing.T) {
 	f := startSeason(t, buildGame("a", "03-13 09:00"))
 	otherSheetID := f.Guardian.CreateSheet(f.Guardian.CreateTeam(f.Guardian.CreateCircle("Southside")))
 
-	response := f.Guardian.Post(fmt.Sprintf("/sheets/%s/season-import", otherSheetID), JSON{"feedId": f.feedID, "label": "Snacks", "needed": 1})
+	response := f.Guardian.Post(fmt.Sprintf("/sheets/%s/season-import", otherSheetID), JSON{
+		"feedId": f.feedID, "label": "Snacks", "needed": 1,
+	})
 
 	response.RequireError(http.StatusNotFound, "not_found")
 }

@@ -33,11 +33,15 @@ func (s *Service) CreateTeam(ctx context.Context, circleID uuid.UUID, input api.
 // ReleaseTeamsAndClaims passes a former member's teams to the organizer, and releases their future
 // claims on sheets that are not finished.
 func ReleaseTeamsAndClaims(ctx context.Context, tx *writes.Tx, member writes.FormerMember) error {
-	err := tx.TransferTeams(ctx, store.TransferTeamsParams{CircleID: member.CircleID, OldOwnerID: member.UserID, NewOwnerID: member.OrganizerID})
+	err := tx.TransferTeams(ctx, store.TransferTeamsParams{
+		CircleID: member.CircleID, OldOwnerID: member.UserID, NewOwnerID: member.OrganizerID,
+	})
 	if err != nil {
 		return err
 	}
-	return tx.DeleteFutureClaimsOfMember(ctx, store.DeleteFutureClaimsOfMemberParams{CircleID: member.CircleID, UserID: member.UserID, Now: tx.Now})
+	return tx.DeleteFutureClaimsOfMember(ctx, store.DeleteFutureClaimsOfMemberParams{
+		CircleID: member.CircleID, UserID: member.UserID, Now: tx.Now,
+	})
 }
 
 func checkCanManage(ctx context.Context, tx *writes.Tx, actor store.Member, teamID uuid.UUID) error {

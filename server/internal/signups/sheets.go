@@ -41,7 +41,8 @@ func (s *Service) CreateSheet(ctx context.Context, teamID uuid.UUID, input api.C
 			return err
 		}
 		params := store.InsertSignupSheetParams{
-			ID: input.ID, CircleID: actor.CircleID, TeamID: teamID, Title: input.Title, PortalToken: linktoken.Generate(), CreatedAt: tx.Now,
+			ID: input.ID, CircleID: actor.CircleID, TeamID: teamID,
+			Title: input.Title, PortalToken: linktoken.Generate(), CreatedAt: tx.Now,
 		}
 		patch.Apply(&params.Note, input.Note)
 		sheet, err := tx.InsertSignupSheet(ctx, params)

@@ -31,7 +31,8 @@ func TestOnlyTheTeamOwnerAndTheOrganizerManageASheet(t *testing.T) {
 		return target{fmt.Sprintf("/sheets/%s", sheetID), slotID, claimID}
 	}
 	feedID := uuid.New()
-	f.Guardian.UploadFeed(f.CircleID, feedID, []uuid.UUID{f.KidID}, testserver.BuildCalendar(buildGame("a", "03-20 09:00"))).RequireSuccess()
+	f.Guardian.UploadFeed(f.CircleID, feedID, []uuid.UUID{f.KidID}, testserver.BuildCalendar(buildGame("a", "03-20 09:00"))).
+		RequireSuccess()
 
 	for name, send := range map[string]func(*testserver.Client, target) testserver.Response{
 		"create": func(c *testserver.Client, _ target) testserver.Response {

@@ -51,12 +51,6 @@ delete from signup_slots where id = any(@ids::uuid[]);
 -- name: ListGamesOfFeeds :many
 select * from events where feed_id = any(@feed_ids::uuid[]) and type = 'game' order by start_at, id;
 
--- name: IsFeedOfSheetCircle :one
-select exists (
-    select from schedule_feeds join signup_sheets using (circle_id)
-    where schedule_feeds.id = @feed_id and signup_sheets.id = @sheet_id
-);
-
 -- name: GetClaim :one
 select * from claims where id = $1;
 

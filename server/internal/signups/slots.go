@@ -10,6 +10,7 @@ import (
 	"thirdrow/server/internal/apperror"
 	"thirdrow/server/internal/patch"
 	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/wording"
 	"thirdrow/server/internal/writes"
 )
 
@@ -32,7 +33,10 @@ func loadSlotEditor(ctx context.Context, tx *writes.Tx, sheet store.SignupSheet)
 	if err != nil {
 		return nil, fmt.Errorf("list slots of sheet %s: %w", sheet.ID, err)
 	}
-	editor := &slotEditor{sheet: sheet, rowsByID: map[uuid.UUID]store.ListSignupSlotsOfSheetRow{}, slotCount: len(rows), changes: slotChanges{}}
+	editor := &slotEditor{
+		sheet: sheet, rowsByID: map[uuid.UUID]store.ListSignupSlotsOfSheetRow{},
+		slotCount: len(rows), changes: slotChanges{},
+	}
 	for _, row := range rows {
 		editor.rowsByID[row.SignupSlot.ID] = row
 		editor.nextPosition = max(editor.nextPosition, row.SignupSlot.Position+1)
@@ -50,7 +54,9 @@ func editSlots(ctx context.Context, tx *writes.Tx, sheet store.SignupSheet, edit
 		row, isStored := editor.rowsByID[input.ID]
 		if !isStored {
 			editor.addSlot(store.SignupSlot{ID: input.ID, Date: input.Date.Time, Label: input.Label, Needed: input.Needed})
-		} else if err := editor.patchSlot(row, api.SignupSlotPatch{Date: &input.Date, Label: &input.Label, Needed: &input.Needed}); err != nil {
+			continue
+		}
+		if err := editor.patchSlot(row, api.SignupSlotPatch{Date: &input.Date, Label: &input.Label, Needed: &input.Needed}); err != nil {
 			return err
 		}
 	}
@@ -61,7 +67,7 @@ func editSlots(ctx context.Context, tx *writes.Tx, sheet store.SignupSheet, edit
 			}
 		}
 	}
-	for _, slotID := range edits.DeletedSlotIds {
+	for _, slotID := range edits.DeletedSlotIDs {
 		if row, isStored := editor.rowsByID[slotID]; isStored {
 			editor.deleteSlot(row.SignupSlot)
 		}
@@ -86,7 +92,8 @@ func (editor *slotEditor) patchSlot(row store.ListSignupSlotsOfSheetRow, input a
 	slot := row.SignupSlot
 	patch.Apply(&slot.Needed, input.Needed)
 	if slot.Needed < int(row.ClaimCount) {
-		message := fmt.Sprintf("%d people have claimed “%s” on %s. Remove a claim first.", row.ClaimCount, slot.Label, slot.Date.Format("January 2"))
+		dateText := slot.Date.Format(wording.LongDateLayout)
+		message := fmt.Sprintf("%d people have claimed “%s” on %s. Remove a claim first.", row.ClaimCount, slot.Label, dateText)
 		cause := apperror.New(apperror.Conflict, "needed_below_claims", message)
 		return fmt.Errorf("update slot %s: needed=%d is below claimCount=%d: %w", slot.ID, slot.Needed, row.ClaimCount, cause)
 	}

@@ -41,3 +41,13 @@ func GetDate(localTime time.Time) time.Time {
 func GetISOWeekday(date time.Time) int {
 	return (int(date.Weekday())+6)%7 + 1
 }
+
+// GetLocalDate returns the date of instant in the zone of a name that has passed Validate.
+func GetLocalDate(instant time.Time, name string) time.Time {
+	return GetDate(ToLocal(instant, name))
+}
+
+// HasSameOffset reports whether two zones show the same wall-clock time at instant.
+func HasSameOffset(instant time.Time, name, otherName string) bool {
+	return GetUTCOffset(ToLocal(instant, name)) == GetUTCOffset(ToLocal(instant, otherName))
+}

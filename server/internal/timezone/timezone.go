@@ -7,7 +7,7 @@ import (
 	"strings"
 	"sync"
 	"time"
-	_ "time/tzdata" // Zones load on hosts that have no zoneinfo files.
+	_ "time/tzdata"
 )
 
 // ianaNamePattern excludes what time.LoadLocation accepts only as a host file
@@ -43,17 +43,18 @@ func Load(name string) (*time.Location, error) {
 // occurrence, and a skipped time takes the UTC offset before the gap.
 func ResolveWallClock(wallClock time.Time, location *time.Location) time.Time {
 	// Every UTC offset is under 24 hours, so these two instants enclose the result.
-	offsetBefore := getOffset(wallClock.Add(-24*time.Hour), location)
-	offsetAfter := getOffset(wallClock.Add(24*time.Hour), location)
+	offsetBefore := GetUTCOffset(wallClock.Add(-24 * time.Hour).In(location))
+	offsetAfter := GetUTCOffset(wallClock.Add(24 * time.Hour).In(location))
 	for _, offset := range []time.Duration{offsetBefore, offsetAfter} {
-		if instant := wallClock.Add(-offset); getOffset(instant, location) == offset {
+		if instant := wallClock.Add(-offset); GetUTCOffset(instant.In(location)) == offset {
 			return instant.In(location)
 		}
 	}
 	return wallClock.Add(-offsetBefore).In(location)
 }
 
-func getOffset(instant time.Time, location *time.Location) time.Duration {
-	_, offsetSeconds := instant.In(location).Zone()
+// GetUTCOffset returns how far the zone of localTime is east of UTC.
+func GetUTCOffset(localTime time.Time) time.Duration {
+	_, offsetSeconds := localTime.Zone()
 	return time.Duration(offsetSeconds) * time.Second
 }

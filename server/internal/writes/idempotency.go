@@ -12,7 +12,8 @@ import (
 	"thirdrow/server/internal/store"
 )
 
-var errIdempotencyKeyReused = apperror.New(apperror.Invalid, "idempotency_key_reused", "That change couldn’t be saved. Please make it again.")
+var errIdempotencyKeyReused = apperror.New(apperror.Invalid, "idempotency_key_reused",
+	"That change couldn’t be saved. Please make it again.")
 
 // outcome is the stored response of a write: its result, or its rejection.
 type outcome[Result any] struct {
@@ -20,7 +21,7 @@ type outcome[Result any] struct {
 	Rejection *rejectionError `json:"rejection,omitempty"`
 }
 
-func (o outcome[Result]) unpack() (Result, error) {
+func (o outcome[Result]) getResult() (Result, error) {
 	if o.Rejection != nil {
 		return o.Result, o.Rejection
 	}
@@ -38,20 +39,20 @@ func (r *rejectionError) Unwrap() error { return r.Cause }
 
 // runOnce returns the outcome stored for the caller's idempotency key, or runs write and stores one.
 func runOnce[Result any](ctx context.Context, tx *Tx, write func(tx *Tx) (Result, error)) (outcome[Result], error) {
-	request := caller.FromContext(ctx)
-	if request.IdempotencyKey == "" {
+	requestCaller := caller.FromContext(ctx)
+	if requestCaller.IdempotencyKey == "" {
 		result, err := runWithListeners(ctx, tx, write)
 		return outcome[Result]{Result: result}, err
 	}
 
 	insertedCount, err := tx.InsertIdempotencyKey(ctx, store.InsertIdempotencyKeyParams{
-		UserID: request.UserID, Key: request.IdempotencyKey, RequestHash: request.RequestHash, CreatedAt: tx.Now,
+		UserID: requestCaller.UserID, Key: requestCaller.IdempotencyKey, RequestHash: requestCaller.RequestHash, CreatedAt: tx.Now,
 	})
 	if err != nil {
 		return outcome[Result]{}, fmt.Errorf("insert idempotency key: %w", err)
 	}
 	if insertedCount == 0 {
-		return loadOutcome[Result](ctx, tx, request)
+		return loadOutcome[Result](ctx, tx, requestCaller)
 	}
 
 	newOutcome, err := runInSavepoint(ctx, tx, write)
@@ -63,7 +64,7 @@ func runOnce[Result any](ctx context.Context, tx *Tx, write func(tx *Tx) (Result
 		return newOutcome, fmt.Errorf("encode outcome: %w", err)
 	}
 	return newOutcome, tx.SetIdempotencyOutcome(ctx, store.SetIdempotencyOutcomeParams{
-		UserID: request.UserID, Key: request.IdempotencyKey, Outcome: encodedOutcome,
+		UserID: requestCaller.UserID, Key: requestCaller.IdempotencyKey, Outcome: encodedOutcome,
 	})
 }
 
@@ -80,14 +81,15 @@ func runInSavepoint[Result any](ctx context.Context, tx *Tx, write func(tx *Tx) 
 	return outcome[Result]{Result: result}, err
 }
 
-func loadOutcome[Result any](ctx context.Context, tx *Tx, request caller.Caller) (outcome[Result], error) {
+func loadOutcome[Result any](ctx context.Context, tx *Tx, requestCaller caller.Caller) (outcome[Result], error) {
 	var storedOutcome outcome[Result]
-	row, err := tx.GetIdempotencyKey(ctx, store.GetIdempotencyKeyParams{UserID: request.UserID, Key: request.IdempotencyKey})
+	row, err := tx.GetIdempotencyKey(ctx, store.GetIdempotencyKeyParams{UserID: requestCaller.UserID, Key: requestCaller.IdempotencyKey})
 	if err != nil {
 		return storedOutcome, fmt.Errorf("get idempotency key: %w", err)
 	}
-	if !bytes.Equal(row.RequestHash, request.RequestHash) {
-		return storedOutcome, fmt.Errorf("Idempotency-Key=%q belongs to another request: %w", request.IdempotencyKey, errIdempotencyKeyReused)
+	if !bytes.Equal(row.RequestHash, requestCaller.RequestHash) {
+		return storedOutcome, fmt.Errorf("Idempotency-Key=%q belongs to another request: %w",
+			requestCaller.IdempotencyKey, errIdempotencyKeyReused)
 	}
 	err = json.Unmarshal(row.Outcome, &storedOutcome)
 	return storedOutcome, err

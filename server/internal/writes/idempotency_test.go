@@ -11,8 +11,10 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
-func buildKid(name string) testserver.JSON {
-	return testserver.JSON{"id": uuid.New(), "name": name, "color": "#2F6FDE"}
+type JSON = testserver.JSON
+
+func buildKid(name string) JSON {
+	return JSON{"id": uuid.New(), "name": name, "color": "#2F6FDE"}
 }
 
 func TestRetryAfterALostResponseAppliesOnce(t *testing.T) {
@@ -20,7 +22,7 @@ func TestRetryAfterALostResponseAppliesOnce(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	retryingClient := f.Member.WithHeader("Idempotency-Key", "take-1")
 	retryingClient.TakeSlot(f.ToSlotID).RequireSuccess()
-	f.Guardian.AssignSlot(f.ToSlotID, testserver.JSON{"expectedDriverId": f.Member.UserID}).RequireSuccess()
+	f.Guardian.AssignSlot(f.ToSlotID, JSON{"expectedDriverId": f.Member.UserID}).RequireSuccess()
 
 	retryingClient.TakeSlot(f.ToSlotID).RequireSuccess()
 
@@ -47,7 +49,7 @@ func TestRetryGetsTheStoredRejection(t *testing.T) {
 	retryingClient := f.Member.WithHeader("Idempotency-Key", "take-1")
 	retryingClient.TakeSlot(f.ToSlotID).RequireError(http.StatusConflict, "already_covered")
 
-	f.Guardian.AssignSlot(f.ToSlotID, testserver.JSON{"expectedDriverId": f.Guardian.UserID}).RequireSuccess()
+	f.Guardian.AssignSlot(f.ToSlotID, JSON{"expectedDriverId": f.Guardian.UserID}).RequireSuccess()
 
 	retryingClient.TakeSlot(f.ToSlotID).RequireError(http.StatusConflict, "already_covered")
 }

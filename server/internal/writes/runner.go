@@ -78,7 +78,7 @@ func RunWithResult[Result any](ctx context.Context, r *Runner, write func(tx *Tx
 		if err != nil {
 			return committed.Result, err
 		}
-		return committed.unpack()
+		return committed.getResult()
 	}
 }
 

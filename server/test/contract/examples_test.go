@@ -60,7 +60,8 @@ func (f fixture) listEventExamples() []request {
 		"start": "2027-03-09T16:00:00-06:00", "end": "2027-03-09T17:00:00-06:00", "timeZone": testserver.TimeZone,
 		"locationText": "Field 2", "lat": 41.9, "lng": -87.6, "arrivalOffsetMinutes": 10, "travelDurationMinutes": 25,
 		"recurrenceRule": JSON{
-			"weekdays": []any{2}, "until": "2027-03-16", "intervalWeeks": 1, "skippedRanges": []any{JSON{"from": "2027-03-15", "to": "2027-03-19"}},
+			"weekdays": []any{2}, "until": "2027-03-16",
+			"intervalWeeks": 1, "skippedRanges": []any{JSON{"from": "2027-03-15", "to": "2027-03-19"}},
 		},
 	}
 	return []request{
@@ -110,7 +111,10 @@ func (f fixture) listRotationExamples() []request {
 func (f fixture) listFeedExamples() []request {
 	circle, kidIDs := JSON{"id": f.circleID}, []any{f.kidID}
 	return []request{
-		{"createFeed", circle, JSON{"id": f.chooseNewID(f.linkedFeedID), "url": f.feedURL + "/games", "kidIds": kidIDs, "color": "#112233"}},
+		{
+			"createFeed", circle,
+			JSON{"id": f.chooseNewID(f.linkedFeedID), "url": f.feedURL + "/games", "kidIds": kidIDs, "color": "#112233"},
+		},
 		{"uploadFeed", circle, JSON{"id": f.chooseNewID(f.uploadedFeedID), "file": calendar, "kidIds": kidIDs, "color": "#112233"}},
 		{"updateFeed", JSON{"id": f.uploadedFeedID}, JSON{"name": "Otters", "kidIds": kidIDs, "color": "#112233"}},
 		{"deleteFeed", JSON{"id": f.uploadedFeedID, "keepEvents": false}, nil},
@@ -123,8 +127,14 @@ func (f fixture) listSignupExamples() []request {
 	newSlots := []any{testserver.BuildSignupSlot(JSON{"id": f.chooseNewID(f.signupSlotID)})}
 	return []request{
 		{"createTeam", JSON{"id": f.circleID}, JSON{"id": f.chooseNewID(f.teamID), "name": "Hawks"}},
-		{"createSheet", JSON{"id": f.teamID}, JSON{"id": f.chooseNewID(f.sheetID), "title": "Potluck", "note": "No nuts", "slots": newSlots}},
-		{"updateSheet", sheet, JSON{"title": "Potluck", "note": "No nuts", "slots": newSlots, "deletedSlotIds": []any{f.spareSignupSlotID}}},
+		{
+			"createSheet", JSON{"id": f.teamID},
+			JSON{"id": f.chooseNewID(f.sheetID), "title": "Potluck", "note": "No nuts", "slots": newSlots},
+		},
+		{
+			"updateSheet", sheet,
+			JSON{"title": "Potluck", "note": "No nuts", "slots": newSlots, "deletedSlotIds": []any{f.spareSignupSlotID}},
+		},
 		{"updateSheet", sheet, JSON{"slotPatches": []any{JSON{"id": f.signupSlotID, "date": "2027-03-27", "label": "Fruit", "needed": 2}}}},
 		{"deleteSheet", sheet, nil},
 		{"importSeason", sheet, JSON{"feedId": f.uploadedFeedID, "label": "Snacks", "needed": 1, "excludedDates": []any{"2027-03-27"}}},

@@ -58,7 +58,9 @@ func createFixture(t *testing.T, server *testserver.Server) fixture {
 	f.addFeeds()
 	f.addSheet()
 	f.packingItemID = uuid.New()
-	f.packingListID = f.owner.CreateRow("/packing-lists", JSON{"title": "Soccer bag", "items": []JSON{{"id": f.packingItemID, "text": "Cleats"}}})
+	f.packingListID = f.owner.CreateRow("/packing-lists", JSON{
+		"title": "Soccer bag", "items": []JSON{{"id": f.packingItemID, "text": "Cleats"}},
+	})
 	f.owner.Post("/auth/code", JSON{"email": f.owner.Email}).RequireSuccess()
 	f.signInCode = f.Mailer.GetSignInCode(f.owner.Email)
 
@@ -91,8 +93,8 @@ func (f *fixture) addDrives() {
 	f.openSlotID = f.owner.CreateRow(fmt.Sprintf("/events/%s/drive-slots", f.eventID), JSON{"direction": "to"})
 	f.owner.TakeSlot(f.ownSlotID).RequireSuccess()
 	f.member.TakeSlot(memberSlotID).RequireSuccess()
-	f.ownCoverageID = f.owner.CreateRow(fmt.Sprintf("/drive-slots/%s/coverage", f.ownSlotID), nil)
-	f.coverageID = f.member.CreateRow(fmt.Sprintf("/drive-slots/%s/coverage", memberSlotID), nil)
+	f.ownCoverageID = f.owner.RequestCoverage(f.ownSlotID, nil)
+	f.coverageID = f.member.RequestCoverage(memberSlotID, nil)
 	f.rotationID = f.owner.CreateRow(fmt.Sprintf("/circles/%s/rotations", f.circleID),
 		JSON{"seriesId": rows.GetEvent(rotatedEventID).SeriesID, "drivers": []JSON{{"standInDriverId": f.standInID}}})
 }

@@ -35,7 +35,9 @@ func TestLogsHoldNoSecret(t *testing.T) {
 	log, err := os.ReadFile(logFile.Name())
 	require.NoError(t, err)
 	require.Contains(t, string(log), `"route":"/portal/:token/claim"`)
-	for _, secret := range []string{f.owner.Token, f.owner.Email, f.signInCode, f.inviteCode, f.portalToken, f.standInToken, path.Base(f.feedURL)} {
+	for _, secret := range []string{
+		f.owner.Token, f.owner.Email, f.signInCode, f.inviteCode, f.portalToken, f.standInToken, path.Base(f.feedURL),
+	} {
 		assert.NotRegexp(t, `\b`+regexp.QuoteMeta(secret)+`\b`, string(log))
 	}
 }

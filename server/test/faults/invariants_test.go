@@ -23,8 +23,8 @@ func checkSeats(t assert.TestingT, rows testserver.Rows) {
 		isKid[kid.ID] = true
 	}
 	for _, slot := range rows.DriveSlots {
-		assert.LessOrEqual(t, len(slot.RiderKidIds), slot.Seats, "riders of slot %s", slot.ID)
-		for _, kidID := range slot.RiderKidIds {
+		assert.LessOrEqual(t, len(slot.RiderKidIDs), slot.Seats, "riders of slot %s", slot.ID)
+		for _, kidID := range slot.RiderKidIDs {
 			rideKey := fmt.Sprint(slot.EventID, slot.Direction, kidID)
 			assert.True(t, isKid[kidID], "slot %s has a deleted rider", slot.ID)
 			assert.False(t, isSeated[rideKey], "slot %s has a rider of another car", slot.ID)

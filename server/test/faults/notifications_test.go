@@ -36,7 +36,7 @@ func TestReminderIsDeliveredAfterTheLeaderIsKilled(t *testing.T) {
 	c.leader.killProcess()
 	sendAt := time.Now().Add(3 * time.Second)
 	eventID := c.organizer.CreateEvent(c.circleID, buildEventTimes(sendAt.Add(reminderLead)))
-	c.organizer.TakeSlot(c.organizer.SyncRows().ListSlots(eventID, api.DirectionTo)[0].ID).RequireSuccess()
+	c.organizer.TakeSlot(c.organizer.GetSlotID(eventID, api.DirectionTo)).RequireSuccess()
 
 	c.waitForOrganizerMail("Leave by")
 	require.Positive(t, time.Since(sendAt))

@@ -72,7 +72,9 @@ func (d *device) setCancelled() {
 
 func (d *device) addCar() {
 	slot := d.chooseRow("driveSlots")
-	d.createRow("driveSlots", fmt.Sprintf("/events/%v/drive-slots", slot["eventId"]), JSON{"direction": slot["direction"], "seats": 1}, slot["eventId"])
+	d.createRow("driveSlots", fmt.Sprintf("/events/%v/drive-slots", slot["eventId"]), JSON{
+		"direction": slot["direction"], "seats": 1,
+	}, slot["eventId"])
 }
 
 func (d *device) setSeats() {
@@ -100,7 +102,9 @@ func (d *device) assignDriver() {
 
 func (d *device) declineDrive() {
 	slot := d.chooseRow("driveSlots")
-	d.sendWrite(http.MethodPost, fmt.Sprintf("/drive-slots/%v/answer", slot["id"]), JSON{"isAccepted": false, "expectedDriverId": getDriverID(slot)})
+	d.sendWrite(http.MethodPost, fmt.Sprintf("/drive-slots/%v/answer", slot["id"]), JSON{
+		"isAccepted": false, "expectedDriverId": getDriverID(slot),
+	})
 }
 
 func getDriverID(slot JSON) any {
@@ -123,11 +127,16 @@ func (d *device) acceptCoverage() {
 
 func (d *device) createRotation() {
 	drivers := []JSON{{"userId": d.UserID}, {"standInDriverId": d.chooseRow("standInDrivers")["id"]}}
-	d.sendWrite(http.MethodPost, d.buildCirclePath("rotations"), JSON{"id": uuid.New(), "seriesId": d.chooseRow("series")["id"], "drivers": drivers})
+	d.sendWrite(http.MethodPost, d.buildCirclePath("rotations"), JSON{
+		"id": uuid.New(), "seriesId": d.chooseRow("series")["id"], "drivers": drivers,
+	})
 }
 
 func (d *device) addSignupSlot() {
-	slot := JSON{"id": uuid.NewString(), "date": time.Now().AddDate(0, 0, 7).Format(time.DateOnly), "label": d.generateText(), "needed": 2.0}
+	slot := JSON{
+		"id": uuid.NewString(), "date": time.Now().AddDate(0, 0, 7).Format(time.DateOnly),
+		"label": d.generateText(), "needed": 2.0,
+	}
 	if d.sendWrite(http.MethodPatch, fmt.Sprint("/sheets/", d.sheetID), JSON{"slots": []JSON{slot}}) {
 		d.expectRow("signupSlots", slot["id"], slot)
 	}

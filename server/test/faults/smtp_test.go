@@ -58,5 +58,7 @@ func (s *smtpServer) recordMessage(data string) error {
 }
 
 func (s *smtpServer) hasMessage(to, subjectPart string) bool {
-	return slices.ContainsFunc(s.inbox.ListMessages(to), func(message mailer.Message) bool { return strings.Contains(message.Subject, subjectPart) })
+	return slices.ContainsFunc(s.inbox.ListMessages(to), func(message mailer.Message) bool {
+		return strings.Contains(message.Subject, subjectPart)
+	})
 }

@@ -34,7 +34,7 @@ func CreateDatabase(t testing.TB) string {
 		User:                      admin.User,
 		Password:                  url.QueryEscape(admin.Password),
 		Database:                  admin.Database,
-		Options:                   "sslmode=disable",
+		Options:                   "sslmode=disable&synchronous_commit=off", // No commit waits for the disk.
 		ForceTerminateConnections: true,
 	}, migrator{}).URL()
 }

@@ -2,7 +2,6 @@ package testserver
 
 import (
 	"html"
-	"io"
 	"net/http"
 	"net/http/cookiejar"
 	"net/url"
@@ -27,7 +26,7 @@ type Browser struct {
 func (s *Server) NewBrowser() *Browser {
 	jar, err := cookiejar.New(nil)
 	require.NoError(s.T, err)
-	return &Browser{server: s, httpClient: http.Client{Jar: jar}}
+	return &Browser{server: s, httpClient: http.Client{Transport: s.transport, Jar: jar}}
 }
 
 // OpenPage gets path.
@@ -45,12 +44,7 @@ func (b *Browser) sendRequest(method, path string, fields url.Values) Response {
 	request, err := http.NewRequestWithContext(t.Context(), method, b.server.URL+path, strings.NewReader(fields.Encode()))
 	require.NoError(t, err)
 	request.Header.Set("Content-Type", "application/x-www-form-urlencoded")
-	response, err := b.httpClient.Do(request)
-	require.NoError(t, err)
-	defer response.Body.Close()
-	body, err := io.ReadAll(response.Body)
-	require.NoError(t, err)
-	return Response{Status: response.StatusCode, Header: response.Header, Body: string(body), t: t}
+	return fetchResponse(t, &b.httpClient, request)
 }
 
 // GetText returns the text of a page, without markup and with single spaces.

@@ -69,8 +69,11 @@ func (c *Client) SendBody(method, path, contentType string, body io.Reader) Resp
 		request.Header.Set("Idempotency-Key", uuid.NewString())
 	}
 	maps.Copy(request.Header, c.header)
+	return fetchResponse(t, &http.Client{Transport: c.Server.transport}, request)
+}
 
-	response, err := http.DefaultClient.Do(request)
+func fetchResponse(t testing.TB, httpClient *http.Client, request *http.Request) Response {
+	response, err := httpClient.Do(request)
 	require.NoError(t, err)
 	defer response.Body.Close()
 	responseBody, err := io.ReadAll(response.Body)

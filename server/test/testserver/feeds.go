@@ -23,7 +23,8 @@ func BuildCalendar(parts ...string) string {
 // properties gives one.
 func BuildFeedEvent(uid, title, localStart string, properties ...string) string {
 	start := fmt.Sprintf("DTSTART;TZID=%s:%s", TimeZone, ParseLocalTime(localStart).Format("20060102T150405"))
-	return strings.Join(slices.Concat([]string{"BEGIN:VEVENT", "UID:" + uid, "SUMMARY:" + title, start}, properties, []string{"END:VEVENT"}), "\r\n")
+	lines := slices.Concat([]string{"BEGIN:VEVENT", "UID:" + uid, "SUMMARY:" + title, start}, properties, []string{"END:VEVENT"})
+	return strings.Join(lines, "\r\n")
 }
 
 // UploadFeed imports calendar without a job. A feedID that was uploaded before updates that feed.

@@ -66,29 +66,6 @@ func (c *Client) CreateStandIn(circleID uuid.UUID, name string) uuid.UUID {
 	return c.CreateRow(fmt.Sprintf("/circles/%s/stand-in-drivers", circleID), JSON{"name": name, "phone": "+13125550142"})
 }
 
-// BuildEvent returns the body of "Soccer practice", tomorrow from 17:00 to 18:30, with overrides applied.
-func BuildEvent(overrides JSON) JSON {
-	return MergeJSON(JSON{
-		"id": uuid.New(), "title": "Soccer practice", "type": "practice", "kidIds": []uuid.UUID{},
-		"start": ParseLocalTime("2027-03-09 17:00"), "end": ParseLocalTime("2027-03-09 18:30"), "timeZone": TimeZone,
-	}, overrides)
-}
-
-// CreateEvent posts BuildEvent(overrides).
-func (c *Client) CreateEvent(circleID uuid.UUID, overrides JSON) uuid.UUID {
-	return c.CreateRow(fmt.Sprintf("/circles/%s/events", circleID), BuildEvent(overrides))
-}
-
-// TakeSlot taps "Take it".
-func (c *Client) TakeSlot(slotID uuid.UUID) Response {
-	return c.Post(fmt.Sprintf("/drive-slots/%s/take", slotID), JSON{})
-}
-
-// AssignSlot assigns a driver. expectedDriverId is null unless fields sets it.
-func (c *Client) AssignSlot(slotID uuid.UUID, fields JSON) Response {
-	return c.Post(fmt.Sprintf("/drive-slots/%s/assign", slotID), MergeJSON(JSON{"expectedDriverId": nil}, fields))
-}
-
 // RemoveMember removes member from the circle. A client leaves by removing itself.
 func (c *Client) RemoveMember(circleID uuid.UUID, member *Client) Response {
 	return c.Delete(fmt.Sprintf("/circles/%s/members/%s", circleID, member.UserID))

@@ -57,9 +57,13 @@ func (rows Rows) GetSlot(slotID uuid.UUID) api.DriveSlot {
 
 // ListSlots returns the cars of one direction of an event.
 func (rows Rows) ListSlots(eventID uuid.UUID, direction api.Direction) []api.DriveSlot {
-	return slices.DeleteFunc(slices.Clone(rows.DriveSlots), func(slot api.DriveSlot) bool {
-		return slot.EventID != eventID || slot.Direction != direction
-	})
+	var slots []api.DriveSlot
+	for index := range rows.DriveSlots {
+		if slot := &rows.DriveSlots[index]; slot.EventID == eventID && slot.Direction == direction {
+			slots = append(slots, *slot)
+		}
+	}
+	return slots
 }
 
 // ListEventStarts returns each event's start in TimeZone.

@@ -4,6 +4,7 @@ package testserver
 import (
 	"context"
 	"log/slog"
+	"net/http"
 	"net/http/httptest"
 	"sync/atomic"
 	"testing"
@@ -37,6 +38,7 @@ type Server struct {
 	Mailer      *fakes.Mailer
 	PushGateway *fakes.PushGateway
 
+	transport    http.RoundTripper
 	queryCounter queryCounter
 }
 
@@ -70,6 +72,9 @@ func (s *Server) serveDatabase(databaseURL string, options []Option) {
 
 	httpServer := httptest.NewUnstartedServer(nil)
 	s.T.Cleanup(httpServer.Close)
+	// Closing any httptest.Server closes the idle connections of http.DefaultTransport, which can fail another test's request.
+	// Compression is slow under -race, so only a test that sets Accept-Encoding gets it.
+	s.transport = &http.Transport{DisableCompression: true}
 	s.URL = "http://" + httpServer.Listener.Addr().String()
 	s.Settings = config.Config{DatabaseURL: databaseURL, PublicURL: s.URL, JWTSecret: "test-secret-0123456789abcdefghijklmn"}
 	logger := slog.New(slog.NewTextHandler(s.T.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))

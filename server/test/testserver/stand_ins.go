@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -14,8 +13,8 @@ import (
 // StandIn is a Circle in which Member has given tomorrow's drop-off to the stand-in Grandma Jo.
 type StandIn struct {
 	Circle
-	StandInID              uuid.UUID
-	StandInPath, EventPath string
+	StandInID   uuid.UUID
+	StandInPath string
 }
 
 // StartWithStandIn starts a server that holds a StandIn.
@@ -23,7 +22,7 @@ func StartWithStandIn(t testing.TB) StandIn {
 	t.Helper()
 	f := StandIn{Circle: StartWithCircle(t)}
 	f.StandInID = f.Member.CreateStandIn(f.CircleID, "Grandma Jo")
-	f.StandInPath, f.EventPath = fmt.Sprintf("/stand-in-drivers/%s", f.StandInID), fmt.Sprintf("/events/%s", f.EventID)
+	f.StandInPath = fmt.Sprintf("/stand-in-drivers/%s", f.StandInID)
 	f.AssignStandIn(f.ToSlotID)
 	return f
 }
@@ -41,6 +40,5 @@ func (f StandIn) GetPagePath() string {
 
 // MoveEvent has Guardian start the 90-minute practice at localStart.
 func (f StandIn) MoveEvent(localStart string) {
-	start := ParseLocalTime(localStart)
-	f.Guardian.Patch(f.EventPath, JSON{"start": start, "end": start.Add(90 * time.Minute)}).RequireSuccess()
+	f.Guardian.UpdateEvent(f.EventID, BuildPracticeTimes(localStart)).RequireSuccess()
 }

@@ -73,7 +73,8 @@ func (r Recipient) ComposeAlert(rides []Ride, now time.Time) *Message {
 	var rideKeys []string
 	for _, ride := range rides {
 		if !ride.getAlertStart().After(now) {
-			dueRides, rideKeys = append(dueRides, ride), append(rideKeys, ride.GetKey())
+			dueRides = append(dueRides, ride)
+			rideKeys = append(rideKeys, ride.GetKey())
 		}
 	}
 	today := GetLocalDate(r.User, now)

@@ -6,6 +6,7 @@ import (
 
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/wording"
 )
 
 const joinNoticeLifetime = 7 * 24 * time.Hour
@@ -21,11 +22,11 @@ func (r Recipient) ComposeCoverageRequest(request store.CoverageRequest, plan *c
 		Kind:       store.NotificationKindCoverageRequested,
 		RefID:      request.ID,
 		Title:      fmt.Sprintf("%s needs cover for %s", r.getName(request.FromUserID), formatRideName(ride)),
-		Body:       joinNonEmpty("\n", r.formatRide(ride), note, "Can you drive? Answer in Thirdrow."),
+		Body:       wording.JoinNonEmpty("\n", r.formatRide(ride), note, "Can you drive? Answer in Thirdrow."),
 		TargetType: store.NotificationTargetEvent,
 		TargetID:   &plan.Event.ID,
 		SendAt:     request.CreatedAt,
-		ExpiresAt:  ride.getDeadline().Add(lateDriveGrace),
+		ExpiresAt:  ride.getDeadline().Add(lateDriveGracePeriod),
 	}
 }
 

@@ -13,12 +13,12 @@ import (
 	"thirdrow/server/internal/store"
 )
 
-// lateDriveGrace is how long after a drive's time its notices still go out, because a kid can be waiting.
-const lateDriveGrace = 30 * time.Minute
+// lateDriveGracePeriod is how long after a drive's time its notices still go out, because a kid can be waiting.
+const lateDriveGracePeriod = 30 * time.Minute
 
 // IsOver reports whether a change to the event can no longer give any message.
 func IsOver(event store.Event, now time.Time) bool {
-	return !event.EndAt.Add(lateDriveGrace).After(now)
+	return !event.EndAt.Add(lateDriveGracePeriod).After(now)
 }
 
 // driveChange is one car before and after a write. A car that did not exist, or no longer does, is
@@ -78,7 +78,8 @@ func (r Recipient) classifyDriverChange(write Write, drive driveChange) (kind st
 		}
 	}
 	isResponsible := r.isResponsibleFor(drive.oldSlot) || r.isResponsibleFor(drive.newSlot)
-	return store.NotificationKindDriverChanged, isResponsible || (isGuardian && (isAbandoned(write, drive) || isImminent(drive.ride, write.Now)))
+	isUrgent := isAbandoned(write, drive) || isImminent(drive.ride, write.Now)
+	return store.NotificationKindDriverChanged, isResponsible || (isGuardian && isUrgent)
 }
 
 // isAbandoned reports whether the driver left the circle, or is a stand-in who declined on their own page.
@@ -94,7 +95,7 @@ func isImminent(ride Ride, now time.Time) bool {
 func (r Recipient) describeDriverChange(write Write, kind store.NotificationKind, drive driveChange) fact {
 	ride, rideName := drive.ride, formatRideName(drive.ride)
 	f := fact{
-		kind: kind, subject: newEventSubject(ride.event), expiresAt: ride.getDeadline().Add(lateDriveGrace),
+		kind: kind, subject: newEventSubject(ride.event), expiresAt: ride.getDeadline().Add(lateDriveGracePeriod),
 		namesActor:        ids.IsEqual(drive.newSlot.DriverUserID, write.ActorID),
 		outdatesReminder:  r.isResponsibleFor(drive.oldSlot),
 		needsConfirmation: r.isResponsibleFor(drive.newSlot) && !drive.newSlot.IsConfirmed,
@@ -155,7 +156,7 @@ func (r Recipient) formatHandover(drive driveChange) string {
 
 // classifyRiderChange treats a kid who enters or leaves a car as a change of that kid's driver.
 func (r Recipient) classifyRiderChange(write Write, drive driveChange) (kind store.NotificationKind, isConcerned bool) {
-	oldIDs, newIDs := drive.oldSlot.RiderKidIds, drive.newSlot.RiderKidIds
+	oldIDs, newIDs := drive.oldSlot.RiderKidIDs, drive.newSlot.RiderKidIDs
 	movedKidIDs := slices.Concat(ids.Subtract(oldIDs, newIDs...), ids.Subtract(newIDs, oldIDs...))
 	if r.isResponsibleFor(drive.newSlot) {
 		return store.NotificationKindScheduleChanged, len(movedKidIDs) > 0
@@ -171,8 +172,8 @@ func (r Recipient) describeRiderChange(kind store.NotificationKind, drive driveC
 	if r.isDriverOf(drive.newSlot) {
 		car = "Your car"
 	}
-	riders := cmp.Or(r.formatKidNames(drive.newSlot.RiderKidIds), "no riders")
-	oldRiders := cmp.Or(r.formatKidNames(drive.oldSlot.RiderKidIds), "no riders")
+	riders := cmp.Or(r.formatKidNames(drive.newSlot.RiderKidIDs), "no riders")
+	oldRiders := cmp.Or(r.formatKidNames(drive.oldSlot.RiderKidIDs), "no riders")
 	return fact{
 		kind: kind, topic: topicRiders, subject: newEventSubject(ride.event), expiresAt: ride.getDeadline(),
 		title: "Riders changed for " + formatRideName(ride),

@@ -5,22 +5,14 @@ import (
 	"fmt"
 	"slices"
 
-	"github.com/google/uuid"
-
 	"thirdrow/server/internal/ids"
 	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/wording"
+	"thirdrow/server/internal/writes"
 )
 
-// DutyChange is a member's signup slot before and after a write. Old is nil for a new claim, and New
-// for a claim or slot that was removed.
-type DutyChange struct {
-	UserID uuid.UUID
-	Old    *store.SignupSlot
-	New    *store.SignupSlot
-}
-
 // addDutyFacts adds the changes to the recipient's duties. A duty that follows its game joins the game's fact.
-func (r Recipient) addDutyFacts(facts []fact, changes []DutyChange) []fact {
+func (r Recipient) addDutyFacts(facts []fact, changes []writes.DutyChange) []fact {
 	for _, change := range changes {
 		title, text := formatDutyChange(change)
 		if change.UserID != r.User.ID || text == "" {
@@ -47,7 +39,7 @@ func (r Recipient) addDutyFacts(facts []fact, changes []DutyChange) []fact {
 }
 
 // formatDutyChange returns empty strings for a change that asks nothing new of the claimant.
-func formatDutyChange(change DutyChange) (title, text string) {
+func formatDutyChange(change writes.DutyChange) (title, text string) {
 	oldSlot, slot := change.Old, change.New
 	switch {
 	case oldSlot == nil:
@@ -61,12 +53,13 @@ func formatDutyChange(change DutyChange) (title, text string) {
 	case oldSlot.Cancelled:
 		return "Needed again: " + slot.Label, fmt.Sprintf("You’re still signed up for %s.", formatSignupSlot(slot))
 	case formatSignupSlot(oldSlot) != formatSignupSlot(slot):
-		return "Your signup has changed", fmt.Sprintf("You’re now signed up for %s, not %s.", formatSignupSlot(slot), formatSignupSlot(oldSlot))
+		text = fmt.Sprintf("You’re now signed up for %s, not %s.", formatSignupSlot(slot), formatSignupSlot(oldSlot))
+		return "Your signup has changed", text
 	default:
 		return "", ""
 	}
 }
 
 func formatSignupSlot(slot *store.SignupSlot) string {
-	return fmt.Sprintf("“%s” on %s", slot.Label, slot.Date.Format(dateLayout))
+	return fmt.Sprintf("“%s” on %s", slot.Label, slot.Date.Format(wording.DateLayout))
 }

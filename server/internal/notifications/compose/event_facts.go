@@ -6,11 +6,10 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/google/uuid"
-
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/ids"
 	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/wording"
 )
 
 func isActive(plan *carpool.Plan) bool {
@@ -27,7 +26,10 @@ func (r Recipient) listEventFacts(write Write, change carpool.Change) []fact {
 		return nil
 	}
 
-	f := fact{kind: store.NotificationKindScheduleChanged, subject: newEventSubject(event), expiresAt: getLatest(oldPlan.Event.EndAt, event.EndAt)}
+	f := fact{
+		kind: store.NotificationKindScheduleChanged, subject: newEventSubject(event),
+		expiresAt: getLatest(oldPlan.Event.EndAt, event.EndAt),
+	}
 	switch {
 	case !isActive(change.Old) && !isActive(change.New), change.Old == nil && r.User.ID == write.NewFeedCreatorID:
 		return nil
@@ -57,16 +59,12 @@ func (r Recipient) listEventFacts(write Write, change carpool.Change) []fact {
 // hasMoved reports whether the start, the venue or a departure time changed.
 func hasMoved(change carpool.Change) bool {
 	oldEvent, event := change.Old.Event, change.New.Event
-	return !oldEvent.StartAt.Equal(event.StartAt) || hasNewVenue(oldEvent, event) ||
+	return !oldEvent.StartAt.Equal(event.StartAt) || carpool.HasNewVenue(oldEvent, event) ||
 		!slices.EqualFunc(change.Old.Slots, change.New.Slots, func(a, b store.DriveSlot) bool { return a.DepartAt.Equal(b.DepartAt) })
 }
 
 func hasNewTitle(oldEvent, event store.Event) bool {
 	return !strings.EqualFold(oldEvent.Title, event.Title)
-}
-
-func hasNewVenue(oldEvent, event store.Event) bool {
-	return !strings.EqualFold(oldEvent.LocationText, event.LocationText)
 }
 
 func (r Recipient) hasUnconfirmedDriveIn(plan *carpool.Plan) bool {
@@ -76,7 +74,7 @@ func (r Recipient) hasUnconfirmedDriveIn(plan *carpool.Plan) bool {
 func (r Recipient) formatRestoration(plan *carpool.Plan) string {
 	sentences := []string{r.formatEvent(plan.Event), "It’s no longer cancelled."}
 	for _, drive := range r.listOwnDrives([]*carpool.Plan{plan}) {
-		sentences = append(sentences, fmt.Sprintf("%s for the %s.", r.formatLeaveBy(drive), directionLabels[drive.direction]))
+		sentences = append(sentences, fmt.Sprintf("%s for the %s.", r.formatLeaveBy(drive), wording.FormatDirection(drive.direction)))
 	}
 	return strings.Join(sentences, " ")
 }
@@ -91,7 +89,7 @@ func (r Recipient) formatEdit(change carpool.Change) string {
 	oldStart, start := r.formatStart(oldEvent), r.formatStart(event)
 	switch {
 	case oldStart != start:
-		return joinNonEmpty(" ", fmt.Sprintf("%s moved from %s to %s.", event.Title, oldStart, start), strings.Join(details, " "))
+		return wording.JoinNonEmpty(" ", fmt.Sprintf("%s moved from %s to %s.", event.Title, oldStart, start), strings.Join(details, " "))
 	case hasNewTitle(oldEvent, event):
 		// A title such as "POSTPONED: Game" can mean that the event is not still on.
 		return fmt.Sprintf("%s (%s) has a new title. %s", event.Title, start, strings.Join(details, " "))
@@ -109,7 +107,7 @@ func (r Recipient) listFieldEdits(oldEvent, event store.Event) []string {
 	if hasNewDuration && oldEnd != end && carpool.IsTimed(oldEvent) == carpool.IsTimed(event) {
 		sentences = append(sentences, fmt.Sprintf("It now ends %s, not %s.", end, oldEnd))
 	}
-	if hasNewVenue(oldEvent, event) {
+	if carpool.HasNewVenue(oldEvent, event) {
 		sentences = append(sentences, formatVenueEdit(oldEvent.LocationText, event.LocationText))
 	}
 	if oldEvent.ArrivalOffsetMinutes != event.ArrivalOffsetMinutes {
@@ -138,10 +136,10 @@ func formatVenueEdit(oldVenue, venue string) string {
 
 func (r Recipient) listKidEdits(oldEvent, event store.Event) []string {
 	var sentences []string
-	if addedIDs := r.filterOwnKids(ids.Subtract(event.KidIds, oldEvent.KidIds...)); len(addedIDs) > 0 {
+	if addedIDs := r.filterOwnKids(ids.Subtract(event.KidIDs, oldEvent.KidIDs...)); len(addedIDs) > 0 {
 		sentences = append(sentences, fmt.Sprintf("It now includes %s.", r.formatKidNames(addedIDs)))
 	}
-	if removedIDs := r.filterOwnKids(ids.Subtract(oldEvent.KidIds, event.KidIds...)); len(removedIDs) > 0 {
+	if removedIDs := r.filterOwnKids(ids.Subtract(oldEvent.KidIDs, event.KidIDs...)); len(removedIDs) > 0 {
 		sentences = append(sentences, fmt.Sprintf("It no longer includes %s.", r.formatKidNames(removedIDs)))
 	}
 	return sentences
@@ -151,12 +149,14 @@ func (r Recipient) listKidEdits(oldEvent, event store.Event) []string {
 func (r Recipient) listNoRideMarks(oldEvent, event store.Event) []string {
 	var sentences []string
 	for _, direction := range carpool.Directions {
+		directionText := wording.FormatDirection(direction)
 		isNewlyMarked := slices.Contains(event.NoRideDirections, direction) && !slices.Contains(oldEvent.NoRideDirections, direction)
-		if isNewlyMarked && r.isGuardianOfAny(event.KidIds) {
-			sentences = append(sentences, fmt.Sprintf("The %s is now marked “No ride needed”.", directionLabels[direction]))
+		if isNewlyMarked && r.isGuardianOfAny(event.KidIDs) {
+			sentences = append(sentences, fmt.Sprintf("The %s is now marked “No ride needed”.", directionText))
 		}
-		if kidIDs := r.filterOwnKids(ids.Subtract(event.NotRidingKidIds[direction], oldEvent.NotRidingKidIds[direction]...)); len(kidIDs) > 0 {
-			sentences = append(sentences, fmt.Sprintf("The %s now has %s as “Not riding”.", directionLabels[direction], r.formatKidNames(kidIDs)))
+		markedIDs := ids.Subtract(event.NotRidingKidIDs[direction], oldEvent.NotRidingKidIDs[direction]...)
+		if kidIDs := r.filterOwnKids(markedIDs); len(kidIDs) > 0 {
+			sentences = append(sentences, fmt.Sprintf("The %s now has %s as “Not riding”.", directionText, r.formatKidNames(kidIDs)))
 		}
 	}
 	return sentences
@@ -167,20 +167,13 @@ func (r Recipient) listNoRideMarks(oldEvent, event store.Event) []string {
 func (r Recipient) listLostSeats(change carpool.Change) []string {
 	var sentences []string
 	for _, direction := range carpool.Directions {
-		ignoredIDs := slices.Concat(listRiderIDs(change.New, direction), change.Old.Event.KidIds, change.New.Event.KidIds)
-		if kidIDs := r.filterOwnKids(ids.Subtract(listRiderIDs(change.Old, direction), ignoredIDs...)); len(kidIDs) > 0 {
-			sentences = append(sentences, fmt.Sprintf("The %s no longer has a seat for %s.", directionLabels[direction], r.formatKidNames(kidIDs)))
+		directionText := wording.FormatDirection(direction)
+		ignoredIDs := slices.Concat(change.New.ListRiderIDs(direction), change.Old.Event.KidIDs, change.New.Event.KidIDs)
+		if kidIDs := r.filterOwnKids(ids.Subtract(change.Old.ListRiderIDs(direction), ignoredIDs...)); len(kidIDs) > 0 {
+			sentences = append(sentences, fmt.Sprintf("The %s no longer has a seat for %s.", directionText, r.formatKidNames(kidIDs)))
 		}
 	}
 	return sentences
-}
-
-func listRiderIDs(plan *carpool.Plan, direction store.Direction) []uuid.UUID {
-	var kidIDs []uuid.UUID
-	for _, slot := range plan.ListSlots(direction) {
-		kidIDs = append(kidIDs, slot.RiderKidIds...)
-	}
-	return kidIDs
 }
 
 func (r Recipient) listDepartureEdits(change carpool.Change) []string {
@@ -189,7 +182,7 @@ func (r Recipient) listDepartureEdits(change carpool.Change) []string {
 		oldSlot := change.Old.FindSlot(slot.ID)
 		hasSameDriver := oldSlot != nil && carpool.GetDriverID(oldSlot) == carpool.GetDriverID(slot)
 		if hasSameDriver && r.isResponsibleFor(slot) && !oldSlot.DepartAt.Equal(slot.DepartAt) {
-			sentence := r.formatLeaveBy(newRide(change.New.Event, slot)) + " for the " + directionLabels[slot.Direction]
+			sentence := r.formatLeaveBy(newRide(change.New.Event, slot)) + " for the " + wording.FormatDirection(slot.Direction)
 			if oldDeparture := r.formatDeparture(oldSlot, change.Old.Event); oldDeparture != r.formatDeparture(slot, change.New.Event) {
 				sentence += ", not " + oldDeparture
 			}

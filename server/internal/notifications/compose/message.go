@@ -28,11 +28,6 @@ type Message struct {
 	RideKeys []string
 }
 
-// joinNonEmpty is strings.Join without the empty parts.
-func joinNonEmpty(separator string, parts ...string) string {
-	return strings.Join(slices.DeleteFunc(slices.Clone(parts), func(part string) bool { return part == "" }), separator)
-}
-
 // joinWords returns "A", "A and B" or "A, B and C".
 func joinWords(words []string) string {
 	if len(words) < 2 {

@@ -10,6 +10,8 @@ import (
 
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/wording"
+	"thirdrow/server/internal/writes"
 )
 
 const maxNoticeLines = 4
@@ -25,7 +27,7 @@ type Write struct {
 	Plans                []carpool.Change
 	CoverageRequests     []store.CoverageRequest
 	ClaimantIDsByEventID map[uuid.UUID][]uuid.UUID
-	Duties               []DutyChange
+	Duties               []writes.DutyChange
 	FormerMemberIDs      []uuid.UUID
 }
 
@@ -107,7 +109,7 @@ func (r Recipient) ComposeNotice(write Write) *Message {
 		notice.Title = formatSummaryTitle(facts)
 		notice.Body = formatList(facts, maxNoticeLines, func(f fact) string { return f.text })
 	}
-	notice.Body = joinNonEmpty("\n", notice.Body, r.formatClosing(write, facts))
+	notice.Body = wording.JoinNonEmpty("\n", notice.Body, r.formatClosing(write, facts))
 
 	hasOneSubject := !slices.ContainsFunc(facts, func(f fact) bool { return f.subject.id != notice.RefID })
 	isMember := !slices.Contains(write.FormerMemberIDs, r.User.ID)
@@ -128,7 +130,11 @@ func (r Recipient) listFacts(write Write) []fact {
 		return !r.User.NotifyPrefs.IsEnabled(f.kind) || !f.expiresAt.After(write.Now)
 	})
 	slices.SortStableFunc(facts, func(a, b fact) int {
-		return cmp.Or(cmp.Compare(a.getPriority(write.Now), b.getPriority(write.Now)), cmp.Compare(a.topic, b.topic), a.expiresAt.Compare(b.expiresAt))
+		return cmp.Or(
+			cmp.Compare(a.getPriority(write.Now), b.getPriority(write.Now)),
+			cmp.Compare(a.topic, b.topic),
+			a.expiresAt.Compare(b.expiresAt),
+		)
 	})
 	return facts
 }
@@ -165,5 +171,5 @@ func (r Recipient) formatClosing(write Write, facts []fact) string {
 	if slices.ContainsFunc(facts, func(f fact) bool { return f.needsConfirmation }) {
 		sentences = append(sentences, "Confirm who’s driving in Thirdrow.")
 	}
-	return joinNonEmpty(" ", sentences...)
+	return wording.JoinNonEmpty(" ", sentences...)
 }

@@ -8,6 +8,7 @@ import (
 
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/wording"
 )
 
 const (
@@ -56,7 +57,7 @@ func (r Recipient) ComposeOverview(week Week, plans []*carpool.Plan, ownDuties, 
 	unsettledRides := slices.DeleteFunc(r.listUnsettledRides(plans, week.SendAt), isOutsideWeek)
 	ownDuties = slices.DeleteFunc(slices.Clone(ownDuties), func(duty Duty) bool { return duty.Slot.Date.After(week.LastDate) })
 
-	body := joinNonEmpty("\n\n",
+	body := wording.JoinNonEmpty("\n\n",
 		formatSection("Your drives", drives, r.formatOwnDrive),
 		formatSection("Your duties", ownDuties, formatDuty),
 		formatSection("Rides that aren’t settled", unsettledRides, r.formatUnsettledRide),
@@ -95,5 +96,5 @@ func formatSection[Item any](heading string, items []Item, formatItem func(Item)
 }
 
 func formatDuty(duty Duty) string {
-	return fmt.Sprintf("%s (%s): %s.", duty.Slot.Label, duty.Sheet.Title, duty.Slot.Date.Format(dateLayout))
+	return fmt.Sprintf("%s (%s): %s.", duty.Slot.Label, duty.Sheet.Title, duty.Slot.Date.Format(wording.DateLayout))
 }

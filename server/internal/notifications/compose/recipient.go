@@ -42,7 +42,7 @@ func (directory Directory) formatKidNames(kidIDs []uuid.UUID) string {
 
 func (r Recipient) filterOwnKids(kidIDs []uuid.UUID) []uuid.UUID {
 	return slices.DeleteFunc(slices.Clone(kidIDs), func(kidID uuid.UUID) bool {
-		return !slices.Contains(r.KidsByID[kidID].GuardianUserIds, r.User.ID)
+		return !slices.Contains(r.KidsByID[kidID].GuardianUserIDs, r.User.ID)
 	})
 }
 
@@ -60,19 +60,10 @@ func (r Recipient) isResponsibleFor(slot *store.DriveSlot) bool {
 
 // HasKidIn reports whether one of the recipient's kids is on the event or rides to or from it.
 func (r Recipient) HasKidIn(plan *carpool.Plan) bool {
-	return r.isGuardianOfAny(ListKidIDs(plan))
+	return r.isGuardianOfAny(plan.ListKidIDs())
 }
 
 // HasDriveIn reports whether the recipient is responsible for one of the plan's drives.
 func (r Recipient) HasDriveIn(plan *carpool.Plan) bool {
 	return slices.ContainsFunc(plan.ListSlots(carpool.Directions...), r.isResponsibleFor)
-}
-
-// ListKidIDs returns the kids who are on the event or ride in one of its cars.
-func ListKidIDs(plan *carpool.Plan) []uuid.UUID {
-	kidIDs := plan.Event.KidIds
-	for _, slot := range plan.Slots {
-		kidIDs = ids.Merge(kidIDs, slot.RiderKidIds...)
-	}
-	return kidIDs
 }

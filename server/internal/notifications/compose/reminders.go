@@ -6,6 +6,7 @@ import (
 
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/wording"
 )
 
 const (
@@ -57,7 +58,7 @@ func (r Recipient) composeDriveReminder(drive Ride) Message {
 		Kind:       store.NotificationKindDriveReminder,
 		RefID:      slot.ID,
 		Title:      r.formatLeaveBy(drive) + " for " + event.Title,
-		Body:       joinNonEmpty("\n", r.formatRide(drive), formatTravelGuess(slot), r.formatDriveStatus(slot)),
+		Body:       wording.JoinNonEmpty("\n", r.formatRide(drive), formatTravelGuess(slot), r.formatDriveStatus(slot)),
 		TargetType: store.NotificationTargetEvent,
 		TargetID:   &event.ID,
 		SendAt:     slot.DepartAt.Add(-driveReminderLead),
@@ -93,8 +94,8 @@ func (r Recipient) composeDutyReminder(duty Duty) Message {
 	return Message{
 		Kind:       store.NotificationKindDutyReminder,
 		RefID:      duty.Slot.ID,
-		Title:      fmt.Sprintf("Your turn on %s: %s", duty.Slot.Date.Format(dateLayout), duty.Slot.Label),
-		Body:       joinNonEmpty("\n", fmt.Sprintf("You’re signed up on “%s”.", duty.Sheet.Title), game, duty.Sheet.Note),
+		Title:      fmt.Sprintf("Your turn on %s: %s", duty.Slot.Date.Format(wording.DateLayout), duty.Slot.Label),
+		Body:       wording.JoinNonEmpty("\n", fmt.Sprintf("You’re signed up on “%s”.", duty.Sheet.Title), game, duty.Sheet.Note),
 		TargetType: store.NotificationTargetSheet,
 		TargetID:   &duty.Sheet.ID,
 		SendAt:     ResolveLocalHour(r.User, duty.Slot.Date.AddDate(0, 0, -1), dutyReminderHour),

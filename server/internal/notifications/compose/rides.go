@@ -1,6 +1,7 @@
 package compose
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 	"time"
@@ -34,7 +35,7 @@ const (
 )
 
 func newRide(event store.Event, slot *store.DriveSlot) Ride {
-	return Ride{event: event, direction: slot.Direction, slot: slot, kidIDs: slot.RiderKidIds}
+	return Ride{event: event, direction: slot.Direction, slot: slot, kidIDs: slot.RiderKidIDs}
 }
 
 // GetKey identifies the ride across edits of its event.
@@ -77,7 +78,7 @@ func sortRides(rides []Ride) {
 func listRides(plan *carpool.Plan) []Ride {
 	event := plan.Event
 	if needsTime(event) {
-		return []Ride{{event: event, kidIDs: event.KidIds}}
+		return []Ride{{event: event, kidIDs: event.KidIDs}}
 	}
 	var rides []Ride
 	for _, direction := range carpool.Directions {
@@ -114,7 +115,7 @@ func (r Recipient) listUnsettledRides(plans []*carpool.Plan, now time.Time) []Ri
 	for _, plan := range plans {
 		rides = append(rides, listRides(plan)...)
 	}
-	slices.SortStableFunc(rides, func(a, b Ride) int { return int(a.getStatus() - b.getStatus()) })
+	slices.SortStableFunc(rides, func(a, b Ride) int { return cmp.Compare(a.getStatus(), b.getStatus()) })
 
 	isCounted := map[tripKey]bool{}
 	for _, ride := range rides {

@@ -4,18 +4,17 @@ import (
 	"fmt"
 
 	"thirdrow/server/internal/store"
+	"thirdrow/server/internal/wording"
 )
-
-var directionLabels = map[store.Direction]string{store.DirectionTo: "drop-off", store.DirectionFrom: "pick-up"}
 
 // formatEvent returns "Soccer practice: Tue, Mar 9 at 5:00 PM, Lincoln Park."
 func (r Recipient) formatEvent(event store.Event) string {
-	return fmt.Sprintf("%s: %s.", event.Title, joinNonEmpty(", ", r.formatStart(event), event.LocationText))
+	return fmt.Sprintf("%s: %s.", event.Title, wording.JoinNonEmpty(", ", r.formatStart(event), event.LocationText))
 }
 
 // formatRideName returns "Soccer practice drop-off".
 func formatRideName(ride Ride) string {
-	return joinNonEmpty(" ", ride.event.Title, directionLabels[ride.direction])
+	return wording.JoinNonEmpty(" ", ride.event.Title, wording.FormatDirection(ride.direction))
 }
 
 // formatRide returns "Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM, Lincoln Park."
@@ -28,7 +27,7 @@ func (r Recipient) formatRide(ride Ride) string {
 	if ride.getStatus() == statusTimeNotSet {
 		timeText = r.formatStart(ride.event)
 	}
-	return fmt.Sprintf("%s: %s.", name, joinNonEmpty(", ", timeText, ride.event.LocationText))
+	return fmt.Sprintf("%s: %s.", name, wording.JoinNonEmpty(", ", timeText, ride.event.LocationText))
 }
 
 // formatOwnDrive is formatRide with the departure time, for the member who is responsible for the drive.

@@ -6,13 +6,12 @@ import (
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/timezone"
+	"thirdrow/server/internal/wording"
 )
-
-const dateLayout = "Mon, Jan 2"
 
 // GetLocalDate returns the user's date at instant.
 func GetLocalDate(user store.User, instant time.Time) time.Time {
-	return timezone.GetDate(timezone.ToLocal(instant, user.TimeZone))
+	return timezone.GetLocalDate(instant, user.TimeZone)
 }
 
 // ResolveLocalHour returns the instant at which the user's clock shows hour on date.
@@ -23,29 +22,20 @@ func ResolveLocalHour(user store.User, date time.Time, hour int) time.Time {
 // formatTime returns "6:00 PM". It adds the event's own time where the UTC offset differs, and the
 // label of a fallback: "6:00 PM (5:00 PM CST, a guess)".
 func (r Recipient) formatTime(instant time.Time, event store.Event, isGuess bool) string {
-	layout := "3:04 PM"
+	layout := wording.Clock12HourLayout
 	if r.User.Uses24HourClock {
-		layout = "15:04"
+		layout = wording.Clock24HourLayout
 	}
-	userTime, eventTime := timezone.ToLocal(instant, r.User.TimeZone), timezone.ToLocal(instant, event.TimeZone)
-	_, userOffset := userTime.Zone()
-	_, eventOffset := eventTime.Zone()
-
-	var note string
-	if userOffset != eventOffset {
-		note = eventTime.Format(layout + " MST")
+	var eventTimeText string
+	if !timezone.HasSameOffset(instant, r.User.TimeZone, event.TimeZone) {
+		eventTimeText = timezone.ToLocal(instant, event.TimeZone).Format(layout + " MST")
 	}
-	if isGuess {
-		note = joinNonEmpty(", ", note, "a guess")
-	}
-	if note == "" {
-		return userTime.Format(layout)
-	}
-	return userTime.Format(layout) + " (" + note + ")"
+	userTimeText := timezone.ToLocal(instant, r.User.TimeZone).Format(layout)
+	return wording.AppendNotes(userTimeText, eventTimeText, wording.FormatGuessNote(isGuess))
 }
 
 func (r Recipient) formatDate(instant time.Time) string {
-	return GetLocalDate(r.User, instant).Format(dateLayout)
+	return GetLocalDate(r.User, instant).Format(wording.DateLayout)
 }
 
 func (r Recipient) formatDateTime(instant time.Time, event store.Event, isGuess bool) string {
@@ -56,9 +46,9 @@ func (r Recipient) formatDateTime(instant time.Time, event store.Event, isGuess 
 func (r Recipient) formatStart(event store.Event) string {
 	switch {
 	case event.IsTimeTBD:
-		return carpool.GetLocalDate(event).Format(dateLayout) + " (time not set)"
+		return carpool.GetLocalDate(event).Format(wording.DateLayout) + " (time not set)"
 	case event.AllDay:
-		return carpool.GetLocalDate(event).Format(dateLayout) + " (all day)"
+		return carpool.GetLocalDate(event).Format(wording.DateLayout) + " (all day)"
 	default:
 		return r.formatDateTime(event.StartAt, event, false)
 	}
@@ -68,7 +58,7 @@ func (r Recipient) formatStart(event store.Event) string {
 func (r Recipient) formatEnd(event store.Event) string {
 	switch {
 	case !carpool.IsTimed(event):
-		return "on " + timezone.ToLocal(event.EndAt.Add(-time.Second), event.TimeZone).Format(dateLayout)
+		return "on " + timezone.ToLocal(event.EndAt.Add(-time.Second), event.TimeZone).Format(wording.DateLayout)
 	case r.formatDate(event.EndAt) != r.formatDate(event.StartAt):
 		return "on " + r.formatDateTime(event.EndAt, event, event.IsEndEstimated)
 	default:
@@ -77,13 +67,9 @@ func (r Recipient) formatEnd(event store.Event) string {
 }
 
 func (r Recipient) formatVenueTime(direction store.Direction, event store.Event) string {
-	return r.formatDateTime(carpool.GetVenueTime(direction, event), event, isVenueTimeGuess(direction, event))
+	return r.formatDateTime(carpool.GetVenueTime(direction, event), event, carpool.IsVenueTimeGuess(direction, event))
 }
 
 func (r Recipient) formatDeparture(slot *store.DriveSlot, event store.Event) string {
-	return r.formatTime(slot.DepartAt, event, slot.IsTravelFallback || isVenueTimeGuess(slot.Direction, event))
-}
-
-func isVenueTimeGuess(direction store.Direction, event store.Event) bool {
-	return direction == store.DirectionFrom && event.IsEndEstimated
+	return r.formatTime(slot.DepartAt, event, carpool.IsDepartureGuess(slot, event))
 }

@@ -31,9 +31,9 @@ func newAssignment(drivers []Driver, drives []Drive, constraints [][]constraint)
 	return a
 }
 
-// solve assigns the open drives and balances the totals. It repeats because balancing can free a
+// assignAndBalance assigns the open drives and balances the totals. It repeats because balancing can free a
 // driver for a drive that an overlap kept open.
-func (a *assignment) solve(quotas []int) {
+func (a *assignment) assignAndBalance(quotas []int) {
 	a.distributeOpenDrives(quotas)
 	a.balanceTotals()
 	for a.distributeOpenDrives(quotas) {

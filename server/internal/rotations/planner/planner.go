@@ -76,13 +76,13 @@ func AssignDrives(drivers []Driver, drives []Drive) []int {
 	// The first pass finds how many drives each driver gains. The second distributes the drives in
 	// those proportions, which spreads every driver's turns over the whole period.
 	firstPass := newAssignment(drivers, drives, constraints)
-	firstPass.solve(slices.Repeat([]int{1}, len(drivers)))
+	firstPass.assignAndBalance(slices.Repeat([]int{1}, len(drivers)))
 
 	secondPass := newAssignment(drivers, drives, constraints)
 	quotas := make([]int, len(drivers))
 	for driver := range drivers {
 		quotas[driver] = max(0, firstPass.getTotal(driver)-secondPass.getTotal(driver))
 	}
-	secondPass.solve(quotas)
+	secondPass.assignAndBalance(quotas)
 	return secondPass.driverByDrive
 }

@@ -31,8 +31,12 @@ type scenario struct {
 var (
 	weekdayGenerator   = rapid.IntRange(1, 3)
 	directionGenerator = rapid.SampledFrom([]api.Direction{api.DirectionTo, api.DirectionFrom})
-	startGenerator     = rapid.Map(rapid.IntRange(0, 24), func(step int) time.Time { return firstMonday.Add(time.Duration(step) * 10 * time.Minute) })
-	fixedTripGenerator = rapid.Map(startGenerator, func(start time.Time) planner.Trip { return buildTrip(uuid.Nil, api.DirectionTo, start) })
+	startGenerator     = rapid.Map(rapid.IntRange(0, 24), func(step int) time.Time {
+		return firstMonday.Add(time.Duration(step) * 10 * time.Minute)
+	})
+	fixedTripGenerator = rapid.Map(startGenerator, func(start time.Time) planner.Trip {
+		return buildTrip(uuid.Nil, api.DirectionTo, start)
+	})
 
 	driverGenerator = rapid.Custom(func(t *rapid.T) planner.Driver {
 		return planner.Driver{
@@ -50,7 +54,8 @@ var (
 func drawScenario(t *rapid.T) scenario {
 	s := scenario{drivers: rapid.SliceOfN(driverGenerator, 1, 4).Draw(t, "drivers")}
 	for index := range rapid.IntRange(0, 8).Draw(t, "driveCount") {
-		trip := buildTrip(uuid.UUID{byte(index + 1)}, directionGenerator.Draw(t, "direction"), firstMonday.Add(time.Duration(index)*time.Hour))
+		trip := buildTrip(uuid.UUID{byte(index + 1)}, directionGenerator.Draw(t, "direction"),
+			firstMonday.Add(time.Duration(index)*time.Hour))
 		s.drives = append(s.drives, planner.Drive{
 			Weekday:         weekdayGenerator.Draw(t, "weekday"),
 			Trips:           slices.Repeat([]planner.Trip{trip}, len(s.drivers)),

@@ -1,7 +1,6 @@
 package signups_test
 
 import (
-	"fmt"
 	"slices"
 	"testing"
 
@@ -50,9 +49,9 @@ func (f season) importSeason(overrides JSON) int {
 	return result.CreatedSlotCount
 }
 
-func (f season) deleteGame(uid string) {
-	game := testserver.FindRow(f.T, f.Guardian.SyncRows().Events, func(event api.Event) bool { return event.Title == "Game vs "+uid })
-	f.Guardian.Delete(fmt.Sprintf("/events/%s", game.ID)).RequireSuccess()
+func (f season) deleteMorningGame() {
+	game := testserver.FindRow(f.T, f.Guardian.SyncRows().Events, func(event api.Event) bool { return event.Title == "Game vs a" })
+	f.Guardian.DeleteEvent(game.ID).RequireSuccess()
 }
 
 // describeSlots returns each slot as "03-13 cancelled claimed", in order of date.
