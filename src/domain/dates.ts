@@ -50,6 +50,12 @@ export function formatRelativeDay(instant: Instant, now: Date): string {
   return RELATIVE_DAY_LABELS[differenceInCalendarDays(instant, now)] ?? formatShortDate(instant) + yearSuffix;
 }
 
+/** "Today 6:30 PM", or "Thu, Mar 11 at 6:30 PM", where "at" separates the two numbers. */
+export function formatDayWithTime(instant: Instant, now: Date, timeText: string): string {
+  const separator = differenceInCalendarDays(instant, now) in RELATIVE_DAY_LABELS ? ' ' : ' at ';
+  return formatRelativeDay(instant, now) + separator + timeText;
+}
+
 /** Returns local midnight of each day in the week of `instant`, from the device's first weekday. */
 export function listWeekDates(
   instant: Instant,

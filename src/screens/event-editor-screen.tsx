@@ -29,12 +29,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactE
         {event?.feedId ? (
           <FeedEventSummary event={event} />
         ) : (
-          <FormTextField
-            control={form.control}
-            name="title"
-            label="Title"
-            placeholder="Soccer, piano, school run"
-          />
+          <FormTextField control={form.control} name="title" label="Title" placeholder="Soccer, piano…" />
         )}
         <EventPeopleFields canChangeCircle={!event} />
         <EventTypeField />

@@ -18,7 +18,7 @@ export function SignInScreen(): ReactElement {
           tone="warning"
           icon="time-outline"
           message="Please sign in again."
-          detail="Your unsent changes will sync when you do."
+          detail="Any unsent changes will sync when you do."
         />
       )}
       <FormTextField

@@ -40,11 +40,7 @@ export function WeekRecapScreen({ route, navigation }: ScreenProps<'WeekRecap'>)
   );
   const emptyState =
     recap.scope === 'mine' ? (
-      <EmptyState
-        icon="cafe-outline"
-        title="You’re not driving"
-        message="Drives you take that week show up here."
-      >
+      <EmptyState icon="cafe-outline" title="You’re not driving" message="Drives you take will show up here.">
         <Button label="See everyone’s drives" variant="tonal" onPress={() => setScope('everyone')} />
       </EmptyState>
     ) : (

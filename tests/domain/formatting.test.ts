@@ -1,4 +1,4 @@
-import { formatRelativeDay, formatTimeRange, listWeekDates } from '../../src/domain/dates';
+import { formatDayWithTime, formatRelativeDay, formatTimeRange, listWeekDates } from '../../src/domain/dates';
 import { formatEventTime, getEventDate } from '../../src/domain/events/events';
 import { formatNameList, getInitials } from '../../src/domain/names';
 import { formatPhone } from '../../src/domain/phone';
@@ -61,4 +61,11 @@ test.each([
   [1, [4, 5, 6, 7, 8, 9, 10]],
 ] as const)('lists the week of a Sunday with weekStartsOn=%d', (weekStartsOn, expected) => {
   expect(listWeekDates('2027-01-10T12:00', { weekStartsOn }).map((date) => date.getDate())).toEqual(expected);
+});
+
+test.each([
+  ['2027-03-10T18:30', 'Tomorrow 6:30 PM'],
+  ['2027-03-11T18:30', 'Thu, Mar 11 at 6:30 PM'],
+])('joins the day of %s and its time as %p', (instant, expected) => {
+  expect(formatDayWithTime(instant, new Date('2027-03-09T12:00'), '6:30 PM')).toBe(expected);
 });

@@ -26,7 +26,7 @@ test('sheets', async ({ scenario: { dana, events }, openApp, captureState }) => 
 
   await page.getByLabel('Title').fill('Soccer training');
   await pressButton(page, 'Save event');
-  await captureState(page, 'save-sheet', 'Save changes to');
+  await captureState(page, 'save-sheet', 'Change which events?');
 });
 
 test('new event', async ({ newUser, openApp, captureState }) => {

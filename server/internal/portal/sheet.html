@@ -15,7 +15,7 @@
 {{- with .NameError}}<p class="field-error" id="nameError" role="alert">{{.}}</p>{{end}}
 </div>
 {{- end}}
-{{with .Note}}<p class="caption note" dir="auto">{{.}}</p>{{end}}
+{{with .Note}}<div class="card padded"><b class="caption">From the organizer</b><p class="note" dir="auto">{{.}}</p></div>{{end}}
 {{- with .Slots}}
 <ul class="card slots">
 {{- range .}}

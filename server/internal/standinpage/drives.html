@@ -53,7 +53,7 @@
 <input type="hidden" name="driveSlotId" value="{{.Slot.ID}}">
 {{if not .Slot.IsConfirmed}}<button name="isAccepted" value="true">I’ll drive</button>{{end}}
 <details>
-<summary class="button secondary"><span class="when-closed">I can’t</span><span class="when-open">Keep this drive</span></summary>
+<summary class="button secondary"><span class="when-closed">I can’t</span><span class="when-open">Never mind</span></summary>
 <div class="stack error">
 <p>We’ll take this drive off your list and tell the parents.</p>
 <button class="danger" name="isAccepted" value="false">Yes, tell the parents</button>

@@ -4,7 +4,7 @@ import type { ExportTarget } from '../../domain/calendar/calendar-entries';
 import { useCalendarExport } from '../../hooks/calendar/use-calendar-export';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { useOpenSystemSettings } from '../../hooks/device/use-open-system-settings';
-import { ActionMenuSheet, Button, ButtonRow, Column, Note, Row } from '../shared';
+import { ActionMenuSheet, Button, ButtonRow, Column, FlexItem, Note, Row } from '../shared';
 
 interface ExportButtonProps {
   target: ExportTarget;
@@ -16,10 +16,10 @@ function PermissionNotice({ isExported }: { isExported: boolean }): ReactElement
   const openSystemSettings = useOpenSystemSettings();
   const consequence = isExported ? 'your entry won’t follow changes' : 'we can’t add this';
   return (
-    <Row gap="sm">
-      <Column flex={1}>
+    <Row gap="sm" justify="center" canWrap>
+      <FlexItem minWidth={140}>
         <Note icon="lock-closed-outline" text={`Calendar access is off, so ${consequence}.`} />
-      </Column>
+      </FlexItem>
       <Button label="Open settings" variant="text" onPress={openSystemSettings} />
     </Row>
   );

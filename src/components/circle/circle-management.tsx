@@ -13,7 +13,7 @@ export function CircleManagement({ circle }: { circle: Circle }): ReactElement {
       <ListRow
         leading={<IconTile icon="add" />}
         title="Add another circle"
-        subtitle="Start one, or join with a code"
+        subtitle="Start or join one"
         onPress={() => navigation.navigate('CircleSetup')}
       />
       {canManage && (

@@ -23,7 +23,7 @@ export function InviteCard({ circle }: { circle: Circle }): ReactElement {
         trailing={<ItemPendingPill itemId={circle.id} />}
       />
       {hasCode && (
-        <Row gap="sm" canWrap>
+        <Row gap="sm" justify="center" canWrap>
           <View style={styles.codeBox}>
             <Text variant="heading" color="onPrimaryContainer" selectable style={styles.code}>
               {formatInviteCode(circle.inviteCode)}

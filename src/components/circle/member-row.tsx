@@ -8,7 +8,7 @@ import { useMutationStatus } from '../../hooks/data/use-mutation-status';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Circle, Kid, Member } from '../../services/api/types';
-import { Avatar, BottomSheet, ListRow, PendingPill, StatusPill } from '../shared';
+import { Avatar, BottomSheet, ListRow, PendingPill, StatusPill, Text } from '../shared';
 import { MemberActions } from './member-actions';
 
 interface MemberRowProps {
@@ -30,10 +30,15 @@ export function MemberRow({ circle, member, kids }: MemberRowProps): ReactElemen
       <ListRow
         leading={<Avatar name={member.displayName} />}
         title={isCurrentUser ? 'You' : member.displayName}
-        subtitle={kidNames.join(', ')}
         trailing={isPending ? <PendingPill /> : isOrganizer && <StatusPill label="Organizer" />}
         onPress={isCurrentUser ? () => navigation.navigate('ProfileEditor') : sheet.open}
-      />
+      >
+        {kidNames.length > 0 && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {kidNames.join(', ')}
+          </Text>
+        )}
+      </ListRow>
       <BottomSheet
         title={member.displayName}
         subtitle={joinDetails(

@@ -15,19 +15,22 @@ function AnswerPill({ request, userId }: AnswerProps): ReactElement {
   if (request.acceptedBy === userId) return <StatusPill label="Accepted" icon="checkmark" />;
   if (request.declinedUserIds.includes(userId))
     return <StatusPill label="Can’t" icon="close" tone="neutral" />;
-  if (request.state === 'pending') return <StatusPill label="Waiting" icon="time-outline" tone="warning" />;
+  if (request.state === 'pending') return <StatusPill label="Waiting" tone="warning" />;
   return <StatusPill label="No answer" tone="neutral" />;
 }
 
 function AnswerRow({ request, userId }: AnswerProps): ReactElement {
   const name = getMemberName(useRows(), request.circleId, userId);
-  const isCurrentUser = useCurrentUser().id === userId;
+  const currentUserId = useCurrentUser().id;
+  const isCurrentUser = currentUserId === userId;
+  // A requester's queued write affects every row, and anyone else's only their own.
+  const canBePending = isCurrentUser || currentUserId === request.fromUserId;
   const pill = <AnswerPill request={request} userId={userId} />;
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={isCurrentUser ? 'You' : name}
-      trailing={isCurrentUser ? <ItemPendingPill itemId={request.id}>{pill}</ItemPendingPill> : pill}
+      trailing={canBePending ? <ItemPendingPill itemId={request.id}>{pill}</ItemPendingPill> : pill}
     />
   );
 }

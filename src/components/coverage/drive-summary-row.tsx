@@ -13,6 +13,7 @@ export function DriveSummaryRow({ drive, onPress }: { drive: Drive; onPress?: ()
       leading={<DateTile date={drive.arriveAt} />}
       title={formatDriveTitle(drive)}
       subtitle={joinDetails(formatDriveSchedule(drive, useNow(), useLocale()), drive.event.locationText)}
+      hasChevron={false}
       onPress={onPress}
     >
       <Text variant="caption" color="textSecondary" numberOfLines={2}>

@@ -6,7 +6,6 @@ import { formatDriveSchedule, formatDriveTitle } from '../../domain/drives/drive
 import type { Drive } from '../../domain/drives/drives';
 import { formatNameList } from '../../domain/names';
 import { formatPhone } from '../../domain/phone';
-import { joinDetails } from '../../domain/text';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useRows } from '../../hooks/data/use-rows';
 import { useCallPhone } from '../../hooks/device/use-call-phone';
@@ -14,7 +13,7 @@ import { useLocale } from '../../hooks/device/use-locale';
 import { useNow } from '../../hooks/device/use-now';
 import type { Disclosure } from '../../hooks/use-disclosure';
 import type { Kid, Member } from '../../services/api/types';
-import { Avatar, BottomSheet, Field, IconButton, ListRow, Note, RowGroup, VenueCard } from '../shared';
+import { Avatar, BottomSheet, Field, IconButton, ListRow, Note, RowGroup, Text, VenueCard } from '../shared';
 
 function GuardianRow({ guardian, riders }: { guardian: Member; riders: Kid[] }): ReactElement {
   const callPhone = useCallPhone();
@@ -26,16 +25,17 @@ function GuardianRow({ guardian, riders }: { guardian: Member; riders: Kid[] }):
     <ListRow
       leading={<Avatar name={displayName} />}
       title={displayName}
-      subtitle={joinDetails(
-        formatNameList(kidNames),
-        phone ? formatPhone(phone, regionCode) : 'No phone number',
-      )}
+      subtitle={phone ? formatPhone(phone, regionCode) : 'No phone number'}
       action={
         phone && (
           <IconButton icon="call-outline" label={`Call ${displayName}`} onPress={() => callPhone(phone)} />
         )
       }
-    />
+    >
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        Parent of {formatNameList(kidNames)}
+      </Text>
+    </ListRow>
   );
 }
 

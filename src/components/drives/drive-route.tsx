@@ -32,14 +32,14 @@ export function DriveRoute({ drive }: { drive: Drive }): ReactElement {
       <FlexItem minWidth={120}>
         <Row gap="sm">
           <View style={styles.originDot} />
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.stopName}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.stopName}>
             {origin}
           </Text>
         </Row>
         <View style={styles.line} />
         <Row gap="sm">
           <Icon name="location" size={16} />
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.stopName}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.stopName}>
             {destination}
           </Text>
         </Row>

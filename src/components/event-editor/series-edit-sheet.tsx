@@ -34,7 +34,7 @@ export function SeriesEditSheet({
     <ActionMenuSheet
       isOpen={sheet.isOpen}
       onClose={sheet.close}
-      title="Save changes to"
+      title="Change which events?"
       subtitle={
         hasNewRule ? 'You changed how it repeats. Earlier events stay.' : 'Earlier events stay as they are.'
       }

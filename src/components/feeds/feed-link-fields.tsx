@@ -27,7 +27,7 @@ export function FeedLinkFields(): ReactElement {
         name="url"
         label="Calendar link"
         icon="link-outline"
-        placeholder="webcal://… or https://…"
+        placeholder="https://…"
         hint="We check it for changes every 6 hours, and more often before an event."
         inputMode="url"
         autoCapitalize="none"

@@ -92,10 +92,7 @@ function UnansweredDriveList({ drives }: { drives: Drive[] }): ReactElement {
       {pagedDrives.visibleItems.map((drive) => (
         <Fragment key={drive.slot.id}>
           <Divider />
-          <DriveSummary
-            drive={drive}
-            leading={<DateTile date={drive.arriveAt} caption="month" tone="neutral" />}
-          />
+          <DriveSummary drive={drive} leading={<DateTile date={drive.arriveAt} caption="month" />} />
           <AnswerButtons drive={drive} />
         </Fragment>
       ))}

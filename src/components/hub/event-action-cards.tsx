@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatRelativeDay } from '../../domain/dates';
+import { formatDayWithTime, formatRelativeDay } from '../../domain/dates';
 import { formatDirectionTitle } from '../../domain/drives/drive-text';
 import { formatRideNeed } from '../../domain/drives/riders';
 import { formatTripTime } from '../../domain/drives/trip-text';
@@ -15,7 +15,7 @@ export function UnseatedKidsCard({ action }: { action: HubActionOf<'unseatedKids
   const { event, direction, kids, dueAt, isMine } = action;
   const navigation = useAppNavigation();
   const title = formatDirectionTitle(event, direction);
-  const scheduleText = `${formatRelativeDay(dueAt, useToday())} ${formatTripTime(action, useLocale())}`;
+  const scheduleText = formatDayWithTime(dueAt, useToday(), formatTripTime(action, useLocale()));
   return (
     <Card variant={isMine ? 'warning' : undefined}>
       <ActionSummary

@@ -20,7 +20,7 @@ export function UnclaimedDutiesCard({ action }: { action: HubActionOf<'unclaimed
       <ListRow
         leading={<IconTile icon="basket" tone="warning" />}
         title={sheet.title}
-        subtitle={joinDetails(team?.name, `${formatCount(duties.length, 'slot')} open soon`)}
+        subtitle={joinDetails(team?.name, `${formatCount(duties.length, 'slot')} to fill`)}
         onPress={() => navigation.navigate('SignupSheet', { sheetId: sheet.id })}
       />
       <Divider />

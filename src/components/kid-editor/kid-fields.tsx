@@ -50,7 +50,7 @@ export function KidFields({ control, isNewKid }: KidFieldsProps): ReactElement {
         name="driverNotes"
         label="Notes for drivers"
         placeholder="Pick-up address, booster seat, allergies"
-        hint="Optional. Everyone in the circle can read this."
+        hint="Optional. Your circle can read this."
         multiline
       />
       {guardianOptions.length > 0 && (

@@ -12,7 +12,7 @@ export function CreateCircleForm(): ReactElement {
         name="name"
         label="Circle name"
         icon="people-outline"
-        placeholder="Your street, school or team"
+        placeholder="Street or team"
         hint="Next you’ll get a code to invite family and friends."
         autoCapitalize="words"
         returnKeyType="done"

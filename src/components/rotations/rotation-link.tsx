@@ -22,7 +22,7 @@ export function RotationLink(params: RootStackParamList['Rotation']): ReactEleme
     <ListRow
       leading={<IconTile icon="repeat" />}
       title={rotation ? formatRotationTitle(rotation, userId) : 'Share the driving'}
-      subtitle={rotation ? 'See the turns, or rebalance' : 'Fair turns for the whole season'}
+      subtitle={rotation ? 'See the turns, or rebalance' : 'Fair turns all season'}
       onPress={() => navigation.navigate('Rotation', params)}
     />
   );

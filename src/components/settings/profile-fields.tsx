@@ -14,7 +14,7 @@ export function ProfileFields({ control, rejectionMessage, submitForm }: Profile
         name="displayName"
         label="Your name"
         icon="person-outline"
-        placeholder="As other parents know you"
+        placeholder="First and last"
         autoComplete="name"
         autoCapitalize="words"
       />

@@ -1,7 +1,13 @@
 import { createThemedStyles } from '../../theme';
 
 export const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   box: {
     width: 26,
     height: 26,

@@ -11,7 +11,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ title = 'That didn’t load', message, onRetry }: ErrorStateProps): ReactElement {
   return (
-    <EmptyState icon="cloud-offline-outline" tone="danger" title={title} message={message}>
+    <EmptyState icon="warning-outline" tone="danger" title={title} message={message}>
       <Button label="Retry" icon="refresh" size="large" onPress={onRetry} />
     </EmptyState>
   );

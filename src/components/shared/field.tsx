@@ -1,6 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useFontScale } from '../../hooks/use-font-scale';
 import { Column, Row } from './flex';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -12,6 +13,8 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  const fontScale = useFontScale();
+
   // On a phone, the alert role alone announces nothing.
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
@@ -20,7 +23,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start">
-      <Icon name="alert-circle" size={16} color="danger" />
+      <Icon name="alert-circle" size={16 * fontScale} color="danger" />
       <Column flex={1}>
         <Text role="alert" variant="caption" color="danger">
           {message}

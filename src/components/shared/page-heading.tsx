@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Column, Row } from './flex';
 import { Text } from './text';
@@ -38,7 +39,7 @@ export function PageHeading({
           </Text>
         ) : null}
       </Column>
-      {trailing}
+      {trailing && <View style={{ alignSelf: 'flex-start' }}>{trailing}</View>}
     </Row>
   );
 }

@@ -20,7 +20,11 @@ export function SyncBanner(): ReactElement | null {
         tone="danger"
         icon="warning-outline"
         message="Your phone’s storage is full."
-        detail="Keep Thirdrow open until your changes sync."
+        detail={
+          isOffline
+            ? 'You’re offline too. Keep Thirdrow open until your changes sync.'
+            : 'Keep Thirdrow open until your changes sync.'
+        }
       />
     );
   }

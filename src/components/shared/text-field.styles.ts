@@ -27,5 +27,5 @@ export const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, t
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

@@ -1,10 +1,13 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useFontScale } from '../../hooks/use-font-scale';
 import { MAX_FONT_SCALE, useTheme } from '../../theme';
 import { Field, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
 import { useStyles } from './text-field.styles';
+
+const MULTILINE_MIN_HEIGHT = 96;
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
@@ -22,6 +25,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const multilineStyle = [styles.multiline, { minHeight: MULTILINE_MIN_HEIGHT * useFontScale() }];
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error}>
@@ -43,7 +47,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && multilineStyle]}
           {...inputProps}
         />
       </View>

@@ -31,7 +31,7 @@ export function SheetFields({ isNewSheet }: { isNewSheet: boolean }): ReactEleme
         name="note"
         label="Note"
         placeholder="14 players. No nuts, please."
-        hint="Optional. Anyone with the link can read this."
+        hint="Optional. Anyone with the link sees it."
         multiline
       />
     </>

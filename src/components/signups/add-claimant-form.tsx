@@ -51,7 +51,7 @@ export function AddClaimantForm({ summary }: { summary: SlotSummary }): ReactEle
         name="guestName"
         label="Guest’s name"
         icon="person-outline"
-        placeholder="Someone without the app"
+        placeholder="Aunt Rosa"
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"

@@ -29,7 +29,7 @@ export function SlotClaimsSection({ summary, canRemoveClaims }: SlotClaimsSectio
                 key={claim.id}
                 leading={<Avatar name={name} />}
                 title={claim === myClaim ? 'You' : name}
-                subtitle={claim.guestName ? 'Guest, so no reminder from us' : undefined}
+                subtitle={claim.guestName ? 'Guest · no reminder' : undefined}
                 trailing={<ItemPendingPill itemId={claim.id} />}
                 action={
                   canRemoveClaims &&

@@ -27,7 +27,7 @@ export function TeamFields(): ReactElement {
           name="teamName"
           label="Team name"
           icon="people-outline"
-          placeholder="A team, class or group"
+          placeholder="Team or class"
           autoCapitalize="words"
         />
       )}

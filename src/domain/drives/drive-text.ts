@@ -1,5 +1,5 @@
 import type { Direction, Event } from '../../services/api/types';
-import { formatRelativeDay, formatTime, type ClockFormat } from '../dates';
+import { formatDayWithTime, formatTime, type ClockFormat } from '../dates';
 import { formatKidNames, getFirstName } from '../names';
 import type { Drive } from './drives';
 
@@ -52,7 +52,7 @@ export function formatArrivalTime(drive: Drive, clock: ClockFormat): string {
 
 /** "Today 6:30 PM": when the car must be at the venue. */
 export function formatDriveSchedule(drive: Drive, now: Date, clock: ClockFormat): string {
-  return `${formatRelativeDay(drive.arriveAt, now)} ${formatArrivalTime(drive, clock)}`;
+  return formatDayWithTime(drive.arriveAt, now, formatArrivalTime(drive, clock));
 }
 
 /** "Leave by 4:25 PM", labeled as a guess when it rests on a fallback. */

@@ -2,7 +2,13 @@ import { addDays, startOfDay } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Event, EventSetting, EventType } from '../../services/api/types';
-import { formatRelativeDay, formatTime, formatTimeRange, type ClockFormat } from '../dates';
+import {
+  formatDayWithTime,
+  formatRelativeDay,
+  formatTime,
+  formatTimeRange,
+  type ClockFormat,
+} from '../dates';
 import { joinDetails } from '../text';
 import { getWallClockStart, getZoneDifferenceMinutes } from './time-zones';
 
@@ -56,8 +62,8 @@ export function formatEventTime(event: Event, clock: ClockFormat): string {
 /** "Tomorrow 9:00 AM". */
 export function formatEventStart(event: Event, now: Date, clock: ClockFormat): string {
   if (event.cancelled) return 'Cancelled';
-  const day = formatRelativeDay(getEventDate(event), now);
-  return isTimedEvent(event) ? `${day} ${formatTime(event.start, clock)}` : day;
+  if (!isTimedEvent(event)) return formatRelativeDay(getEventDate(event), now);
+  return formatDayWithTime(event.start, now, formatTime(event.start, clock));
 }
 
 export function listEventKidIds(events: Event[]): string[] {
