@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"thirdrow/server/test/testserver"
@@ -32,6 +33,19 @@ func TestReplacedURLKeepsEventsAndDrivers(t *testing.T) {
 	f.syncFeed()
 
 	require.Equal(t, []string{"2027-03-13 09:00 Otters vs Herons, Sam drives", "2027-03-20 10:30 Otters at Falcons"}, f.describeEvents())
+}
+
+func TestReplacedURLKeepsTheRotation(t *testing.T) {
+	t.Parallel()
+	f := startWithFeed(t, firstGame)
+	rotation := JSON{"id": uuid.New(), "feedId": f.feedID, "drivers": []JSON{{"userId": f.Member.UserID}}}
+	f.Guardian.Post("/circles/"+f.CircleID.String()+"/rotations", rotation).RequireSuccess()
+	f.moveCalendar(firstGame)
+
+	f.patchURL(f.site.URL + newFeedPath).RequireSuccess()
+	f.syncFeed()
+
+	require.Len(t, f.Guardian.SyncRows().Rotations, 1)
 }
 
 func TestReplacedURLIsFetchedAtOnce(t *testing.T) {

@@ -30,7 +30,7 @@ const MIN_WIDTH_FOR_ICON = 390;
 function NextDriveBubble({ drive }: { drive: Drive }): ReactElement {
   const styles = useStyles();
   const locale = useLocale();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const sheet = useDisclosure();
   const { canTextArrival } = useDrivePermissions(drive);
   const { isPending } = useMutationStatus(drive.slot.id);
@@ -48,7 +48,7 @@ function NextDriveBubble({ drive }: { drive: Drive }): ReactElement {
         onPress={sheet.open}
         style={styles.summary}
       >
-        {width >= MIN_WIDTH_FOR_ICON * fontScale && <Icon name="car" color="onInverseSurface" />}
+        {width >= MIN_WIDTH_FOR_ICON && <Icon name="car" color="onInverseSurface" />}
         <Column flex={1} gap="none">
           <Text variant="bodyStrong" color="onInverseSurface" maxFontSizeMultiplier={1.4}>
             {overdueText || `Leave by ${formatTime(drive.slot.departAt, locale)}`}

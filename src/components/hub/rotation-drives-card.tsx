@@ -18,7 +18,7 @@ export function RotationDrivesCard({ action }: { action: HubActionOf<'rotationDr
       <ListRow
         leading={<IconTile icon="repeat" tone="warning" />}
         title={getSourceTitle(useRows(), firstDrive.event)}
-        subtitle={`First drive: ${formatDriveSchedule(firstDrive, useToday(), useLocale())}`}
+        subtitle={`Starts ${formatDriveSchedule(firstDrive, useToday(), useLocale())}`}
       >
         <Text variant="captionStrong" color="warning">
           {firstDrive.isMine ? 'Do your turns work for you?' : `Did ${firstDrive.driverName} say yes?`}

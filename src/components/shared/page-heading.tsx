@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Column, Row } from './flex';
 import { Text } from './text';
@@ -23,9 +22,9 @@ export function PageHeading({
   trailing,
 }: PageHeadingProps): ReactElement {
   return (
-    <Row>
+    <Row align={leading ? 'center' : 'flex-start'}>
       {leading}
-      <Column flex={1} gap="none">
+      <Column flex={1} gap="none" style={{ alignSelf: 'center' }}>
         <Text
           role="heading"
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
@@ -39,7 +38,7 @@ export function PageHeading({
           </Text>
         ) : null}
       </Column>
-      {trailing && <View style={{ alignSelf: 'flex-start' }}>{trailing}</View>}
+      {trailing}
     </Row>
   );
 }
