@@ -25,7 +25,7 @@ func TestThePageShowsTheSheetAndNothingElseOfTheCircle(t *testing.T) {
 
 	text := f.NewBrowser().OpenPage(f.PortalPath).GetText()
 
-	require.Equal(t, "Game-day snacks · Otters U10 Otters U10 Game-day snacks Your name No nuts, please. "+
+	require.Equal(t, "Game-day snacks · Otters U10 Otters U10 Game-day snacks Your name From the organizer No nuts, please. "+
 		"Mar 13 Orange slices Sat · Sam, Tom Full Mar 20 Snacks and drinks Sat · 2 left Claim Thirdrow · Every kid has a ride.", text)
 }
 
