@@ -117,6 +117,7 @@ func (f fixture) listFeedExamples() []request {
 		},
 		{"uploadFeed", circle, JSON{"id": f.chooseNewID(f.uploadedFeedID), "file": calendar, "kidIds": kidIDs, "color": "#112233"}},
 		{"updateFeed", JSON{"id": f.uploadedFeedID}, JSON{"name": "Otters", "kidIds": kidIDs, "color": "#112233"}},
+		{"updateFeed", JSON{"id": f.linkedFeedID}, JSON{"url": f.feedURL + "/moved"}},
 		{"deleteFeed", JSON{"id": f.uploadedFeedID, "keepEvents": false}, nil},
 		{"refreshFeed", JSON{"id": f.linkedFeedID}, nil},
 	}
