@@ -4,6 +4,7 @@ import type { RegisterDeviceInput, ReplaceReminderAcknowledgmentsInput } from '.
 import type { DeviceAdapters } from '../services/device/adapters';
 import type { Unsubscribe } from '../services/device/subscription';
 import type { AppStores } from '../stores/app-stores';
+import { hasLoadedRows } from '../stores/confirmed-rows-store';
 import type { Poller } from '../sync/poller';
 import type { Session } from '../sync/session';
 import { createDeviceReporter } from './device-reporter';
@@ -61,9 +62,9 @@ export function createNotificationService({
   async function reconcileReminders(): Promise<void> {
     const { rows } = stores.rowView.getState();
     const user = rows.getRow('users', stores.auth.getState().user?.id);
-    const hasLoadedRows = stores.confirmedRows.getState().cursor !== undefined;
+    const hasLoaded = hasLoadedRows(stores.confirmedRows.getState());
     // Until the rows and the permission are known, the scheduled reminders stay as they are.
-    if (!user || !hasLoadedRows || !stores.notificationAccess.getState().permission) return;
+    if (!user || !hasLoaded || !stores.notificationAccess.getState().permission) return;
 
     const reminders = listLocalReminders(rows, user, new Date());
     void prompt.promptIfNeeded(reminders);

@@ -16,3 +16,8 @@ export function createEmptyRowsState(): ConfirmedRowsState {
 export function createConfirmedRowsStore(): StoreApi<ConfirmedRowsState> {
   return createStore(createEmptyRowsState);
 }
+
+/** While this is false, an absent row is unknown and not deleted. */
+export function hasLoadedRows({ cursor }: ConfirmedRowsState): boolean {
+  return cursor !== undefined;
+}

@@ -8,6 +8,7 @@ import {
 import type { DeviceAdapters } from '../services/device/adapters';
 import type { CalendarEntry } from '../services/device/calendar';
 import type { AppStores } from '../stores/app-stores';
+import { hasLoadedRows } from '../stores/confirmed-rows-store';
 import { createEmitter, type Subscribe } from './emitter';
 import {
   findExportLink,
@@ -41,10 +42,10 @@ export function createCalendarExporter(
   const runSerially = createSerialRunner();
   const linksChanged = createEmitter();
 
-  /** Returns null until the rows have loaded, when an absent row is unknown and not deleted. */
+  /** Returns null until the rows have loaded. */
   function getEntryContext(): EntryContext | null {
     const { user } = stores.auth.getState();
-    if (!user || stores.confirmedRows.getState().cursor === undefined) return null;
+    if (!user || !hasLoadedRows(stores.confirmedRows.getState())) return null;
     return { rows: stores.rowView.getState().rows, userId: user.id, clock: locale.getSettings() };
   }
 

@@ -57,12 +57,7 @@ export function DriveMenu({ drive }: { drive: Drive }): ReactElement {
   return (
     <>
       <IconButton icon="ellipsis-vertical" variant="plain" label={`More: ${title}`} onPress={menu.open} />
-      <ActionMenuSheet
-        title={title}
-        actions={actions.filter((action) => action !== false)}
-        isOpen={menu.isOpen}
-        onClose={menu.close}
-      />
+      <ActionMenuSheet title={title} actions={actions} isOpen={menu.isOpen} onClose={menu.close} />
       <AssignDriverSheet drive={drive} sheet={assignSheet} />
       <DriveContactsSheet drive={drive} sheet={contactsSheet} />
     </>

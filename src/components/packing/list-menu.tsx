@@ -30,12 +30,7 @@ export function ListMenu({ list, onAddItem, onEditItems, onRename }: ListMenuPro
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label="More actions" onPress={menu.open} />
-      <ActionMenuSheet
-        isOpen={menu.isOpen}
-        onClose={menu.close}
-        title={list.title}
-        actions={actions.filter((action) => action !== false)}
-      />
+      <ActionMenuSheet isOpen={menu.isOpen} onClose={menu.close} title={list.title} actions={actions} />
     </>
   );
 }

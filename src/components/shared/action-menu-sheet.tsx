@@ -16,15 +16,16 @@ export interface MenuAction {
   onPress: () => void;
 }
 
-/** Closes itself before it runs the chosen action. */
+/** Closes itself before it runs the chosen action. A `false` in `actions` is skipped. */
 export function ActionMenuSheet({
   actions,
   ...sheetProps
-}: BottomSheetProps & { actions: readonly MenuAction[] }): ReactElement {
+}: BottomSheetProps & { actions: readonly (MenuAction | false)[] }): ReactElement {
+  const visibleActions = actions.filter((action) => action !== false);
   return (
     <BottomSheet {...sheetProps}>
       <RowGroup>
-        {actions.map(({ label, description, icon, isDestructive, isSelected, onPress }) => (
+        {visibleActions.map(({ label, description, icon, isDestructive, isSelected, onPress }) => (
           <ListRow
             key={label}
             aria-label={label}

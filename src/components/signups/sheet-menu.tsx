@@ -43,12 +43,7 @@ export function SheetMenu({ summary }: { summary: SheetSummary }): ReactElement 
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label="Manage sheet" onPress={menu.open} />
-      <ActionMenuSheet
-        isOpen={menu.isOpen}
-        onClose={menu.close}
-        title={sheet.title}
-        actions={actions.filter((action) => action !== false)}
-      />
+      <ActionMenuSheet isOpen={menu.isOpen} onClose={menu.close} title={sheet.title} actions={actions} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { Direction, Event } from '../../services/api/types';
 import { formatDayWithTime, formatTime, type ClockFormat } from '../dates';
 import { formatKidNames, getFirstName } from '../names';
-import type { Drive } from './drives';
+import { getArriveAt, type Drive } from './drives';
 
 export const DIRECTION_LABELS: Record<Direction, string> = { to: 'Drop-off', from: 'Pick-up' };
 
@@ -33,12 +33,12 @@ export function formatDriveStatus({ status, isMine, driverName = '', slot }: Dri
   return `${slot.standInDriverId ? driverName : getFirstName(driverName)} drives`;
 }
 
-function isArrivalGuess({ event, slot }: Drive): boolean {
-  return slot.direction === 'from' && event.isEndEstimated;
+function isArrivalGuess(event: Event, direction: Direction): boolean {
+  return direction === 'from' && event.isEndEstimated;
 }
 
 export function isDepartureGuess(drive: Drive): boolean {
-  return drive.slot.isTravelFallback || isArrivalGuess(drive);
+  return drive.slot.isTravelFallback || isArrivalGuess(drive.event, drive.slot.direction);
 }
 
 function labelGuess(text: string, isGuess: boolean): string {
@@ -46,8 +46,12 @@ function labelGuess(text: string, isGuess: boolean): string {
 }
 
 /** "6:30 PM", labeled as a guess when the event's end is one. */
-export function formatArrivalTime(drive: Drive, clock: ClockFormat): string {
-  return labelGuess(formatTime(drive.arriveAt, clock), isArrivalGuess(drive));
+export function formatDirectionTime(event: Event, direction: Direction, clock: ClockFormat): string {
+  return labelGuess(formatTime(getArriveAt(event, direction), clock), isArrivalGuess(event, direction));
+}
+
+export function formatArrivalTime({ event, slot }: Drive, clock: ClockFormat): string {
+  return formatDirectionTime(event, slot.direction, clock);
 }
 
 /** "Today 6:30 PM": when the car must be at the venue. */
@@ -65,6 +69,6 @@ export function listGuessNotes(drive: Drive): string[] {
   const notes = [];
   if (drive.status !== 'open' && drive.slot.isTravelFallback)
     notes.push(`The ${drive.slot.travelMinutes} min of travel is a guess.`);
-  if (isArrivalGuess(drive)) notes.push('The end time is a guess.');
+  if (isArrivalGuess(drive.event, drive.slot.direction)) notes.push('The end time is a guess.');
   return notes;
 }

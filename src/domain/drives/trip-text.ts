@@ -1,17 +1,16 @@
-import { formatTime, type ClockFormat } from '../dates';
+import type { ClockFormat } from '../dates';
 import { formatEventTime } from '../events/events';
 import { formatKidNames } from '../names';
-import { formatDrivePeople } from './drive-text';
+import { formatDirectionTime, formatDrivePeople } from './drive-text';
 import type { Drive } from './drives';
 import { hasDriver, type Trip } from './trips';
 
 /** When a car must be at the venue: "6:30 PM", "6:30 PM (a guess)" or "Time TBD". */
 export function formatTripTime(
-  { event, direction, dueAt }: Pick<Trip, 'event' | 'direction' | 'dueAt'>,
+  { event, direction }: Pick<Trip, 'event' | 'direction'>,
   clock: ClockFormat,
 ): string {
-  if (!direction) return formatEventTime(event, clock);
-  return formatTime(dueAt, clock) + (direction === 'from' && event.isEndEstimated ? ' (a guess)' : '');
+  return direction ? formatDirectionTime(event, direction, clock) : formatEventTime(event, clock);
 }
 
 /** Says what a drive that is not settled is waiting for. */

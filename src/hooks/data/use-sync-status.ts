@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { hasLoadedRows } from '../../stores/confirmed-rows-store';
 import { useAppServices } from './use-app-services';
 
 interface SyncStatus {
@@ -18,7 +19,7 @@ interface SyncStatus {
 
 export function useSyncStatus(): SyncStatus {
   const { stores, syncOnce } = useAppServices();
-  const hasLoaded = useStore(stores.confirmedRows, (state) => state.cursor !== undefined);
+  const hasLoaded = useStore(stores.confirmedRows, hasLoadedRows);
   const status = useStore(
     stores.syncStatus,
     useShallow(({ isOnline, pollError, isStorageFull }) => ({
