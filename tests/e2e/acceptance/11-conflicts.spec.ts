@@ -26,9 +26,9 @@ test('acceptance 11: Conflicts shows a kid’s overlapping events with minutes a
 
   await expect(page.getByText('30 min overlap')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Math club' })).toContainText(
-    /4:30–5:30 PM.*Drop-off.*Sam drives.*Pick-up.*Needs driver/,
+    /4:30–5:30\sPM.*Drop-off.*Sam drives.*Pick-up.*Needs driver/,
   );
   await expect(page.getByRole('group', { name: 'Soccer practice' })).toContainText(
-    /5:00–6:30 PM.*Drop-off.*Needs driver.*Pick-up.*You drive/,
+    /5:00–6:30\sPM.*Drop-off.*Needs driver.*Pick-up.*You drive/,
   );
 });
