@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactElement } from 'react';
 
+import { BottomSheetProvider } from '../components/shared/bottom-sheet-provider';
 import { useAppServices } from '../hooks/data/use-app-services';
 import { useTheme } from '../theme';
 import { subscribeToDeepLinks } from './deep-links';
@@ -39,9 +39,9 @@ export function AppNavigator(): ReactElement | null {
       onReady={handleReady}
       onStateChange={openPendingRoute}
     >
-      <BottomSheetModalProvider>
+      <BottomSheetProvider>
         <RootStack stage={stage} />
-      </BottomSheetModalProvider>
+      </BottomSheetProvider>
     </NavigationContainer>
   );
 }

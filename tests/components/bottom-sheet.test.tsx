@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler, Keyboard } from 'react-native';
 
 import { ActionMenuSheet } from '../../src/components/shared';
+import { BottomSheetProvider } from '../../src/components/shared/bottom-sheet-provider';
 import { openRoute } from '../../src/navigation/navigation-ref';
 import { getButton, renderApp } from '../support/render-app';
 
@@ -12,7 +12,7 @@ jest.useFakeTimers();
 function Providers({ children }) {
   return (
     <NavigationContainer>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <BottomSheetProvider>{children}</BottomSheetProvider>
     </NavigationContainer>
   );
 }

@@ -1,7 +1,6 @@
 import { createThemedStyles } from '../../theme';
 
 export const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
   background: {
     pointerEvents: 'none',

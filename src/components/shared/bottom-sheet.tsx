@@ -6,11 +6,11 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStore, useStore, type StoreApi } from 'zustand';
 
+import { useHideScreensBehindSheet } from './bottom-sheet-provider';
 import { useStyles } from './bottom-sheet.styles';
 import { IconButton } from './icon-button';
 import { PageHeading } from './page-heading';
@@ -22,30 +22,6 @@ export interface BottomSheetProps {
   onClose: () => void;
   title: string;
   subtitle?: string;
-}
-
-interface ContainerProps extends PropsWithChildren {
-  visibilityStore: StoreApi<boolean>;
-}
-
-/** Keeps VoiceOver out of the screen behind an open sheet. A View ignores `aria-modal` on a phone. */
-function Container({ visibilityStore, children }: ContainerProps): ReactElement {
-  const isVisible = useStore(visibilityStore);
-  return (
-    <View accessibilityViewIsModal={isVisible} style={useStyles().container}>
-      {children}
-    </View>
-  );
-}
-
-/** A store carries `isVisible`: a new component would remount the sheet, and no context crosses its portal. */
-function useContainerComponent(isVisible: boolean): (props: PropsWithChildren) => ReactElement {
-  const [visibilityStore] = useState(() => createStore(() => isVisible));
-  useEffect(() => visibilityStore.setState(isVisible), [visibilityStore, isVisible]);
-  return useCallback(
-    (props) => <Container {...props} visibilityStore={visibilityStore} />,
-    [visibilityStore],
-  );
 }
 
 function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactElement {
@@ -87,7 +63,7 @@ export function BottomSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const isVisible = useIsFocused() && isOpen;
-  const containerComponent = useContainerComponent(isVisible);
+  useHideScreensBehindSheet(isVisible);
 
   useEffect(() => {
     if (isVisible) modalRef.current?.present();
@@ -120,7 +96,6 @@ export function BottomSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO}
-      containerComponent={containerComponent}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
