@@ -26,7 +26,6 @@ interface QueueRunnerDependencies {
 export function createQueueRunner({ stores, queue, poller, send }: QueueRunnerDependencies): QueueRunner {
   const rejected = createEmitter<RejectedMutation>();
   const retryNeeded = createEmitter<number>();
-  let failureCount = 0;
 
   async function sendMutation({ id, name, params }: QueuedMutation): Promise<ApiError | null> {
     try {
@@ -57,12 +56,13 @@ export function createQueueRunner({ stores, queue, poller, send }: QueueRunnerDe
       const error = await sendMutation(mutation);
       if (!isSessionActive()) return;
       if (error?.isRetryable) {
-        failureCount += 1;
-        retryNeeded.emit(failureCount);
+        const sendFailureCount = stores.syncStatus.getState().sendFailureCount + 1;
+        stores.syncStatus.setState({ sendFailureCount });
+        retryNeeded.emit(sendFailureCount);
         return;
       }
 
-      failureCount = 0;
+      stores.syncStatus.setState({ sendFailureCount: 0 });
       if (error) rejectMutation(mutation, error);
       else queue.markAccepted(mutation.id);
       void poller.pollChanges();

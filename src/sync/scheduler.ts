@@ -56,6 +56,8 @@ export function startScheduler({
     stores.auth.subscribe(restartSync),
     stores.syncStatus.subscribe((status, previousStatus) => {
       if (status.isOnline && !previousStatus.isOnline) restartSync();
+      // The server is reachable again, so the queue need not wait for its retry timer.
+      if (!status.pollError && previousStatus.pollError) void queueRunner.sendQueuedMutations();
       if (status.fastPollingCount !== previousStatus.fastPollingCount) restartPollTimer();
     }),
     queueRunner.onRetryNeeded(scheduleRetry),

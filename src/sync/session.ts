@@ -69,7 +69,7 @@ export function createSession({
     stores.auth.setState({ status: 'signedOut', user: null, token: null });
     stores.confirmedRows.setState(createEmptyRowsState());
     stores.mutationQueue.setState({ mutations: [] });
-    stores.syncStatus.setState({ pollError: null, isStorageFull: false });
+    stores.syncStatus.setState({ pollError: null, sendFailureCount: 0, isStorageFull: false });
     signedOut.emit(userId);
     return persistence.removeSession();
   }

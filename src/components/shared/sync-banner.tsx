@@ -10,7 +10,7 @@ import { Button } from './button';
 /** Says when the rows on screen may be outdated, or when changes have not reached the server. */
 export function SyncBanner(): ReactElement | null {
   const { status } = useAuth();
-  const { isOffline, error, isStorageFull, refresh } = useSyncStatus();
+  const { isOffline, error, isQueueStalled, isStorageFull, refresh } = useSyncStatus();
   const pendingCount = usePendingCount();
 
   if (status !== 'signedIn') return null;
@@ -33,10 +33,23 @@ export function SyncBanner(): ReactElement | null {
       pendingCount > 0 ? `${formatCount(pendingCount, 'change')} will sync.` : 'Plans may have changed.';
     return <Banner tone="warning" icon="cloud-offline-outline" message={`You’re offline. ${consequence}`} />;
   }
+  const retryButton = <Button label="Retry" variant="outline" onPress={refresh} />;
+  if (isQueueStalled) {
+    return (
+      <Banner
+        tone="danger"
+        icon="cloud-upload-outline"
+        message={`We couldn’t send ${formatCount(pendingCount, 'change')} yet.`}
+        detail="We’ll keep trying. If a ride depends on it, text the other parents."
+      >
+        {retryButton}
+      </Banner>
+    );
+  }
   if (!error) return null;
   return (
     <Banner tone="danger" icon="alert-circle-outline" message="We couldn’t check for updates." detail={error}>
-      <Button label="Retry" variant="outline" onPress={refresh} />
+      {retryButton}
     </Banner>
   );
 }
