@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { CalendarDay } from '../../domain/calendar/calendar';
 import { formatDayLabel, getMarkerKey, listDayMarkers } from '../../domain/calendar/calendar-markers';
 import type { Calendar } from '../../hooks/calendar/use-calendar';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { Card, Column, Icon, Pressable, Row } from '../shared';
 import { useStyles } from './calendar-grid.styles';
 import { DayNumber, WeekdayInitial } from './day-number';
@@ -56,8 +57,9 @@ function splitIntoWeeks(days: CalendarDay[]): CalendarDay[][] {
 export function CalendarGrid({ calendar }: { calendar: Calendar }): ReactElement {
   const styles = useStyles();
   const weeks = splitIntoWeeks(calendar.days);
+  const isNarrow = useIsNarrowWindow();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.narrowCard]}>
       <Row gap="none">
         {weeks[0]?.map(({ date }) => (
           <Column key={date.getDay()} flex={1}>

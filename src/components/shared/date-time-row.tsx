@@ -38,7 +38,7 @@ export function DateTimeRow({
   ...pickerProps
 }: DateTimeRowProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, spacing } = useTheme();
   const { DateTimePicker } = useDevice();
   const locale = useLocale();
   const [openMode, setOpenMode] = useState<PickerMode>();
@@ -85,6 +85,7 @@ export function DateTimeRow({
           mode={openMode}
           accessibilityLabel={`${label} ${openMode}`}
           accentColor={colors.primary}
+          maxWidth={width - 2 * spacing.screenMargin}
           onClose={() => setOpenMode(undefined)}
           {...pickerProps}
         />

@@ -8,6 +8,7 @@ export const useStyles = createThemedStyles(({ colors, isDark, radius, sizes, sp
     backgroundColor: colors.primaryContainer,
   },
   touchTarget: { flexGrow: 1, padding: spacing.xs },
+  halfWidth: { flexBasis: '50%' },
   segment: {
     minHeight: sizes.input - 2 * spacing.xs,
     alignItems: 'center',

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Pressable } from './pressable';
 import { useStyles } from './segmented-control.styles';
 import { Text } from './text';
+
+/** The least window width, at the standard text size, that fits four options in one row. */
+const MIN_WIDTH_FOR_FOUR_OPTIONS = 300;
 
 interface SegmentedControlProps<Value> {
   /** Read by screen readers. Wrap the control in a Field for a visible label. */
@@ -20,6 +23,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = options.length === 4 && width < MIN_WIDTH_FOR_FOUR_OPTIONS * fontScale;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -31,7 +36,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, hasTwoColumns && styles.halfWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text variant="captionStrong" color={isSelected ? 'textPrimary' : 'onPrimaryContainer'}>

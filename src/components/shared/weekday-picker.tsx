@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { setIncluded } from '../../domain/arrays';
 import { listWeekDates } from '../../domain/dates';
 import { useLocale } from '../../hooks/device/use-locale';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { useStyles } from './weekday-picker.styles';
@@ -17,7 +18,7 @@ interface WeekdayPickerProps {
   onChange: (weekdays: number[]) => void;
 }
 
-/** One row of seven days at any screen width, from the device's first weekday. */
+/** Seven days from the device's first weekday: one row of initials, or two rows in a narrow window. */
 export function WeekdayPicker({
   label = 'Repeats on',
   weekdays,
@@ -25,8 +26,9 @@ export function WeekdayPicker({
 }: WeekdayPickerProps): ReactElement {
   const styles = useStyles();
   const locale = useLocale();
+  const isNarrow = useIsNarrowWindow();
   return (
-    <View role="group" aria-label={label} style={styles.row}>
+    <View role="group" aria-label={label} style={isNarrow ? styles.grid : styles.row}>
       {listWeekDates(new Date(), locale).map((date) => {
         const weekday = getISODay(date);
         const isSelected = weekdays.includes(weekday);
@@ -38,15 +40,15 @@ export function WeekdayPicker({
             aria-label={format(date, 'EEEE')}
             aria-checked={isSelected}
             onPress={() => onChange(setIncluded(weekdays, weekday, !isSelected))}
-            style={styles.touchTarget}
+            style={isNarrow ? styles.gridCell : styles.rowCell}
           >
-            <View style={[styles.day, isSelected && styles.selectedDay]}>
+            <View style={[styles.day, !isNarrow && styles.roundDay, isSelected && styles.selectedDay]}>
               <Text
                 variant="captionStrong"
                 color={isSelected ? 'onPrimary' : 'textPrimary'}
                 maxFontSizeMultiplier={1.5}
               >
-                {format(date, 'EEEEE')}
+                {format(date, isNarrow ? 'EEE' : 'EEEEE')}
               </Text>
             </View>
           </Pressable>

@@ -27,6 +27,8 @@ export interface DateTimePickerProps {
   maximumDate?: Date;
   accessibilityLabel: string;
   accentColor: string;
+  /** Limits an inline picker, whose natural width can exceed a narrow window's card. */
+  maxWidth: number;
   /** Receives `value` with only the part that `mode` names replaced. An inline picker calls it repeatedly. */
   onChange(value: Date): void;
   /** Called when a dialog closes, after `onChange` if the user confirmed. An inline picker never calls it. */

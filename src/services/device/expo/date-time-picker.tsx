@@ -5,14 +5,19 @@ import { Platform } from 'react-native';
 import type { DateTimePickerProps } from '../interaction';
 import { locale } from './locale';
 
-/** The picker has a fixed width. Centered, it overflows a narrow card into the padding on both sides. */
-function InlinePicker({ onChange, onClose: _onClose, ...pickerProps }: DateTimePickerProps): ReactElement {
+/** The picker sets its own width. Centered, it extends into a narrow card's padding on both sides. */
+function InlinePicker({
+  maxWidth,
+  onChange,
+  onClose: _onClose,
+  ...pickerProps
+}: DateTimePickerProps): ReactElement {
   return (
     <NativeDateTimePicker
       {...pickerProps}
       display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
       onValueChange={(_event, value) => onChange(value)}
-      style={{ alignSelf: 'center' }}
+      style={{ alignSelf: 'center', maxWidth }}
     />
   );
 }
