@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Pressable, Text } from '../components/shared';
+import { CountBadge, Pressable, Text } from '../components/shared';
 import { useTheme } from '../theme';
 import { useStyles } from './tab-bar.styles';
 
@@ -17,11 +17,16 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       {state.routes.map(({ key, name, params }, index) => {
         const isFocused = index === state.index;
         const color = isFocused ? 'primary' : 'textSecondary';
+        const {
+          tabBarIcon,
+          tabBarBadge = 0,
+          tabBarAccessibilityLabel = name,
+        } = descriptors[key]?.options ?? {};
         return (
           <Pressable
             key={key}
             role="tab"
-            aria-label={name}
+            aria-label={tabBarAccessibilityLabel}
             aria-selected={isFocused}
             onPress={() => {
               // useScrollToTop listens for this event.
@@ -31,11 +36,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             style={styles.tab}
           >
             <View style={[styles.indicator, isFocused && styles.focusedIndicator]}>
-              {descriptors[key]?.options.tabBarIcon?.({
-                focused: isFocused,
-                color: colors[color],
-                size: ICON_SIZE,
-              })}
+              {tabBarIcon?.({ focused: isFocused, color: colors[color], size: ICON_SIZE })}
+              <CountBadge count={Number(tabBarBadge)} />
             </View>
             <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
               {name}

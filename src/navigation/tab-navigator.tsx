@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { NextDriveLayout } from '../components/drives/next-drive-bubble';
 import { Icon, type IconName } from '../components/shared';
+import { formatCount } from '../domain/text';
+import { useRejections } from '../hooks/data/use-rejections';
 import { CalendarScreen } from '../screens/calendar-screen';
 import { CircleScreen } from '../screens/circle-screen';
 import { HubScreen } from '../screens/hub-screen';
@@ -21,14 +23,26 @@ function buildOptions(focusedIcon: IconName, icon: IconName): BottomTabNavigatio
   };
 }
 
+/** The Hub lists every rejection, so its badge shows from any tab that one is waiting. */
+function buildHubOptions(rejectionCount: number): BottomTabNavigationOptions {
+  const options = buildOptions('home', 'home-outline');
+  if (rejectionCount === 0) return options;
+  return {
+    ...options,
+    tabBarBadge: rejectionCount,
+    tabBarAccessibilityLabel: `Hub, ${formatCount(rejectionCount, 'change')} not saved`,
+  };
+}
+
 export function TabNavigator(): ReactElement {
+  const rejectionCount = useRejections().length;
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <NextDriveLayout>{children}</NextDriveLayout>}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Hub" component={HubScreen} options={buildOptions('home', 'home-outline')} />
+      <Tab.Screen name="Hub" component={HubScreen} options={buildHubOptions(rejectionCount)} />
       <Tab.Screen
         name="Calendar"
         component={CalendarScreen}

@@ -4,8 +4,9 @@ import { AgendaRow } from '../components/calendar/agenda-row';
 import { CalendarGrid } from '../components/calendar/calendar-grid';
 import { CalendarToolbar } from '../components/calendar/calendar-toolbar';
 import { KidFilter } from '../components/calendar/kid-filter';
-import { IconButton, TabListScreen } from '../components/shared';
+import { IconButton, RejectionList, TabListScreen } from '../components/shared';
 import { useCalendar } from '../hooks/calendar/use-calendar';
+import { MUTATION_NAMES } from '../sync/mutations/mutation-groups';
 
 export function CalendarScreen(): ReactElement {
   const calendar = useCalendar();
@@ -19,6 +20,7 @@ export function CalendarScreen(): ReactElement {
       getItemType={(item) => item.kind}
       renderItem={({ item }) => <AgendaRow item={item} calendar={calendar} />}
     >
+      <RejectionList mutationNames={MUTATION_NAMES.schedule} />
       <CalendarToolbar calendar={calendar} />
       <KidFilter
         kids={calendar.filterKids}

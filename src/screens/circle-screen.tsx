@@ -10,6 +10,7 @@ import { StandInsSection } from '../components/circle/stand-ins-section';
 import { IconButton, RejectionList, SectionHeader, TabScreen } from '../components/shared';
 import { useCircleTab } from '../hooks/circles/use-circle-tab';
 import { useAppNavigation } from '../navigation/use-app-navigation';
+import { MUTATION_NAMES } from '../sync/mutations/mutation-groups';
 
 export function CircleScreen(): ReactElement | null {
   const navigation = useAppNavigation();
@@ -28,8 +29,8 @@ export function CircleScreen(): ReactElement | null {
         />
       }
     >
+      <RejectionList mutationNames={MUTATION_NAMES.circles} />
       <CircleSwitcher circleId={circle.id} onChange={selectCircle} />
-      <RejectionList itemId={circle.id} />
       <KidsSection circle={circle} kids={kids} />
       <MembersSection circle={circle} members={members} kids={kids} />
       <StandInsSection circleId={circle.id} />

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 
 import { ConflictRow } from '../components/conflicts/conflict-row';
 import { WeekStrip } from '../components/conflicts/week-strip';
-import { Banner, EmptyState, StackListScreen } from '../components/shared';
+import { Banner, EmptyState, RejectionList, StackListScreen } from '../components/shared';
 import { formatLongDate } from '../domain/dates';
 import { formatCount } from '../domain/text';
 import { useConflicts } from '../hooks/conflicts/use-conflicts';
 import type { ScreenProps } from '../navigation/routes';
+import { MUTATION_NAMES } from '../sync/mutations/mutation-groups';
 
 export function ConflictsScreen({ route }: ScreenProps<'Conflicts'>): ReactElement {
   const { days, weekStart, today, conflicts, laterConflicts, shiftPeriod, selectDate } = useConflicts(
@@ -42,6 +43,7 @@ export function ConflictsScreen({ route }: ScreenProps<'Conflicts'>): ReactEleme
         )
       }
     >
+      <RejectionList mutationNames={MUTATION_NAMES.schedule} />
       <WeekStrip days={days} weekStart={weekStart} today={today} onShift={shiftPeriod} />
     </StackListScreen>
   );

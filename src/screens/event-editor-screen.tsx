@@ -10,7 +10,7 @@ import { EventTypeField } from '../components/event-editor/event-type-field';
 import { EventVenueField } from '../components/event-editor/event-venue-field';
 import { FeedEventSummary } from '../components/event-editor/feed-event-summary';
 import { SeriesEditSheet } from '../components/event-editor/series-edit-sheet';
-import { Button, FormTextField, MissingItemScreen, StackScreen } from '../components/shared';
+import { Button, FormTextField, MissingItemScreen, RejectionReason, StackScreen } from '../components/shared';
 import { listFeedOwnedFields } from '../domain/events/feed-event-fields';
 import { useEventForm } from '../hooks/events/use-event-form';
 import type { ScreenProps } from '../navigation/routes';
@@ -25,6 +25,7 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactE
       title={event ? 'Edit event' : 'New event'}
       footer={<Button label="Save event" size="large" onPress={submitForm} />}
     >
+      <RejectionReason rejectionId={route.params.rejectionId} />
       <FormProvider {...form}>
         {event?.feedId ? (
           <FeedEventSummary event={event} />

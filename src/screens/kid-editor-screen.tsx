@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { KidFields } from '../components/kid-editor/kid-fields';
 import { KidPreview } from '../components/kid-editor/kid-preview';
-import { Button, IconButton, MissingItemScreen, StackScreen } from '../components/shared';
+import { Button, IconButton, MissingItemScreen, RejectionReason, StackScreen } from '../components/shared';
 import { useKidForm } from '../hooks/circles/use-kid-form';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -17,6 +17,7 @@ export function KidEditorScreen({ route }: ScreenProps<'KidEditor'>): ReactEleme
       }
       footer={<Button label="Save kid" size="large" onPress={submitForm} />}
     >
+      <RejectionReason rejectionId={route.params.rejectionId} />
       <KidPreview control={control} />
       <KidFields control={control} isNewKid={!kid} />
     </StackScreen>

@@ -1,16 +1,14 @@
 import { Fragment, type ReactElement } from 'react';
 
 import { ExactAlarmBanner } from '../components/notifications/exact-alarm-banner';
-import { KIND_APPEARANCES, KIND_GROUPS } from '../components/notifications/notification-kinds';
+import { KindSwitchRow } from '../components/notifications/kind-switch-row';
+import { KIND_GROUPS } from '../components/notifications/notification-kinds';
 import { NotificationPermissionBanner } from '../components/notifications/notification-permission-banner';
-import { Note, RejectionList, RowGroup, SectionHeader, StackScreen, SwitchRow } from '../components/shared';
-import { isKindEnabled } from '../domain/notifications';
+import { Note, RejectionList, RowGroup, SectionHeader, StackScreen } from '../components/shared';
 import { useCurrentUser } from '../hooks/data/use-current-user';
-import { useMutate } from '../hooks/data/use-mutate';
 
 export function NotificationSettingsScreen(): ReactElement {
   const user = useCurrentUser();
-  const mutate = useMutate();
   return (
     <StackScreen title="Notification settings">
       <RejectionList itemId={user.id} />
@@ -21,16 +19,7 @@ export function NotificationSettingsScreen(): ReactElement {
           <SectionHeader title={title} />
           <RowGroup>
             {kinds.map((kind) => (
-              <SwitchRow
-                key={kind}
-                title={KIND_APPEARANCES[kind].title}
-                subtitle={KIND_APPEARANCES[kind].description}
-                icon={KIND_APPEARANCES[kind].icon}
-                value={isKindEnabled(user, kind)}
-                onChange={(isEnabled) =>
-                  mutate('updateAccount', { input: { notifyPrefs: { [kind]: isEnabled } } })
-                }
-              />
+              <KindSwitchRow key={kind} kind={kind} />
             ))}
           </RowGroup>
         </Fragment>

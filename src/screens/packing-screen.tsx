@@ -8,6 +8,7 @@ import {
   EmptyState,
   GroupedRow,
   IconButton,
+  RejectionList,
   SegmentedControl,
   TabListScreen,
 } from '../components/shared';
@@ -15,6 +16,7 @@ import { listPackingLists } from '../domain/packing/packing-lists';
 import { useRowSelector } from '../hooks/data/use-row-selector';
 import { useNow } from '../hooks/device/use-now';
 import { useAppNavigation } from '../navigation/use-app-navigation';
+import { MUTATION_NAMES } from '../sync/mutations/mutation-groups';
 
 const SECTION_OPTIONS = [
   { value: 'lists', label: 'My lists' },
@@ -61,6 +63,7 @@ export function PackingScreen(): ReactElement {
         </EmptyState>
       }
     >
+      <RejectionList mutationNames={MUTATION_NAMES.packing} />
       <SegmentedControl label="Show" options={SECTION_OPTIONS} value={section} onChange={setSection} />
       {!showsTemplates && <NextEventCard />}
     </TabListScreen>

@@ -12,9 +12,24 @@ import {
 } from '../components/shared';
 import { getSourceTitle, listDrivesToConfirm } from '../domain/rotations/rotations';
 import { useCurrentUser } from '../hooks/data/use-current-user';
+import { useHasPendingMutation } from '../hooks/data/use-pending-mutations';
 import { useNow } from '../hooks/device/use-now';
 import { useRows } from '../hooks/data/use-rows';
 import type { ScreenProps } from '../navigation/routes';
+
+const EMPTY_STATES = {
+  synced: {
+    icon: 'checkmark-done',
+    title: 'All answered',
+    message: 'No drive here is waiting for an answer.',
+  },
+  pending: {
+    icon: 'time-outline',
+    tone: 'warning',
+    title: 'Your answer is pending',
+    message: 'The other parents will see it once it has synced.',
+  },
+} as const;
 
 export function RotationDrivesScreen({
   route: { params },
@@ -24,6 +39,9 @@ export function RotationDrivesScreen({
   const drives = listDrivesToConfirm(rows, params, useCurrentUser().id, useNow());
   const standIn = rows.getRow('standInDrivers', params.standInDriverId);
   const [firstDrive] = drives;
+  const isPending = useHasPendingMutation(
+    ({ name }) => name === 'confirmRotationDrives' || name === 'answerAssignment',
+  );
   return (
     <StackListScreen
       title={standIn ? `${standIn.name}’s turns` : 'Your turns'}
@@ -37,11 +55,7 @@ export function RotationDrivesScreen({
         </GroupedRow>
       )}
       emptyState={
-        <EmptyState
-          icon="checkmark-done"
-          title="All answered"
-          message="No drive here is waiting for an answer."
-        >
+        <EmptyState {...EMPTY_STATES[isPending ? 'pending' : 'synced']}>
           <Button label="Done" size="large" onPress={navigation.goBack} />
         </EmptyState>
       }

@@ -6,6 +6,7 @@ import {
   GroupedRow,
   MissingItemScreen,
   Note,
+  RejectionReason,
   SectionHeader,
   StackListScreen,
 } from '../components/shared';
@@ -47,6 +48,7 @@ export function SheetEditorScreen({ route }: ScreenProps<'SheetEditor'>): ReactE
           />
         }
       >
+        <RejectionReason rejectionId={rejectionId} />
         {!sheet && <StarterChips slotList={slotList} />}
         <SheetFields isNewSheet={!sheet} />
         <SectionHeader title="Slots" />

@@ -1,11 +1,19 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, EmptyState, IconButton, SegmentedControl, TabListScreen } from '../components/shared';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  RejectionList,
+  SegmentedControl,
+  TabListScreen,
+} from '../components/shared';
 import { SheetCard } from '../components/signups/sheet-card';
 import { listActiveSheets, listFinishedSheets } from '../domain/signups/signups';
 import { useCurrentUser } from '../hooks/data/use-current-user';
 import { useRows } from '../hooks/data/use-rows';
 import { useAppNavigation } from '../navigation/use-app-navigation';
+import { MUTATION_NAMES } from '../sync/mutations/mutation-groups';
 
 const FILTER_OPTIONS = [
   { value: 'active', label: 'Active' },
@@ -63,6 +71,7 @@ export function SignupsScreen(): ReactElement {
       renderItem={({ item }) => <SheetCard sheet={item} />}
       emptyState={filter === 'active' ? <NoActiveSheets /> : <NoFinishedSheets />}
     >
+      <RejectionList mutationNames={MUTATION_NAMES.signups} />
       <SegmentedControl label="Sheets" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
     </TabListScreen>
   );

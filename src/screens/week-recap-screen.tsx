@@ -7,6 +7,7 @@ import {
   EmptyState,
   IconButton,
   PageHeading,
+  RejectionList,
   Row,
   SegmentedControl,
   StackListScreen,
@@ -16,6 +17,7 @@ import { RecapDaySection } from '../components/week-recap/recap-day-section';
 import { formatCount } from '../domain/text';
 import { useWeekRecap } from '../hooks/drives/use-week-recap';
 import type { ScreenProps } from '../navigation/routes';
+import { MUTATION_NAMES } from '../sync/mutations/mutation-groups';
 
 const WEEK_OPTIONS = [
   { value: 0, label: 'This week' },
@@ -62,6 +64,7 @@ export function WeekRecapScreen({ route, navigation }: ScreenProps<'WeekRecap'>)
       renderItem={({ item }) => <RecapDaySection day={item} />}
       emptyState={emptyState}
     >
+      <RejectionList mutationNames={MUTATION_NAMES.schedule} />
       <SegmentedControl label="Week" options={WEEK_OPTIONS} value={weekOffset} onChange={setWeekOffset} />
       <PageHeading
         title={recap.rangeText}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { CalendarDuty } from '../../domain/calendar/calendar';
 import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { Card, IconTile, ListRow, StatusPill } from '../shared';
+import { Card, IconTile, ItemPendingPill, ListRow, StatusPill } from '../shared';
 
 export function DutyCard({ duty: { slot } }: { duty: CalendarDuty }): ReactElement {
   const navigation = useAppNavigation();
@@ -14,7 +14,11 @@ export function DutyCard({ duty: { slot } }: { duty: CalendarDuty }): ReactEleme
         leading={<IconTile icon="basket" />}
         title={slot.label}
         subtitle={sheet?.title}
-        trailing={<StatusPill label="Your duty" />}
+        trailing={
+          <ItemPendingPill itemId={slot.id}>
+            <StatusPill label="Your duty" />
+          </ItemPendingPill>
+        }
         onPress={() => navigation.navigate('SignupSlot', { slotId: slot.id })}
       />
     </Card>

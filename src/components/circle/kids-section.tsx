@@ -6,15 +6,7 @@ import { useAddKid } from '../../hooks/circles/use-add-kid';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import type { Circle, Kid } from '../../services/api/types';
-import {
-  ActionMenuSheet,
-  IconTile,
-  ListRow,
-  RejectionList,
-  RowGroup,
-  SectionHeader,
-  type MenuAction,
-} from '../shared';
+import { ActionMenuSheet, IconTile, ListRow, RowGroup, SectionHeader, type MenuAction } from '../shared';
 import { KidGrid } from './kid-grid';
 
 export function KidsSection({ circle, kids }: { circle: Circle; kids: Kid[] }): ReactElement {
@@ -48,9 +40,6 @@ export function KidsSection({ circle, kids }: { circle: Circle; kids: Kid[] }): 
           />
         </RowGroup>
       )}
-      {kids.map((kid) => (
-        <RejectionList key={kid.id} itemId={kid.id} />
-      ))}
       <ActionMenuSheet
         title={`Add to ${circle.name}`}
         subtitle="You see clashes across your circles. Each circle sees only its own events."

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useDisclosure } from '../../hooks/use-disclosure';
 import type { Circle, Kid, Member } from '../../services/api/types';
-import { RejectionList, RowGroup, SectionHeader } from '../shared';
+import { RowGroup, SectionHeader } from '../shared';
 import { InviteSheet } from './invite-sheet';
 import { MemberRow } from './member-row';
 
@@ -24,9 +24,6 @@ export function MembersSection({ circle, members, kids }: MembersSectionProps): 
           <MemberRow key={member.id} circle={circle} member={member} kids={kids} />
         ))}
       </RowGroup>
-      {members.map(({ id }) => (
-        <RejectionList key={id} itemId={id} />
-      ))}
       <InviteSheet circle={circle} isOpen={inviteSheet.isOpen} onClose={inviteSheet.close} />
     </>
   );

@@ -7,9 +7,10 @@ import { formatDriveTitle, formatLeaveBy } from '../../domain/drives/drive-text'
 import type { Drive } from '../../domain/drives/drives';
 import { formatEventTime } from '../../domain/events/events';
 import { joinDetails } from '../../domain/text';
+import { useMutationStatus } from '../../hooks/data/use-mutation-status';
 import { useLocale } from '../../hooks/device/use-locale';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { Card, Column, Divider, ListRow, Row, StatusPill, Text } from '../shared';
+import { Card, Column, Divider, ListRow, PendingPill, Row, StatusPill, Text } from '../shared';
 import { TripLines } from '../trips/trip-lines';
 import { ConflictActions } from './conflict-actions';
 import { OverlapBars } from './overlap-bars';
@@ -23,6 +24,7 @@ function SideSummary({ side: { entry, drive } }: { side: ConflictSide }): ReactE
   const navigation = useAppNavigation();
   const locale = useLocale();
   const { event } = drive ?? entry;
+  const { isPending } = useMutationStatus(event.id);
   return (
     <Column role="group" aria-label={event.title} gap="sm">
       <ListRow
@@ -31,6 +33,7 @@ function SideSummary({ side: { entry, drive } }: { side: ConflictSide }): ReactE
           drive ? formatDriveTimes(drive, locale) : formatEventTime(event, locale),
           event.locationText,
         )}
+        trailing={isPending && <PendingPill />}
         onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
       />
       <TripLines entry={entry} />

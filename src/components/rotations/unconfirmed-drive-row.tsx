@@ -23,7 +23,7 @@ export function UnconfirmedDriveRow({ drive }: { drive: Drive }): ReactElement {
           />
         }
       />
-      <RejectionList itemId={drive.slot.id} />
+      <RejectionList itemId={drive.slot.id} mutationNames={['answerAssignment']} />
     </>
   );
 }

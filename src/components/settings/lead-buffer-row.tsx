@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { formatCount } from '../../domain/text';
+import { useHasPendingAccountChange } from '../../hooks/account/use-has-pending-account-change';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { useMutate } from '../../hooks/data/use-mutate';
-import { BottomSheet, ChipSelect, IconTile, ListRow, Note } from '../shared';
+import { BottomSheet, ChipSelect, IconTile, ListRow, Note, PendingPill } from '../shared';
 
 const BUFFER_OPTIONS = [0, 5, 10, 15, 20, 30, 45, 60].map((minutes) => ({
   value: minutes,
@@ -13,6 +14,7 @@ const BUFFER_OPTIONS = [0, 5, 10, 15, 20, 30, 45, 60].map((minutes) => ({
 export function LeadBufferRow({ leadBufferMin }: { leadBufferMin: number }): ReactElement {
   const mutate = useMutate();
   const sheet = useDisclosure();
+  const isPending = useHasPendingAccountChange((input) => 'leadBufferMin' in input);
 
   function selectBuffer(minutes: number): void {
     if (minutes !== leadBufferMin) mutate('updateAccount', { input: { leadBufferMin: minutes } });
@@ -25,6 +27,7 @@ export function LeadBufferRow({ leadBufferMin }: { leadBufferMin: number }): Rea
         leading={<IconTile icon="hourglass-outline" />}
         title="Time buffer"
         subtitle={leadBufferMin === 0 ? 'None' : `Leave ${formatCount(leadBufferMin, 'minute')} early`}
+        trailing={isPending && <PendingPill />}
         onPress={sheet.open}
       />
       <BottomSheet

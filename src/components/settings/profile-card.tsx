@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatPhone } from '../../domain/phone';
+import { useHasPendingAccountChange } from '../../hooks/account/use-has-pending-account-change';
 import { useLocale } from '../../hooks/device/use-locale';
-import { useMutationStatus } from '../../hooks/data/use-mutation-status';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { User } from '../../services/api/types';
 import { Avatar, Card, ListRow, PendingPill } from '../shared';
@@ -10,7 +10,7 @@ import { Avatar, Card, ListRow, PendingPill } from '../shared';
 export function ProfileCard({ user }: { user: User }): ReactElement {
   const navigation = useAppNavigation();
   const { regionCode } = useLocale();
-  const { isPending } = useMutationStatus(user.id);
+  const isPending = useHasPendingAccountChange((input) => 'displayName' in input);
   return (
     <Card>
       <ListRow

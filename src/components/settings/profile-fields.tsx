@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { ProfileForm } from '../../hooks/account/use-profile-form';
-import { Banner, FormPhoneField, FormTextField } from '../shared';
+import { FormPhoneField, FormTextField, RejectionReason } from '../shared';
 
-export function ProfileFields({ control, rejectionMessage, submitForm }: ProfileForm): ReactElement {
+export function ProfileFields({ control, rejectionId, submitForm }: ProfileForm): ReactElement {
   return (
     <>
-      {rejectionMessage ? (
-        <Banner tone="danger" icon="alert-circle-outline" message={rejectionMessage} />
-      ) : null}
+      <RejectionReason rejectionId={rejectionId} />
       <FormTextField
         control={control}
         name="displayName"

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import { describeHome } from '../../domain/account/home-location';
 import { isKindEnabled } from '../../domain/notifications';
+import { useHasPendingAccountChange } from '../../hooks/account/use-has-pending-account-change';
 import { useNotificationPermission } from '../../hooks/notifications/use-notification-permission';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { User } from '../../services/api/types';
 import { KIND_GROUPS } from '../notifications/notification-kinds';
-import { IconTile, ListRow, RowGroup, SectionHeader } from '../shared';
+import { IconTile, ListRow, PendingPill, RowGroup, SectionHeader } from '../shared';
 import { LeadBufferRow } from './lead-buffer-row';
 
 function describeEnabledKinds(user: User): string {
@@ -18,6 +19,7 @@ function describeEnabledKinds(user: User): string {
 export function RemindersSection({ user }: { user: User }): ReactElement {
   const navigation = useAppNavigation();
   const isGranted = useNotificationPermission().permission === 'granted';
+  const isHomePending = useHasPendingAccountChange((input) => 'homeLat' in input);
   return (
     <>
       <SectionHeader title="Leaving on time" />
@@ -38,6 +40,7 @@ export function RemindersSection({ user }: { user: User }): ReactElement {
           leading={<IconTile icon="home-outline" />}
           title="Home location"
           subtitle={describeHome(user)}
+          trailing={isHomePending && <PendingPill />}
           onPress={() => navigation.navigate('HomeLocation')}
         />
         <LeadBufferRow leadBufferMin={user.leadBufferMin} />

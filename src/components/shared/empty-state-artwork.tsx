@@ -12,7 +12,7 @@ export function EmptyStateArtwork({
   color,
 }: {
   icon: IconName;
-  color: 'primary' | 'danger';
+  color: 'primary' | 'warning' | 'danger';
 }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();

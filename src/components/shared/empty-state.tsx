@@ -12,7 +12,7 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
-  tone?: 'primary' | 'danger';
+  tone?: 'primary' | 'warning' | 'danger';
   /** The buttons that add what is missing. */
   children?: ReactNode;
 }

@@ -1,6 +1,6 @@
 import { createThemedStyles } from '../../theme';
 
-export const useStyles = createThemedStyles(({ colors, radius, sizes, spacing }) => ({
+export const useStyles = createThemedStyles(({ colors, radius, sizes }) => ({
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -9,16 +9,4 @@ export const useStyles = createThemedStyles(({ colors, radius, sizes, spacing })
     borderRadius: radius.pill,
   },
   outline: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  badge: {
-    position: 'absolute',
-    top: -4,
-    right: -4,
-    minWidth: 20,
-    height: 20,
-    paddingHorizontal: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.badge,
-  },
 }));

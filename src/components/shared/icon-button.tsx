@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { CountBadge } from './count-badge';
 import { Icon, type IconName } from './icon';
 import { useStyles } from './icon-button.styles';
 import { Pressable } from './pressable';
-import { Text } from './text';
-
-const MAX_BADGE_COUNT = 9;
 
 interface IconButtonProps {
   icon: IconName;
@@ -36,13 +33,7 @@ export function IconButton({
       style={[styles.button, hasOutline && styles.outline]}
     >
       <Icon name={icon} size={22} color={hasOutline ? 'textPrimary' : 'primary'} />
-      {badgeCount > 0 && (
-        <View style={styles.badge}>
-          <Text variant="label" color="onAccent" allowFontScaling={false}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={badgeCount} />
     </Pressable>
   );
 }

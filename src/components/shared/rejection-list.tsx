@@ -40,9 +40,16 @@ function RejectionBanner({ rejection }: { rejection: Rejection }): ReactElement 
   );
 }
 
-/** Shows the refused writes to the row `itemId`. Without an id it shows all of them, as the Hub does. */
-export function RejectionList({ itemId }: { itemId?: string }): ReactNode {
-  return useRejections(itemId).map((rejection) => (
-    <RejectionBanner key={rejection.id} rejection={rejection} />
-  ));
+interface RejectionListProps {
+  /** Limits the list to the writes to this row. */
+  itemId?: string;
+  /** Limits the list to these mutations. */
+  mutationNames?: string[];
+}
+
+/** Shows refused writes. Without props it shows all of them, as the Hub does. */
+export function RejectionList({ itemId, mutationNames }: RejectionListProps): ReactNode {
+  return useRejections(itemId)
+    .filter(({ mutation }) => !mutationNames || mutationNames.includes(mutation.name))
+    .map((rejection) => <RejectionBanner key={rejection.id} rejection={rejection} />);
 }

@@ -19,14 +19,14 @@ type ProfileValues = Record<keyof Profile, string>;
 
 export interface ProfileForm {
   control: Control<ProfileValues, unknown, Profile>;
-  /** Why the server refused the previous attempt, whose input refills the form. */
-  rejectionMessage: string | undefined;
+  /** The previous attempt, if the server refused it. Its input refills the form. */
+  rejectionId: string | undefined;
   submitForm: () => void;
 }
 
 interface ProfileFormState {
   form: UseFormReturn<ProfileValues, unknown, Profile>;
-  rejectionMessage: string | undefined;
+  rejectionId: string | undefined;
   saveProfile: (profile: Profile) => void;
 }
 
@@ -56,18 +56,18 @@ function useProfileFormState(): ProfileFormState {
     mutate('updateAccount', { input });
   }
 
-  return { form, rejectionMessage: rejection?.message, saveProfile };
+  return { form, rejectionId: rejection?.id, saveProfile };
 }
 
 /** For the first sign-in. Saving a name changes the app's stage, which closes the screen. */
 export function useProfileSetup(): ProfileForm {
-  const { form, rejectionMessage, saveProfile } = useProfileFormState();
-  return { control: form.control, rejectionMessage, submitForm: form.handleSubmit(saveProfile) };
+  const { form, rejectionId, saveProfile } = useProfileFormState();
+  return { control: form.control, rejectionId, submitForm: form.handleSubmit(saveProfile) };
 }
 
 export function useProfileEditor(): ProfileForm {
   const navigation = useAppNavigation();
-  const { form, rejectionMessage, saveProfile } = useProfileFormState();
+  const { form, rejectionId, saveProfile } = useProfileFormState();
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
 
   const saveAndClose = useOnce((profile: Profile) => {
@@ -76,5 +76,5 @@ export function useProfileEditor(): ProfileForm {
     navigation.goBack();
   });
 
-  return { control: form.control, rejectionMessage, submitForm: form.handleSubmit(saveAndClose) };
+  return { control: form.control, rejectionId, submitForm: form.handleSubmit(saveAndClose) };
 }

@@ -12,7 +12,14 @@ export const rotationMutations = {
         if (getDriverId(slot) === driverId) draft.updateRow('driveSlots', slot.id, { isConfirmed: true });
       }
     },
-    getItemIds: ({ rotationId }) => [rotationId],
+    getItemIds({ rotationId, input }, rows) {
+      // A device holds only its own user's row.
+      const driverId = input.standInDriverId ?? rows.listRows('users')[0]?.id;
+      const unconfirmedSlots = rows
+        .listRowsBy('driveSlots', 'rotationId', rotationId)
+        .filter((slot) => getDriverId(slot) === driverId && !slot.isConfirmed);
+      return [rotationId, ...unconfirmedSlots.map((slot) => slot.id)];
+    },
     describe: () => 'Confirm the drives of a rotation',
   }),
 
