@@ -10,7 +10,7 @@
 <button class="visually-hidden" formmethod="dialog" tabindex="-1" aria-hidden="true"></button>
 <div>
 <label for="guestName">Your name</label>
-<div class="field icon-person"><input id="guestName" name="guestName" value="{{.GuestName}}" placeholder="Type it once, then tap Claim" required autocomplete="name" autocapitalize="words" enterkeyhint="done" dir="auto"
+<div class="field icon-person"><input id="guestName" name="guestName" value="{{.GuestName}}" placeholder="First and last" required autocomplete="name" autocapitalize="words" enterkeyhint="done" dir="auto"
 {{- if .NameError}} autofocus aria-invalid="true" aria-describedby="nameError"{{end}}></div>
 {{- with .NameError}}<p class="field-error" id="nameError" role="alert">{{.}}</p>{{end}}
 </div>

@@ -44,8 +44,8 @@
 <h3 class="heading"><bdi>{{.Title}}</bdi></h3>
 </div>
 <ul class="route">
-<li class="icon-clock">Leave by {{.LeaveByText}}</li>
-<li class="icon-pin"><div><b>{{.Kind}} at {{.DueText}}</b>{{with .Venue}}<p class="caption"><bdi>{{.}}</bdi></p>{{end}}</div></li>
+<li class="icon-clock"><div>Leave by <span>{{.LeaveByText}}</span></div></li>
+<li class="icon-pin"><div><b>{{.Kind}} at <span>{{.DueText}}</span></b>{{with .Venue}}<p class="caption"><bdi>{{.}}</bdi></p>{{end}}</div></li>
 </ul>
 {{- if not .IsCancelled}}{{template "people" .}}{{end}}
 {{- if .CanAnswer}}

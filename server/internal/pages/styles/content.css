@@ -67,7 +67,8 @@
 
 .cancelled h2,
 .cancelled h3,
-.cancelled .route {
+.cancelled .route,
+.cancelled .route span {
   color: var(--text-secondary);
   text-decoration: line-through;
 }
@@ -94,6 +95,11 @@
   position: relative;
   display: flex;
   gap: 10px;
+}
+
+/* A time moves to the next line whole. */
+.route span {
+  display: inline-block;
 }
 
 .route li::before {
