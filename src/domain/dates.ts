@@ -79,7 +79,7 @@ export function formatWeekRange(weekStart: Date): string {
 }
 
 /** "just now", "12 minutes ago". An instant that a clock difference puts after `now` is "just now". */
-export function formatTimeAgo(instant: string, now: Date): string {
+export function formatTimeAgo(instant: Instant, now: Date): string {
   if (differenceInMinutes(now, instant) < 1) return 'just now';
   return formatDistanceStrict(instant, now, { addSuffix: true, roundingMethod: 'floor' });
 }

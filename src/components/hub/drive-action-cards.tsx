@@ -2,10 +2,13 @@ import { Fragment, useState, type ReactElement } from 'react';
 
 import { getMemberName } from '../../domain/circles/people';
 import { formatShortDate } from '../../domain/dates';
+import { findPendingRequest } from '../../domain/drives/coverage';
+import { summarizeRequest } from '../../domain/drives/coverage-text';
 import { formatDriveSchedule, formatDriveTitle } from '../../domain/drives/drive-text';
 import type { Drive } from '../../domain/drives/drives';
 import { formatUnsettledReason } from '../../domain/drives/trip-text';
 import { getFirstName } from '../../domain/names';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useRows } from '../../hooks/data/use-rows';
 import { useLocale } from '../../hooks/device/use-locale';
 import { useToday } from '../../hooks/device/use-today';
@@ -27,6 +30,7 @@ import {
   ShowMoreButton,
 } from '../shared';
 import { ActionSummary } from './action-summary';
+import { RideCard } from './ride-card';
 
 const REVIEW_PAGE_SIZE = 3;
 
@@ -52,15 +56,19 @@ function DriveSummary({ drive, leading, reason }: DriveSummaryProps): ReactEleme
 }
 
 export function UnsettledDriveCard({ drive, isMine }: { drive: Drive; isMine: boolean }): ReactElement {
+  const rows = useRows();
+  const userId = useCurrentUser().id;
+  const request = findPendingRequest(rows, drive.slot.id);
   return (
-    <Card variant={isMine ? 'warning' : undefined}>
+    <RideCard dueAt={drive.arriveAt} isMine={isMine}>
       <DriveSummary
         drive={drive}
         leading={<IconTile icon="car" tone="warning" />}
         reason={formatUnsettledReason(drive)}
       />
+      {request && <Note icon="hand-left-outline" text={summarizeRequest(rows, request, userId).detail} />}
       <DriveActions drive={drive} />
-    </Card>
+    </RideCard>
   );
 }
 
@@ -73,7 +81,7 @@ export function CoverageRequestCard({
 }): ReactElement {
   const requesterName = getMemberName(useRows(), request.circleId, request.fromUserId);
   return (
-    <Card variant="warning">
+    <RideCard dueAt={drive.arriveAt} isMine>
       <DriveSummary
         drive={drive}
         leading={<Avatar name={requesterName} />}
@@ -81,7 +89,7 @@ export function CoverageRequestCard({
       />
       {request.note ? <Note icon="chatbubble-ellipses-outline" text={`“${request.note}”`} /> : null}
       <CoverageAnswerButtons drive={drive} request={request} />
-    </Card>
+    </RideCard>
   );
 }
 

@@ -10,6 +10,7 @@ import { useToday } from '../../hooks/device/use-today';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Button, Card, IconTile } from '../shared';
 import { ActionSummary } from './action-summary';
+import { RideCard } from './ride-card';
 
 export function UnseatedKidsCard({ action }: { action: HubActionOf<'unseatedKids'> }): ReactElement {
   const { event, direction, kids, dueAt, isMine } = action;
@@ -17,7 +18,7 @@ export function UnseatedKidsCard({ action }: { action: HubActionOf<'unseatedKids
   const title = formatDirectionTitle(event, direction);
   const scheduleText = formatDayWithTime(dueAt, useToday(), formatTripTime(action, useLocale()));
   return (
-    <Card variant={isMine ? 'warning' : undefined}>
+    <RideCard dueAt={dueAt} isMine={isMine}>
       <ActionSummary
         eventId={event.id}
         leading={<IconTile icon="person" tone="warning" />}
@@ -31,7 +32,7 @@ export function UnseatedKidsCard({ action }: { action: HubActionOf<'unseatedKids
         aria-label={`Find a seat: ${title}`}
         onPress={() => navigation.navigate('Riders', { eventId: event.id, direction })}
       />
-    </Card>
+    </RideCard>
   );
 }
 

@@ -4,7 +4,7 @@ import { findPendingRequest, listAskableUserIds } from './coverage';
 import { getResponsibleUserId, type Drive } from './drives';
 import { isDriveToday } from './next-drive';
 
-/** What the server would accept from one user. A finished or cancelled drive allows no write. */
+/** What the server would accept from one user. An expired or cancelled drive allows no write. */
 export interface DrivePermissions {
   canTake: boolean;
   /** Covers assigning, replacing and removing the driver. */
@@ -25,7 +25,7 @@ export function getDrivePermissions(
 ): DrivePermissions {
   const { slot, event, status, isMine, riders } = drive;
   const request = findPendingRequest(rows, slot.id);
-  const isActive = !event.cancelled && drive.endAt >= now;
+  const isActive = !event.cancelled && drive.expiresAt >= now;
   const canAssign = isActive && canChangeDriver(rows, slot, userId);
   return {
     canTake: isActive && status === 'open',

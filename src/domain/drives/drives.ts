@@ -8,6 +8,9 @@ import type { RowView } from '../row-view';
 
 export const DIRECTIONS: readonly Direction[] = ['to', 'from'];
 
+/** A kid can still arrive late, and waits at the venue until someone comes. */
+const OVERDUE_MINUTES: Record<Direction, number> = { to: 30, from: 120 };
+
 /** Only `confirmed` is settled. `covering` has a driver who asked for a replacement. */
 export type DriveStatus = 'open' | 'unconfirmed' | 'covering' | 'confirmed';
 
@@ -24,6 +27,8 @@ export interface Drive {
   arriveAt: Date;
   /** When the riders get out: at the venue for "to", at home for "from". */
   endAt: Date;
+  /** Until then, the drive can still get a driver. */
+  expiresAt: Date;
 }
 
 export function getDriveStatus(slot: DriveSlot): DriveStatus {
@@ -49,6 +54,7 @@ export function getArriveAt(event: Event, direction: Direction): Date {
 
 export function buildDrive(rows: RowView, event: Event, slot: DriveSlot, userId: string): Drive {
   const arriveAt = getArriveAt(event, slot.direction);
+  const endAt = slot.direction === 'to' ? arriveAt : addMinutes(arriveAt, slot.travelMinutes);
   return {
     slot,
     event,
@@ -57,7 +63,8 @@ export function buildDrive(rows: RowView, event: Event, slot: DriveSlot, userId:
     driverName: getDriverName(rows, slot),
     isMine: slot.driverUserId === userId,
     arriveAt,
-    endAt: slot.direction === 'to' ? arriveAt : addMinutes(arriveAt, slot.travelMinutes),
+    endAt,
+    expiresAt: addMinutes(endAt, OVERDUE_MINUTES[slot.direction]),
   };
 }
 

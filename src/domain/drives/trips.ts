@@ -40,7 +40,7 @@ export function isUnsettled(trip: Trip): boolean {
 }
 
 function buildDriveTrip(drive: Drive): Trip {
-  const { slot, event, riders, arriveAt, endAt } = drive;
+  const { slot, event, riders, status, arriveAt, endAt, expiresAt } = drive;
   return {
     kind: 'drive',
     id: slot.id,
@@ -49,14 +49,14 @@ function buildDriveTrip(drive: Drive): Trip {
     drive,
     kids: riders,
     dueAt: arriveAt,
-    endAt,
+    endAt: status === 'confirmed' ? endAt : expiresAt,
   };
 }
 
 function listDirectionTrips({ event, direction, cars, unseatedKids: kids }: Seating): Trip[] {
   const trips = cars.map(buildDriveTrip);
-  if (!trips[0] || kids.length === 0) return trips;
-  const { dueAt, endAt } = trips[0];
+  if (!cars[0] || kids.length === 0) return trips;
+  const { arriveAt: dueAt, expiresAt: endAt } = cars[0];
   return [
     ...trips,
     { kind: 'unseated', id: `${event.id}/${direction}`, event, direction, kids, dueAt, endAt },

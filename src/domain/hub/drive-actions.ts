@@ -33,7 +33,7 @@ function isInAlertWindow(event: Event, dueAt: Date, now: Date): boolean {
 
 function findUpcomingDrive({ rows, userId, now }: ActionContext, driveSlotId: string): Drive | undefined {
   const drive = findDrive(rows, driveSlotId, userId);
-  return drive && drive.endAt >= now && isTimedEvent(drive.event) && !drive.event.cancelled
+  return drive && drive.expiresAt >= now && isTimedEvent(drive.event) && !drive.event.cancelled
     ? drive
     : undefined;
 }
