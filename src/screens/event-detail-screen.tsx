@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ExportButton } from '../components/calendar-export/export-button';
+import { ConflictBanner } from '../components/conflicts/conflict-banner';
 import { EventDrives } from '../components/event-detail/event-drives';
 import { EventFacts } from '../components/event-detail/event-facts';
 import { EventHeading } from '../components/event-detail/event-heading';
@@ -19,7 +20,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
   const detail = useEventDetail(route.params.eventId);
   const { forecast } = useForecast(detail?.event);
   if (!detail) return <MissingItemScreen itemId={route.params.eventId} itemName="event" />;
-  const { event, kids, scheduleText, canEdit, editEvent } = detail;
+  const { event, kids, scheduleText, conflicts, canEdit, editEvent } = detail;
   return (
     <StackScreen
       title={event.type === 'other' ? 'Event' : EVENT_TYPE_LABELS[event.type]}
@@ -35,6 +36,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
     >
       <EventHeading event={event} kids={kids} scheduleText={scheduleText} />
       <RejectionList itemId={event.id} />
+      <ConflictBanner conflicts={conflicts} />
       <EventFacts event={event} forecast={forecast} />
       {isTimedEvent(event) && !event.cancelled ? (
         <EventDrives event={event} />

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { formatDriveTitle } from '../../domain/drives/drive-text';
 import type { Drive } from '../../domain/drives/drives';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
-import { useDevice } from '../../hooks/device/use-device';
 import { useDrivePermissions } from '../../hooks/drives/use-drive-permissions';
+import { useTakeDrive } from '../../hooks/drives/use-take-drive';
 import { useMutate } from '../../hooks/data/use-mutate';
 import type { CoverageRequest } from '../../services/api/types';
 import { Button, ButtonRow } from '../shared';
@@ -22,17 +22,11 @@ export function CoverageAnswerButtons({
   size,
 }: CoverageAnswerButtonsProps): ReactElement | null {
   const mutate = useMutate();
-  const { haptics } = useDevice();
+  const { acceptCoverageRequest } = useTakeDrive(drive);
   const hasDeclined = request.declinedUserIds.includes(useCurrentUser().id);
   if (!useDrivePermissions(drive).canAnswerCover) return null;
   const title = formatDriveTitle(drive);
   const acceptLabel = hasDeclined ? 'I’ll drive after all' : 'I’ll drive';
-
-  function acceptRequest(): void {
-    mutate('acceptCoverageRequest', { coverageRequestId: request.id });
-    haptics.playFeedback('success');
-  }
-
   return (
     <ButtonRow>
       <Button
@@ -40,7 +34,7 @@ export function CoverageAnswerButtons({
         aria-label={`${acceptLabel}: ${title}`}
         variant={hasDeclined ? 'tonal' : 'primary'}
         size={size}
-        onPress={acceptRequest}
+        onPress={() => acceptCoverageRequest(request.id)}
       />
       {!hasDeclined && (
         <Button

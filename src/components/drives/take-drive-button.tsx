@@ -6,12 +6,8 @@ import { useTakeDrive } from '../../hooks/drives/use-take-drive';
 import { Button } from '../shared';
 
 export function TakeDriveButton({ drive }: { drive: Drive }): ReactElement {
-  const takeDrive = useTakeDrive();
+  const { takeOpenDrive } = useTakeDrive(drive);
   return (
-    <Button
-      label="Take it"
-      aria-label={`Take it: ${formatDriveTitle(drive)}`}
-      onPress={() => takeDrive(drive.slot.id)}
-    />
+    <Button label="Take it" aria-label={`Take it: ${formatDriveTitle(drive)}`} onPress={takeOpenDrive} />
   );
 }

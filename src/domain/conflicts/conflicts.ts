@@ -1,10 +1,13 @@
+import { addDays } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Event, Kid } from '../../services/api/types';
 import type { Drive } from '../drives/drives';
 import { isTimedEvent } from '../events/events';
-import { listSharedKids, type ScheduleEntry } from '../events/schedule';
+import { listEntriesNearRange, listSharedKids, type ScheduleEntry } from '../events/schedule';
+import { isSameVenue } from '../events/venues';
 import { getSpan, hasOverlap, toTimeInterval, type TimeInterval } from '../intervals';
+import type { RowView } from '../row-view';
 
 /** The time that an event takes, or, with `drive`, the time that one of the user's drives takes. */
 export interface ConflictSide extends TimeInterval {
@@ -34,13 +37,6 @@ function listDriveSides(entry: ScheduleEntry): ConflictSide[] {
     startMs: Date.parse(drive.slot.departAt),
     endMs: drive.endAt.getTime(),
   }));
-}
-
-/** An event with no location matches no other, so that a possible conflict is reported. */
-function isSameVenue(first: Event, second: Event): boolean {
-  if (first.lat !== null && first.lat === second.lat && first.lng === second.lng) return true;
-  const venueName = first.locationText.trim().toLowerCase();
-  return venueName !== '' && venueName === second.locationText.trim().toLowerCase();
 }
 
 function buildConflict(first: ConflictSide, second: ConflictSide, kids: Kid[]): Conflict {
@@ -98,4 +94,13 @@ export function listConflicts(entries: ScheduleEntry[], from: Date, to: Date): C
     .flatMap(([first, second]) => findEventConflict(first, second) ?? findDriveConflict(first, second) ?? [])
     .filter(({ overlap }) => hasOverlap(overlap, range))
     .sort((first, second) => first.overlap.startMs - second.overlap.startMs);
+}
+
+/** Returns the conflicts of `event` that are not over. */
+export function listEventConflicts(rows: RowView, event: Event, userId: string, now: Date): Conflict[] {
+  const entries = listEntriesNearRange(rows, new Date(event.start), new Date(event.end), userId);
+  // A pick-up lasts up to a day after its event.
+  return listConflicts(entries, now, addDays(event.end, 1)).filter(({ sides }) =>
+    sides.some(({ entry }) => entry.event === event || entry.otherCopies.includes(event)),
+  );
 }

@@ -10,6 +10,7 @@ import {
 
 import { listMembers } from '../circles/people';
 import { formatTime, type ClockFormat } from '../dates';
+import { isSameVenue } from '../events/venues';
 import { compareByName } from '../ordering';
 import type { RowView } from '../row-view';
 import { formatCount } from '../text';
@@ -39,6 +40,23 @@ function isConflicting(drive: Drive, other: Drive): boolean {
   );
 }
 
+function listConflictingDrives(rows: RowView, drive: Drive, userId: string): Drive[] {
+  const nearbyDrives = listDrivesInRange(
+    rows,
+    new Date(drive.slot.departAt),
+    addDays(drive.endAt, 1),
+    userId,
+  );
+  return nearbyDrives.filter((other) => isConflicting(drive, other));
+}
+
+/** Returns a drive of the user's that rules out `drive`. One trip can serve two events at one venue. */
+export function findOverlappingDrive(rows: RowView, drive: Drive, userId: string): Drive | undefined {
+  return listConflictingDrives(rows, drive, userId)
+    .filter((other) => other.isMine)
+    .find(({ event }) => event.id === drive.event.id || !isSameVenue(event, drive.event));
+}
+
 function compareOptions(first: DriverOption, second: DriverOption): number {
   return (
     Number(Boolean(first.busyUntil)) - Number(Boolean(second.busyUntil)) ||
@@ -50,13 +68,7 @@ function compareOptions(first: DriverOption, second: DriverOption): number {
 function buildOptions(rows: RowView, drive: Drive, userId: string, candidates: Candidate[]): DriverOption[] {
   const monthStart = startOfMonth(drive.arriveAt);
   const monthDrives = listDrivesInRange(rows, monthStart, addMonths(monthStart, 1), userId);
-  const nearbyDrives = listDrivesInRange(
-    rows,
-    new Date(drive.slot.departAt),
-    addDays(drive.endAt, 1),
-    userId,
-  );
-  const conflictingDrives = nearbyDrives.filter((other) => isConflicting(drive, other));
+  const conflictingDrives = listConflictingDrives(rows, drive, userId);
   return candidates
     .map(({ id, name }) => {
       const isHeld = ({ slot }: Drive): boolean => getDriverId(slot) === id;

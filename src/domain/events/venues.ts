@@ -48,3 +48,10 @@ export function listVenueSuggestions(venues: Venue[], typedText: string): string
 export function toLocationResult({ lat = null, lng = null }: Partial<Venue> = {}): LocationResult | null {
   return lat === null || lng === null ? null : { status: 'found', coordinates: { lat, lng } };
 }
+
+/** An event with no location matches no other, so that a possible conflict is reported. */
+export function isSameVenue(first: Event, second: Event): boolean {
+  if (first.lat !== null && first.lat === second.lat && first.lng === second.lng) return true;
+  const venueName = first.locationText.trim().toLowerCase();
+  return venueName !== '' && venueName === second.locationText.trim().toLowerCase();
+}

@@ -1,11 +1,47 @@
-import { useDevice } from '../device/use-device';
-import { useMutate } from '../data/use-mutate';
+import { showToast } from '../../components/shared';
+import { findOverlappingDrive } from '../../domain/drives/driver-options';
+import { formatDriveSchedule, formatDriveTitle } from '../../domain/drives/drive-text';
+import type { Drive } from '../../domain/drives/drives';
+import { useAppServices } from '../data/use-app-services';
+import { useCurrentUser } from '../data/use-current-user';
+import { useConfirm } from '../device/use-confirm';
+import { useLocale } from '../device/use-locale';
 
-export function useTakeDrive(): (driveSlotId: string) => void {
-  const mutate = useMutate();
-  const { haptics } = useDevice();
-  return (driveSlotId) => {
-    mutate('takeDriveSlot', { driveSlotId });
-    haptics.playFeedback('success');
+interface DriveTaking {
+  takeOpenDrive: () => void;
+  acceptCoverageRequest: (coverageRequestId: string) => void;
+}
+
+/** Each function makes the user the driver in one tap, unless they have another drive at that time. */
+export function useTakeDrive(drive: Drive): DriveTaking {
+  const { adapters, mutate, getRows } = useAppServices();
+  const userId = useCurrentUser().id;
+  const confirm = useConfirm();
+  const locale = useLocale();
+
+  function takeDrive(queueMutation: () => void): void {
+    const now = new Date();
+
+    function completeTaking(): void {
+      queueMutation();
+      adapters.haptics.playFeedback('success');
+      showToast(`Added to your drives: ${formatDriveSchedule(drive, now, locale)}`);
+    }
+
+    const otherDrive = findOverlappingDrive(getRows(), drive, userId);
+    if (!otherDrive) return completeTaking();
+    const dialog = {
+      title: 'You’re already driving then',
+      message: `${formatDriveTitle(otherDrive)}: ${formatDriveSchedule(otherDrive, now, locale)}`,
+      confirmLabel: 'Take it anyway',
+      isDestructive: false,
+    };
+    void confirm(dialog, completeTaking);
+  }
+
+  return {
+    takeOpenDrive: () => takeDrive(() => mutate('takeDriveSlot', { driveSlotId: drive.slot.id })),
+    acceptCoverageRequest: (coverageRequestId) =>
+      takeDrive(() => mutate('acceptCoverageRequest', { coverageRequestId })),
   };
 }

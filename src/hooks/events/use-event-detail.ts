@@ -1,3 +1,4 @@
+import { listEventConflicts, type Conflict } from '../../domain/conflicts/conflicts';
 import { formatRelativeDay } from '../../domain/dates';
 import { formatEventTime, getEventDate } from '../../domain/events/events';
 import { listKidsByIds } from '../../domain/circles/people';
@@ -14,6 +15,7 @@ interface EventDetail {
   event: Event;
   kids: Kid[];
   scheduleText: string;
+  conflicts: Conflict[];
   canEdit: boolean;
   editEvent: () => void;
 }
@@ -32,6 +34,7 @@ export function useEventDetail(eventId: string): EventDetail | undefined {
     event,
     kids: listKidsByIds(rows, event.kidIds),
     scheduleText: joinDetails(formatRelativeDay(getEventDate(event), now), formatEventTime(event, locale)),
+    conflicts: listEventConflicts(rows, event, user.id, now),
     canEdit: canEditEventOrFeed(rows, event, user.id),
     editEvent: () => navigation.navigate('EventEditor', { eventId }),
   };

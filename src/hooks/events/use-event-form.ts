@@ -19,10 +19,19 @@ import type { ApplyTo, Event, UpdateEventInput } from '../../services/api/types'
 import { useCurrentUser } from '../data/use-current-user';
 import { useRejection, type Rejection } from '../data/use-rejections';
 import { useRows } from '../data/use-rows';
+import { useConfirm } from '../device/use-confirm';
 import { useDisclosure, type Disclosure } from '../use-disclosure';
 import { useOnce } from '../use-once';
 import { useUnsavedChangesGuard } from '../use-unsaved-changes-guard';
 import { useSaveEvent, type EventSubmission } from './use-save-event';
+
+const NO_KID_DIALOG = {
+  title: 'Save without a kid?',
+  message: 'With nobody going, nobody is told that it needs a driver.',
+  confirmLabel: 'Save anyway',
+  cancelLabel: 'Choose a kid',
+  isDestructive: false,
+};
 
 /** An edit to a repeating event, which is saved once the user chooses the events that it applies to. */
 export interface SeriesEdit {
@@ -67,6 +76,7 @@ export function useEventForm(params: RootStackParamList['EventEditor']): EventFo
   });
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
   const saveEvent = useSaveEvent(event, savedValues);
+  const confirm = useConfirm();
   const sheet = useDisclosure();
   const [submittedValues, setSubmittedValues] = useState(savedValues);
 
@@ -84,6 +94,12 @@ export function useEventForm(params: RootStackParamList['EventEditor']): EventFo
     sheet.open();
   }
 
+  function confirmAndSubmit(values: EventFormValues): void {
+    const wasSavedWithoutKid = event?.kidIds.length === 0;
+    if (values.kidIds.length > 0 || wasSavedWithoutKid) submitValues(values);
+    else void confirm(NO_KID_DIALOG, () => submitValues(values));
+  }
+
   return {
     event,
     savedRule,
@@ -94,7 +110,7 @@ export function useEventForm(params: RootStackParamList['EventEditor']): EventFo
       saveEdit: (applyTo) => saveAndClose({ values: submittedValues, applyTo }),
     },
     // The field with the error may be scrolled out of view.
-    submitForm: form.handleSubmit(submitValues, () =>
+    submitForm: form.handleSubmit(confirmAndSubmit, () =>
       showToast('Not saved yet. Check the marked field.', 'error'),
     ),
   };
