@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { InviteCard } from '../components/circle/invite-card';
 import { ConflictBanner } from '../components/conflicts/conflict-banner';
 import { ActionsSection } from '../components/hub/actions-section';
+import { CancelledEventsSection } from '../components/hub/cancelled-events-section';
 import { CoParentBanner } from '../components/hub/co-parent-banner';
 import { CommitmentsSection } from '../components/hub/commitments-section';
+import { EndingSeriesBanner } from '../components/hub/ending-series-banner';
 import { HubEmptyState } from '../components/hub/hub-empty-state';
 import { LostMutationsBanner } from '../components/hub/lost-mutations-banner';
 import { TodaySettledBanner } from '../components/hub/today-settled-banner';
@@ -26,6 +28,10 @@ export function HubScreen(): ReactElement {
       {hub.isEmpty && <HubEmptyState now={hub.now} />}
       {hub.isTodaySettled && <TodaySettledBanner unsettledTripCount={hub.unsettledTripCount} />}
       <ActionsSection actions={hub.actions} />
+      {hub.endingSeriesEvents.map((event) => (
+        <EndingSeriesBanner key={event.id} lastEvent={event} />
+      ))}
+      <CancelledEventsSection events={hub.cancelledEvents} now={hub.now} />
       <CommitmentsSection commitments={hub.commitments} now={hub.now} />
       <WeekDrivesSection trips={hub.weekTrips} />
       {hub.circlesToInviteTo.map((circle) => (

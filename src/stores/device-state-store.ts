@@ -17,6 +17,8 @@ export interface DeviceState {
   reportedLocale: AccountLocale | null;
   /** The stored queue was unreadable, and the user has not dismissed the warning. */
   hasLostMutations: boolean;
+  /** The last events of the series whose end the user has accepted on the Hub. */
+  acceptedLastEventIds: string[];
   venueLookups: VenueLookup[];
 }
 
@@ -24,6 +26,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   hasAskedForNotifications: false,
   reportedLocale: null,
   hasLostMutations: false,
+  acceptedLastEventIds: [],
   venueLookups: [],
 };
 

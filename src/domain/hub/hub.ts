@@ -1,16 +1,17 @@
-import { addDays, parseISO, startOfDay, subDays } from 'date-fns';
+import { addDays, endOfDay, parseISO, startOfDay, subDays } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 
 import type { Event } from '../../services/api/types';
 import { listConflicts, type Conflict } from '../conflicts/conflicts';
 import { buildDrive, compareByDepartAt, listEventDriveSlots, type Drive } from '../drives/drives';
 import { isResponsibleForTrip, isUnsettled, type Trip } from '../drives/trips';
-import { listEntriesNearRange } from '../events/schedule';
+import { listEntriesNearRange, type ScheduleEntry } from '../events/schedule';
 import { compareByDueAt } from '../ordering';
 import type { RowView } from '../row-view';
 import { listClaimedDuties } from '../signups/duties';
 import type { SlotSummary } from '../signups/signups';
 import type { HubAction } from './action-types';
+import { listEndingSeriesEvents } from './ending-series';
 import { listHubActions } from './hub-actions';
 
 const MAX_COMMITMENT_COUNT = 5;
@@ -25,6 +26,9 @@ export interface HubSummary {
   actions: HubAction[];
   /** The conflicts of the next seven days that involve an entry of the user's. */
   conflicts: Conflict[];
+  /** The user's cancelled events of today and tomorrow that are not over. */
+  cancelledEvents: Event[];
+  endingSeriesEvents: Event[];
   commitments: Commitment[];
   /** The trips of the next seven days that are not over, soonest first. */
   weekTrips: Trip[];
@@ -80,6 +84,14 @@ function listCommitments(rows: RowView, userId: string, now: Date): Commitment[]
   return [...drives, ...duties].sort(compareByDueAt).slice(0, MAX_COMMITMENT_COUNT);
 }
 
+function listCancelledEvents(entries: ScheduleEntry[], now: Date): Event[] {
+  const tomorrowEnd = endOfDay(addDays(now, 1));
+  return entries
+    .filter(({ event, isMine }) => event.cancelled && isMine)
+    .map(({ event }) => event)
+    .filter(({ start, end }) => new Date(end) > now && new Date(start) <= tomorrowEnd);
+}
+
 export function findNextEvent(rows: RowView, now: Date): Event | undefined {
   return searchUpcomingEvents(rows, now, 1, (events) =>
     events.filter((event) => new Date(event.start) > now),
@@ -98,6 +110,8 @@ export function buildHubSummary(rows: RowView, userId: string, now: Date): HubSu
     conflicts: listConflicts(entries, now, weekEnd).filter(({ sides }) =>
       sides.some(({ entry }) => entry.isMine),
     ),
+    cancelledEvents: listCancelledEvents(entries, now),
+    endingSeriesEvents: listEndingSeriesEvents(rows, userId, now),
     commitments: listCommitments(rows, userId, now),
     weekTrips,
     unsettledTripCount: weekTrips.filter((trip) => isUnsettled(trip) && isResponsibleForTrip(trip, userId))
