@@ -1,4 +1,4 @@
-import { isSameDay, startOfDay } from 'date-fns';
+import { isSameDay, isThisISOWeek, startOfDay } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import { DIRECTION_LABELS } from '../../domain/drives/drive-text';
@@ -38,12 +38,13 @@ function groupTripsByDay(trips: readonly Trip[]): { date: Date; trips: Trip[] }[
 export function WeekDrivesSection({ trips }: { trips: Trip[] }): ReactElement | null {
   const navigation = useAppNavigation();
   const pagedTrips = usePagedItems(trips, PAGE_SIZE);
-  if (trips.length === 0) return null;
+  if (!trips[0]) return null;
+  const weekOffset = isThisISOWeek(trips[0].dueAt) ? 0 : 1;
   return (
     <>
       <SectionHeader
         title="This week’s drives"
-        action={{ label: 'Week recap', onPress: () => navigation.navigate('WeekRecap') }}
+        action={{ label: 'Week recap', onPress: () => navigation.navigate('WeekRecap', { weekOffset }) }}
       />
       {groupTripsByDay(pagedTrips.visibleItems).map((day) => (
         <DayGroup key={day.date.getTime()} date={day.date}>

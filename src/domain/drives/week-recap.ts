@@ -7,7 +7,7 @@ import type { RowView } from '../row-view';
 import { formatArrivalTime, formatDirectionTitle, formatDriveTitle, formatRiderNames } from './drive-text';
 import type { Drive } from './drives';
 import { formatRideNeed } from './riders';
-import { hasDriver, type Trip } from './trips';
+import { getTripStatus, hasDriver, type Trip } from './trips';
 
 export type RecapScope = 'everyone' | 'mine';
 
@@ -45,16 +45,18 @@ function buildRecapDay(date: Date, trips: Trip[]): RecapDay {
   return { date, drives: dayTrips.flatMap(listTripDrives), warnings: dayTrips.flatMap(listTripWarnings) };
 }
 
-/** Covers Monday to Sunday, whatever the device's first weekday. */
+/** Covers Monday to Sunday, whatever the device's first weekday. A past trip counts only if it was settled. */
 export function buildWeekRecap(
   rows: RowView,
   dateInWeek: Date,
   scope: RecapScope,
   userId: string,
+  now: Date,
 ): WeekRecap {
   const monday = startOfISOWeek(dateInWeek);
   const trips = listEntriesNearRange(rows, monday, endOfISOWeek(monday), userId)
     .flatMap((entry) => entry.trips)
+    .filter((trip) => trip.endAt >= now || getTripStatus(trip) === 'confirmed')
     .filter((trip) => scope === 'everyone' || (trip.kind === 'drive' && trip.drive.isMine))
     .sort(compareByDueAt);
   const days = listSevenDates(monday)

@@ -34,7 +34,7 @@ export function useWeekRecap(initialWeekOffset = 0): WeekRecapState {
   const [weekOffset, setWeekOffset] = useState(initialWeekOffset);
   const [scope, setScope] = useState<RecapScope>('everyone');
   const recap = useMemo(
-    () => buildWeekRecap(rows, addWeeks(now, weekOffset), scope, user.id),
+    () => buildWeekRecap(rows, addWeeks(now, weekOffset), scope, user.id, now),
     [rows, now, weekOffset, scope, user.id],
   );
 
