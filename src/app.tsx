@@ -8,7 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { getAppServices, type AppDependencies } from './app-services';
 import { ErrorBoundary } from './components/shared/error-boundary';
-import { showToast, ToastHost } from './components/shared/toast';
+import { showRejectionToast, ToastHost } from './components/shared/toast';
 import { AppServicesProvider } from './hooks/data/use-app-services';
 import { AppNavigator } from './navigation/app-navigator';
 import { useTheme } from './theme';
@@ -23,7 +23,7 @@ export function App(dependencies: AppDependencies): ReactElement | null {
   const [hasLoadedFonts, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
 
   useEffect(() => services.startSync(), [services]);
-  useEffect(() => services.onMutationRejected(({ error }) => showToast(error.message, 'error')), [services]);
+  useEffect(() => services.onMutationRejected(({ error }) => showRejectionToast(error.message)), [services]);
 
   if (!hasLoadedFonts && !fontError) return null;
   return (

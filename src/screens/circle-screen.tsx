@@ -18,7 +18,9 @@ export function CircleScreen(): ReactElement | null {
   if (!circleTab) return null;
   const { circle, kids, members, selectCircle } = circleTab;
   return (
+    // The key scrolls to the top when the circle changes, so that Leave circle is not under the thumb again.
     <TabScreen
+      key={circle.id}
       overline="Your circle"
       title={circle.name}
       actions={

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CircleSetupForms } from '../components/onboarding/circle-setup-forms';
+import { MultipleCirclesGuide } from '../components/onboarding/multiple-circles-guide';
 import { OnboardingLayout } from '../components/onboarding/onboarding-layout';
 import { SwitchAccountButton } from '../components/onboarding/switch-account-button';
 import { HeroTitle, RejectionList, StackScreen } from '../components/shared';
@@ -13,7 +14,14 @@ export function CircleSetupScreen({ route }: ScreenProps<'CircleSetup'>): ReactE
   // The key resets the forms when an invite link arrives while the screen is open.
   const forms = <CircleSetupForms key={linkedInviteCode} linkedInviteCode={linkedInviteCode} />;
 
-  if (!isFirstCircle) return <StackScreen title="Add a circle">{forms}</StackScreen>;
+  if (!isFirstCircle) {
+    return (
+      <StackScreen title="Add a circle">
+        {forms}
+        <MultipleCirclesGuide />
+      </StackScreen>
+    );
+  }
   return (
     <OnboardingLayout heroContent={<HeroTitle overline="One last step" title="Your circle" />}>
       <RejectionList />

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 
 import { canEditKid } from '../../domain/permissions';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
+import { useMutationStatus } from '../../hooks/data/use-mutation-status';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Kid } from '../../services/api/types';
-import { Avatar, ItemPendingPill, Pressable, Text } from '../shared';
+import { Avatar, Pressable, Text } from '../shared';
 import { useStyles } from './kid-grid.styles';
 import { KidSheet } from './kid-sheet';
 
@@ -16,6 +17,7 @@ function KidTile({ kid }: { kid: Kid }): ReactElement {
   const navigation = useAppNavigation();
   const canEdit = canEditKid(kid, useCurrentUser().id);
   const sheet = useDisclosure();
+  const { isPending } = useMutationStatus(kid.id);
   return (
     <View style={styles.cell}>
       <Pressable
@@ -27,7 +29,11 @@ function KidTile({ kid }: { kid: Kid }): ReactElement {
         <Text variant="captionStrong" numberOfLines={1} style={styles.name}>
           {kid.name}
         </Text>
-        <ItemPendingPill itemId={kid.id} />
+        {isPending && (
+          <Text variant="label" color="warning">
+            Pending
+          </Text>
+        )}
       </Pressable>
       <KidSheet kid={kid} isOpen={sheet.isOpen} onClose={sheet.close} />
     </View>

@@ -112,7 +112,7 @@ export function BottomSheet({
           <PageHeading
             title={title}
             subtitle={subtitle}
-            trailing={<IconButton icon="close" label="Close" onPress={onClose} />}
+            action={<IconButton icon="close" label="Close" onPress={onClose} />}
           />
           {children}
         </View>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useRejections } from '../../hooks/data/use-rejections';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { RejectionList } from './rejection-list';
@@ -15,6 +16,20 @@ interface MissingItemScreenProps {
 /** Replaces a screen whose row is not on the device. If its creation was refused, it shows the rejection. */
 export function MissingItemScreen({ itemId, itemName }: MissingItemScreenProps): ReactElement {
   const navigation = useNavigation();
+  const isCreationRejected = useRejections(itemId).some(({ mutation }) => mutation.name.startsWith('create'));
+  if (isCreationRejected) {
+    return (
+      <StackScreen title={`New ${itemName}`}>
+        <EmptyState
+          icon="warning-outline"
+          tone="danger"
+          title={`This ${itemName} wasn’t saved`}
+          message="What you entered stays on this phone until you discard it."
+        />
+        <RejectionList itemId={itemId} />
+      </StackScreen>
+    );
+  }
   return (
     <StackScreen title="Not found" isRefreshable>
       <RejectionList itemId={itemId} />

@@ -11,12 +11,18 @@ import { useStyles } from './toast.styles';
 
 /** At the default text size a toast fits between the header's buttons, so Back stays reachable. */
 const HEADER_BUTTON_INSET = 68;
+const MAX_REJECTION_MESSAGE_LENGTH = 30;
 
 type ToastType = 'success' | 'error';
 
 export function showToast(message: string, type: ToastType = 'success'): void {
   Toast.show({ type, text1: message });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** A long `message` would cover the rejection's banner, which shows it in full. */
+export function showRejectionToast(message: string): void {
+  showToast(message.length <= MAX_REJECTION_MESSAGE_LENGTH ? message : 'A change wasn’t saved', 'error');
 }
 
 function ToastMessage({ type, message }: { type: ToastType; message?: string }): ReactElement | null {
