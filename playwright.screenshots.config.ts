@@ -9,6 +9,7 @@ export default defineConfig<object, CatalogOptions>({
   outputDir: 'test-results/screenshots',
   reporter: [['list'], ['./tests/screenshots/support/findings-reporter.ts']],
   timeout: 240_000,
+  workers: '100%',
   // Without a GPU, the software compositor is much faster than an emulated one.
   use: { ...e2eConfig.use, launchOptions: { ...e2eConfig.use?.launchOptions, args: ['--disable-gpu'] } },
   projects: [

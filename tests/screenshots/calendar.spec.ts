@@ -1,4 +1,4 @@
-import { openTab, pressButton, selectOption, setOffline, test } from './support';
+import { openTab, pressButton, selectOption, test } from './support';
 
 test('filled @extreme', async ({ scenario, openApp, captureState }) => {
   const page = await openApp(scenario.dana);
@@ -6,8 +6,7 @@ test('filled @extreme', async ({ scenario, openApp, captureState }) => {
   await captureState(page, 'month', 'March 2027');
 
   await selectOption(page, /^Week$/);
-  await setOffline(page, true);
-  await captureState(page, 'week-offline', 'Thursday, March 11');
+  await captureState(page, 'week', 'Thursday, March 11');
 });
 
 test('empty', async ({ newUser, openApp, captureState }) => {

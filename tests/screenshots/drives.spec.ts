@@ -1,4 +1,4 @@
-import { closeSheet, pressButton, pressSheetButton, selectOption, setOffline, test } from './support';
+import { closeSheet, openScreen, pressButton, pressSheetButton, selectOption, test } from './support';
 
 test('sheets @extreme', async ({ scenario: { dana, events }, openApp, captureState }) => {
   const page = await openApp(dana, { path: `/events/${events.practice.id}` });
@@ -21,11 +21,11 @@ test('riders @extreme', async ({ scenario: { dana, events }, openApp, captureSta
 
   await pressButton(page, 'Move Maya');
   await captureState(page, 'move-rider-sheet', 'Not riding');
+});
 
-  await setOffline(page, true);
-  await pressSheetButton(page, 'Needs a ride');
-  await captureState(page, 'riders-offline-pending', 'will sync');
-
+test('adding a rider', async ({ scenario, openApp, captureState }) => {
+  const page = await openApp(scenario.dana);
+  await openScreen(page, 'riders');
   await pressButton(page, 'Add a rider');
   await captureState(page, 'add-rider-sheet', 'Leo');
 });
@@ -45,11 +45,6 @@ test('asking for cover @extreme', async ({ scenario: { dana, events }, openApp, 
 
   await selectOption(page, 'Choose people');
   await captureState(page, 'cover-form', 'Send request');
-
-  await selectOption(page, 'Everyone');
-  await setOffline(page, true);
-  await pressButton(page, 'Send request');
-  await captureState(page, 'cover-offline-pending', 'will sync');
 });
 
 test('asked for cover @extreme', async ({ scenario: { dana, events }, openApp, captureState }) => {

@@ -1,8 +1,7 @@
 import {
   evaluateFakes,
-  failSync,
+  failRequests,
   pressButton,
-  rejectWrites,
   restartAppAt,
   selectOption,
   setOffline,
@@ -28,30 +27,29 @@ test('empty week recap', async ({ scenario, openApp, captureState }) => {
   await captureState(page, 'week-recap-empty', 'You’re not driving');
 });
 
-test('offline and pending', async ({ scenario, openApp, captureState }) => {
+test('stalled queue', async ({ scenario, openApp, captureState }) => {
   const page = await openApp(scenario.dana);
-  await page.getByText('Coming up').waitFor();
-  await setOffline(page, true);
+  await failRequests(page, '**/take');
   await pressButton(page, 'Take it');
-  await captureState(page, 'offline-pending', 'will sync');
-});
-
-test('rejected, and error', async ({ scenario, openApp, captureState }) => {
-  const page = await openApp(scenario.dana);
-  await page.getByText('Coming up').waitFor();
-  await rejectWrites(page, { code: 'already_covered', message: 'Already covered' });
-  await pressButton(page, 'Take it');
-  await captureState(page, 'rejected', 'Not saved');
-
-  await pressButton(page, /^(Discard|Dismiss)/);
-  await failSync(page);
-  await captureState(page, 'error', 'Retry');
+  await captureState(page, 'stalled-queue', 'We’ll keep trying');
 });
 
 test('running late', async ({ scenario, openApp, captureState }) => {
   const page = await openApp(scenario.dana);
   await restartAppAt(page, new Date('2027-03-09T17:05:00-06:00'));
   await captureState(page, 'running-late', 'Running late?');
+});
+
+test('overdue', async ({ scenario, openApp, captureState }) => {
+  const page = await openApp(scenario.dana);
+  await restartAppAt(page, new Date('2027-03-09T18:55:00-06:00'));
+  await captureState(page, 'overdue', 'Someone may be waiting');
+});
+
+test('ending series and cancelled event', async ({ scenario, openApp, captureState }) => {
+  const page = await openApp(scenario.dana);
+  await restartAppAt(page, new Date('2027-03-19T09:00:00-05:00'));
+  await captureState(page, 'ending-and-cancelled', 'stops repeating');
 });
 
 test('lost queue', async ({ newUser, openApp, captureState }) => {

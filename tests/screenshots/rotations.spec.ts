@@ -1,4 +1,4 @@
-import { failRequests, openTab, pressBack, pressButton, setOffline, test } from './support';
+import { failRequests, openTab, pressBack, pressButton, stallRequests, test } from './support';
 
 test('planner @extreme', async ({ scenario: { dana, events }, openApp, captureState }) => {
   const page = await openApp(dana, { path: `/events/${events.game.id}` });
@@ -15,14 +15,18 @@ test('rebalance', async ({ scenario: { dana, events }, openApp, captureState }) 
   await captureState(page, 'rebalance', '10 drives');
 });
 
-test('error and offline', async ({ scenario: { dana, events }, openApp, captureState }) => {
+test('loading', async ({ scenario: { dana, events }, openApp, captureState }) => {
+  const page = await openApp(dana, { path: `/events/${events.game.id}` });
+  await stallRequests(page, '**/rotation-preview');
+  await pressButton(page, 'Share the driving');
+  await captureState(page, 'planner-loading', 'Working out the turns');
+});
+
+test('error', async ({ scenario: { dana, events }, openApp, captureState }) => {
   const page = await openApp(dana, { path: `/events/${events.game.id}` });
   await failRequests(page, '**/rotation-preview');
   await pressButton(page, 'Share the driving');
   await captureState(page, 'planner-error', 'Retry');
-
-  await setOffline(page, true);
-  await captureState(page, 'planner-offline', 'You’re offline');
 });
 
 test('turns and tally @extreme', async ({ scenario, openApp, captureState }) => {

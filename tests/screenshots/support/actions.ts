@@ -40,6 +40,11 @@ export async function stallRequests(page: Page, urlPattern: string): Promise<voi
   await page.route(urlPattern, () => {});
 }
 
+/** Leaves each of the page's writes unanswered. */
+export async function stallWrites(page: Page): Promise<void> {
+  await page.route('**', (route, request) => request.method() === 'GET' && route.fallback());
+}
+
 /** Starts a poll that fails. */
 export async function failSync(page: Page): Promise<void> {
   await failRequests(page, '**/sync*');

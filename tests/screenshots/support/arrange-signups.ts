@@ -23,7 +23,7 @@ const SNACK_LABELS = [
 /** Indexed by slot. */
 const GUEST_NAMES = [[], ['Elena', 'Chris'], ['Tom'], [], ['Aiko', 'Ben']];
 
-/** A published sheet that is partly filled, a draft without slots, and a finished sheet. */
+/** A published sheet that is partly filled, a draft with slots and one without, and a finished sheet. */
 export async function arrangeSignups({ dana, priya, circle }: People, dataset: Dataset) {
   const { formatName, formatTitle } = dataset;
   const teamId = randomUUID();
@@ -50,6 +50,7 @@ export async function arrangeSignups({ dana, priya, circle }: People, dataset: D
   await closeSheet(dana.send, finished);
 
   await createDraft('Season party', []);
+  await createDraft('Bake sale', ['Brownies', 'Lemon bars']);
 
   const snacks = await createDraft('Game-day snacks', repeatRows(SNACK_LABELS, dataset), 'No nuts, please.');
   const publishedLink = await publishSheet(dana.send, snacks);

@@ -3,12 +3,11 @@ import type { FullResult, Reporter, TestCase, TestResult } from '@playwright/tes
 import type { Finding } from './audit';
 
 /**
- * Prints each distinct finding once, and fails the run if one is an error. A finding does not fail its
+ * Prints each distinct finding once, and fails the run if there is one. A finding does not fail its
  * test, because Playwright would then restart the worker and arrange its data again.
  */
 export default class FindingsReporter implements Reporter {
   private readonly pictureNamesByFinding = new Map<string, Set<string>>();
-  private hasError = false;
 
   onTestEnd(_test: TestCase, { attachments }: TestResult): void {
     for (const { body } of attachments.filter(({ name }) => name === 'findings')) {
@@ -22,13 +21,11 @@ export default class FindingsReporter implements Reporter {
     for (const [finding, [firstName, ...otherNames]] of [...this.pictureNamesByFinding].sort()) {
       console.log(`${finding}\n    in ${firstName} and ${otherNames.length} more`);
     }
-    return { status: this.hasError ? 'failed' : status };
+    return { status: this.pictureNamesByFinding.size > 0 ? 'failed' : status };
   }
 
-  private addFinding({ severity, message }: Finding, pictureName: string): void {
-    const key = `${severity}: ${message}`;
-    const pictureNames = this.pictureNamesByFinding.get(key) ?? new Set();
-    this.pictureNamesByFinding.set(key, pictureNames.add(pictureName));
-    this.hasError ||= severity === 'error';
+  private addFinding(finding: Finding, pictureName: string): void {
+    const pictureNames = this.pictureNamesByFinding.get(finding) ?? new Set();
+    this.pictureNamesByFinding.set(finding, pictureNames.add(pictureName));
   }
 }
