@@ -52,9 +52,12 @@ test('needs the permission for the current location', async () => {
 
 test('times out a position fix after 10 seconds', async () => {
   library.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  const onResult = jest.fn();
+  void location.getCurrentLocation().then(onResult);
 
-  const result = location.getCurrentLocation();
-  await jest.advanceTimersByTimeAsync(10_000);
+  await jest.advanceTimersByTimeAsync(9_999);
+  expect(onResult).not.toHaveBeenCalled();
 
-  expect(await result).toEqual({ status: 'unavailable' });
+  await jest.advanceTimersByTimeAsync(1);
+  expect(onResult).toHaveBeenCalledWith({ status: 'unavailable' });
 });

@@ -62,6 +62,7 @@ describe('buildDrivingTally', () => {
   test('ignores a cancelled event', () => {
     expect(getSamTally('2027-01-12T23:01:00Z', buildEvent({ cancelled: true }))).toMatchObject({
       doneCount: 0,
+      plannedCount: 0,
     });
   });
 });

@@ -25,10 +25,10 @@ async function renderMemberSheet(kid) {
 }
 
 test.each([
-  ['2027-01-11T15:00:00Z', 1],
-  ['2026-12-01T15:00:00Z', 0],
+  ['2026-12-29T15:01:00Z', 1],
+  ['2026-12-29T14:59:00Z', 0],
 ])(
-  'the Hub asks a member without kids which are theirs, for two weeks from %s',
+  'the Hub asks a member without kids which are theirs, for two weeks from joinedAt=%s',
   async (joinedAt, expectedCount) => {
     await renderApp({ rows: { members: [buildMember({ joinedAt }), SAM], kids: [KID_OF_SAM] } });
 

@@ -34,7 +34,7 @@ test('does not label an estimated travel time as a guess', async () => {
   expect(screen.queryByText(/guess/)).not.toBeOnTheScreen();
 });
 
-test('shows who drives whom', async () => {
+test('shows the driver and how many seats are taken', async () => {
   await renderEventDetail({
     members: [buildMember(), buildMember({ id: 'member-2', userId: 'user-2', displayName: 'Sam Rivera' })],
     driveSlots: [buildAssignedSlot({ driverUserId: 'user-2' })],

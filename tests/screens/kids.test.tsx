@@ -48,11 +48,12 @@ test('refuses a kid without a guardian', async () => {
 });
 
 test('removes a kid after confirmation', async () => {
-  const { user, transport } = await renderCircleTab(buildKid());
+  const { user, adapters, transport } = await renderCircleTab(buildKid());
 
   await user.press(getButton('Edit Maya'));
   await user.press(getButton('Remove Maya'));
 
+  expect(adapters.dialogs.confirmations).toMatchObject([{ title: 'Remove Maya?' }]);
   expect(transport.listRequests('DELETE /kids/kid-1')).toHaveLength(1);
 });
 

@@ -73,12 +73,13 @@ test('says that adding a link needs a connection', async () => {
 });
 
 test('refuses a file over 10 MB before uploading it', async () => {
-  const { user, adapters } = await renderFeed(UPLOADED_FEED);
+  const { user, adapters, transport } = await renderFeed(UPLOADED_FEED);
   adapters.documentPicker.document = buildDocument('game.mov', 10 * 1024 * 1024 + 1);
 
   await user.press(getButton(/^Upload again/));
 
   expect(screen.getByText(/That file is over 10 MB/)).toBeOnTheScreen();
+  expect(transport.listRequests(UPLOAD_ROUTE)).toEqual([]);
 });
 
 test('uploads a file again under its feed’s id', async () => {
@@ -162,9 +163,10 @@ test('offers no Edit or Delete on another family’s feed', async () => {
     { circles: [buildCircle({ ownerId: 'user-2' })], kids: [buildKid({ guardianUserIds: ['user-2'] })] },
   );
 
-  expect(screen.getAllByRole('button', { name: /Tigers schedule/ })).toEqual([
-    getButton('Refresh Tigers schedule'),
-  ]);
+  const buttons = screen.getAllByRole('button', { name: /Tigers schedule/ });
+
+  expect(buttons).toHaveLength(1);
+  expect(buttons[0]).toHaveAccessibleName('Refresh Tigers schedule');
 });
 
 test('the Hub leads to the error of a feed that has failed for a day', async () => {

@@ -14,8 +14,7 @@ async function renderPublishAction() {
     ...fixture,
     result,
     runAction: () => act(() => result.current.run({ sheetId: 'sheet-1' })),
-    countIdempotencyKeys: () =>
-      new Set(fixture.transport.listWrites().map((write) => write.idempotencyKey)).size,
+    listIdempotencyKeys: () => fixture.transport.listWrites().map(({ idempotencyKey }) => idempotencyKey),
   };
 }
 
@@ -48,21 +47,27 @@ test('does not overtake a queued write', async () => {
 });
 
 test('repeats a request whose response was lost under the same idempotency key', async () => {
-  const { transport, runAction, countIdempotencyKeys } = await renderPublishAction();
+  const { transport, runAction, listIdempotencyKeys } = await renderPublishAction();
   transport.replyOnce(PUBLISH_ROUTE, 'timeout');
   await runAction();
 
   await runAction();
 
-  expect(countIdempotencyKeys()).toBe(1);
+  expect(listIdempotencyKeys()).toEqual([
+    '00000000-0000-4000-8000-000000000001',
+    '00000000-0000-4000-8000-000000000001',
+  ]);
 });
 
 test('repeats a rejected request under a new idempotency key', async () => {
-  const { transport, runAction, countIdempotencyKeys } = await renderPublishAction();
+  const { transport, runAction, listIdempotencyKeys } = await renderPublishAction();
   transport.replyOnce(PUBLISH_ROUTE, buildErrorReply(409, 'sheet_empty', 'Add a slot first.'));
   await runAction();
 
   await runAction();
 
-  expect(countIdempotencyKeys()).toBe(2);
+  expect(listIdempotencyKeys()).toEqual([
+    '00000000-0000-4000-8000-000000000001',
+    '00000000-0000-4000-8000-000000000002',
+  ]);
 });

@@ -32,12 +32,15 @@ test('keeps the coordinates that someone else stored in the meantime', async () 
   expect(listUpdates()).toEqual([]);
 });
 
-test('stops after 10 attempts', async () => {
+test.each([
+  ['retries', 9, [COORDINATES]],
+  ['drops', 10, []],
+])('%s a lookup that has failed %d times', async (_outcome, failureCount, expectedUpdates) => {
   const { adapters, pollChanges, listUpdates } = await startWithFailedLookup();
-  for (let attemptCount = 1; attemptCount < 10; attemptCount += 1) await pollChanges();
+  for (let attemptCount = 1; attemptCount < failureCount; attemptCount += 1) await pollChanges();
   adapters.location.failure = null;
 
   await pollChanges();
 
-  expect(listUpdates()).toEqual([]);
+  expect(listUpdates()).toEqual(expectedUpdates);
 });
