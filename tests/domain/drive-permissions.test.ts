@@ -4,7 +4,7 @@ import { buildRowView } from '../support/build-row-view';
 import { buildCoverageRequest, buildEvent, buildMember } from '../support/builders';
 import { buildCarpoolRows, buildStandInSlot, buildTakenSlot } from '../support/carpool-rows';
 
-function listGranted(overrides = {}, { userId = 'user-1', now = '2027-01-11T15:00:00Z' } = {}) {
+function listPermissions(overrides = {}, { userId = 'user-1', now = '2027-01-11T15:00:00Z' } = {}) {
   const rows = buildRowView(buildCarpoolRows(overrides));
   const permissions = getDrivePermissions(
     rows,
@@ -16,7 +16,7 @@ function listGranted(overrides = {}, { userId = 'user-1', now = '2027-01-11T15:0
 }
 
 test('any member can take, assign or ask for cover on an open drive', () => {
-  expect(listGranted({}, { userId: 'user-3' })).toEqual(['canTake', 'canAssign', 'canAskForCover']);
+  expect(listPermissions({}, { userId: 'user-3' })).toEqual(['canTake', 'canAssign', 'canAskForCover']);
 });
 
 test.each([
@@ -25,21 +25,21 @@ test.each([
   ['a rider’s guardian', 'user-1', buildTakenSlot('user-3')],
   ['the organizer', 'user-2', buildTakenSlot('user-3')],
 ])('%s can reassign a drive', (_role, userId, slot) => {
-  expect(listGranted({ driveSlots: [slot] }, { userId })).toEqual(['canAssign', 'canAskForCover']);
+  expect(listPermissions({ driveSlots: [slot] }, { userId })).toEqual(['canAssign', 'canAskForCover']);
 });
 
 test('an unrelated member cannot change an assigned drive', () => {
-  expect(listGranted({ driveSlots: [buildTakenSlot('user-2')] }, { userId: 'user-3' })).toEqual([]);
+  expect(listPermissions({ driveSlots: [buildTakenSlot('user-2')] }, { userId: 'user-3' })).toEqual([]);
 });
 
 test('whoever assigned a stand-in records their answer', () => {
-  expect(listGranted({ driveSlots: [buildStandInSlot('user-1')] })).toContain('canAnswerAssignment');
+  expect(listPermissions({ driveSlots: [buildStandInSlot('user-1')] })).toContain('canAnswerAssignment');
 });
 
 test('whoever assigned a member cannot answer for them', () => {
   const slot = buildTakenSlot('user-2', { assignedByUserId: 'user-1', isConfirmed: false });
 
-  expect(listGranted({ driveSlots: [slot] })).not.toContain('canAnswerAssignment');
+  expect(listPermissions({ driveSlots: [slot] })).not.toContain('canAnswerAssignment');
 });
 
 test.each([
@@ -52,29 +52,29 @@ test.each([
     coverageRequests: [buildCoverageRequest({ targetUserIds: ['user-3'] })],
   };
 
-  expect(listGranted(rows, { userId })).toEqual(expected);
+  expect(listPermissions(rows, { userId })).toEqual(expected);
 });
 
 test('the only member has nobody to ask for cover', () => {
-  expect(listGranted({ members: [buildMember()] })).not.toContain('canAskForCover');
+  expect(listPermissions({ members: [buildMember()] })).not.toContain('canAskForCover');
 });
 
 test('the driver can text their arrival on the day of the drive', () => {
   const rows = { driveSlots: [buildTakenSlot('user-1')] };
 
-  expect(listGranted(rows, { now: '2027-01-12T15:00:00Z' })).toContain('canTextArrival');
+  expect(listPermissions(rows, { now: '2027-01-12T15:00:00Z' })).toContain('canTextArrival');
 });
 
 test('a driver who is an hour late can still text their arrival', () => {
   const rows = { driveSlots: [buildTakenSlot('user-1')] };
 
-  expect(listGranted(rows, { now: '2027-01-13T00:00:00Z' })).toEqual(['canTextArrival']);
+  expect(listPermissions(rows, { now: '2027-01-13T00:00:00Z' })).toEqual(['canTextArrival']);
 });
 
 test('a finished drive allows nothing', () => {
-  expect(listGranted({}, { now: '2027-01-12T23:01:00Z' })).toEqual([]);
+  expect(listPermissions({}, { now: '2027-01-12T23:01:00Z' })).toEqual([]);
 });
 
 test('a cancelled event allows nothing', () => {
-  expect(listGranted({ events: [buildEvent({ cancelled: true })] })).toEqual([]);
+  expect(listPermissions({ events: [buildEvent({ cancelled: true })] })).toEqual([]);
 });

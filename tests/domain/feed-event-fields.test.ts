@@ -8,7 +8,7 @@ test.each([
   ['no time', { isTimeTbd: true }, ['title']],
   ['a time that a user set', { editedFields: ['start'] }, ['title']],
   [
-    'a place that a user added',
+    'a location that a user added',
     { locationText: 'Gym', editedFields: ['locationText'] },
     ['title', 'start', 'end'],
   ],

@@ -29,7 +29,7 @@ test('someone else’s drive is never next', () => {
 test.each([
   ['12 17:09', 'Swim to'],
   ['12 17:10', 'Swim from'],
-])('an overdue drive yields 30 minutes before the next departure: %s', (now, expectedId) => {
+])('the following drive replaces an overdue one 30 minutes before its departure: %s', (now, expectedId) => {
   const eventWithDrives = buildEventWithDrives('Swim', '12 17:00', '12 18:00', {
     to: MY_DRIVE,
     from: MY_DRIVE,

@@ -34,14 +34,19 @@ function renderRequest(overrides = {}) {
 
 test('asks everyone by default', async () => {
   const { user, transport } = await renderForm();
+
+  await user.press(getButton('Send request'));
+
+  expect(transport.listBodies(CREATE_ROUTE)).toEqual([{ id: expect.any(String), note: '' }]);
+});
+
+test('sends the typed note', async () => {
+  const { user, transport } = await renderForm();
   await user.paste(screen.getByLabelText('Note (optional)'), 'Stuck at work');
 
   await user.press(getButton('Send request'));
 
-  expect(transport.listRequests(CREATE_ROUTE)[0]?.body).toEqual({
-    id: expect.any(String),
-    note: 'Stuck at work',
-  });
+  expect(transport.listBodies(CREATE_ROUTE)).toMatchObject([{ note: 'Stuck at work' }]);
 });
 
 test('asks only the chosen members', async () => {

@@ -102,7 +102,7 @@ describe.each([
   ['This event only', 'this'],
   ['This and all future events', 'future'],
 ])('choosing "%s"', (optionName, applyTo) => {
-  test(`edits with applyTo=${applyTo}, and sends neither the rule nor the time zone`, async () => {
+  test(`sends only the changed times, with applyTo=${applyTo}`, async () => {
     const { user, transport } = await renderEventRoute('EventEditor');
 
     await pickValue(user, 'Starts date', '2027-01-13');
@@ -122,12 +122,21 @@ describe.each([
   });
 });
 
-test('offers a changed rule for all future events only, and counts what it deletes', async () => {
+async function submitSeriesEnd() {
   const { user } = await renderEventRoute('EventEditor');
-
   await chooseFromSheet(user, /^Repeat:/, 'Ends with this event');
   await user.press(getButton('Save event'));
+}
+
+test('offers a changed rule for all future events only', async () => {
+  await submitSeriesEnd();
+
+  expect(await screen.findByText('This and all future events')).toBeOnTheScreen();
+  expect(screen.queryByText('This event only')).not.toBeOnTheScreen();
+});
+
+test('counts the events that a changed rule deletes', async () => {
+  await submitSeriesEnd();
 
   expect(await screen.findByText('Deletes 1 event and its drives.')).toBeOnTheScreen();
-  expect(screen.queryByText('This event only')).not.toBeOnTheScreen();
 });

@@ -100,7 +100,7 @@ test('locates the venue of a feed event on request', async () => {
   expect(transport.listWrites()).toMatchObject([{ body: { lat: 41.9, lng: -87.6 } }]);
 });
 
-test('leads a driver without a home location from the guess to its remedy', async () => {
+test('opens Home location from the fallback travel time of a driver without one', async () => {
   const { user } = await renderApp({
     rows: { events: [buildEvent(PARK)], driveSlots: [buildTakenSlot('user-1')] },
     route: { name: 'EventDetail', params: { eventId: 'event-1' } },

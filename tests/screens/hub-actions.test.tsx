@@ -85,7 +85,7 @@ test('names the next event when the week is empty', async () => {
   expect(screen.getByText('Next up: Swim · Tue, Jan 26')).toBeOnTheScreen();
 });
 
-test('heads each day of this week’s drives once', async () => {
+test('shows one heading for each day of this week’s drives', async () => {
   await renderApp({
     rows: buildScheduleRows(
       buildEventWithDrives('Swim', '13 17:00', '13 18:00'),

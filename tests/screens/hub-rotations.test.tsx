@@ -55,7 +55,7 @@ test('nobody else confirms for a stand-in', async () => {
   expect(screen.queryByText('Confirm 2 drives')).toBeNull();
 });
 
-test('a drive that is turned down leaves the confirmation', async () => {
+test('a declined drive is excluded from the confirmation', async () => {
   const { user, setOnline } = await renderRotationHub({ driverUserId: 'user-1' });
   await setOnline(false);
   await user.press(getButton('See dates'));

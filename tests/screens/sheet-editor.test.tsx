@@ -108,7 +108,7 @@ test('Generate from season opens the preview for a sheet that was not saved yet'
   expect(getButton('Add 3 slots')).toBeOnTheScreen();
 });
 
-test('Season Import excludes past days, days with a slot and unticked days', async () => {
+test('Season Import excludes past days, days with a slot and unchecked days', async () => {
   const { user, transport } = await renderApp({
     rows: buildSignupRows(SEASON),
     route: { name: 'SeasonImport', params: { circleId: 'circle-1', sheetId: 'sheet-1' } },

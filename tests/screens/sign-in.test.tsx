@@ -41,13 +41,21 @@ test('signs in with the code inside a pasted subject line', async () => {
   expect(transport.listRequests('POST /auth/verify')).toMatchObject([{ body: { code: '482913' } }]);
 });
 
-test('shows why a code was refused and clears it', async () => {
+async function submitWrongCode() {
   const { transport } = await submitEmail();
   transport.reply('POST /auth/verify', buildErrorReply(400, 'invalid_code', 'That code is not right.'));
-
   await enterCode('111111');
+}
+
+test('shows why a code was refused', async () => {
+  await submitWrongCode();
 
   expect(await screen.findByRole('alert')).toHaveTextContent('That code is not right.');
+});
+
+test('clears a refused code', async () => {
+  await submitWrongCode();
+
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
 });
 

@@ -11,7 +11,7 @@ test('sends the device’s settings after sign-in', async () => {
   ]);
 });
 
-test('leaves the time zone that another device stored, across a restart', async () => {
+test('does not overwrite the time zone that another device stored, across a restart', async () => {
   const { transport, publishRows, restartApp } = await startServices();
 
   await publishRows({ users: [buildUser({ timeZone: 'America/Denver' })] });

@@ -36,7 +36,7 @@ test('says that it needs a connection', async () => {
   expect(result.current.error?.message).toBe('This needs a connection. Check yours and try again.');
 });
 
-test('does not overtake a queued write', async () => {
+test('is not sent before a queued write', async () => {
   const { services, transport, runAction } = await renderPublishAction();
   transport.reply('PATCH /sheets/sheet-1', 'timeout');
   services.mutate('updateSheet', { sheetId: 'sheet-1', input: { title: 'Potluck' } });

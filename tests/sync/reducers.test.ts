@@ -26,7 +26,7 @@ test('Take it shows me as the confirmed driver of an open drive', () => {
 });
 
 test.each([{ driverUserId: 'user-2' }, { standInDriverId: 'stand-in-1' }])(
-  'Take it leaves a drive that %j holds',
+  'Take it does not change a drive that %j holds',
   (driver) => {
     const slot = buildDriveSlot({ state: 'assigned', ...driver });
     const rows = buildRowView({ driveSlots: [slot] });
@@ -37,7 +37,7 @@ test.each([{ driverUserId: 'user-2' }, { standInDriverId: 'stand-in-1' }])(
   },
 );
 
-test('an assignment leaves a driver other than the expected one', () => {
+test('an assignment does not replace a driver other than the expected one', () => {
   const rows = buildRowView({ driveSlots: [buildDriveSlot({ state: 'assigned', driverUserId: 'user-2' })] });
 
   applyMutation(rows, 'assignDriver', { driveSlotId, input: { userId: 'user-3', expectedDriverId: null } });
@@ -56,7 +56,7 @@ test('assigning someone else shows the drive as unconfirmed', () => {
   });
 });
 
-test('accepting a covered request leaves its driver', () => {
+test('accepting a covered request does not replace its driver', () => {
   const rows = buildRowView({
     driveSlots: [buildDriveSlot({ state: 'assigned', driverUserId: 'user-3' })],
     coverageRequests: [buildCoverageRequest({ state: 'covered', acceptedBy: 'user-3' })],

@@ -14,13 +14,16 @@ async function launchOnStoredDevice() {
   return { services, transport };
 }
 
-test('shows the stored rows with the queued write and without the rejected one', async () => {
+test('applies the queued write to the stored rows', async () => {
   const { services } = await launchOnStoredDevice();
 
-  const rows = services.getRows();
+  expect(services.getRows().getRow('packingItems', 'ball')?.checked).toBe(true);
+});
 
-  expect(rows.getRow('packingItems', 'ball')?.checked).toBe(true);
-  expect(rows.getRow('events', 'event-1')?.title).toBe('Soccer practice');
+test('does not apply the rejected write to the stored rows', async () => {
+  const { services } = await launchOnStoredDevice();
+
+  expect(services.getRows().getRow('events', 'event-1')?.title).toBe('Soccer practice');
 });
 
 test('sends only the queued write, with the stored token', async () => {
