@@ -42,7 +42,7 @@ test('removing a driver names the driver that the user saw', async () => {
 
   await user.press(await screen.findByText('Remove driver'));
 
-  expect(transport.listRequests(ASSIGN_ROUTE)[0]?.body).toEqual({ expectedDriverId: 'user-2' });
+  expect(transport.listBodies(ASSIGN_ROUTE)).toEqual([{ expectedDriverId: 'user-2' }]);
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../src/navigation/navigation-ref';
 import { buildCircle, buildKid, buildMember, buildStandInDriver } from '../support/builders';
+import { chooseFromSheet } from '../support/choose-from-sheet';
 import { getButton, renderApp } from '../support/render-app';
 import { buildErrorReply } from '../support/test-transport';
 
@@ -21,15 +22,10 @@ function renderCircleTab(rows = {}) {
   });
 }
 
-function findButton(name) {
-  return screen.findByRole('button', { name });
-}
-
 test('calls a member', async () => {
   const { user, adapters } = await renderCircleTab();
 
-  await user.press(getButton(/Sam Okafor/));
-  await user.press(await findButton('Call'));
+  await chooseFromSheet(user, /Sam Okafor/, 'Call');
 
   expect(adapters.linkOpener.dialedPhones).toEqual(['+13125550199']);
 });
@@ -37,8 +33,7 @@ test('calls a member', async () => {
 test('texts a member', async () => {
   const { user, adapters } = await renderCircleTab();
 
-  await user.press(getButton(/Sam Okafor/));
-  await user.press(await findButton('Text'));
+  await chooseFromSheet(user, /Sam Okafor/, 'Text');
 
   expect(adapters.smsComposer.drafts).toMatchObject([{ recipients: ['+13125550199'] }]);
 });
@@ -46,8 +41,7 @@ test('texts a member', async () => {
 test('lets the organizer remove a member', async () => {
   const { user, transport } = await renderCircleTab();
 
-  await user.press(getButton(/Sam Okafor/));
-  await user.press(await findButton('Remove from circle'));
+  await chooseFromSheet(user, /Sam Okafor/, 'Remove from circle');
 
   expect(transport.listRequests('DELETE /circles/circle-1/members/user-2')).toHaveLength(1);
 });
@@ -56,7 +50,7 @@ test('offers a member no removal of others', async () => {
   const { user } = await renderCircleTab(NON_ORGANIZER_ROWS);
 
   await user.press(getButton(/Sam Okafor/));
-  await findButton('Call');
+  await screen.findByRole('button', { name: 'Call' });
 
   expect(screen.queryByText('Remove from circle')).not.toBeOnTheScreen();
 });
@@ -88,8 +82,7 @@ test('replaces the invite code', async () => {
 test('copies the invite link', async () => {
   const { user, adapters } = await renderCircleTab();
 
-  await user.press(getButton('Invite'));
-  await user.press(await findButton('Copy link'));
+  await chooseFromSheet(user, 'Invite', 'Copy link');
 
   expect(adapters.clipboard.text).toBe('https://thirdrow.example/join/K7MQ4XWP');
 });
@@ -131,8 +124,7 @@ test('copies a kid to another circle without the guardian who is not in it', asy
   });
 
   await user.press(screen.getByRole('radio', { name: 'Swim team' }));
-  await user.press(getButton('Add a kid'));
-  await user.press(await findButton('Add Maya'));
+  await chooseFromSheet(user, 'Add a kid', 'Add Maya');
 
   expect(transport.listRequests('POST /circles/circle-2/kids')).toMatchObject([
     { body: { sourceKidId: 'kid-1', name: 'Maya', guardianUserIds: ['user-1'] } },

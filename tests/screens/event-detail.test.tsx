@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCircle, buildDriveSlot, buildEvent, buildKid, buildMember } from '../support/builders';
+import { buildTakenSlot } from '../support/carpool-rows';
 import { getButton, renderApp } from '../support/render-app';
 
 function renderEventDetail(rows = {}, options = {}) {
@@ -11,9 +12,6 @@ function renderEventDetail(rows = {}, options = {}) {
   });
 }
 
-const buildAssignedSlot = (overrides) =>
-  buildDriveSlot({ state: 'assigned', isConfirmed: true, driverUserId: 'user-1', ...overrides });
-
 test('shows when to leave as soon as the drive is taken', async () => {
   const { user } = await renderEventDetail({}, { isOnline: false });
 
@@ -23,13 +21,13 @@ test('shows when to leave as soon as the drive is taken', async () => {
 });
 
 test('labels the fallback travel time as a guess', async () => {
-  await renderEventDetail({ driveSlots: [buildAssignedSlot({ isTravelFallback: true })] });
+  await renderEventDetail({ driveSlots: [buildTakenSlot('user-1', { isTravelFallback: true })] });
 
   expect(screen.getByText('The 20 min of travel is a guess.')).toBeOnTheScreen();
 });
 
 test('does not label an estimated travel time as a guess', async () => {
-  await renderEventDetail({ driveSlots: [buildAssignedSlot({ isTravelFallback: false })] });
+  await renderEventDetail({ driveSlots: [buildTakenSlot('user-1', { isTravelFallback: false })] });
 
   expect(screen.queryByText(/guess/)).not.toBeOnTheScreen();
 });
@@ -37,7 +35,7 @@ test('does not label an estimated travel time as a guess', async () => {
 test('shows the driver and how many seats are taken', async () => {
   await renderEventDetail({
     members: [buildMember(), buildMember({ id: 'member-2', userId: 'user-2', displayName: 'Sam Rivera' })],
-    driveSlots: [buildAssignedSlot({ driverUserId: 'user-2' })],
+    driveSlots: [buildTakenSlot('user-2')],
   });
 
   expect(screen.getByText('Sam Rivera is driving')).toBeOnTheScreen();

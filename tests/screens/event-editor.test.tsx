@@ -96,9 +96,7 @@ test('sends only the fields that the user changed', async () => {
   await user.paste(screen.getByLabelText('Title'), 'Scrimmage');
   await user.press(getButton('Save event'));
 
-  expect(transport.listRequests('PATCH /events/event-1').map(({ body }) => body)).toEqual([
-    { title: 'Scrimmage' },
-  ]);
+  expect(transport.listBodies('PATCH /events/event-1')).toEqual([{ title: 'Scrimmage' }]);
 });
 
 test('stays open when the user declines to discard changes', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEvent, buildKid, buildSeries } from '../support/builders';
+import { chooseFromSheet } from '../support/choose-from-sheet';
 import { pickValue } from '../support/pick-value';
 import { getButton, renderApp } from '../support/render-app';
 
@@ -22,11 +23,6 @@ const SERIES_ROWS = {
 
 function renderEventRoute(name, rows = SERIES_ROWS) {
   return renderApp({ rows, route: { name, params: { eventId: 'event-1' } } });
-}
-
-async function chooseFromSheet(user, openerName, optionName) {
-  await user.press(getButton(openerName));
-  await user.press(await screen.findByRole('button', { name: optionName }));
 }
 
 async function startWeeklySeries(options = {}) {

@@ -16,7 +16,7 @@ async function renderEventRoute(name, overrides = {}) {
     rows: { kids: [buildKid()], scheduleFeeds: [buildScheduleFeed()], events: [buildEvent(overrides)] },
     route: { name, params: { eventId: 'event-1' } },
   });
-  const listUpdates = () => app.transport.listRequests('PATCH /events/event-1').map(({ body }) => body);
+  const listUpdates = () => app.transport.listBodies('PATCH /events/event-1');
   return { ...app, listUpdates };
 }
 

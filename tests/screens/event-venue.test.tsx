@@ -11,7 +11,7 @@ async function renderEditor(events = [buildEvent()]) {
     rows: { kids: [buildKid()], events },
     route: { name: 'EventEditor', params: { eventId: 'event-1' } },
   });
-  const listUpdates = () => app.transport.listRequests('PATCH /events/event-1').map(({ body }) => body);
+  const listUpdates = () => app.transport.listBodies('PATCH /events/event-1');
   return { ...app, listUpdates };
 }
 

@@ -35,7 +35,7 @@ test('one tap confirms the user’s drives', async () => {
 
   await user.press(getButton('Confirm 2 drives'));
 
-  expect(transport.listRequests(CONFIRM_ROUTE).map(({ body }) => body)).toEqual([{}]);
+  expect(transport.listBodies(CONFIRM_ROUTE)).toEqual([{}]);
 });
 
 test('whoever assigned a stand-in confirms for them', async () => {

@@ -41,9 +41,7 @@ test('sends only the edited field of a kid', async () => {
   await user.paste(screen.getByLabelText('Notes for drivers'), 'Booster seat');
   await user.press(getButton('Save kid'));
 
-  expect(transport.listRequests('PATCH /kids/kid-1').map(({ body }) => body)).toEqual([
-    { driverNotes: 'Booster seat' },
-  ]);
+  expect(transport.listBodies('PATCH /kids/kid-1')).toEqual([{ driverNotes: 'Booster seat' }]);
 });
 
 test('refuses a kid without a guardian', async () => {

@@ -134,9 +134,7 @@ test('sends only the toggled kind', async () => {
 
   await act(async () => fireEvent(screen.getByLabelText('The week ahead'), 'valueChange', false));
 
-  expect(transport.listRequests('PATCH /me').map(({ body }) => body)).toEqual([
-    { notifyPrefs: { weekly_overview: false } },
-  ]);
+  expect(transport.listBodies('PATCH /me')).toEqual([{ notifyPrefs: { weekly_overview: false } }]);
 });
 
 test('links to the exact-alarm setting where delivery may be late', async () => {

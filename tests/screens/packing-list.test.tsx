@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { chooseFromSheet } from '../support/choose-from-sheet';
 import { getButton } from '../support/render-app';
 import { renderPackingList } from '../support/render-packing-list';
 import { buildErrorReply } from '../support/test-transport';
@@ -14,11 +15,6 @@ const listLabels = (role: 'checkbox' | 'radio') =>
 async function selectItem(user, name: string) {
   await user.press(getButton('Edit items'));
   await user.press(screen.getByRole('radio', { name }));
-}
-
-async function pressMenuAction(user, name: string) {
-  await user.press(getButton('More actions'));
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 async function addItem(user, text: string) {
@@ -117,14 +113,14 @@ test('unchecks all items', async () => {
   const { user } = await renderPackingList();
   await user.press(getCheckbox('Ball'));
 
-  await pressMenuAction(user, 'Uncheck all');
+  await chooseFromSheet(user, 'More actions', 'Uncheck all');
 
   expect(await screen.findByText('0 of 3', BEHIND_MENU)).toBeOnTheScreen();
 });
 
 test('renames the list', async () => {
   const { user, transport } = await renderPackingList({ isOnline: true });
-  await pressMenuAction(user, 'Rename list');
+  await chooseFromSheet(user, 'More actions', 'Rename list');
   await user.paste(await screen.findByLabelText('Name', BEHIND_MENU), 'Away bag');
 
   await user.press(screen.getByLabelText('Save', BEHIND_MENU));
@@ -137,7 +133,7 @@ test('renames the list', async () => {
 test('deletes the list', async () => {
   const { user, transport } = await renderPackingList({ isOnline: true });
 
-  await pressMenuAction(user, 'Delete list');
+  await chooseFromSheet(user, 'More actions', 'Delete list');
 
   expect(transport.listRequests('DELETE /packing-lists/packing-list-1')).toHaveLength(1);
 });

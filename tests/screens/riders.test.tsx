@@ -28,7 +28,7 @@ test.each([
 
   await user.press(await screen.findByText(optionText));
 
-  expect(transport.listRequests(`${RIDES_ROUTE}/kid-1`)[0]?.body).toEqual(expectedBody);
+  expect(transport.listBodies(`${RIDES_ROUTE}/kid-1`)).toEqual([expectedBody]);
 });
 
 test('adds a kid who is not on the event', async () => {
@@ -37,7 +37,7 @@ test('adds a kid who is not on the event', async () => {
 
   await user.press(await screen.findByText('Omar'));
 
-  expect(transport.listRequests(`${RIDES_ROUTE}/kid-2`)[0]?.body).toEqual({ driveSlotId: 'drive-slot-1' });
+  expect(transport.listBodies(`${RIDES_ROUTE}/kid-2`)).toEqual([{ driveSlotId: 'drive-slot-1' }]);
 });
 
 test('does not offer a move to a full car', async () => {
@@ -58,7 +58,7 @@ test('the smallest seat count on offer is the number of riders', async () => {
   fireEvent(screen.getByLabelText('Seats, not counting the driver'), 'valueChange', undefined, 0);
 
   await waitFor(() =>
-    expect(transport.listRequests('PATCH /drive-slots/drive-slot-1')[0]?.body).toEqual({ seats: 2 }),
+    expect(transport.listBodies('PATCH /drive-slots/drive-slot-1')).toEqual([{ seats: 2 }]),
   );
 });
 
@@ -82,9 +82,7 @@ test('marks the direction "No ride needed"', async () => {
   fireEvent(screen.getByLabelText('No ride needed'), 'valueChange', true);
 
   await waitFor(() =>
-    expect(transport.listRequests('PUT /events/event-1/directions/to')[0]?.body).toEqual({
-      isRideNeeded: false,
-    }),
+    expect(transport.listBodies('PUT /events/event-1/directions/to')).toEqual([{ isRideNeeded: false }]),
   );
 });
 

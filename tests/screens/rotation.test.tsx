@@ -119,10 +119,12 @@ test('rebalances from the day of the event', async () => {
 
   await user.press(getButton('Rebalance from here'));
 
-  expect(transport.listRequests(REBALANCE_ROUTE)[0]?.body).toEqual({
-    drivers: [{ userId: 'user-1' }],
-    from: '2027-01-12T06:00:00.000Z',
-  });
+  expect(transport.listBodies(REBALANCE_ROUTE)).toEqual([
+    {
+      drivers: [{ userId: 'user-1' }],
+      from: '2027-01-12T06:00:00.000Z',
+    },
+  ]);
 });
 
 test('stops a rotation', async () => {

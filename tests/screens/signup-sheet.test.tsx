@@ -1,6 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 
 import { buildClaim, buildSignupSheet } from '../support/builders';
+import { chooseFromSheet } from '../support/choose-from-sheet';
 import { getButton, renderApp } from '../support/render-app';
 import { buildSignupRows, MANAGED_BY_SAM } from '../support/signup-rows';
 import { buildErrorReply } from '../support/test-transport';
@@ -22,11 +23,6 @@ function renderSlot(rows = {}) {
     rows: buildSignupRows(rows),
     route: { name: 'SignupSlot', params: { slotId: 'signup-slot-1' } },
   });
-}
-
-async function chooseMenuAction(user, name) {
-  await user.press(getButton('Manage sheet'));
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 test('shows a claim as pending while offline', async () => {
@@ -95,7 +91,7 @@ test('copies the link', async () => {
 test('texts the open slots with the link', async () => {
   const { user, adapters } = await renderSheet();
 
-  await chooseMenuAction(user, 'Text the open slots');
+  await chooseFromSheet(user, 'Manage sheet', 'Text the open slots');
 
   expect(adapters.smsComposer.drafts.map(({ body }) => body)).toEqual([
     `Tigers: Game snacks\nStill open:\n• Snacks, Sat, Jan 16: 1 needed\n${PORTAL_URL}`,
@@ -109,7 +105,7 @@ test.each([
 ])('"%s" asks, then sends %s', async (name, route) => {
   const { user, adapters, transport } = await renderSheet();
 
-  await chooseMenuAction(user, name);
+  await chooseFromSheet(user, 'Manage sheet', name);
 
   expect(adapters.dialogs.confirmations).toHaveLength(1);
   expect(transport.listWrites()).toMatchObject([{ route }]);

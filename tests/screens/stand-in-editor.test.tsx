@@ -33,7 +33,7 @@ test('sends only the changed field', async () => {
 
   await user.press(getButton('Save stand-in'));
 
-  expect(transport.listRequests('PATCH /stand-in-drivers/stand-in-1')[0]?.body).toEqual({ name: 'Nana' });
+  expect(transport.listBodies('PATCH /stand-in-drivers/stand-in-1')).toEqual([{ name: 'Nana' }]);
 });
 
 test('removes a stand-in', async () => {

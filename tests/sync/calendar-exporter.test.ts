@@ -1,6 +1,7 @@
 import { runBackgroundSync } from '../../src/background-sync';
 import { buildDriveSlot, buildEvent, buildUser } from '../support/builders';
 import { createServicesFixture } from '../support/services-fixture';
+import { flushPromises } from '../support/started-services';
 
 const TARGET = { type: 'event', id: 'event-1' } as const;
 const movedEvent = buildEvent({ start: '2027-01-12T23:30:00Z' });
@@ -149,7 +150,7 @@ test('a sign-out removes the entry and its link', async () => {
   const { adapters, services, listEntries } = await createExportFixture();
 
   await services.signOut();
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   expect([...listEntries(), ...adapters.keyValueStorage.values.keys()]).toEqual([]);
 });

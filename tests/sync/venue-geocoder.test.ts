@@ -9,7 +9,7 @@ async function startWithFailedLookup() {
   app.adapters.location.failure = 'unavailable';
   app.services.venueGeocoder.enqueueLookup('event-1', undefined);
   await flushPromises();
-  const listUpdates = () => app.transport.listRequests('PATCH /events/event-1').map(({ body }) => body);
+  const listUpdates = () => app.transport.listBodies('PATCH /events/event-1');
   return { ...app, listUpdates };
 }
 
