@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCoverageRequest } from '../support/builders';
+import { buildCoverageRequest, buildStandInNotice } from '../support/builders';
+import { buildCarpoolRows } from '../support/carpool-rows';
 import { getButton, renderApp } from '../support/render-app';
 import { buildEventWithDrives, buildScheduleRows, MY_DRIVE, SAM_DRIVE } from '../support/schedule-rows';
+
+function renderNoticeHub(userId: string) {
+  return renderApp({ rows: buildCarpoolRows({ standInNotices: [buildStandInNotice({ userId })] }) });
+}
 
 test('accepts a coverage request from its card', async () => {
   const eventWithDrives = buildEventWithDrives('Swim', '26 17:00', '26 18:00', {
@@ -99,4 +104,32 @@ test('shows one heading for each day of this week’s drives', async () => {
     'Wednesday, January 13',
     'Thursday, January 14',
   ]);
+});
+
+test('a stand-in notice texts its message and the link', async () => {
+  const { user, adapters } = await renderNoticeHub('user-1');
+
+  await user.press(getButton('Send the text to Grandma Jo'));
+
+  expect(adapters.smsComposer.drafts).toEqual([
+    {
+      recipients: ['+13125550142'],
+      body: 'Soccer practice moved to 5:30 PM.\nhttps://thirdrow.example/drives/stand-in-token',
+    },
+  ]);
+});
+
+test('marking a stand-in as told dismisses the notice', async () => {
+  const { user, setOnline } = await renderNoticeHub('user-1');
+  await setOnline(false);
+
+  await user.press(getButton('Mark as told: Grandma Jo'));
+
+  expect(screen.queryByText('Tell Grandma Jo')).toBeNull();
+});
+
+test('another member’s notice is not shown', async () => {
+  await renderNoticeHub('user-2');
+
+  expect(screen.queryByText('Tell Grandma Jo')).toBeNull();
 });

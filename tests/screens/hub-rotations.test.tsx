@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDriveSlot, buildRotation, buildStandInNotice } from '../support/builders';
+import { buildDriveSlot, buildRotation } from '../support/builders';
 import { buildCarpoolRows } from '../support/carpool-rows';
 import { getButton, renderApp } from '../support/render-app';
 
@@ -18,10 +18,6 @@ function renderRotationHub(driverFields, rotations = [buildRotation()]) {
     }),
   );
   return renderApp({ rows: buildCarpoolRows({ rotations, driveSlots }) });
-}
-
-function renderNoticeHub(userId: string) {
-  return renderApp({ rows: buildCarpoolRows({ standInNotices: [buildStandInNotice({ userId })] }) });
 }
 
 test('a rotation’s drives are one action', async () => {
@@ -69,32 +65,4 @@ test('a stopped rotation’s drives are answered one by one', async () => {
   await renderRotationHub({ driverUserId: 'user-1' }, []);
 
   expect(screen.getAllByRole('button', { name: /^I’ll drive/ })).toHaveLength(2);
-});
-
-test('a stand-in notice texts its message and the link', async () => {
-  const { user, adapters } = await renderNoticeHub('user-1');
-
-  await user.press(getButton('Send the text to Grandma Jo'));
-
-  expect(adapters.smsComposer.drafts).toEqual([
-    {
-      recipients: ['+13125550142'],
-      body: 'Soccer practice moved to 5:30 PM.\nhttps://thirdrow.example/drives/stand-in-token',
-    },
-  ]);
-});
-
-test('marking a stand-in as told dismisses the notice', async () => {
-  const { user, setOnline } = await renderNoticeHub('user-1');
-  await setOnline(false);
-
-  await user.press(getButton('Mark as told: Grandma Jo'));
-
-  expect(screen.queryByText('Tell Grandma Jo')).toBeNull();
-});
-
-test('another member’s notice is not shown', async () => {
-  await renderNoticeHub('user-2');
-
-  expect(screen.queryByText('Tell Grandma Jo')).toBeNull();
 });

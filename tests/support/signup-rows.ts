@@ -1,6 +1,7 @@
 import type { SyncChanges } from '../../src/services/api/types';
 import {
   buildCircle,
+  buildClaim,
   buildEvent,
   buildKid,
   buildMember,
@@ -8,6 +9,8 @@ import {
   buildSignupSlot,
   buildTeam,
 } from './builders';
+
+export const GUEST_CLAIM = buildClaim({ claimantUserId: null, guestName: 'Tom' });
 
 /** Rows in which Sam organizes the circle and owns the team, so that user-1 manages nothing. */
 export const MANAGED_BY_SAM: SyncChanges = {
