@@ -2,15 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { takeDriveSlot } from '../../src/services/api/drives';
 import { arrangeCircle, arrangeEvent, arrangeKid, evaluateFakes, expect, resumeApp, test } from './support';
+import { getRegion } from './support/screens';
 
 // Tuesday, 17:00 to 18:30 in Chicago. The clock is set to 15:00 on that day.
 const PRACTICE = { start: '2030-01-15T23:00:00Z', end: '2030-01-16T00:30:00Z', locationText: 'Juniper Park' };
 
 test.beforeEach(({ setClock }) => setClock('2030-01-15T21:00:00Z'));
-
-function getRegion(page: Page, name: string) {
-  return page.getByRole('region', { name });
-}
 
 function listDrafts(page: Page) {
   return evaluateFakes(page, (fakes) => fakes.smsComposer.drafts);

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { createPackingList } from '../../src/services/api/packing';
@@ -66,25 +67,38 @@ test('another member gets the wizard, not the list that the owner made for the e
   expect(await sam.listRows('packingLists')).toEqual([]);
 });
 
-test('a 500-item list mounts only nearby rows, and keeps a moving item in view', async ({
-  createUser,
-  openApp,
-}) => {
-  const dana = await createUser('Dana');
-  await arrangeCircle(dana);
-  const items = Array.from({ length: 500 }, (_, index) => ({ id: randomUUID(), text: `Gear ${index + 1}` }));
-  await createPackingList(dana.send, { input: { id: randomUUID(), title: 'Camp trunk', items } });
-  const page = await openApp(dana);
-  await page.getByRole('tab', { name: 'Packing' }).click();
-  for (const name of ['Camp trunk', 'More actions', 'Edit or reorder items'])
-    await page.getByRole('button', { name }).click();
-  const item = page.getByRole('radio', { name: 'Gear 1', exact: true });
-  await item.click();
+test.describe('editing a 500-item list', () => {
+  let page: Page;
 
-  for (let moveCount = 0; moveCount < 15; moveCount++)
-    await page.getByRole('button', { name: 'Move down' }).click();
+  test.beforeEach(async ({ createUser, openApp }) => {
+    const dana = await createUser('Dana');
+    await arrangeCircle(dana);
+    const items = Array.from({ length: 500 }, (_, index) => ({
+      id: randomUUID(),
+      text: `Gear ${index + 1}`,
+    }));
+    await createPackingList(dana.send, { input: { id: randomUUID(), title: 'Camp trunk', items } });
+    page = await openApp(dana);
+    await page.getByRole('tab', { name: 'Packing' }).click();
+    for (const name of ['Camp trunk', 'More actions', 'Edit or reorder items'])
+      await page.getByRole('button', { name }).click();
+  });
 
-  await expect(page.getByText('Item 16 of 500')).toBeVisible();
-  await expect(item).toBeInViewport({ ratio: 0.9 });
-  expect(await page.getByRole('radio').count()).toBeLessThan(60);
+  test('mounts only nearby rows', async () => {
+    await page.getByRole('radio', { name: 'Gear 1', exact: true }).click();
+
+    await expect(page.getByText('Item 1 of 500')).toBeVisible();
+    expect(await page.getByRole('radio').count()).toBeLessThan(60);
+  });
+
+  test('keeps a moving item in view', async () => {
+    const item = page.getByRole('radio', { name: 'Gear 1', exact: true });
+    await item.click();
+
+    for (let moveCount = 0; moveCount < 15; moveCount++)
+      await page.getByRole('button', { name: 'Move down' }).click();
+
+    await expect(page.getByText('Item 16 of 500')).toBeVisible();
+    await expect(item).toBeInViewport({ ratio: 0.9 });
+  });
 });

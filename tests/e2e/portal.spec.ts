@@ -48,12 +48,20 @@ test('a guest releases their claim', async ({ owner, openPortal }) => {
   expect(await listGuestNames(owner)).toEqual([]);
 });
 
-test('another browser sees a name as typed, and cannot release it', async ({ openPortal }) => {
+test('another browser sees a name as typed', async ({ openPortal }) => {
   await claimAsGuest(await openPortal(), '<b>ليلى</b> & Jo 🍊');
 
   const page = await openPortal();
 
   await expect(page.getByText('<b>ليلى</b> & Jo 🍊', { exact: true })).toBeVisible();
+});
+
+test('another browser cannot release a guest’s claim', async ({ openPortal }) => {
+  await claimAsGuest(await openPortal(), 'Tom');
+
+  const page = await openPortal();
+
+  await expect(page.getByText('Tom', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Release' })).toHaveCount(0);
 });
 

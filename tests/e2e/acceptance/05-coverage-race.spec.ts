@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { createCoverageRequest } from '../../../src/services/api/coverage';
 import { takeDriveSlot } from '../../../src/services/api/drives';
 import { arrangeCircle, arrangeEvent, arrangeKid, expect, test } from '../support';
+import { getRegion } from '../support/screens';
 
 /** Holds each page's accept request until every page has sent its own, so that they reach the server together. */
 async function synchronizeAcceptRequests(pages: Page[]) {
@@ -14,10 +15,6 @@ async function synchronizeAcceptRequests(pages: Page[]) {
       if (heldRequests.length === pages.length) await Promise.all(heldRequests.map((release) => release()));
     });
   }
-}
-
-function getDropOff(page: Page) {
-  return page.getByRole('region', { name: 'Drop-off' });
 }
 
 test('acceptance 5: of two members who accept at once, one drives and the other sees "Already covered"', async ({
@@ -34,7 +31,7 @@ test('acceptance 5: of two members who accept at once, one drives and the other 
   await synchronizeAcceptRequests(pages);
 
   await Promise.all(
-    pages.map((page) => getDropOff(page).getByRole('button', { name: 'I’ll drive' }).click()),
+    pages.map((page) => getRegion(page, 'Drop-off').getByRole('button', { name: 'I’ll drive' }).click()),
   );
 
   const getRequest = async () => (await dana.listRows('coverageRequests'))[0];
@@ -42,7 +39,9 @@ test('acceptance 5: of two members who accept at once, one drives and the other 
   const [samPage, priyaPage] = pages;
   const isSamWinner = (await getRequest())?.acceptedBy === sam.id;
   const [winnerPage, loserPage] = isSamWinner ? [samPage, priyaPage] : [priyaPage, samPage];
-  await expect(getDropOff(loserPage).getByRole('alert')).toContainText('Already covered');
-  await expect(getDropOff(loserPage)).toContainText(isSamWinner ? 'Sam is driving' : 'Priya is driving');
-  await expect(getDropOff(winnerPage)).toContainText(/You’re driving.*You took this drive/);
+  await expect(getRegion(loserPage, 'Drop-off').getByRole('alert')).toContainText('Already covered');
+  await expect(getRegion(loserPage, 'Drop-off')).toContainText(
+    isSamWinner ? 'Sam is driving' : 'Priya is driving',
+  );
+  await expect(getRegion(winnerPage, 'Drop-off')).toContainText(/You’re driving.*You took this drive/);
 });

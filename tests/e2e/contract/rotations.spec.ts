@@ -35,7 +35,7 @@ describeContract((test) => {
     expect(await Promise.all([dana, sam, priya].map(countDrives))).toEqual([2, 2, 2]);
   });
 
-  test('a preview counts a drive that was taken by hand', async ({ dana, sam, maya }) => {
+  test('a preview counts a drive that a member already took', async ({ dana, sam, maya }) => {
     const { event, toSlot } = await arrangeSeries(dana, maya);
     await takeDriveSlot(sam.send, { driveSlotId: toSlot.id });
 

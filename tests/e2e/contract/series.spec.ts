@@ -25,6 +25,7 @@ describeContract((test) => {
   test('a stored series does not have its first event’s id', async ({ dana }) => {
     const [firstEvent] = await listEvents(dana);
 
+    expect(await dana.listRows('series')).toMatchObject([{ id: firstEvent!.seriesId }]);
     expect(firstEvent!.seriesId).not.toBe(firstEvent!.id);
   });
 

@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+export function getRegion(page: Page, name: string) {
+  return page.getByRole('region', { name });
+}
+
 export async function openScheduleFeeds(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Circle' }).click();
   await page.getByRole('button', { name: /^Schedule feeds/ }).click();

@@ -4,6 +4,7 @@ import { addDays, format } from 'date-fns';
 import { expect, resumeApp, test } from './support';
 import { createFirstCircle, INVITE_CODE_PATTERN, signUp } from './support/onboarding';
 import { pickValue } from './support/pickers';
+import { getRegion } from './support/screens';
 
 async function joinFirstCircle(page: Page, inviteCode: string) {
   await page.getByRole('radio', { name: 'I have a code' }).click();
@@ -27,10 +28,6 @@ async function addPracticeTomorrow(page: Page) {
   await page.getByRole('button', { name: 'Save event' }).click();
 }
 
-function getDropOff(page: Page) {
-  return page.getByRole('region', { name: 'Drop-off' });
-}
-
 test('two new accounts arrange a ride to tomorrow’s practice', async ({ openApp, server }) => {
   const guardianPage = await openApp();
   await signUp(guardianPage, server, 'Dana Rivera');
@@ -41,15 +38,15 @@ test('two new accounts arrange a ride to tomorrow’s practice', async ({ openAp
 
   await addKid(guardianPage, 'Maya');
   await addPracticeTomorrow(guardianPage);
-  await expect(getDropOff(guardianPage)).toContainText('Needs driver');
+  await expect(getRegion(guardianPage, 'Drop-off')).toContainText('Needs driver');
 
   await resumeApp(driverPage);
   await driverPage.getByRole('button', { name: 'Take it: Soccer practice drop-off' }).click();
   await driverPage.getByRole('button', { name: 'Leave by 4:25 PM' }).click();
-  await expect(getDropOff(driverPage).getByLabel('Leave by 4:25 PM')).toBeVisible();
-  await expect(getDropOff(driverPage)).not.toContainText('Pending');
-  await expect(getDropOff(driverPage)).toContainText(/You’re driving.*Maya/);
+  await expect(getRegion(driverPage, 'Drop-off').getByLabel('Leave by 4:25 PM')).toBeVisible();
+  await expect(getRegion(driverPage, 'Drop-off')).not.toContainText('Pending');
+  await expect(getRegion(driverPage, 'Drop-off')).toContainText(/You’re driving.*Maya/);
 
   await resumeApp(guardianPage);
-  await expect(getDropOff(guardianPage)).toContainText(/Sam Okafor is driving.*Maya/);
+  await expect(getRegion(guardianPage, 'Drop-off')).toContainText(/Sam Okafor is driving.*Maya/);
 });
