@@ -1,10 +1,13 @@
 // Workers inherit the variable. The zone has daylight saving and is not UTC, so date mistakes show.
 process.env.TZ = 'America/Chicago';
+// For tests/support/limit-heap-size.ts.
+process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --expose-gc`;
 
 const COMMON_OPTIONS = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
   // A global lookup is slow in Jest's sandbox, and React makes several for each element.
   sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/limit-heap-size.ts'],
 };
 
 /** The preset's Babel options, plus the engine that Metro names for a phone. */
@@ -38,7 +41,7 @@ const createPlatformProject = (platform) => ({
     '/node_modules/@react-native/babel-preset/',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mock-native-modules.ts'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/limit-stack-traces.ts'],
+  setupFilesAfterEnv: [...COMMON_OPTIONS.setupFilesAfterEnv, '<rootDir>/tests/support/limit-stack-traces.ts'],
 });
 
 const ANDROID_PROJECT = {
