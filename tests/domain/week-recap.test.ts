@@ -3,10 +3,17 @@ import { buildRowView } from '../support/build-row-view';
 import { buildDriveSlot, buildEvent, buildKid } from '../support/builders';
 import { buildCarpoolRows, buildStandInSlot, buildTakenSlot } from '../support/carpool-rows';
 
+const MONDAY_MORNING = new Date('2027-01-11T08:00:00-06:00');
 const SUNDAY_EVENING = new Date('2027-01-17T20:00:00-06:00');
 
-function listRecapLines(overrides = {}, scope: RecapScope = 'everyone') {
-  const recap = buildWeekRecap(buildRowView(buildCarpoolRows(overrides)), SUNDAY_EVENING, scope, 'user-1');
+function listRecapLines(overrides = {}, scope: RecapScope = 'everyone', now = MONDAY_MORNING) {
+  const recap = buildWeekRecap(
+    buildRowView(buildCarpoolRows(overrides)),
+    SUNDAY_EVENING,
+    scope,
+    'user-1',
+    now,
+  );
   return formatRecapText(recap, { uses24HourClock: false }).split('\n');
 }
 
@@ -54,6 +61,16 @@ test('labels an estimated end as a guess', () => {
   expect(listRecapLines(rows).at(-1)).toContain('6:30 PM (a guess)');
 });
 
+test('omits a past drive that had no driver', () => {
+  expect(listRecapLines({}, 'everyone', SUNDAY_EVENING)).toEqual(['Drives for Jan 11–17']);
+});
+
+test('keeps a past drive that had a driver', () => {
+  const lines = listRecapLines({ driveSlots: [buildTakenSlot('user-2')] }, 'everyone', SUNDAY_EVENING);
+
+  expect(lines.at(-1)).toBe('5:00 PM Soccer practice drop-off (Maya): Sam');
+});
+
 test('names a kid who is in no car', () => {
   const lines = listRecapLines({ driveSlots: [buildDriveSlot({ riderKidIds: [] })] });
 
@@ -80,7 +97,7 @@ test('does not ask for a driver when the kid has one in another circle', () => {
 });
 
 test('names a week that spans two months as the Calendar does', () => {
-  const recap = buildWeekRecap(buildRowView(), new Date(2027, 2, 31), 'everyone', 'user-1');
+  const recap = buildWeekRecap(buildRowView(), new Date(2027, 2, 31), 'everyone', 'user-1', MONDAY_MORNING);
 
   expect(recap.rangeText).toBe('Mar 29 – Apr 4');
 });

@@ -54,7 +54,9 @@ async function renderRejectedWrite() {
 test('lists a rejected write', async () => {
   await renderRejectedWrite();
 
-  expect(await screen.findByText('Not saved: Take the drop-off for Soccer practice')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Not saved: Take the drop-off for Soccer practice on Tue, Jan 12'),
+  ).toBeOnTheScreen();
 });
 
 test('removes a rejected write on Discard', async () => {

@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { openRoute } from '../../src/navigation/navigation-ref';
 import { getButton, renderApp } from '../support/render-app';
 import { buildSignupRows } from '../support/signup-rows';
 import { buildErrorReply } from '../support/test-transport';
 
-const REFUSAL_MESSAGE = 'That’s more than we can keep.';
+const REFUSAL_MESSAGE = 'That’s more than we can keep. Delete some old ones first.';
 const NEW_EVENT = {
   route: 'POST /circles/circle-1/events',
   name: 'createEvent',
@@ -61,6 +62,20 @@ test.each([
   await renderTabAfterRejection(tabName, mutation);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the screen of a refused creation says that it was not saved', async () => {
+  await renderTabAfterRejection('Calendar', NEW_EVENT);
+
+  await act(async () => openRoute({ name: 'EventDetail', params: { eventId: 'new' } }));
+
+  expect(screen.getByRole('heading', { name: 'This event wasn’t saved' })).toBeOnTheScreen();
+});
+
+test('the toast leaves a long message to the banner', async () => {
+  await renderTabAfterRejection('Calendar', NEW_EVENT);
+
+  expect(screen.getByText('A change wasn’t saved')).toBeOnTheScreen();
 });
 
 test('a tab omits another tab’s rejection', async () => {

@@ -18,10 +18,10 @@ export function formatRiderNames({ riders }: Drive): string {
   return formatKidNames(riders) || 'No riders';
 }
 
-/** Names the riders, and also the driver where the status pill does not: "Maya with Sam Okafor". */
+/** Names the riders, and also the driver where the status pill does not: "Maya, driven by Sam Okafor". */
 export function formatDrivePeople(drive: Drive): string {
   if (drive.status === 'open' || drive.status === 'confirmed') return formatRiderNames(drive);
-  return `${formatRiderNames(drive)} with ${drive.isMine ? 'you' : drive.driverName}`;
+  return `${formatRiderNames(drive)}, driven by ${drive.isMine ? 'you' : drive.driverName}`;
 }
 
 /** A pill's label: "Needs driver", "Unconfirmed", "Needs cover", "You drive" or "Sam drives". */
