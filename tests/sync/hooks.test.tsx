@@ -1,7 +1,8 @@
 import { act, render, renderHook } from '@testing-library/react-native';
 import { memo } from 'react';
 import { useCurrentUser } from '../../src/hooks/data/use-current-user';
-import { useMutationStatus } from '../../src/hooks/data/use-mutation-status';
+import { useIsItemPending } from '../../src/hooks/data/use-pending-mutations';
+import { useRejections } from '../../src/hooks/data/use-rejections';
 import { useRows } from '../../src/hooks/data/use-rows';
 import { useSyncStatus } from '../../src/hooks/data/use-sync-status';
 import type { PackingItem } from '../../src/services/api/types';
@@ -18,25 +19,25 @@ async function renderRejectedTake() {
   );
   services.mutate('takeDriveSlot', { driveSlotId: 'drive-slot-1' });
   await services.syncOnce();
-  return { ...fixture, ...renderHook(() => useMutationStatus('drive-slot-1'), { wrapper }) };
+  return { ...fixture, ...renderHook(() => useRejections('drive-slot-1'), { wrapper }) };
 }
 
 test('marks an item as pending until its write has synced', async () => {
   const { services, wrapper } = await createServicesFixture();
-  const { result } = renderHook(() => useMutationStatus('drive-slot-1'), { wrapper });
+  const { result } = renderHook(() => useIsItemPending('drive-slot-1'), { wrapper });
 
   act(() => services.mutate('takeDriveSlot', { driveSlotId: 'drive-slot-1' }));
-  expect(result.current.isPending).toBe(true);
+  expect(result.current).toBe(true);
 
   await act(services.syncOnce);
-  expect(result.current.isPending).toBe(false);
+  expect(result.current).toBe(false);
 });
 
 test('shows a rejection on its item', async () => {
   const { result } = await renderRejectedTake();
 
-  expect(result.current.rejection).toMatchObject({
-    description: 'Take the drop-off for Soccer practice',
+  expect(result.current[0]).toMatchObject({
+    description: 'Take the drop-off for Soccer practice on Tue, Jan 12',
     message: 'Already covered',
   });
 });
@@ -44,7 +45,7 @@ test('shows a rejection on its item', async () => {
 test('retries a rejected write under a new idempotency key', async () => {
   const { result, services, transport } = await renderRejectedTake();
 
-  act(() => result.current.rejection?.retry());
+  act(() => result.current[0]?.retry());
   await act(services.syncOnce);
 
   expect(transport.listWrites().map(({ idempotencyKey }) => idempotencyKey)).toEqual([
@@ -56,15 +57,15 @@ test('retries a rejected write under a new idempotency key', async () => {
 test.each(['retry', 'discard'] as const)('removes a rejection on %s', async (action) => {
   const { result } = await renderRejectedTake();
 
-  await act(async () => result.current.rejection?.[action]());
+  await act(async () => result.current[0]?.[action]());
 
-  expect(result.current.rejection).toBeUndefined();
+  expect(result.current).toEqual([]);
 });
 
 test('renders nothing again after an idle poll', async () => {
   const { services, wrapper } = await createServicesFixture();
   const onRender = jest.fn();
-  renderHook(() => onRender(useRows(), useCurrentUser(), useSyncStatus(), useMutationStatus('kid-1')), {
+  renderHook(() => onRender(useRows(), useCurrentUser(), useSyncStatus(), useIsItemPending('kid-1')), {
     wrapper,
   });
 
@@ -77,7 +78,7 @@ test('renders one memoized row again when an item of a still pending list is che
   const { services, transport, wrapper } = await createServicesFixture();
   const onRenderRow = jest.fn();
   const ItemRow = memo(function ItemRow({ item }: { item: PackingItem }) {
-    useMutationStatus(item.id);
+    useIsItemPending(item.id);
     onRenderRow(item.id);
     return null;
   });

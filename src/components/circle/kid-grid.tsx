@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { canEditKid } from '../../domain/permissions';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
-import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { useIsItemPending } from '../../hooks/data/use-pending-mutations';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Kid } from '../../services/api/types';
@@ -17,7 +17,7 @@ function KidTile({ kid }: { kid: Kid }): ReactElement {
   const navigation = useAppNavigation();
   const canEdit = canEditKid(kid, useCurrentUser().id);
   const sheet = useDisclosure();
-  const { isPending } = useMutationStatus(kid.id);
+  const isPending = useIsItemPending(kid.id);
   return (
     <View style={styles.cell}>
       <Pressable

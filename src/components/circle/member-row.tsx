@@ -4,7 +4,7 @@ import { isGuardian } from '../../domain/circles/people';
 import { formatNameList } from '../../domain/names';
 import { joinDetails } from '../../domain/text';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
-import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { useIsItemPending } from '../../hooks/data/use-pending-mutations';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { Circle, Kid, Member } from '../../services/api/types';
@@ -21,7 +21,7 @@ interface MemberRowProps {
 export function MemberRow({ circle, member, kids }: MemberRowProps): ReactElement {
   const navigation = useAppNavigation();
   const sheet = useDisclosure();
-  const { isPending } = useMutationStatus(member.id);
+  const isPending = useIsItemPending(member.id);
   const isCurrentUser = useCurrentUser().id === member.userId;
   const isOrganizer = member.role === 'organizer';
   const kidNames = kids.filter((kid) => isGuardian(kid, member.userId)).map((kid) => kid.name);

@@ -7,7 +7,7 @@ import { formatDriveTitle, formatLeaveBy } from '../../domain/drives/drive-text'
 import type { Drive } from '../../domain/drives/drives';
 import { formatEventTime } from '../../domain/events/events';
 import { joinDetails } from '../../domain/text';
-import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { useIsItemPending } from '../../hooks/data/use-pending-mutations';
 import { useLocale } from '../../hooks/device/use-locale';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Card, Column, Divider, ListRow, PendingPill, Row, StatusPill, Text } from '../shared';
@@ -24,7 +24,7 @@ function SideSummary({ side: { entry, drive } }: { side: ConflictSide }): ReactE
   const navigation = useAppNavigation();
   const locale = useLocale();
   const { event } = drive ?? entry;
-  const { isPending } = useMutationStatus(event.id);
+  const isPending = useIsItemPending(event.id);
   return (
     <Column role="group" aria-label={event.title} gap="sm">
       <ListRow

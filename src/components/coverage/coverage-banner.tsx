@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { summarizeRequest } from '../../domain/drives/coverage-text';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
-import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { useIsItemPending } from '../../hooks/data/use-pending-mutations';
 import { useRows } from '../../hooks/data/use-rows';
 import type { CoverageRequest } from '../../services/api/types';
 import type { Tone } from '../../theme';
@@ -22,7 +22,7 @@ interface CoverageBannerProps {
 /** States no outcome until the server has it, because an acceptance can still lose to another. */
 export function CoverageBanner({ request, onPress }: CoverageBannerProps): ReactElement {
   const { title, detail } = summarizeRequest(useRows(), request, useCurrentUser().id);
-  if (useMutationStatus(request.id).isPending)
+  if (useIsItemPending(request.id))
     return (
       <Banner
         tone="warning"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { findCurrentRequest } from '../../domain/drives/coverage';
 import { listGuessNotes } from '../../domain/drives/drive-text';
 import type { Drive } from '../../domain/drives/drives';
-import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { useIsItemPending } from '../../hooks/data/use-pending-mutations';
 import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { CoverageBanner } from '../coverage/coverage-banner';
@@ -18,7 +18,7 @@ export function DriveCard({ drive }: { drive: Drive }): ReactElement {
   const navigation = useAppNavigation();
   const driveSlotId = drive.slot.id;
   const request = findCurrentRequest(useRows(), drive.slot);
-  const { isPending } = useMutationStatus(driveSlotId);
+  const isPending = useIsItemPending(driveSlotId);
   const isSettled = drive.status === 'confirmed' && !isPending;
   return (
     <Card variant={isSettled ? undefined : 'warning'}>

@@ -16,7 +16,7 @@ import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { useDrivePermissions } from '../../hooks/drives/use-drive-permissions';
 import { useLocale } from '../../hooks/device/use-locale';
-import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { useIsItemPending } from '../../hooks/data/use-pending-mutations';
 import { useNow } from '../../hooks/device/use-now';
 import { useRows } from '../../hooks/data/use-rows';
 import { Column, Icon, Pressable, Text } from '../shared';
@@ -33,7 +33,7 @@ function NextDriveBubble({ drive }: { drive: Drive }): ReactElement {
   const { width } = useWindowDimensions();
   const sheet = useDisclosure();
   const { canTextArrival } = useDrivePermissions(drive);
-  const { isPending } = useMutationStatus(drive.slot.id);
+  const isPending = useIsItemPending(drive.slot.id);
   const warning = isPending ? 'Pending' : drive.status !== 'confirmed' && formatDriveStatus(drive);
   const overdueText = drive.endAt < useNow() && 'Running late?';
   return (

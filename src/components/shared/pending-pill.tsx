@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
-import { useMutationStatus } from '../../hooks/data/use-mutation-status';
+import { useIsItemPending } from '../../hooks/data/use-pending-mutations';
 import { StatusPill } from './status-pill';
 
 export function PendingPill(): ReactElement {
@@ -9,5 +9,5 @@ export function PendingPill(): ReactElement {
 
 /** Shows the Pending pill while a write to the row `itemId` has not synced, and `children` otherwise. */
 export function ItemPendingPill({ itemId, children }: PropsWithChildren<{ itemId: string }>): ReactNode {
-  return useMutationStatus(itemId).isPending ? <PendingPill /> : children;
+  return useIsItemPending(itemId) ? <PendingPill /> : children;
 }

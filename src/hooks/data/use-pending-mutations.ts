@@ -10,6 +10,11 @@ export function useHasPendingMutation(isMatch: (mutation: QueuedMutation) => boo
   );
 }
 
+/** True while a write to the row `itemId` has not synced. */
+export function useIsItemPending(itemId: string): boolean {
+  return useHasPendingMutation(({ itemIds }) => itemIds.includes(itemId));
+}
+
 /** Returns the number of changes that have not synced yet. */
 export function usePendingCount(): number {
   return useStore(useAppServices().stores.mutationQueue, (state) => state.mutations.filter(isPending).length);
