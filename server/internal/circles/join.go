@@ -102,5 +102,6 @@ func addActorAsMember(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, ro
 		return err
 	}
 	tx.Changes.JoinedMembers = append(tx.Changes.JoinedMembers, member)
+	tx.Changes.ReminderUserIDs = append(tx.Changes.ReminderUserIDs, member.UserID)
 	return nil
 }

@@ -130,7 +130,6 @@ func (box *outbox) addCoverageRequest(ctx context.Context, tx *writes.Tx, reques
 }
 
 func (box *outbox) addJoin(ctx context.Context, tx *writes.Tx, newMember store.Member) error {
-	box.getUpdate(newMember.UserID).ShouldScan = true
 	circle, err := tx.GetCircle(ctx, newMember.CircleID)
 	if err != nil {
 		return fmt.Errorf("get circle %s: %w", newMember.CircleID, err)

@@ -30,6 +30,9 @@ where user_id = @user_id and id = any(@ids::uuid[]) and read_at is null;
 select id, name from stand_in_drivers where id = any(@ids::uuid[]);
 
 -- name: ListEventClaimants :many
-select distinct signup_slots.event_id::uuid as event_id, claims.claimant_user_id::uuid as user_id
-from signup_slots join claims on claims.slot_id = signup_slots.id
-where signup_slots.event_id = any(@event_ids::uuid[]) and claims.claimant_user_id is not null;
+-- Omits former members, whose claims stay on past slots and finished sheets.
+select distinct signup_slots.event_id::uuid as event_id, members.user_id
+from signup_slots
+join claims on claims.slot_id = signup_slots.id
+join members on members.circle_id = claims.circle_id and members.user_id = claims.claimant_user_id
+where signup_slots.event_id = any(@event_ids::uuid[]);

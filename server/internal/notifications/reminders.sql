@@ -21,9 +21,10 @@ on conflict (notification_id) do update set next_attempt_at = excluded.next_atte
 update notifications set expires_at = @now, version = version + 1 where id = @id;
 
 -- name: ListClaimedDuties :many
--- The slots of a finished sheet no longer follow their games, so the game itself is checked.
+-- A finished sheet no longer follows its games or its members, so both are checked here.
 select sqlc.embed(signup_slots), sqlc.embed(signup_sheets)
 from claims
+join members on members.circle_id = claims.circle_id and members.user_id = claims.claimant_user_id
 join signup_slots on signup_slots.id = claims.slot_id
 join signup_sheets on signup_sheets.id = signup_slots.sheet_id
 where claims.claimant_user_id = @user_id::uuid and signup_slots.date >= @first_date and not signup_slots.cancelled

@@ -51,7 +51,7 @@ func ReconcileGameSlots(ctx context.Context, tx *writes.Tx) error {
 		slot.EventID, slot.Date, slot.Cancelled = &game.ID, carpool.GetLocalDate(*game), game.Cancelled
 		changes.addUpdate(oldSlot, slot)
 	}
-	return changes.writeRows(ctx, tx)
+	return changes.writeRows(ctx, tx, slots[0].CircleID)
 }
 
 func indexChangedEvents(changes []carpool.Change) *gameIndex {

@@ -39,9 +39,13 @@ func ReleaseTeamsAndClaims(ctx context.Context, tx *writes.Tx, member writes.For
 	if err != nil {
 		return err
 	}
-	return tx.DeleteFutureClaimsOfMember(ctx, store.DeleteFutureClaimsOfMemberParams{
-		CircleID: member.CircleID, UserID: member.UserID, Now: tx.Now,
+	releasedSlots, err := tx.DeleteFutureClaimsOfFormerMembers(ctx, store.DeleteFutureClaimsOfFormerMembersParams{
+		CircleID: member.CircleID, Now: tx.Now,
 	})
+	for _, slot := range releasedSlots {
+		recordDuty(tx, &member.UserID, &slot, nil)
+	}
+	return err
 }
 
 func checkCanManage(ctx context.Context, tx *writes.Tx, actor store.Member, teamID uuid.UUID) error {

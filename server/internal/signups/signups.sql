@@ -57,6 +57,11 @@ select * from claims where id = $1;
 -- name: ListClaimsOfSignupSlots :many
 select * from claims where slot_id = any(@slot_ids::uuid[]);
 
+-- name: ListMemberClaimsOfSignupSlots :many
+-- Omits the claims of guests and former members.
+select claims.* from claims join members on members.circle_id = claims.circle_id and members.user_id = claims.claimant_user_id
+where claims.slot_id = any(@slot_ids::uuid[]);
+
 -- name: ListClaimantIDsOfSheet :many
 select distinct claimant_user_id::uuid from claims join signup_slots on signup_slots.id = slot_id
 where sheet_id = $1 and claimant_user_id is not null;
@@ -68,10 +73,16 @@ values ($1, $2, $3, $4, $5, $6, $7);
 -- name: DeleteClaim :exec
 delete from claims where id = $1;
 
--- name: DeleteFutureClaimsOfMember :exec
--- A duty has no time of day, so today's counts as future.
-delete from claims using signup_slots, signup_sheets, circles
-where claims.circle_id = @circle_id and claimant_user_id = @user_id::uuid
-    and signup_slots.id = claims.slot_id and signup_sheets.id = signup_slots.sheet_id and circles.id = claims.circle_id
-    and signup_sheets.state <> 'finished'
-    and signup_slots.date >= (sqlc.arg(now)::timestamptz at time zone circles.time_zone)::date;
+-- name: DeleteFutureClaimsOfFormerMembers :many
+-- Returns the slot of each deleted claim. A duty has no time of day, so today's counts as future.
+with deleted as (
+    delete from claims using signup_slots as slots, signup_sheets, circles
+    where slots.circle_id = @circle_id
+        and slots.id = claims.slot_id and signup_sheets.id = slots.sheet_id and circles.id = slots.circle_id
+        and signup_sheets.state <> 'finished'
+        and slots.date >= (sqlc.arg(now)::timestamptz at time zone circles.time_zone)::date
+        and claims.claimant_user_id is not null
+        and not exists (select from members where members.circle_id = claims.circle_id and members.user_id = claims.claimant_user_id)
+    returning claims.slot_id
+)
+select signup_slots.* from signup_slots join deleted on deleted.slot_id = signup_slots.id;

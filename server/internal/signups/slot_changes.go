@@ -30,11 +30,11 @@ func (changes slotChanges) addDeletion(slot store.SignupSlot) {
 	changes[slot.ID] = slotChange{oldSlot: &slot}
 }
 
-func (changes slotChanges) writeRows(ctx context.Context, tx *writes.Tx) error {
+func (changes slotChanges) writeRows(ctx context.Context, tx *writes.Tx, circleID uuid.UUID) error {
 	if len(changes) == 0 {
 		return nil
 	}
-	claims, err := tx.ListClaimsOfSignupSlots(ctx, slices.Collect(maps.Keys(changes)))
+	claims, err := tx.ListMemberClaimsOfSignupSlots(ctx, slices.Collect(maps.Keys(changes)))
 	if err != nil {
 		return err
 	}
@@ -56,7 +56,12 @@ func (changes slotChanges) writeRows(ctx context.Context, tx *writes.Tx) error {
 	if err := tx.UpdateSignupSlot(ctx, updates).Close(); err != nil {
 		return fmt.Errorf("update signup slots: rowCount=%d: %w", len(updates), err)
 	}
-	return tx.DeleteSignupSlots(ctx, deletedIDs)
+	if err := tx.DeleteSignupSlots(ctx, deletedIDs); err != nil {
+		return err
+	}
+	// A past slot that was rescheduled can hold claims of people who have left the circle since.
+	_, err = tx.DeleteFutureClaimsOfFormerMembers(ctx, store.DeleteFutureClaimsOfFormerMembersParams{CircleID: circleID, Now: tx.Now})
+	return err
 }
 
 // recordDuty tells the listeners of a member's duty. userID is nil for a guest, who cannot be notified.

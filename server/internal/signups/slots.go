@@ -112,5 +112,5 @@ func (editor *slotEditor) saveSlots(ctx context.Context, tx *writes.Tx) error {
 	if err := tx.InsertSignupSlot(ctx, editor.inserts).Close(); err != nil {
 		return fmt.Errorf("insert signup slots: rowCount=%d: %w", len(editor.inserts), err)
 	}
-	return editor.changes.writeRows(ctx, tx)
+	return editor.changes.writeRows(ctx, tx, editor.sheet.CircleID)
 }

@@ -1,0 +1,92 @@
+package notifications_test
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"thirdrow/server/api"
+	"thirdrow/server/test/testserver"
+)
+
+func TestRemovedDriverIsToldOfTheReopenedDrive(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+
+	f.Organizer.RemoveMember(f.CircleID, f.Member).RequireSuccess()
+
+	require.Equal(t, []string{"You’re no longer driving Soccer practice drop-off"}, listTitles(listNotices(f.Member)))
+}
+
+func TestRemovedClaimantIsToldOfTheReleasedClaim(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+	_, slotID := publishSnackSheet(f)
+	f.Member.ClaimSlot(slotID, nil).RequireSuccess()
+
+	f.Organizer.RemoveMember(f.CircleID, f.Member).RequireSuccess()
+
+	require.Equal(t, "You’re no longer signed up for “Orange slices” on Sat, Mar 13.\n"+
+		"Olga made this change. Please ignore any earlier reminder.", requireOne(t, listNotices(f.Member)).Body)
+}
+
+func TestRemovedDriverOfAPastDropOffIsNotToldOfTheNewPickUpTime(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
+	f.Clock.Set(testserver.ParseLocalTime("2027-03-09 17:30"))
+	f.Organizer.RemoveMember(f.CircleID, f.Member).RequireSuccess()
+	f.StartJobs()
+
+	f.Guardian.UpdateEvent(f.EventID, JSON{"end": testserver.ParseLocalTime("2027-03-09 20:00")}).RequireSuccess()
+
+	require.Empty(t, f.Member.ListNotifications(api.NotificationKindScheduleChanged))
+}
+
+// startWithFormerClaimant removes Sam, whose claim for the game of March 13 stays on a finished sheet.
+func startWithFormerClaimant(t *testing.T) (f testserver.Circle, feedID, sheetID uuid.UUID) {
+	f = startCircle(t)
+	feedID, _ = importGame(f)
+	claimGameSnacks(f, feedID)
+	sheetID = f.Organizer.SyncRows().SignupSheets[0].ID
+	f.Organizer.CloseSheet(sheetID).RequireSuccess()
+	f.Organizer.RemoveMember(f.CircleID, f.Member).RequireSuccess()
+	return f, feedID, sheetID
+}
+
+func TestFormerClaimantHasNoDutyReminder(t *testing.T) {
+	t.Parallel()
+
+	f, _, _ := startWithFormerClaimant(t)
+
+	require.Empty(t, f.Member.ListNotifications("duty_reminder"))
+}
+
+func TestFormerClaimantIsNotToldOfANewGameTime(t *testing.T) {
+	t.Parallel()
+	f, feedID, _ := startWithFormerClaimant(t)
+
+	uploadFeed(f, feedID, buildGame("2027-03-13 11:00"))
+
+	require.Empty(t, listNotices(f.Member))
+}
+
+func TestFormerClaimantIsNotToldOfTheDeletedSheet(t *testing.T) {
+	t.Parallel()
+	f, _, sheetID := startWithFormerClaimant(t)
+
+	f.Organizer.Delete("/sheets/" + sheetID.String()).RequireSuccess()
+
+	require.Empty(t, listNotices(f.Member))
+}
+
+func TestRejoiningRestoresTheReminderOfARemainingClaim(t *testing.T) {
+	t.Parallel()
+	f, _, _ := startWithFormerClaimant(t)
+	f.WaitForJobs()
+
+	f.Organizer.AddMember(f.CircleID, f.Member)
+
+	require.Len(t, f.Member.ListNotifications("duty_reminder"), 1)
+}
