@@ -133,7 +133,7 @@ func WithdrawRequestsOfMember(ctx context.Context, tx *writes.Tx, member writes.
 	}
 	for _, request := range requests {
 		if request.FromUserID == member.UserID {
-			err = withdrawRequest(ctx, tx, request)
+			err = withdrawRequestAndUnconfirmDrive(ctx, tx, request)
 		} else if slices.Contains(request.TargetUserIDs, member.UserID) {
 			err = tx.SetCoverageRequestRecipients(ctx, store.SetCoverageRequestRecipientsParams{
 				ID:              request.ID,
@@ -146,4 +146,15 @@ func WithdrawRequestsOfMember(ctx context.Context, tx *writes.Tx, member writes.
 		}
 	}
 	return nil
+}
+
+// withdrawRequestAndUnconfirmDrive keeps the ride unsettled, because its driver may still need cover.
+func withdrawRequestAndUnconfirmDrive(ctx context.Context, tx *writes.Tx, request store.CoverageRequest) error {
+	if err := withdrawRequest(ctx, tx, request); err != nil {
+		return err
+	}
+	return schedule.UpdateSlot(ctx, tx, request.DriveSlotID, func(_ *carpool.Plan, slot *store.DriveSlot) error {
+		slot.IsConfirmed = false
+		return nil
+	})
 }

@@ -145,3 +145,14 @@ func TestFormerMemberIsNoLongerAsked(t *testing.T) {
 
 	require.Equal(t, []uuid.UUID{f.Organizer.UserID}, f.getRequest().TargetUserIDs)
 }
+
+func TestDriveIsUnconfirmedWhenTheMemberWhoAskedForCoverLeaves(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
+	f.Organizer.RequestCoverage(f.ToSlotID, nil)
+
+	f.Organizer.RemoveMember(f.CircleID, f.Organizer).RequireSuccess()
+
+	require.False(t, f.Guardian.SyncRows().GetSlot(f.ToSlotID).IsConfirmed)
+}
