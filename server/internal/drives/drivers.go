@@ -100,11 +100,12 @@ func checkExpectedDriver(slot *store.DriveSlot, expectedDriverID uuid.UUID) erro
 // ReopenFutureDrives reopens a former member's drives. The organizer takes over the stand-ins whom
 // the member assigned, so that someone still gets their reminders.
 func ReopenFutureDrives(ctx context.Context, tx *writes.Tx, member writes.FormerMember) error {
-	return schedule.UpdateFutureSlotsOf(ctx, tx, member.CircleID, member.UserID, func(slot *store.DriveSlot) {
+	return schedule.UpdateFutureSlotsOf(ctx, tx, member.CircleID, member.UserID, func(slot *store.DriveSlot) error {
 		if slot.DriverUserID != nil {
 			carpool.ReopenSlot(slot)
 		} else {
 			slot.AssignedByUserID = &member.OrganizerID
 		}
+		return nil
 	})
 }

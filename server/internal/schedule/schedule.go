@@ -127,15 +127,18 @@ func UpdateSlot(ctx context.Context, tx *writes.Tx, slotID uuid.UUID, edit func(
 
 // UpdateFutureSlotsOf calls edit on each future drive in the circle that a member or stand-in
 // drives or is responsible for.
-func UpdateFutureSlotsOf(ctx context.Context, tx *writes.Tx, circleID, personID uuid.UUID, edit func(slot *store.DriveSlot)) error {
+func UpdateFutureSlotsOf(ctx context.Context, tx *writes.Tx, circleID, personID uuid.UUID, edit func(slot *store.DriveSlot) error) error {
 	events, err := ListEventsOfPerson(ctx, tx.Queries, circleID, personID, tx.Now)
 	if err != nil {
 		return err
 	}
 	return UpdatePlans(ctx, tx, events, func(plan *carpool.Plan) error {
 		for _, slot := range plan.ListFutureSlots(tx.Now) {
-			if carpool.GetDriverID(slot) == personID || ids.IsEqual(carpool.GetResponsibleUserID(slot), personID) {
-				edit(slot)
+			if carpool.GetDriverID(slot) != personID && !ids.IsEqual(carpool.GetResponsibleUserID(slot), personID) {
+				continue
+			}
+			if err := edit(slot); err != nil {
+				return err
 			}
 		}
 		return nil
