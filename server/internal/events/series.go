@@ -76,7 +76,10 @@ func deleteOccurrences(ctx context.Context, tx *writes.Tx, event store.Event, ap
 	}
 	if applyTo == api.ApplyToFuture {
 		events = slices.DeleteFunc(events, func(other store.Event) bool { return other.OccurrenceDate.Before(*event.OccurrenceDate) })
-		series.Rule.Until.Time = event.OccurrenceDate.Add(-day)
+		// An occurrence that was edited alone can lie after the rule's last date.
+		if lastDate := event.OccurrenceDate.Add(-day); lastDate.Before(series.Rule.Until.Time) {
+			series.Rule.Until.Time = lastDate
+		}
 	} else {
 		events = []store.Event{event}
 		series.DeletedDates = append(series.DeletedDates, *event.OccurrenceDate)

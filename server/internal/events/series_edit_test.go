@@ -175,3 +175,14 @@ func TestMovingAllFutureEventsCannotExtendASeriesPastTwoYears(t *testing.T) {
 
 	require.Equal(t, "An event can repeat for up to 2 years.", response.RequireError(http.StatusBadRequest, "invalid_input").Message)
 }
+
+func TestDeletingAnOccurrenceAfterTheLastDateDoesNotExtendTheRule(t *testing.T) {
+	t.Parallel()
+	f := startWithFourTuesdays(t)
+	f.Patch(f.getEventPath(3), JSON{"title": "Team party"}).RequireSuccess()
+	f.updateFuture(0, JSON{"recurrenceRule": nil})
+
+	f.Delete(f.getEventPath(1) + "?applyTo=future").RequireSuccess()
+
+	require.Equal(t, "2027-03-09", f.SyncRows().Series[0].Rule.Until.String())
+}
