@@ -127,6 +127,17 @@ func (s *Service) DeleteAccount(ctx context.Context) error {
 				return err
 			}
 		}
-		return tx.DeleteScope(ctx, tx.ActorID)
+		return eraseUser(ctx, tx)
 	})
+}
+
+// eraseUser first deletes the rows that the scope's cascade does not reach.
+func eraseUser(ctx context.Context, tx *writes.Tx) error {
+	if err := tx.DeleteSignInCodeOfUser(ctx, tx.ActorID); err != nil {
+		return err
+	}
+	if err := tx.DeleteIdempotencyKeysOfUser(ctx, tx.ActorID); err != nil {
+		return err
+	}
+	return tx.DeleteScope(ctx, tx.ActorID)
 }

@@ -132,13 +132,8 @@ func (f fixture) chooseNewID(existingID uuid.UUID) uuid.UUID {
 // requireNoChange compares every table but the two in which a refusal is itself recorded.
 func (f fixture) requireNoChange(t *testing.T, action func()) {
 	t.Helper()
-	readTables := func() (rowsByTable map[string]string) {
-		require.NoError(t, f.Pool.QueryRow(t.Context(), `
-			select json_object_agg(tablename, query_to_xml(format('select t::text from %I t order by 1', tablename), false, true, ''))
-			from pg_tables where schemaname = 'public' and tablename not in ('idempotency_keys', 'rate_limits')`).Scan(&rowsByTable))
-		return rowsByTable
-	}
-	tablesBefore := readTables()
+	ignoredTables := []string{"idempotency_keys", "rate_limits"}
+	tablesBefore := f.ReadTables(ignoredTables...)
 	action()
-	require.Equal(t, tablesBefore, readTables())
+	require.Equal(t, tablesBefore, f.ReadTables(ignoredTables...))
 }

@@ -6,11 +6,9 @@ import (
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
-	"sync/atomic"
 	"testing"
 	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
 
@@ -111,27 +109,3 @@ func (s *Server) WaitUntil(condition func() bool) {
 	s.T.Helper()
 	require.Eventually(s.T, condition, waitTimeout, waitInterval)
 }
-
-// CountQueries returns the number of SQL statements that the server ran during action.
-func (s *Server) CountQueries(action func()) int {
-	countBefore := s.queryCounter.count.Load()
-	action()
-	return int(s.queryCounter.count.Load() - countBefore)
-}
-
-// CountRows returns the size of a table that no route exposes.
-func (s *Server) CountRows(tableName string) int {
-	s.T.Helper()
-	var rowCount int
-	require.NoError(s.T, s.Pool.QueryRow(s.T.Context(), "select count(*) from "+tableName).Scan(&rowCount))
-	return rowCount
-}
-
-type queryCounter struct{ count atomic.Int64 }
-
-func (counter *queryCounter) TraceQueryStart(ctx context.Context, _ *pgx.Conn, _ pgx.TraceQueryStartData) context.Context {
-	counter.count.Add(1)
-	return ctx
-}
-
-func (*queryCounter) TraceQueryEnd(context.Context, *pgx.Conn, pgx.TraceQueryEndData) {}
