@@ -5,6 +5,7 @@ import (
 	"math/rand/v2"
 	"net/http"
 	"slices"
+	"sync/atomic"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -20,12 +21,15 @@ const candidateCount = 6
 // what the responses guarantee.
 type device struct {
 	*testserver.Client
-	circleID, sheetID, packingListID uuid.UUID
-	random                           *rand.Rand
-	cache                            *testserver.SyncCache
+	circleID, packingListID uuid.UUID
+	random                  *rand.Rand
+	cache                   *testserver.SyncCache
+	guest                   guest
+	// membershipID is replaced when the user exits the circle. It is the parent of their kids, whom the exit deletes.
+	membershipID atomic.Pointer[uuid.UUID]
 
 	expectedRows map[testserver.RowKey]expectedRow
-	// absentIDs name the rows that the device deleted, or was refused to create.
+	// absentIDs name the rows that the device deleted, or was refused to create, and the guests whose claims it deleted.
 	absentIDs         map[string]bool
 	acknowledgedCount int
 }
@@ -36,13 +40,17 @@ type expectedRow struct {
 	parentIDs []any
 }
 
-// chooseRow returns a row that does not exist if the cache has none of the type.
 func (d *device) chooseRow(entityType string) JSON {
+	return d.chooseMatchingRow(entityType, func(JSON) bool { return true })
+}
+
+// chooseMatchingRow returns a row that does not exist if the cache has no match.
+func (d *device) chooseMatchingRow(entityType string, isMatch func(row JSON) bool) JSON {
 	rowsByID := map[string]JSON{}
 	var ids []string
 	for _, rows := range d.cache.RowsByScopeID {
 		for key, row := range rows {
-			if key.EntityType == entityType && row["state"] != "covered" && row["state"] != "withdrawn" {
+			if key.EntityType == entityType && isMatch(row) {
 				rowsByID[key.ID], ids = row, append(ids, key.ID)
 			}
 		}
@@ -54,13 +62,21 @@ func (d *device) chooseRow(entityType string) JSON {
 	return rowsByID[ids[d.random.IntN(min(len(ids), candidateCount))]]
 }
 
+// getCircleRow returns nil if the cache lacks the row.
+func (d *device) getCircleRow(entityType string, id any) JSON {
+	return d.cache.RowsByScopeID[d.circleID][testserver.RowKey{EntityType: entityType, ID: fmt.Sprint(id)}]
+}
+
 func (d *device) generateText() string {
 	return fmt.Sprint("Text ", d.random.Uint32())
 }
 
 // sendWrite reports whether the write was acknowledged.
 func (d *device) sendWrite(method, path string, body any) bool {
-	response := d.SendJSON(method, path, body)
+	return d.recordResponse(method, path, d.SendJSON(method, path, body))
+}
+
+func (d *device) recordResponse(method, path string, response testserver.Response) bool {
 	require.Less(d.Server.T, response.Status, http.StatusInternalServerError, "%s %s: %s", method, path, response.Body)
 	require.NotContains(d.Server.T, response.Body, "id_in_use", "%s %s was applied twice", method, path)
 	isAcknowledged := response.Status < http.StatusMultipleChoices
@@ -80,8 +96,15 @@ func (d *device) createRow(entityType, path string, body JSON, parentIDs ...any)
 }
 
 func (d *device) deleteRow(entityType, collectionPath string) {
-	if id := d.chooseRow(entityType)["id"].(string); d.sendWrite(http.MethodDelete, collectionPath+id, nil) {
-		d.absentIDs[id] = true
+	if row := d.chooseRow(entityType); d.sendWrite(http.MethodDelete, fmt.Sprint(collectionPath, row["id"]), nil) {
+		d.recordDeletion(row)
+	}
+}
+
+func (d *device) recordDeletion(row JSON) {
+	d.absentIDs[row["id"].(string)] = true
+	if guestName, isGuestClaim := row["guestName"].(string); isGuestClaim {
+		d.absentIDs[guestName] = true
 	}
 }
 

@@ -15,6 +15,8 @@ func checkInvariants(t assert.TestingT, rows testserver.Rows) {
 	checkSeats(t, rows)
 	checkDrivers(t, rows)
 	checkClaims(t, rows)
+	checkOrganizer(t, rows)
+	checkOnlyMembersAreNamed(t, rows)
 }
 
 func checkSeats(t assert.TestingT, rows testserver.Rows) {
@@ -65,15 +67,62 @@ func checkClaims(t assert.TestingT, rows testserver.Rows) {
 	}
 }
 
+func checkOrganizer(t assert.TestingT, rows testserver.Rows) {
+	var ownerIDs, organizerIDs []uuid.UUID
+	for _, circle := range rows.Circles {
+		ownerIDs = append(ownerIDs, circle.OwnerID)
+	}
+	for _, member := range rows.Members {
+		if member.Role == api.MemberRoleOrganizer {
+			organizerIDs = append(organizerIDs, member.UserID)
+		}
+	}
+	assert.Equal(t, ownerIDs, organizerIDs, "organizers")
+}
+
+// checkOnlyMembersAreNamed relies on all of the workload's drives and signup slots being in the future.
+func checkOnlyMembersAreNamed(t assert.TestingT, rows testserver.Rows) {
+	allowedIDs := []uuid.UUID{uuid.Nil}
+	for _, member := range rows.Members {
+		allowedIDs = append(allowedIDs, member.UserID)
+	}
+	checkUserIDs := func(entityType string, rowID uuid.UUID, userIDs ...uuid.UUID) {
+		assert.Subset(t, allowedIDs, userIDs, "%s row %s names a non-member", entityType, rowID)
+	}
+
+	for _, slot := range rows.DriveSlots {
+		checkUserIDs("driveSlots", slot.ID, getResponsibleUserID(slot))
+	}
+	for _, claim := range rows.Claims {
+		checkUserIDs("claims", claim.ID, claim.ClaimantUserID.GetOrEmpty())
+	}
+	for _, kid := range rows.Kids {
+		checkUserIDs("kids", kid.ID, kid.GuardianUserIDs...)
+	}
+	for _, team := range rows.Teams {
+		checkUserIDs("teams", team.ID, team.OwnerUserID)
+	}
+	for _, request := range rows.CoverageRequests {
+		if request.State == api.CoverageStatePending {
+			checkUserIDs("coverageRequests", request.ID, request.FromUserID)
+			checkUserIDs("coverageRequests", request.ID, request.TargetUserIDs...)
+		}
+	}
+}
+
+// getResponsibleUserID returns the driver, the assigner of a stand-in, or uuid.Nil for an open drive.
+func getResponsibleUserID(slot api.DriveSlot) uuid.UUID {
+	if slot.StandInDriverID.IsNull() {
+		return slot.DriverUserID.GetOrEmpty()
+	}
+	return slot.AssignedByUserID.GetOrEmpty()
+}
+
 // checkReminders holds once the jobs have run: the user has one reminder for each drive that they answer for.
 func checkReminders(t assert.TestingT, rows testserver.Rows, userID uuid.UUID) {
 	var slotIDs, remindedSlotIDs []uuid.UUID
 	for _, slot := range rows.DriveSlots {
-		responsibleUserID := slot.DriverUserID
-		if !slot.StandInDriverID.IsNull() {
-			responsibleUserID = slot.AssignedByUserID
-		}
-		if responsibleUserID.GetOrEmpty() == userID && !rows.GetEvent(slot.EventID).Cancelled {
+		if getResponsibleUserID(slot) == userID && !rows.GetEvent(slot.EventID).Cancelled {
 			slotIDs = append(slotIDs, slot.ID)
 		}
 	}

@@ -8,7 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-// unreliableNetwork loses responses and duplicates writes. Every repeat must get the first response.
+// unreliableNetwork loses responses and duplicates writes. Every repeat of an Idempotency-Key must get the first response.
 type unreliableNetwork struct {
 	*cluster
 	mutex     sync.Mutex
@@ -34,6 +34,9 @@ func (n *unreliableNetwork) forwardRequest(request recordedRequest) recordedResp
 		return n.sendUntilAnswered(request)
 	}
 	fault := n.chooseFault()
+	if request.header.Get("Idempotency-Key") == "" {
+		return n.forwardPortalForm(request, fault)
+	}
 	duplicateResponses := make(chan recordedResponse, 1)
 	if fault == concurrentDuplicate {
 		go func() { duplicateResponses <- n.sendUntilAnswered(request) }()
@@ -50,6 +53,19 @@ func (n *unreliableNetwork) forwardRequest(request recordedRequest) recordedResp
 		assert.Equal(n.T, earlier.response, n.sendUntilAnswered(earlier.request), earlier.request.uri)
 	}
 	return response
+}
+
+// forwardPortalForm repeats a form as a reload or a double tap does. The pages can differ, because other writes come between.
+func (n *unreliableNetwork) forwardPortalForm(request recordedRequest, fault int) recordedResponse {
+	var duplicates sync.WaitGroup
+	defer duplicates.Wait()
+	switch fault {
+	case lostResponse:
+		n.sendUntilAnswered(request)
+	case concurrentDuplicate, delayedDuplicate:
+		duplicates.Go(func() { n.sendUntilAnswered(request) })
+	}
+	return n.sendUntilAnswered(request)
 }
 
 func (n *unreliableNetwork) chooseFault() int {

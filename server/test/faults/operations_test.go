@@ -17,7 +17,8 @@ var operations = []func(*device){
 	(*device).addCar, (*device).setSeats, (*device).setRide,
 	(*device).takeDrive, (*device).assignDriver, (*device).declineDrive,
 	(*device).requestCoverage, (*device).acceptCoverage, (*device).createRotation,
-	(*device).addSignupSlot, (*device).claimSlot, (*device).claimSlotForGuest,
+	(*device).addSignupSlot, (*device).claimSlot, (*device).claimSlotForOther,
+	(*device).claimSlotInPortal, (*device).releaseClaimInPortal,
 	(*device).addPackingItem, (*device).updatePackingItem,
 	(*device).deletePerson, (*device).deleteEventOrCar, (*device).deleteClaimOrItem,
 }
@@ -42,7 +43,7 @@ func (d *device) updateAccount() {
 }
 
 func (d *device) createKid() {
-	d.createRow("kids", d.buildCirclePath("kids"), JSON{"name": d.generateText(), "color": "#2F6FDE"})
+	d.createRow("kids", d.buildCirclePath("kids"), JSON{"name": d.generateText(), "color": "#2F6FDE"}, d.membershipID.Load())
 }
 
 func (d *device) createStandIn() {
@@ -118,9 +119,9 @@ func (d *device) requestCoverage() {
 
 // acceptCoverage expects to be the only acceptor, so a second acknowledgment fails the test.
 func (d *device) acceptCoverage() {
-	request := d.chooseRow("coverageRequests")
+	request := d.chooseMatchingRow("coverageRequests", func(row JSON) bool { return row["state"] == "pending" })
 	if d.sendWrite(http.MethodPost, fmt.Sprintf("/coverage/%v/accept", request["id"]), nil) {
-		slot := d.cache.RowsByScopeID[d.circleID][testserver.RowKey{EntityType: "driveSlots", ID: request["driveSlotId"].(string)}]
+		slot := d.getCircleRow("driveSlots", request["driveSlotId"])
 		d.expectRow("coverageRequests", request["id"], JSON{"acceptedBy": d.UserID.String()}, slot["id"], slot["eventId"])
 	}
 }
@@ -132,12 +133,16 @@ func (d *device) createRotation() {
 	})
 }
 
-func (d *device) addSignupSlot() {
-	slot := JSON{
+func (d *device) buildSignupSlot() JSON {
+	return JSON{
 		"id": uuid.NewString(), "date": time.Now().AddDate(0, 0, 7).Format(time.DateOnly),
 		"label": d.generateText(), "needed": 2.0,
 	}
-	if d.sendWrite(http.MethodPatch, fmt.Sprint("/sheets/", d.sheetID), JSON{"slots": []JSON{slot}}) {
+}
+
+func (d *device) addSignupSlot() {
+	slot := d.buildSignupSlot()
+	if d.sendWrite(http.MethodPatch, fmt.Sprint("/sheets/", d.chooseRow("signupSheets")["id"]), JSON{"slots": []JSON{slot}}) {
 		d.expectRow("signupSlots", slot["id"], slot)
 	}
 }
@@ -147,8 +152,13 @@ func (d *device) claimSlot() {
 	d.sendWrite(http.MethodPost, fmt.Sprintf("/signup-slots/%v/claims", d.chooseRow("signupSlots")["id"]), JSON{"id": uuid.New()})
 }
 
-func (d *device) claimSlotForGuest() {
-	d.createRow("claims", fmt.Sprintf("/signup-slots/%v/claims", d.chooseRow("signupSlots")["id"]), JSON{"guestName": d.generateText()})
+func (d *device) claimSlotForOther() {
+	path := fmt.Sprintf("/signup-slots/%v/claims", d.chooseRow("signupSlots")["id"])
+	if d.chooseBoolean() {
+		d.createRow("claims", path, JSON{"guestName": d.generateText()})
+	} else {
+		d.sendWrite(http.MethodPost, path, JSON{"id": uuid.New(), "claimantUserId": d.chooseRow("members")["userId"]})
+	}
 }
 
 func (d *device) addPackingItem() {

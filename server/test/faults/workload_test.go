@@ -8,6 +8,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -23,6 +24,8 @@ const (
 	operationsPerPoll  = 3
 	operationsPerCheck = 10 * operationsPerPoll
 	operationsPerFault = 50
+	// With this period, faults coincide with both exits and joins.
+	operationsPerMembershipChange = 30
 )
 
 func TestRandomWorkloadWithFaultsKeepsEveryAcknowledgedWrite(t *testing.T) {
@@ -34,22 +37,30 @@ func TestRandomWorkloadWithFaultsKeepsEveryAcknowledgedWrite(t *testing.T) {
 	}
 	network := unreliableNetwork{cluster: c, random: newRandom(len(devices))}
 	c.routeRequests(network.forwardRequest)
+	changer := &membershipChanger{cluster: c, devices: devices, random: newRandom(len(devices) + 1), endedMembershipIDs: map[string]bool{}}
 
-	faultCount := c.runDevices(devices)
+	faultCount := c.runDevices(devices, changer)
 
-	absentIDs, acknowledgedCount := map[string]bool{}, 0
+	absentIDs := maps.Clone(changer.endedMembershipIDs)
+	var acknowledgedCount, portalClaimCount, portalReleaseCount int
 	for _, d := range devices {
 		maps.Copy(absentIDs, d.absentIDs)
 		acknowledgedCount += d.acknowledgedCount
+		portalClaimCount += len(d.guest.claimedNames)
+		portalReleaseCount += d.guest.releaseCount
 	}
 	for _, d := range devices {
 		d.waitForConvergence()
 		d.checkAcknowledgedWrites(absentIDs)
+		d.checkPortalClaims(absentIDs)
 		checkInvariants(t, d.cache.GetRows())
 		assert.Equal(t, devices[0].cache.RowsByScopeID[c.circleID], d.cache.RowsByScopeID[c.circleID])
 	}
 	require.Greater(t, acknowledgedCount, *operationCount/3)
+	require.Positive(t, portalClaimCount)
 	t.Logf("acknowledgedCount=%d faultCount=%d failedAttemptCount=%d", acknowledgedCount, faultCount, c.failureCount.Load())
+	t.Logf("exitCount=%d removalCount=%d portalClaimCount=%d portalReleaseCount=%d",
+		len(changer.endedMembershipIDs), changer.removalCount, portalClaimCount, portalReleaseCount)
 }
 
 func newRandom(streamIndex int) *rand.Rand {
@@ -58,18 +69,19 @@ func newRandom(streamIndex int) *rand.Rand {
 
 func (c *cluster) createDevice(client *testserver.Client, index int) *device {
 	d := &device{
-		Client: client, circleID: c.circleID, random: newRandom(index), cache: client.NewSyncCache(),
-		sheetID:       client.CreateSheet(client.CreateTeam(c.circleID)),
+		Client: client, circleID: c.circleID, random: newRandom(index), cache: client.NewSyncCache(), guest: c.createGuest(),
 		packingListID: client.CreateRow("/packing-lists", JSON{"title": "Soccer bag", "items": []JSON{}}),
 		expectedRows:  map[testserver.RowKey]expectedRow{}, absentIDs: map[string]bool{},
 	}
-	client.PublishSheet(d.sheetID)
+	d.membershipID.Store(new(uuid.New()))
+	client.PublishSheet(client.CreateSheet(client.CreateTeam(c.circleID), d.buildSignupSlot()))
 	client.CreateKid(c.circleID, "Maya")
 	return d
 }
 
-// runDevices injects the faults in turn while the devices write, and returns their number.
-func (c *cluster) runDevices(devices []*device) int {
+// runDevices injects the faults in turn and changes the membership while the devices write. It
+// returns the number of faults, once every user is a member again.
+func (c *cluster) runDevices(devices []*device, changer *membershipChanger) int {
 	faults := []func(){
 		func() { c.restartProcess(0) },
 		c.dropDatabaseConnections,
@@ -86,12 +98,22 @@ func (c *cluster) runDevices(devices []*device) int {
 		close(completions)
 	}()
 
+	var membershipChange sync.WaitGroup
 	completedCount, faultCount := 0, 0
 	for range completions {
-		if completedCount++; completedCount%operationsPerFault == 0 {
+		completedCount++
+		if completedCount%operationsPerMembershipChange == 0 {
+			membershipChange.Wait()
+			membershipChange.Go(changer.changeMembership)
+		}
+		if completedCount%operationsPerFault == 0 {
 			faults[faultCount%len(faults)]()
 			faultCount++
 		}
+	}
+	membershipChange.Wait()
+	if changer.formerMember != nil {
+		changer.rejoinCircle()
 	}
 	return faultCount
 }
