@@ -10,7 +10,7 @@ import (
 	"thirdrow/server/internal/config"
 )
 
-func parseWith(overrides ...string) (config.Config, error) {
+func parseEnvironment(overrides ...string) (config.Config, error) {
 	return config.Parse(append([]string{
 		"DATABASE_URL=postgres://localhost/thirdrow",
 		"PUBLIC_URL=https://rides.example.com",
@@ -24,14 +24,14 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 	t.Parallel()
 	for _, setting := range []string{"JWT_SECRET=", "JWT_SECRET=short", "SMTP_URL=", "DATABASE_URL=", "PUBLIC_URL=rides.example.com"} {
 		name, _, _ := strings.Cut(setting, "=")
-		_, err := parseWith(setting)
+		_, err := parseEnvironment(setting)
 		require.ErrorContains(t, err, name)
 	}
 }
 
 func TestPublicURLLosesItsTrailingSlash(t *testing.T) {
 	t.Parallel()
-	settings, err := parseWith("PUBLIC_URL=https://rides.example.com/")
+	settings, err := parseEnvironment("PUBLIC_URL=https://rides.example.com/")
 
 	require.NoError(t, err)
 	require.Equal(t, "https://rides.example.com", settings.PublicURL)
@@ -39,7 +39,7 @@ func TestPublicURLLosesItsTrailingSlash(t *testing.T) {
 
 func TestNetworkListAllowsSpaces(t *testing.T) {
 	t.Parallel()
-	settings, err := parseWith("TRUSTED_PROXIES=127.0.0.0/8, ::1/128")
+	settings, err := parseEnvironment("TRUSTED_PROXIES=127.0.0.0/8, ::1/128")
 
 	require.NoError(t, err)
 	require.Equal(t, "[127.0.0.0/8 ::1/128]", fmt.Sprint(settings.TrustedProxies))

@@ -73,7 +73,9 @@ func TestAnyMemberAsksForCoverOnAnOpenDrive(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
 
-	f.Member.Post(getCoveragePath(f), JSON{"id": uuid.New()}).RequireSuccess()
+	f.Member.RequestCoverage(f.ToSlotID, nil)
+
+	require.Equal(t, api.CoverageStatePending, f.Guardian.SyncRows().CoverageRequests[0].State)
 }
 
 func TestMemberWithNoRoleCannotOfferTheDriveOfAnother(t *testing.T) {

@@ -1,7 +1,6 @@
 package datasync_test
 
 import (
-	"fmt"
 	"testing"
 
 	"github.com/google/uuid"
@@ -89,7 +88,7 @@ func TestRemovedRideSendsItsSlotAndNoTombstone(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	cursor := getPage(f.Member, "").Cursor
 
-	f.Guardian.Put(fmt.Sprintf("/events/%s/directions/to/rides/%s", f.EventID, f.KidID), JSON{"driveSlotId": nil}).RequireSuccess()
+	f.Guardian.SetRide(f.EventID, api.DirectionTo, f.KidID, JSON{"driveSlotId": nil}).RequireSuccess()
 
 	scope := getCircleScope(f, cursor)
 	require.Len(t, scope.Changes.DriveSlots, 1)

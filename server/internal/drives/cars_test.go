@@ -99,4 +99,6 @@ func TestGuardianRemovesADriverWithNoRideNeeded(t *testing.T) {
 	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
 
 	setRideNeeded(f, f.Guardian, false).RequireSuccess()
+
+	require.Empty(t, f.Member.SyncRows().ListSlots(f.EventID, api.DirectionTo))
 }

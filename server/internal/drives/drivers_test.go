@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"thirdrow/server/api"
@@ -13,10 +12,6 @@ import (
 
 func getDropOff(f testserver.Circle) api.DriveSlot {
 	return f.Organizer.SyncRows().GetSlot(f.ToSlotID)
-}
-
-func answerDropOff(f testserver.Circle, client *testserver.Client, driverID uuid.UUID, isAccepted bool) testserver.Response {
-	return client.Post("/drive-slots/"+f.ToSlotID.String()+"/answer", JSON{"isAccepted": isAccepted, "expectedDriverId": driverID})
 }
 
 func TestTakenDropOffWithoutAHomeDepartsAt1625(t *testing.T) {
@@ -132,7 +127,7 @@ func TestAcceptedAssignmentIsConfirmed(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	f.Guardian.AssignSlot(f.ToSlotID, JSON{"userId": f.Member.UserID}).RequireSuccess()
 
-	answerDropOff(f, f.Member, f.Member.UserID, true).RequireSuccess()
+	f.Member.AnswerAssignment(f.ToSlotID, f.Member.UserID, true).RequireSuccess()
 
 	require.True(t, getDropOff(f).IsConfirmed)
 }
@@ -142,7 +137,7 @@ func TestDeclinedAssignmentReopensTheDrive(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	f.Guardian.AssignSlot(f.ToSlotID, JSON{"userId": f.Member.UserID}).RequireSuccess()
 
-	answerDropOff(f, f.Member, f.Member.UserID, false).RequireSuccess()
+	f.Member.AnswerAssignment(f.ToSlotID, f.Member.UserID, false).RequireSuccess()
 
 	require.Equal(t, api.DriveStateOpen, getDropOff(f).State)
 }
@@ -152,7 +147,7 @@ func TestAssignerCannotAnswerForAMember(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	f.Guardian.AssignSlot(f.ToSlotID, JSON{"userId": f.Member.UserID}).RequireSuccess()
 
-	answerDropOff(f, f.Guardian, f.Member.UserID, true).RequireError(http.StatusForbidden, "forbidden")
+	f.Guardian.AnswerAssignment(f.ToSlotID, f.Member.UserID, true).RequireError(http.StatusForbidden, "forbidden")
 }
 
 func TestAssignerAnswersForAStandIn(t *testing.T) {
@@ -161,7 +156,7 @@ func TestAssignerAnswersForAStandIn(t *testing.T) {
 	standInID := f.Member.CreateStandIn(f.CircleID, "Grandma Jo")
 	f.Member.AssignSlot(f.ToSlotID, JSON{"standInDriverId": standInID}).RequireSuccess()
 
-	answerDropOff(f, f.Member, standInID, true).RequireSuccess()
+	f.Member.AnswerAssignment(f.ToSlotID, standInID, true).RequireSuccess()
 
 	require.True(t, getDropOff(f).IsConfirmed)
 }
@@ -171,5 +166,5 @@ func TestStaleDeclineCannotRemoveANewerDriver(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 	f.Guardian.TakeSlot(f.ToSlotID).RequireSuccess()
 
-	answerDropOff(f, f.Member, f.Member.UserID, false).RequireError(http.StatusConflict, "already_covered")
+	f.Member.AnswerAssignment(f.ToSlotID, f.Member.UserID, false).RequireError(http.StatusConflict, "already_covered")
 }

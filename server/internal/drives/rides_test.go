@@ -1,7 +1,6 @@
 package drives_test
 
 import (
-	"fmt"
 	"net/http"
 	"testing"
 
@@ -13,7 +12,7 @@ import (
 )
 
 func setRide(f testserver.Circle, kidID uuid.UUID, fields JSON) testserver.Response {
-	return f.Member.Put(fmt.Sprintf("/events/%s/directions/to/rides/%s", f.EventID, kidID), fields)
+	return f.Member.SetRide(f.EventID, api.DirectionTo, kidID, fields)
 }
 
 func TestMovedKidRidesInOneCar(t *testing.T) {

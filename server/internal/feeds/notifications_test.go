@@ -12,10 +12,8 @@ import (
 
 func listScheduleChangeTexts(client *testserver.Client) []string {
 	var texts []string
-	for _, notification := range client.SyncRows().Notifications {
-		if notification.Kind == api.NotificationKindScheduleChanged {
-			texts = append(texts, notification.Body)
-		}
+	for _, notification := range client.ListNotifications(api.NotificationKindScheduleChanged) {
+		texts = append(texts, notification.Body)
 	}
 	return texts
 }

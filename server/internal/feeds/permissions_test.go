@@ -10,7 +10,7 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
-func TestFeedPermissions(t *testing.T) {
+func TestEachRoleHasItsFeedPermissions(t *testing.T) {
 	t.Parallel()
 	type statuses struct{ create, refresh, update, reupload, remove int }
 	expectedByRole := map[string]statuses{
@@ -61,28 +61,6 @@ func TestUploadCannotReachFeedOfAnotherCircle(t *testing.T) {
 	response := stranger.UploadFeed(stranger.CreateCircle("Southside"), f.feedID, []uuid.UUID{f.KidID}, buildCalendar(secondGame))
 
 	response.RequireError(http.StatusNotFound, "not_found")
-}
-
-func TestLeavingDeletesFeedOfOwnKid(t *testing.T) {
-	t.Parallel()
-	f := startWithFeed(t, firstGame)
-
-	f.Guardian.RemoveMember(f.CircleID, f.Guardian).RequireSuccess()
-
-	require.Empty(t, f.Organizer.SyncRows().ScheduleFeeds)
-	require.Empty(t, f.getFirstDrive().RiderKidIDs)
-}
-
-func TestSharedFeedKeepsImportingAfterItsCreatorLeaves(t *testing.T) {
-	t.Parallel()
-	f := startWithFeed(t)
-	zoeID := f.Member.CreateKid(f.CircleID, "Zoe")
-	f.postFeed(f.Member, JSON{"kidIds": []any{zoeID}}).RequireSuccess()
-
-	f.Guardian.RemoveMember(f.CircleID, f.Guardian).RequireSuccess()
-	f.importCalendar(firstGame)
-
-	require.Equal(t, []uuid.UUID{zoeID}, f.getFirstDrive().RiderKidIDs)
 }
 
 func TestCreatorLosesAccessOnLeaving(t *testing.T) {

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"thirdrow/server/api"
 	"thirdrow/server/test/testserver"
 )
 
@@ -98,10 +99,10 @@ func TestDeletedKidLeavesEventsAndCars(t *testing.T) {
 func TestDeletedKidLeavesTheCarOfAnotherKidsEvent(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithCircle(t)
-	riderID := f.Member.CreateKid(f.CircleID, "Leo").String()
-	f.Member.Put("/events/"+f.EventID.String()+"/directions/to/rides/"+riderID, JSON{"driveSlotId": f.ToSlotID}).RequireSuccess()
+	riderID := f.Member.CreateKid(f.CircleID, "Leo")
+	f.Member.SetRide(f.EventID, api.DirectionTo, riderID, JSON{"driveSlotId": f.ToSlotID}).RequireSuccess()
 
-	f.Member.Delete("/kids/" + riderID).RequireSuccess()
+	f.Member.Delete("/kids/" + riderID.String()).RequireSuccess()
 
 	require.Equal(t, []uuid.UUID{f.KidID}, f.Member.SyncRows().GetSlot(f.ToSlotID).RiderKidIDs)
 }

@@ -12,7 +12,8 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
-func listAlerts(f testserver.Circle, localTimes ...string) []fakes.PushItem {
+// deliverAlertsAt returns the alerts that Dana has received after a delivery at each time.
+func deliverAlertsAt(f testserver.Circle, localTimes ...string) []fakes.PushItem {
 	for _, localTime := range localTimes {
 		f.DeliverNotificationsAt(localTime)
 	}
@@ -23,7 +24,7 @@ func TestOpenDrivesGiveTheGuardianOneAlert(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 
-	alert := requireOne(t, listAlerts(f, "2027-03-08 09:05"))
+	alert := requireOne(t, deliverAlertsAt(f, "2027-03-08 09:05"))
 
 	require.Equal(t, "2 rides aren’t settled yet", alert.Title)
 	require.Equal(t, "• Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM. No driver yet.\n"+
@@ -37,7 +38,7 @@ func TestAlertRepeatsOnceADay(t *testing.T) {
 
 	f.Guardian.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-09 18:00")).RequireSuccess()
 
-	alerts := listAlerts(f, "2027-03-08 12:00", "2027-03-09 06:59", "2027-03-09 07:00", "2027-03-09 12:00", "2027-03-10 07:00")
+	alerts := deliverAlertsAt(f, "2027-03-08 12:00", "2027-03-09 06:59", "2027-03-09 07:00", "2027-03-09 12:00", "2027-03-10 07:00")
 	require.Equal(t, []string{"2027-03-08 09:05", "2027-03-09 07:00"}, listSendTimes(alerts))
 }
 
@@ -45,7 +46,7 @@ func TestAlertWaitsForTheMorning(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 
-	alerts := listAlerts(f, "2027-03-08 21:00", "2027-03-09 03:00", "2027-03-09 07:00")
+	alerts := deliverAlertsAt(f, "2027-03-08 21:00", "2027-03-09 03:00", "2027-03-09 07:00")
 
 	require.Equal(t, []string{"2027-03-09 07:00"}, listSendTimes(alerts))
 }
@@ -58,7 +59,7 @@ func TestEditJustBeforeTheNightGivesItsAlertThatEvening(t *testing.T) {
 
 	createPractice(f, "2027-03-09 06:30", nil)
 
-	require.Equal(t, []string{"2027-03-08 09:05", "2027-03-08 20:57"}, listSendTimes(listAlerts(f, "2027-03-08 20:57")))
+	require.Equal(t, []string{"2027-03-08 09:05", "2027-03-08 20:57"}, listSendTimes(deliverAlertsAt(f, "2027-03-08 20:57")))
 }
 
 func TestAlertStarts48HoursBeforeTheEvent(t *testing.T) {
@@ -66,7 +67,7 @@ func TestAlertStarts48HoursBeforeTheEvent(t *testing.T) {
 	f := startCircle(t)
 	f.Guardian.UpdateEvent(f.EventID, testserver.BuildPracticeTimes("2027-03-10 17:00")).RequireSuccess()
 
-	alerts := listAlerts(f, "2027-03-08 16:59", "2027-03-08 17:00", "2027-03-08 19:00")
+	alerts := deliverAlertsAt(f, "2027-03-08 16:59", "2027-03-08 17:00", "2027-03-08 19:00")
 
 	require.Equal(t, []string{"2027-03-08 17:00"}, listSendTimes(alerts))
 }
@@ -77,7 +78,7 @@ func TestSettledRidesGiveNoAlert(t *testing.T) {
 	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
 	f.Member.TakeSlot(f.FromSlotID).RequireSuccess()
 
-	require.Empty(t, listAlerts(f, "2027-03-08 09:05"))
+	require.Empty(t, deliverAlertsAt(f, "2027-03-08 09:05"))
 }
 
 func TestDisabledKindGivesNoAlert(t *testing.T) {
@@ -85,7 +86,7 @@ func TestDisabledKindGivesNoAlert(t *testing.T) {
 	f := startCircle(t)
 	f.Guardian.Patch("/me", JSON{"notifyPrefs": JSON{"needs_driver": false}}).RequireSuccess()
 
-	require.Empty(t, listAlerts(f, "2027-03-08 09:05"))
+	require.Empty(t, deliverAlertsAt(f, "2027-03-08 09:05"))
 }
 
 func TestAlertSaysWhyARideIsNotSettled(t *testing.T) {
@@ -106,7 +107,7 @@ func TestAlertSaysWhyARideIsNotSettled(t *testing.T) {
 			f.Guardian.TakeSlot(f.FromSlotID).RequireSuccess()
 			arrangeDropOff(f)
 
-			alert := requireOne(t, listAlerts(f, "2027-03-08 09:05"))
+			alert := requireOne(t, deliverAlertsAt(f, "2027-03-08 09:05"))
 
 			require.Equal(t, "Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM. "+expectedReason, alert.Body)
 		})
@@ -127,7 +128,7 @@ func TestDriverInAnotherCircleSettlesTheSameKidsRide(t *testing.T) {
 	f := startCircle(t)
 	f.Guardian.TakeSlot(f.Guardian.GetSlotID(copyPracticeToSecondCircle(f), api.DirectionTo)).RequireSuccess()
 
-	alert := requireOne(t, listAlerts(f, "2027-03-08 09:05"))
+	alert := requireOne(t, deliverAlertsAt(f, "2027-03-08 09:05"))
 
 	require.Equal(t, "Soccer practice pick-up for Maya: Tue, Mar 9 at 6:30 PM. No driver yet.", alert.Body)
 }
@@ -143,5 +144,5 @@ func TestUndeliveredAlertDropsARideThatWasSettled(t *testing.T) {
 	f.PushGateway.SetScheduleError(nil)
 
 	expectedTitles := []string{"Soccer practice pick-up isn’t settled yet"}
-	require.Equal(t, expectedTitles, listTitles(listAlerts(f, "2027-03-08 09:06", "2027-03-08 09:10")))
+	require.Equal(t, expectedTitles, listTitles(deliverAlertsAt(f, "2027-03-08 09:06", "2027-03-08 09:10")))
 }

@@ -38,7 +38,7 @@ func acceptCoverage(client *testserver.Client, requestID uuid.UUID) {
 }
 
 func unseatKid(f testserver.Circle, client *testserver.Client) {
-	client.Put(fmt.Sprintf("/events/%s/directions/to/rides/%s", f.EventID, f.KidID), JSON{"driveSlotId": nil}).RequireSuccess()
+	client.SetRide(f.EventID, api.DirectionTo, f.KidID, JSON{"driveSlotId": nil}).RequireSuccess()
 }
 
 // listNotices returns the delivered messages about changes to plans.
@@ -71,4 +71,13 @@ func requireOne[Item any](t *testing.T, items []Item) Item {
 func getDriveReminder(t *testing.T, client *testserver.Client) api.Notification {
 	t.Helper()
 	return requireOne(t, client.ListNotifications("drive_reminder"))
+}
+
+// startWithReminder gives Sam the drop-off, whose reminder is due on Tuesday at 15:25.
+func startWithReminder(t *testing.T, options ...testserver.Option) testserver.Circle {
+	t.Helper()
+	f := startCircle(t, options...)
+	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
+	f.WaitForJobs()
+	return f
 }

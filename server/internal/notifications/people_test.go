@@ -38,3 +38,12 @@ func TestNewGuardianGetsTheKidsAlertTheSameDay(t *testing.T) {
 
 	require.Equal(t, []string{"2 rides aren’t settled yet"}, listTitles(f.Member.ListPushItems("needs_driver")))
 }
+
+func TestJoinTellsTheEarlierMembers(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+
+	expectedTitles := []string{"Dana joined Northside", "Sam joined Northside"}
+	require.ElementsMatch(t, expectedTitles, listTitles(f.Organizer.ListPushItems("member_joined")))
+	require.Empty(t, f.Member.ListPushItems("member_joined"))
+}

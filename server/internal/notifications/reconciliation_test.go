@@ -8,15 +8,6 @@ import (
 	"thirdrow/server/test/testserver"
 )
 
-// startWithReminder gives Sam the drop-off, whose reminder is due on Tuesday at 15:25.
-func startWithReminder(t *testing.T, options ...testserver.Option) testserver.Circle {
-	t.Helper()
-	f := startCircle(t, options...)
-	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
-	f.WaitForJobs()
-	return f
-}
-
 func TestMovedEventMovesTheReminder(t *testing.T) {
 	t.Parallel()
 	f := startWithReminder(t)

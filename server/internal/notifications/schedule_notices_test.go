@@ -120,15 +120,6 @@ func TestDisabledKindGivesNoNotice(t *testing.T) {
 	require.Empty(t, f.Guardian.ListNotifications("schedule_changed"))
 }
 
-func TestJoinTellsTheEarlierMembers(t *testing.T) {
-	t.Parallel()
-	f := startCircle(t)
-
-	expectedTitles := []string{"Dana joined Northside", "Sam joined Northside"}
-	require.ElementsMatch(t, expectedTitles, listTitles(f.Organizer.ListPushItems("member_joined")))
-	require.Empty(t, f.Member.ListPushItems("member_joined"))
-}
-
 func TestGuardianHearsThatAnotherMemberMarkedNoRideNeeded(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
@@ -142,8 +133,7 @@ func TestGuardianHearsThatAnotherMemberMarkedTheirKidNotRiding(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 
-	path := fmt.Sprintf("/events/%s/directions/from/rides/%s", f.EventID, f.KidID)
-	f.Member.Put(path, JSON{"driveSlotId": nil, "isNotRiding": true}).RequireSuccess()
+	f.Member.SetRide(f.EventID, api.DirectionFrom, f.KidID, JSON{"driveSlotId": nil, "isNotRiding": true}).RequireSuccess()
 
 	require.Contains(t, requireOne(t, listNotices(f.Guardian)).Body, "The pick-up now has Maya as “Not riding”.")
 }
@@ -162,10 +152,10 @@ func TestGuardianHearsThatAKidWhoRodeAlongLostTheSeat(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)
 	eventID := createPractice(f, "2027-03-23 17:00", nil)
-	ridePath := fmt.Sprintf("/events/%s/directions/to/rides/%s", eventID, f.Member.CreateKid(f.CircleID, "Leo"))
-	f.Member.Put(ridePath, JSON{"driveSlotId": f.Member.GetSlotID(eventID, api.DirectionTo)}).RequireSuccess()
+	leoID := f.Member.CreateKid(f.CircleID, "Leo")
+	f.Member.SetRide(eventID, api.DirectionTo, leoID, JSON{"driveSlotId": f.Member.GetSlotID(eventID, api.DirectionTo)}).RequireSuccess()
 
-	f.Guardian.Put(ridePath, JSON{"driveSlotId": nil}).RequireSuccess()
+	f.Guardian.SetRide(eventID, api.DirectionTo, leoID, JSON{"driveSlotId": nil}).RequireSuccess()
 
 	require.Contains(t, requireOne(t, listNotices(f.Member)).Body, "The drop-off no longer has a seat for Leo.")
 }

@@ -27,7 +27,7 @@ func TestTheCalendarHoldsTheClaimWithAnAlarmTheEveningBefore(t *testing.T) {
 func TestTheCalendarOmitsTheClaimsOfOtherBrowsers(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithSheet(t)
-	claimSlot(f, f.NewBrowser(), "Tom")
+	claimSlot(f, f.NewBrowser(), "Tom").RequireSuccess()
 
 	f.NewBrowser().OpenPage(f.PortalPath+"/calendar.ics").RequirePage(http.StatusNotFound, "Nothing to add yet")
 }

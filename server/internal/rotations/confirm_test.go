@@ -4,8 +4,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/require"
-
-	"thirdrow/server/api"
 )
 
 func TestOnlyCreatorsDrivesStartConfirmed(t *testing.T) {
@@ -15,16 +13,6 @@ func TestOnlyCreatorsDrivesStartConfirmed(t *testing.T) {
 	f.createRotation(buildDrivers(f.dana, f.sam))
 
 	require.Equal(t, []bool{true, false, true, false}, f.listConfirmations())
-}
-
-func TestDriverGetsOneMessageForWholeRotation(t *testing.T) {
-	t.Parallel()
-	f := startWithSchoolRun(t, "2027-04-09")
-	f.createRotation(buildDrivers(f.dana, f.sam))
-
-	f.StartJobs()
-
-	require.Len(t, f.sam.ListNotifications(api.NotificationKindDriverChanged), 1)
 }
 
 func TestConfirmCoversAllOfCallersDrivesAndNoOthers(t *testing.T) {

@@ -90,8 +90,7 @@ func (f rotationFixture) extendSeries(until string) {
 }
 
 func (f rotationFixture) declineFirstDrive(driver *testserver.Client) {
-	answer := JSON{"isAccepted": false, "expectedDriverId": driver.UserID}
-	driver.Post(fmt.Sprintf("/drive-slots/%s/answer", f.listSlots()[0].ID), answer).RequireSuccess()
+	driver.AnswerAssignment(f.listSlots()[0].ID, driver.UserID, false).RequireSuccess()
 }
 
 func decodePlan(response testserver.Response) (plan api.RotationPlan) {

@@ -12,8 +12,8 @@ import (
 
 const cancelled = "STATUS:CANCELLED"
 
-// season is a published sheet without slots, and a feed of games.
-type season struct {
+// seasonFixture is a published sheet without slots, and a feed of games.
+type seasonFixture struct {
 	testserver.Sheet
 	feedID uuid.UUID
 }
@@ -22,15 +22,15 @@ func buildGame(uid, start string, properties ...string) string {
 	return testserver.BuildFeedEvent(uid, "Game vs "+uid, "2027-"+start, properties...)
 }
 
-func startSeason(t *testing.T, games ...string) season {
-	f := season{testserver.StartWithSheet(t), uuid.New()}
+func startSeason(t *testing.T, games ...string) seasonFixture {
+	f := seasonFixture{testserver.StartWithSheet(t), uuid.New()}
 	f.Guardian.Patch(f.SheetPath, JSON{"deletedSlotIds": []uuid.UUID{f.SlotID}}).RequireSuccess()
 	f.uploadGames(games...)
 	return f
 }
 
 // startClaimedSeason imports the games, and has Member claim the slot of March 13.
-func startClaimedSeason(t *testing.T, games ...string) season {
+func startClaimedSeason(t *testing.T, games ...string) seasonFixture {
 	f := startSeason(t, games...)
 	f.importSeason(nil)
 	f.SlotID = testserver.FindRow(t, f.Member.SyncRows().SignupSlots, func(slot api.SignupSlot) bool { return slot.Date.Day() == 13 }).ID
@@ -38,18 +38,18 @@ func startClaimedSeason(t *testing.T, games ...string) season {
 	return f
 }
 
-func (f season) uploadGames(games ...string) {
+func (f seasonFixture) uploadGames(games ...string) {
 	f.Guardian.UploadFeed(f.CircleID, f.feedID, []uuid.UUID{f.KidID}, testserver.BuildCalendar(games...)).RequireSuccess()
 }
 
-func (f season) importSeason(overrides JSON) int {
+func (f seasonFixture) importSeason(overrides JSON) int {
 	var result api.ImportSeasonResult
 	body := testserver.MergeJSON(JSON{"feedId": f.feedID, "label": "Snacks", "needed": 1}, overrides)
 	f.Guardian.Post(f.SheetPath+"/season-import", body).RequireSuccess().DecodeJSON(&result)
 	return result.CreatedSlotCount
 }
 
-func (f season) deleteMorningGame() {
+func (f seasonFixture) deleteMorningGame() {
 	game := testserver.FindRow(f.T, f.Guardian.SyncRows().Events, func(event api.Event) bool { return event.Title == "Game vs a" })
 	f.Guardian.DeleteEvent(game.ID).RequireSuccess()
 }

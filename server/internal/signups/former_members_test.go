@@ -11,7 +11,7 @@ import (
 
 func TestEveryExitReleasesOnlyFutureClaims(t *testing.T) {
 	t.Parallel()
-	for name, exit := range map[string]func(testserver.Sheet) testserver.Response{
+	for name, exitCircle := range map[string]func(testserver.Sheet) testserver.Response{
 		"leaving":          func(f testserver.Sheet) testserver.Response { return f.Member.RemoveMember(f.CircleID, f.Member) },
 		"removal":          func(f testserver.Sheet) testserver.Response { return f.Organizer.RemoveMember(f.CircleID, f.Member) },
 		"account deletion": func(f testserver.Sheet) testserver.Response { return f.Member.Delete("/me") },
@@ -25,7 +25,7 @@ func TestEveryExitReleasesOnlyFutureClaims(t *testing.T) {
 			f.Member.ClaimSlot(f.SlotID, nil).RequireSuccess()
 			f.Clock.Set(testserver.ParseLocalTime("2027-03-13 20:00")) // March 14 in UTC.
 
-			exit(f).RequireSuccess()
+			exitCircle(f).RequireSuccess()
 
 			require.Equal(t, []string{"03-12 claimed", "03-13"}, describeSlots(f))
 		})
@@ -54,7 +54,7 @@ func TestATeamPassesToTheLongestStandingMember(t *testing.T) {
 }
 
 // startAfterClaimantLeft returns a sheet whose past slot of March 13 is claimed by a former member.
-func startAfterClaimantLeft(t *testing.T) season {
+func startAfterClaimantLeft(t *testing.T) seasonFixture {
 	f := startClaimedSeason(t, morningGame)
 	f.Clock.Set(testserver.ParseLocalTime("2027-03-15 09:00"))
 	f.Member.RemoveMember(f.CircleID, f.Member).RequireSuccess()

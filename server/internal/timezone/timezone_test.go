@@ -35,7 +35,7 @@ func TestLoadCachesZones(t *testing.T) {
 	require.Same(t, first, second)
 }
 
-func TestResolveWallClock(t *testing.T) {
+func TestResolveWallClockFollowsRFC5545(t *testing.T) {
 	t.Parallel()
 	testCases := []struct{ name, zone, wallClock, expected string }{
 		{"ordinary time", "America/Chicago", "2027-01-12 17:30:00", "2027-01-12T17:30:00-06:00"},

@@ -2,9 +2,7 @@ package faults_test
 
 import (
 	"context"
-	"mime"
 	"net"
-	"net/mail"
 	"slices"
 	"strings"
 	"sync/atomic"
@@ -46,15 +44,11 @@ func (s *smtpServer) Accept() (net.Conn, error) {
 }
 
 func (s *smtpServer) recordMessage(data string) error {
-	message, err := mail.ReadMessage(strings.NewReader(data))
+	message, err := testsmtp.ParseHeader(data)
 	if err != nil {
 		return err
 	}
-	subject, err := new(mime.WordDecoder).DecodeHeader(message.Header.Get("Subject"))
-	if err != nil {
-		return err
-	}
-	return s.inbox.Send(context.Background(), mailer.Message{To: strings.Trim(message.Header.Get("To"), "<>"), Subject: subject})
+	return s.inbox.Send(context.Background(), message)
 }
 
 func (s *smtpServer) hasMessage(to, subjectPart string) bool {

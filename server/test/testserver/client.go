@@ -6,13 +6,10 @@ import (
 	"io"
 	"maps"
 	"net/http"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
-
-	"thirdrow/server/api"
 )
 
 // JSON is a request body.
@@ -79,56 +76,4 @@ func fetchResponse(t testing.TB, httpClient *http.Client, request *http.Request)
 	responseBody, err := io.ReadAll(response.Body)
 	require.NoError(t, err)
 	return Response{Status: response.StatusCode, Header: response.Header, Body: string(responseBody), t: t}
-}
-
-// Response is a response that has been read to its end.
-type Response struct {
-	Status int
-	Header http.Header
-	Body   string
-	t      testing.TB
-}
-
-// RequireSuccess fails the test unless the status is 2xx.
-func (r Response) RequireSuccess() Response {
-	r.t.Helper()
-	require.Less(r.t, r.Status, http.StatusMultipleChoices, r.Body)
-	return r
-}
-
-// RequireError fails the test unless the response is the given error, and returns its body.
-func (r Response) RequireError(expectedStatus int, expectedCode string) api.Error {
-	r.t.Helper()
-	require.Equal(r.t, expectedStatus, r.Status, r.Body)
-	var body api.Error
-	r.DecodeJSON(&body)
-	require.Equal(r.t, expectedCode, body.Code, r.Body)
-	return body
-}
-
-// DecodeJSON decodes the body into target.
-func (r Response) DecodeJSON(target any) {
-	r.t.Helper()
-	require.NoError(r.t, json.Unmarshal([]byte(r.Body), target), r.Body)
-}
-
-// CountConcurrentStatuses sends requestCount requests at once, and counts the responses by status.
-func CountConcurrentStatuses(requestCount int, send func(index int) Response) map[int]int {
-	statuses := make([]int, requestCount)
-	start := make(chan struct{})
-	var group sync.WaitGroup
-	for index := range requestCount {
-		group.Go(func() {
-			<-start
-			statuses[index] = send(index).Status
-		})
-	}
-	close(start)
-	group.Wait()
-
-	countsByStatus := map[int]int{}
-	for _, status := range statuses {
-		countsByStatus[status]++
-	}
-	return countsByStatus
 }

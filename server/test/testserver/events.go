@@ -58,6 +58,16 @@ func (c *Client) AssignSlot(slotID uuid.UUID, fields JSON) Response {
 	return c.Post(fmt.Sprintf("/drive-slots/%s/assign", slotID), MergeJSON(JSON{"expectedDriverId": nil}, fields))
 }
 
+// AnswerAssignment answers "I'll drive" or "I can't" for the driver.
+func (c *Client) AnswerAssignment(slotID, driverID uuid.UUID, isAccepted bool) Response {
+	return c.Post(fmt.Sprintf("/drive-slots/%s/answer", slotID), JSON{"isAccepted": isAccepted, "expectedDriverId": driverID})
+}
+
+// SetRide puts the kid in the car that fields names, or in none.
+func (c *Client) SetRide(eventID uuid.UUID, direction api.Direction, kidID uuid.UUID, fields JSON) Response {
+	return c.Put(fmt.Sprintf("/events/%s/directions/%s/rides/%s", eventID, direction, kidID), fields)
+}
+
 // RequestCoverage returns the id of the new coverage request.
 func (c *Client) RequestCoverage(slotID uuid.UUID, fields JSON) uuid.UUID {
 	return c.CreateRow(fmt.Sprintf("/drive-slots/%s/coverage", slotID), fields)

@@ -90,13 +90,3 @@ func (cache *SyncCache) GetRows() Rows {
 	slices.SortFunc(rows.DriveSlots, func(a, b api.DriveSlot) int { return a.Position - b.Position })
 	return rows
 }
-
-// RequireSchema fails the test unless the body matches a schema of the contract.
-func (r Response) RequireSchema(schemaName string) {
-	r.t.Helper()
-	spec, err := api.LoadSpec()
-	require.NoError(r.t, err)
-	var body any
-	r.DecodeJSON(&body)
-	require.NoError(r.t, spec.Components.Schemas[schemaName].Value.VisitJSON(body))
-}

@@ -3,7 +3,10 @@ package testsmtp
 
 import (
 	"io"
+	"mime"
 	"net"
+	"net/mail"
+	"strings"
 	"testing"
 
 	"github.com/emersion/go-smtp"
@@ -33,9 +36,24 @@ func Start(t testing.TB) (*mailer.SMTPMailer, <-chan string) {
 
 // Serve passes the data of each message to receiveMessage until the test ends.
 func Serve(t testing.TB, listener net.Listener, receiveMessage func(data string) error) {
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return inboxSession{receiveMessage}, nil }))
+	server := NewServer(receiveMessage)
 	go func() { _ = server.Serve(listener) }()
 	t.Cleanup(func() { _ = server.Close() })
+}
+
+// NewServer returns a server that passes the data of each message to receiveMessage.
+func NewServer(receiveMessage func(data string) error) *smtp.Server {
+	return smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return inboxSession{receiveMessage}, nil }))
+}
+
+// ParseHeader returns a message's recipient and decoded subject.
+func ParseHeader(data string) (mailer.Message, error) {
+	message, err := mail.ReadMessage(strings.NewReader(data))
+	if err != nil {
+		return mailer.Message{}, err
+	}
+	subject, err := new(mime.WordDecoder).DecodeHeader(message.Header.Get("Subject"))
+	return mailer.Message{To: strings.Trim(message.Header.Get("To"), "<>"), Subject: subject}, err
 }
 
 type inboxSession struct{ receiveMessage func(data string) error }

@@ -78,5 +78,11 @@ func TestTripsThatOnlyTouchDoNotOverlap(t *testing.T) {
 	earlier := buildTrip(uuid.New(), api.DirectionTo, firstMonday)
 
 	require.False(t, earlier.Overlaps(buildTrip(uuid.New(), api.DirectionTo, earlier.End)))
+}
+
+func TestTripsThatShareAMinuteOverlap(t *testing.T) {
+	t.Parallel()
+	earlier := buildTrip(uuid.New(), api.DirectionTo, firstMonday)
+
 	require.True(t, earlier.Overlaps(buildTrip(uuid.New(), api.DirectionTo, earlier.End.Add(-time.Minute))))
 }

@@ -136,7 +136,7 @@ func TestGameWithNoTimeGivesAnAlert(t *testing.T) {
 
 	uploadFeed(f, uuid.New(), "BEGIN:VEVENT", "UID:1", "SUMMARY:Game vs Eagles", "DTSTART;VALUE=DATE:20270309", "END:VEVENT")
 
-	require.Contains(t, requireOne(t, listAlerts(f, "2027-03-08 09:05")).Body, "Set a time so that someone can drive.")
+	require.Contains(t, requireOne(t, deliverAlertsAt(f, "2027-03-08 09:05")).Body, "Set a time so that someone can drive.")
 }
 
 func TestClaimantHearsOfANewGameTime(t *testing.T) {
@@ -160,32 +160,4 @@ func TestCancelledGameAndItsDutyAreOneMessage(t *testing.T) {
 
 	require.Equal(t, "Game vs Eagles on Sat, Mar 13 at 9:00 AM is cancelled. “Snacks” on Sat, Mar 13 is no longer needed.\n"+
 		"Please ignore any earlier reminder.", requireOne(t, listNotices(f.Member)).Body)
-}
-
-// startWithRotation returns two drivers, who each got 100 drives.
-func startWithRotation(t *testing.T) []*testserver.Client {
-	f := startCircle(t)
-	rule := JSON{"weekdays": []int{1, 2, 3, 4, 5}, "until": "2027-07-30"}
-	eventID := createPractice(f, "2027-03-15 17:00", JSON{"recurrenceRule": rule})
-	f.Guardian.CreateRow(fmt.Sprintf("/circles/%s/rotations", f.CircleID), JSON{
-		"seriesId": f.Guardian.SyncRows().GetEvent(eventID).SeriesID,
-		"drivers":  []JSON{{"userId": f.Member.UserID}, {"userId": f.Organizer.UserID}},
-	})
-	return []*testserver.Client{f.Member, f.Organizer}
-}
-
-func TestRotationGivesEachDriverOneMessage(t *testing.T) {
-	t.Parallel()
-
-	for _, driver := range startWithRotation(t) {
-		require.Equal(t, []string{"Soccer practice: 100 new drives for you"}, listTitles(listNotices(driver)))
-	}
-}
-
-func TestRotationGivesEachDriveAReminder(t *testing.T) {
-	t.Parallel()
-
-	for _, driver := range startWithRotation(t) {
-		require.Len(t, driver.ListNotifications("drive_reminder"), 100)
-	}
 }
