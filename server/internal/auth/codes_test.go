@@ -186,3 +186,36 @@ func TestMailFailureIsReportedWithoutItsCause(t *testing.T) {
 
 	require.Nil(t, body.Details)
 }
+
+func TestMailSubjectHoldsASixDigitCode(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
+	requestCode(server)
+
+	require.Regexp(t, `^\d{6} is your Thirdrow code$`, server.Mailer.ListMessages(email)[0].Subject)
+}
+
+func TestKnownAndUnknownAddressesGetTheSameResponses(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.SignIn(email)
+	describeResponses := func(address string) []any {
+		codeResponse := server.NewClient().Post("/auth/code", JSON{"email": address})
+		verifyResponse := server.NewClient().Post("/auth/verify", JSON{"email": address, "code": "1234567"})
+		return []any{codeResponse.Status, codeResponse.Body, verifyResponse.Status, verifyResponse.Body}
+	}
+
+	require.Equal(t, describeResponses(email), describeResponses("unknown@example.com"))
+}
+
+func TestFailureLimitPerIPCoversAllAddresses(t *testing.T) {
+	t.Parallel()
+	client := testserver.Start(t).NewClient()
+
+	statuses := testserver.CountConcurrentStatuses(101, func(index int) testserver.Response {
+		return client.Post("/auth/verify", JSON{"email": fmt.Sprintf("parent%d@example.com", index), "code": "123456"})
+	})
+
+	require.Equal(t, map[int]int{http.StatusBadRequest: 100, http.StatusTooManyRequests: 1}, statuses)
+}

@@ -1,6 +1,7 @@
 package circles_test
 
 import (
+	"fmt"
 	"net/http"
 	"strings"
 	"testing"
@@ -112,4 +113,31 @@ func TestMemberCannotRotateTheCode(t *testing.T) {
 	f := testserver.StartWithCircle(t)
 
 	f.Member.Post("/circles/"+f.CircleID.String()+"/invite-code", nil).RequireError(http.StatusForbidden, "forbidden")
+}
+
+func TestJoinIsRefusedAfter100WrongCodesFromOneIP(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	for index := range 10 {
+		guesser := f.SignUp(fmt.Sprint("Parent ", index))
+		for range 10 {
+			joinCircle(guesser, "AAAA2222").RequireError(http.StatusNotFound, "unknown_invite_code")
+		}
+	}
+
+	joinCircle(f.SignUp("Priya"), getInviteCode(f)).RequireError(http.StatusTooManyRequests, "rate_limited")
+}
+
+func TestCircleHoldsAtMost200Members(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	_, err := f.Pool.Exec(t.Context(), `
+		update scopes set locked_by_xid = txid_current();
+		with new_scopes as (insert into scopes (id) select gen_random_uuid() from generate_series(1, 196) returning id),
+		new_users as (insert into users (id, email, created_at) select id, id || '@example.com', now() from new_scopes returning id)
+		insert into members select new_users.id, circles.id, new_users.id, 'member', now() from new_users, circles`)
+	require.NoError(t, err)
+	f.SignUpMember("Priya")
+
+	joinCircle(f.SignUp("Tom"), getInviteCode(f)).RequireError(http.StatusConflict, "limit_exceeded")
 }

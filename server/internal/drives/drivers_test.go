@@ -168,3 +168,24 @@ func TestStaleDeclineCannotRemoveANewerDriver(t *testing.T) {
 
 	f.Member.AnswerAssignment(f.ToSlotID, f.Member.UserID, false).RequireError(http.StatusConflict, "already_covered")
 }
+
+func TestReopenedDriveReturnsToTheDefaultBuffer(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	f.Member.Patch("/me", JSON{"leadBufferMin": 45}).RequireSuccess()
+	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
+
+	f.Member.AnswerAssignment(f.ToSlotID, f.Member.UserID, false).RequireSuccess()
+
+	require.Equal(t, "2027-03-09 16:25", testserver.FormatLocalTime(getDropOff(f).DepartAt))
+}
+
+func TestStandInDriveIgnoresTheBufferOfItsAssigner(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	f.Member.Patch("/me", JSON{"leadBufferMin": 45}).RequireSuccess()
+
+	f.Member.AssignSlot(f.ToSlotID, JSON{"standInDriverId": f.Member.CreateStandIn(f.CircleID, "Grandma Jo")}).RequireSuccess()
+
+	require.Equal(t, "2027-03-09 16:25", testserver.FormatLocalTime(getDropOff(f).DepartAt))
+}

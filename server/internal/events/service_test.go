@@ -191,3 +191,31 @@ func TestDriveOfTheEditorStaysConfirmed(t *testing.T) {
 
 	require.True(t, f.Member.SyncRows().GetSlot(f.ToSlotID).IsConfirmed)
 }
+
+func TestLaterEndUnconfirmsOnlyThePickUp(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
+	f.Member.TakeSlot(f.FromSlotID).RequireSuccess()
+
+	f.Guardian.UpdateEvent(f.EventID, JSON{"end": testserver.ParseLocalTime("2027-03-09 19:00")}).RequireSuccess()
+
+	rows := f.Member.SyncRows()
+	require.True(t, rows.GetSlot(f.ToSlotID).IsConfirmed)
+	require.False(t, rows.GetSlot(f.FromSlotID).IsConfirmed)
+}
+
+func TestCircleHoldsAtMost50000Events(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	_, err := f.Pool.Exec(t.Context(), `
+		alter table events disable trigger record_sync_change;
+		insert into events select copies.* from events, generate_series(1, 49998) as copy_index,
+			jsonb_populate_record(events, jsonb_build_object('id', md5(copy_index::text))) as copies`)
+	require.NoError(t, err)
+	f.Member.CreateEvent(f.CircleID, nil)
+
+	response := f.Member.Post("/circles/"+f.CircleID.String()+"/events", testserver.BuildEvent(nil))
+
+	response.RequireError(http.StatusConflict, "limit_exceeded")
+}

@@ -164,3 +164,22 @@ func TestNewVenueDropsOldCoordinates(t *testing.T) {
 
 	require.True(t, f.getFirstEvent().Lat.IsNull())
 }
+
+func TestMovedGameUnconfirmsItsDriver(t *testing.T) {
+	t.Parallel()
+	f := startWithFeed(t, firstGame)
+	f.takeFirstDrive()
+
+	f.importCalendar(buildEvent("first", "Otters vs Herons", "2027-03-13 09:30"))
+
+	require.False(t, f.getFirstDrive().IsConfirmed)
+}
+
+func TestEmptyFeedIsNoErrorWithoutFutureEvents(t *testing.T) {
+	t.Parallel()
+	f := startWithFeed(t, pastGame)
+
+	f.importCalendar()
+
+	require.True(t, f.getFeed().LastError.IsNull())
+}

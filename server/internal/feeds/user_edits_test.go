@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"thirdrow/server/api"
@@ -159,4 +160,27 @@ func TestCoordinatesFromPhoneReachTheFeedsEventsAtTheSameVenue(t *testing.T) {
 		hasCoordinatesByTitle[event.Title] = !event.Lat.IsNull()
 	}
 	require.Equal(t, map[string]bool{"First": true, "Same venue": true, "Other venue": false}, hasCoordinatesByTitle)
+}
+
+func TestGameGivenATimeGetsACarEachWayWithItsKids(t *testing.T) {
+	t.Parallel()
+	f := startWithTimeSetByUser(t)
+
+	rows := f.Member.SyncRows()
+	for _, direction := range []api.Direction{api.DirectionTo, api.DirectionFrom} {
+		require.Equal(t, []uuid.UUID{f.KidID}, rows.ListSlots(rows.Events[0].ID, direction)[0].RiderKidIDs)
+	}
+}
+
+func TestFeedOwnsTitleTimesLocationAndCancellation(t *testing.T) {
+	t.Parallel()
+	f := startWithFeed(t, buildEvent("a", "Practice", "2027-03-10 17:00", "DURATION:PT1H", "LOCATION:Juniper Park"))
+	eventID := f.getFirstEvent().ID
+
+	for _, fields := range []JSON{
+		{"title": "Scrimmage"}, {"locationText": "Larkmoor Gym"}, {"cancelled": true},
+		{"start": parseLocalTime("2027-03-10 16:00")}, {"end": parseLocalTime("2027-03-10 19:00")},
+	} {
+		f.Guardian.UpdateEvent(eventID, fields).RequireError(http.StatusConflict, "owned_by_feed")
+	}
 }

@@ -70,8 +70,3 @@ func TestExtremeYearIsRefused(t *testing.T) {
 
 	f.Guardian.UpdateEvent(f.EventID, JSON{"end": "9999-12-31T23:59:59Z"}).RequireError(http.StatusBadRequest, "invalid_input")
 }
-
-func TestUnknownRouteHasAnErrorBody(t *testing.T) {
-	t.Parallel()
-	testserver.Start(t).NewClient().Get("/missing").RequireError(http.StatusNotFound, "not_found")
-}

@@ -125,3 +125,13 @@ func TestKidStaysWithAnotherGuardian(t *testing.T) {
 
 	require.Equal(t, []uuid.UUID{f.Member.UserID}, f.Member.SyncRows().GetKid(f.KidID).GuardianUserIDs)
 }
+
+func TestCopyTellsTheFirstCircleNothing(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithCircle(t)
+	expectedRows := f.Member.NewSyncCache().PollAllPages().RowsByScopeID
+
+	copyKid(f, f.Guardian, f.Guardian.CreateCircle("Southside")).RequireSuccess()
+
+	require.Equal(t, expectedRows, f.Member.NewSyncCache().PollAllPages().RowsByScopeID)
+}

@@ -161,3 +161,15 @@ func TestCancelledGameAndItsDutyAreOneMessage(t *testing.T) {
 	require.Equal(t, "Game vs Eagles on Sat, Mar 13 at 9:00 AM is cancelled. “Snacks” on Sat, Mar 13 is no longer needed.\n"+
 		"Please ignore any earlier reminder.", requireOne(t, listNotices(f.Member)).Body)
 }
+
+func TestDutyReminderFollowsAMovedGame(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+	feedID, _ := importGame(f)
+	claimGameSnacks(f, feedID)
+	f.WaitForJobs()
+
+	uploadFeed(f, feedID, buildGame("2027-03-20 09:00"))
+
+	require.Equal(t, "2027-03-19 18:00", testserver.FormatLocalTime(requireOne(t, f.Member.ListNotifications("duty_reminder")).SendAt))
+}

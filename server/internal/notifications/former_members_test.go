@@ -90,3 +90,14 @@ func TestRejoiningRestoresTheReminderOfARemainingClaim(t *testing.T) {
 
 	require.Len(t, f.Member.ListNotifications("duty_reminder"), 1)
 }
+
+func TestOrganizerInheritsTheReminderForAFormerMembersStandIn(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithStandIn(t)
+	f.StartJobs()
+	f.WaitForJobs()
+
+	f.Member.RemoveMember(f.CircleID, f.Member).RequireSuccess()
+
+	require.Equal(t, f.ToSlotID, getDriveReminder(t, f.Organizer).RefID)
+}

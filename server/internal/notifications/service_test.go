@@ -100,3 +100,12 @@ func TestNotificationsArePrunedAfter30Days(t *testing.T) {
 
 	require.Empty(t, f.Guardian.ListNotifications("member_joined"))
 }
+
+func TestChangeNoticeIsSentDespiteAnAcknowledgment(t *testing.T) {
+	t.Parallel()
+	f := startWithAcknowledgedReminder(t)
+
+	f.Guardian.UpdateEvent(f.EventID, JSON{"cancelled": true}).RequireSuccess()
+
+	require.Contains(t, requireOne(t, listNotices(f.Member)).Body, "Please ignore any earlier reminder.")
+}
