@@ -133,6 +133,23 @@ func TestDriverInAnotherCircleSettlesTheSameKidsRide(t *testing.T) {
 	require.Equal(t, "Soccer practice pick-up for Maya: Tue, Mar 9 at 6:30 PM. No driver yet.", alert.Body)
 }
 
+func TestGuardianOfOnlyOneCopyOfAKidGetsTheAlert(t *testing.T) {
+	t.Parallel()
+	f := startCircle(t)
+	f.Guardian.Patch("/kids/"+f.KidID.String(), JSON{"guardianUserIds": []uuid.UUID{f.Guardian.UserID, f.Member.UserID}}).RequireSuccess()
+	f.Guardian.TakeSlot(f.FromSlotID).RequireSuccess()
+	copiedEventID := copyPracticeToSecondCircle(f)
+	copiedDropOff := f.Guardian.SyncRows().ListSlots(copiedEventID, api.DirectionTo)[0]
+	f.Guardian.AddMember(copiedDropOff.CircleID, f.Member)
+	standInID := f.Guardian.CreateStandIn(copiedDropOff.CircleID, "Jo")
+	f.Guardian.AssignSlot(copiedDropOff.ID, JSON{"standInDriverId": standInID}).RequireSuccess()
+
+	f.DeliverNotificationsAt("2027-03-08 09:05")
+
+	alert := requireOne(t, f.Member.ListPushItems("needs_driver"))
+	require.Equal(t, "Soccer practice drop-off for Maya: Tue, Mar 9 at 5:00 PM. Jo hasn’t confirmed yet.", alert.Body)
+}
+
 func TestUndeliveredAlertDropsARideThatWasSettled(t *testing.T) {
 	t.Parallel()
 	f := startCircle(t)

@@ -2,7 +2,10 @@ package compose
 
 import (
 	"fmt"
+	"slices"
 	"time"
+
+	"github.com/google/uuid"
 
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/store"
@@ -21,15 +24,30 @@ const (
 	maxAlertLines  = 10
 )
 
-// ListOwnUnsettledRides returns the unsettled rides of the recipient's kids, soonest first.
+// ListOwnUnsettledRides returns the unsettled rides of the recipient's kids, soonest first. The copy of a
+// ride that counts can be in a circle where the recipient is not listed as that kid's guardian.
 func (r Recipient) ListOwnUnsettledRides(plans []*carpool.Plan, now time.Time) []Ride {
+	isOwnTrip := r.findOwnTrips(plans)
 	var rides []Ride
 	for _, ride := range r.listUnsettledRides(plans, now) {
-		if ride.kidIDs = r.filterOwnKids(ride.kidIDs); len(ride.kidIDs) > 0 {
+		ride.kidIDs = slices.DeleteFunc(ride.kidIDs, func(kidID uuid.UUID) bool { return !isOwnTrip[r.getTripKey(ride, kidID)] })
+		if len(ride.kidIDs) > 0 {
 			rides = append(rides, ride)
 		}
 	}
 	return rides
+}
+
+func (r Recipient) findOwnTrips(plans []*carpool.Plan) map[tripKey]bool {
+	isOwnTrip := map[tripKey]bool{}
+	for _, plan := range plans {
+		for _, ride := range listRides(plan) {
+			for _, kidID := range r.filterOwnKids(ride.kidIDs) {
+				isOwnTrip[r.getTripKey(ride, kidID)] = true
+			}
+		}
+	}
+	return isOwnTrip
 }
 
 // getAlertStart returns when the ride enters alertWindow. A pick-up enters it with the same day's
