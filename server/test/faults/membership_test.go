@@ -53,6 +53,7 @@ func (m *membershipChanger) rejoinCircle() {
 	checkInvariants(m.T, rows)
 
 	m.formerMember.Post("/circles/join", JSON{"inviteCode": rows.GetCircle(m.circleID).InviteCode}).RequireSuccess()
+	m.addKidsAndSheet(m.formerMember.Client)
 	m.formerMember = nil
 }
 

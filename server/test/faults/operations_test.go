@@ -133,16 +133,16 @@ func (d *device) createRotation() {
 	})
 }
 
-func (d *device) buildSignupSlot() JSON {
-	return JSON{
-		"id": uuid.NewString(), "date": time.Now().AddDate(0, 0, 7).Format(time.DateOnly),
-		"label": d.generateText(), "needed": 2.0,
-	}
+func buildSignupSlot(label string) JSON {
+	return JSON{"id": uuid.NewString(), "date": time.Now().AddDate(0, 0, 7).Format(time.DateOnly), "label": label, "needed": 2.0}
 }
 
 func (d *device) addSignupSlot() {
-	slot := d.buildSignupSlot()
-	if d.sendWrite(http.MethodPatch, fmt.Sprint("/sheets/", d.chooseRow("signupSheets")["id"]), JSON{"slots": []JSON{slot}}) {
+	isOwnSheet := func(sheet JSON) bool {
+		return d.getCircleRow("teams", sheet["teamId"])["ownerUserId"] == d.UserID.String()
+	}
+	sheet, slot := d.chooseMatchingRow("signupSheets", isOwnSheet), buildSignupSlot(d.generateText())
+	if d.sendWrite(http.MethodPatch, fmt.Sprint("/sheets/", sheet["id"]), JSON{"slots": []JSON{slot}}) {
 		d.expectRow("signupSlots", slot["id"], slot)
 	}
 }

@@ -25,7 +25,7 @@ const (
 	operationsPerCheck = 10 * operationsPerPoll
 	operationsPerFault = 50
 	// With this period, faults coincide with both exits and joins.
-	operationsPerMembershipChange = 30
+	operationsPerMembershipChange = 40
 )
 
 func TestRandomWorkloadWithFaultsKeepsEveryAcknowledgedWrite(t *testing.T) {
@@ -74,9 +74,15 @@ func (c *cluster) createDevice(client *testserver.Client, index int) *device {
 		expectedRows:  map[testserver.RowKey]expectedRow{}, absentIDs: map[string]bool{},
 	}
 	d.membershipID.Store(new(uuid.New()))
-	client.PublishSheet(client.CreateSheet(client.CreateTeam(c.circleID), d.buildSignupSlot()))
-	client.CreateKid(c.circleID, "Maya")
+	c.addKidsAndSheet(client)
 	return d
+}
+
+// addKidsAndSheet gives a new member the rows that most writes need. An exit deletes or transfers them.
+func (c *cluster) addKidsAndSheet(member *testserver.Client) {
+	member.CreateKid(c.circleID, "Maya")
+	member.CreateKid(c.circleID, "Leo")
+	member.PublishSheet(member.CreateSheet(member.CreateTeam(c.circleID), buildSignupSlot("Snacks")))
 }
 
 // runDevices injects the faults in turn and changes the membership while the devices write. It
