@@ -53,6 +53,17 @@ test('shows why a code was refused', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('That code is not right.');
 });
 
+test('clears the error while the code is sent again', async () => {
+  const { user, transport } = await submitEmail();
+  transport.replyOnce('POST /auth/verify', 'networkError');
+  await enterCode('482913');
+  transport.replyOnce('POST /auth/verify', new Promise(() => {}));
+
+  await user.press(getButton('Sign in'));
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
 test('clears a refused code', async () => {
   await submitWrongCode();
 

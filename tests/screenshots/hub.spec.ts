@@ -48,7 +48,7 @@ test('overdue', async ({ scenario, openApp, captureState }) => {
 
 test('ending series and cancelled event', async ({ scenario, openApp, captureState }) => {
   const page = await openApp(scenario.dana);
-  await restartAppAt(page, new Date('2027-03-19T09:00:00-05:00'));
+  await restartAppAt(page, new Date('2027-03-26T09:00:00-05:00'));
   await captureState(page, 'ending-and-cancelled', 'stops repeating');
 });
 

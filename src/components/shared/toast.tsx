@@ -3,6 +3,7 @@ import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { insertNoBreakSpaces } from '../../domain/line-breaks';
 import { useFontScale } from '../../hooks/use-font-scale';
 import { useTheme } from '../../theme';
 import { Icon } from './icon';
@@ -35,7 +36,7 @@ function ToastMessage({ type, message }: { type: ToastType; message?: string }):
     <View style={[styles.toast, styles[type], { maxWidth }]}>
       <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="onAccent" />
       <Text variant="captionStrong" color="onAccent" style={styles.message}>
-        {message}
+        {insertNoBreakSpaces(message)}
       </Text>
     </View>
   );

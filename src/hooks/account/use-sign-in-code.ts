@@ -27,6 +27,7 @@ export function useSignInCode(email: string): SignInCode {
   const [isVerifying, setIsVerifying] = useState(false);
 
   async function verifyCode(completeCode: string): Promise<void> {
+    setError(undefined);
     setIsVerifying(true);
     try {
       await signIn(email, completeCode);

@@ -62,7 +62,7 @@ async function arrangePractice(people: People, dataset: Dataset) {
     sport: 'Soccer',
     setting: 'outdoor',
     kidIds: riders.map(({ id }) => id),
-    recurrenceRule: { weekdays: [2, 4], until: '2027-04-01' },
+    recurrenceRule: { weekdays: [2, 4], until: '2027-04-06' },
   });
   await seatRidersInOneCar(people, toSlot);
   await seatRidersInOneCar(people, fromSlot);
@@ -109,7 +109,7 @@ async function arrangeLessons({ sam, priya, leo, zoe }: People, dataset: Dataset
 }
 
 async function arrangeCancelledEvent({ dana, leo }: People, dataset: Dataset) {
-  const input = buildEventInput(dataset, 'Scout hike', 'Orlen Woods', '2027-03-19T16:00', 120);
+  const input = buildEventInput(dataset, 'Scout hike', 'Orlen Woods', '2027-03-26T16:00', 120);
   const { event } = await arrangeEvent(dana, leo, { ...input, type: 'other' });
   await updateEvent(dana.send, { eventId: event.id, input: { cancelled: true } });
   return event;
