@@ -6,9 +6,9 @@ import type { EventFormValues } from '../../domain/events/event-form';
 import { isTimedEvent } from '../../domain/events/events';
 import { listFeedOwnedFields } from '../../domain/events/feed-event-fields';
 import { moveRuleStart } from '../../domain/events/recurrence';
-import { getZoneDifferenceMinutes } from '../../domain/events/time-zones';
 import type { Event } from '../../services/api/types';
-import { Chip, Column, DateTimeRow, Note, Row, RowGroup, SwitchRow } from '../shared';
+import { Chip, Column, DateTimeRow, Row, RowGroup, SwitchRow } from '../shared';
+import { TimeZoneNote } from './time-zone-note';
 
 export function EventTimeFields({ event }: { event: Event | undefined }): ReactElement {
   const { control, setValue } = useFormContext<EventFormValues>();
@@ -69,12 +69,7 @@ export function EventTimeFields({ event }: { event: Event | undefined }): ReactE
           </Column>
         )}
       </RowGroup>
-      {event && getZoneDifferenceMinutes(event) !== 0 && (
-        <Note
-          icon="globe-outline"
-          text={`Times are shown in your phone’s time zone. The event stays in ${event.timeZone.replaceAll('_', ' ')}.`}
-        />
-      )}
+      <TimeZoneNote event={event} />
     </>
   );
 }

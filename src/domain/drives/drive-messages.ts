@@ -3,10 +3,11 @@ import type { LocaleSettings } from '../../services/device/runtime';
 import type { SmsDraft } from '../../services/device/sharing';
 import { isGuardian, listMembers } from '../circles/people';
 import { formatShortDate } from '../dates';
+import { getDateInEventZone } from '../events/time-zones';
 import { formatNameList, getFirstName } from '../names';
 import { formatPhone } from '../phone';
 import type { RowView } from '../row-view';
-import { formatArrivalTime, formatDriveTitle, formatRiderNames } from './drive-text';
+import { formatDriveTitle, formatRiderNames, formatVenueArrivalTime } from './drive-text';
 import type { Drive } from './drives';
 
 /** Returns each guardian of the drive's riders once. */
@@ -52,9 +53,10 @@ export function buildStandInDraft(
     ({ displayName, phone }) =>
       `${displayName} ${phone ? formatPhone(phone, locale.regionCode) : '(no phone number)'}`,
   );
+  const dateText = formatShortDate(getDateInEventZone(drive.event, drive.arriveAt));
   const lines = [
     `Hi ${standIn.name}, can you drive the ${formatDriveTitle(drive)}?`,
-    `When: ${formatShortDate(drive.arriveAt)}, be there by ${formatArrivalTime(drive, locale)}`,
+    `When: ${dateText}, be there by ${formatVenueArrivalTime(drive, locale)}`,
     drive.event.locationText && `Where: ${drive.event.locationText}`,
     drive.riders.length > 0 && `Riders: ${formatRiderNames(drive)}`,
     contacts.length > 0 && `Parents: ${contacts.join(', ')}`,

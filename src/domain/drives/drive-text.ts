@@ -1,5 +1,6 @@
 import type { Direction, Event } from '../../services/api/types';
 import { formatDayWithTime, formatTime, type ClockFormat } from '../dates';
+import { getWallClockTime, getZoneDifferenceMinutes } from '../events/time-zones';
 import { formatKidNames, getFirstName } from '../names';
 import { getArriveAt, type Drive } from './drives';
 
@@ -45,9 +46,19 @@ function labelGuess(text: string, isGuess: boolean): string {
   return isGuess ? `${text} (a guess)` : text;
 }
 
-/** "6:30 PM", labeled as a guess when the event's end is one. */
+/** "6:30 PM", labeled as a guess when the event's end is one. A venue in another zone adds its own time. */
 export function formatDirectionTime(event: Event, direction: Direction, clock: ClockFormat): string {
-  return labelGuess(formatTime(getArriveAt(event, direction), clock), isArrivalGuess(event, direction));
+  const arriveAt = getArriveAt(event, direction);
+  const timeText = labelGuess(formatTime(arriveAt, clock), isArrivalGuess(event, direction));
+  if (getZoneDifferenceMinutes(event) === 0) return timeText;
+  return `${timeText} (${formatTime(getWallClockTime(event, arriveAt), clock)} at the venue)`;
+}
+
+/** For a text message, whose reader does not know the time zone of the sender's device. */
+export function formatVenueArrivalTime({ event, slot, arriveAt }: Drive, clock: ClockFormat): string {
+  const zoneNote = getZoneDifferenceMinutes(event) === 0 ? '' : ' venue time';
+  const timeText = formatTime(getWallClockTime(event, arriveAt), clock) + zoneNote;
+  return labelGuess(timeText, isArrivalGuess(event, slot.direction));
 }
 
 export function formatArrivalTime({ event, slot }: Drive, clock: ClockFormat): string {

@@ -2,9 +2,15 @@ import { isSameDay, startOfISOWeek, endOfISOWeek } from 'date-fns';
 
 import { formatShortDate, formatWeekRange, listSevenDates, type ClockFormat } from '../dates';
 import { listEntriesNearRange } from '../events/schedule';
+import { getDateInEventZone } from '../events/time-zones';
 import { compareByDueAt } from '../ordering';
 import type { RowView } from '../row-view';
-import { formatArrivalTime, formatDirectionTitle, formatDriveTitle, formatRiderNames } from './drive-text';
+import {
+  formatDirectionTitle,
+  formatDriveTitle,
+  formatRiderNames,
+  formatVenueArrivalTime,
+} from './drive-text';
 import type { Drive } from './drives';
 import { formatRideNeed } from './riders';
 import { getTripStatus, hasDriver, type Trip } from './trips';
@@ -81,7 +87,9 @@ function formatDriveLine(drive: Drive, clock: ClockFormat): string {
     covering: `${drive.driverName} (needs cover)`,
     confirmed: drive.driverName,
   };
-  const time = formatArrivalTime(drive, clock);
+  const venueDate = getDateInEventZone(drive.event, drive.arriveAt);
+  const datePrefix = isSameDay(venueDate, drive.arriveAt) ? '' : `${formatShortDate(venueDate)} at `;
+  const time = datePrefix + formatVenueArrivalTime(drive, clock);
   return `${time} ${formatDriveTitle(drive)} (${formatRiderNames(drive)}): ${driverTexts[drive.status]}`;
 }
 

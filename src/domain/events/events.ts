@@ -10,7 +10,7 @@ import {
   type ClockFormat,
 } from '../dates';
 import { joinDetails } from '../text';
-import { getWallClockStart, getZoneDifferenceMinutes } from './time-zones';
+import { getWallClockTime, getZoneDifferenceMinutes } from './time-zones';
 
 export const EVENT_TYPE_LABELS: Record<EventType, string> = {
   practice: 'Practice',
@@ -36,7 +36,7 @@ export function needsTime(event: Event): boolean {
 
 /** Returns local midnight of the event's first day. An untimed event keeps its date in every time zone. */
 export function getEventDate(event: Event): Date {
-  return startOfDay(isTimedEvent(event) ? event.start : getWallClockStart(event));
+  return startOfDay(isTimedEvent(event) ? event.start : getWallClockTime(event));
 }
 
 /** An untimed event takes whole local days, so it stays on its dates in every time zone. `end` is exclusive. */
@@ -55,7 +55,7 @@ export function formatEventTime(event: Event, clock: ClockFormat): string {
   const isInOtherZone = getZoneDifferenceMinutes(event) !== 0;
   return joinDetails(
     formatTimeRange(event.start, event.end, clock) + (event.isEndEstimated ? ' (end is a guess)' : ''),
-    isInOtherZone && `${formatTime(getWallClockStart(event), clock)} at the venue`,
+    isInOtherZone && `${formatTime(getWallClockTime(event), clock)} at the venue`,
   );
 }
 

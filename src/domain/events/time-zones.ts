@@ -17,8 +17,8 @@ export function getDateInEventZone(event: Event, instant: Instant = event.start)
   return startOfDay(addMinutes(instant, getZoneDifferenceMinutes(event)));
 }
 
-/** Returns a Date whose device-local fields are the wall clock at the event's start, in its own zone. */
-export function getWallClockStart(event: Event): Date {
+/** Returns a Date whose device-local fields are the wall clock of `instant` in the event's own zone. */
+export function getWallClockTime(event: Event, instant: Instant = event.start): Date {
   // An ISO string without its "Z" is parsed as device time.
-  return new Date(addMinutes(event.start, event.utcOffsetMinutes).toISOString().slice(0, -1));
+  return new Date(addMinutes(instant, event.utcOffsetMinutes).toISOString().slice(0, -1));
 }
