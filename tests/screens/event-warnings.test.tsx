@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildCircle, buildEvent, buildScheduleFeed } from '../support/builders';
 import { getButton, renderApp } from '../support/render-app';
 import { buildEventWithDrives, buildScheduleRows } from '../support/schedule-rows';
 
@@ -30,4 +31,23 @@ test('saving an event without a kid asks first', async () => {
 
   expect(adapters.dialogs.confirmations).toMatchObject([{ title: 'Save without a kid?' }]);
   expect(screen.getByRole('heading', { name: 'New event' })).toBeOnTheScreen();
+});
+
+test('a new event names the device’s time zone when its circle is in another', async () => {
+  const circles = [buildCircle({ timeZone: 'America/New_York' })];
+
+  await renderApp({ rows: { circles }, route: { name: 'EventEditor', params: {} } });
+
+  expect(screen.getByText(/America\/Chicago\. Northside is in America\/New York/)).toBeOnTheScreen();
+});
+
+test('an event says when its feed has failed for a day', async () => {
+  const rows = {
+    events: [buildEvent({ feedId: 'feed-1' })],
+    scheduleFeeds: [buildScheduleFeed({ failingSince: '2027-01-11T14:00:00Z' })],
+  };
+
+  await renderApp({ rows, route: { name: 'EventDetail', params: { eventId: 'event-1' } } });
+
+  expect(screen.getByText('May be out of date')).toBeOnTheScreen();
 });

@@ -2,10 +2,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isUploadedFeed } from '../../domain/feeds/feeds';
+import { isFeedStale, isUploadedFeed } from '../../domain/feeds/feeds';
 import { useRows } from '../../hooks/data/use-rows';
+import { useNow } from '../../hooks/device/use-now';
 import type { ScheduleFeed } from '../../services/api/types';
-import { Icon, Row, Text, type IconName } from '../shared';
+import { Icon, Row, StatusPill, Text, type IconName } from '../shared';
 import { useStyles } from './feed-marker.styles';
 
 function getFeedIcon(feed: ScheduleFeed): IconName {
@@ -25,15 +26,19 @@ export function FeedTile({ feed }: { feed: ScheduleFeed }): ReactElement {
 export function FeedTag({ feedId }: { feedId: string | null }): ReactElement | null {
   const styles = useStyles();
   const feed = useRows().getRow('scheduleFeeds', feedId);
+  const now = useNow();
   if (!feed) return null;
   return (
-    <Row gap="sm">
-      <View style={[styles.marker, styles.tag, { backgroundColor: feed.color }]}>
-        <Icon name={getFeedIcon(feed)} size={12} color="onAccent" />
-      </View>
-      <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
-        From {feed.name}
-      </Text>
+    <Row gap="sm" canWrap>
+      <Row gap="sm" style={styles.name}>
+        <View style={[styles.marker, styles.tag, { backgroundColor: feed.color }]}>
+          <Icon name={getFeedIcon(feed)} size={12} color="onAccent" />
+        </View>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
+          From {feed.name}
+        </Text>
+      </Row>
+      {isFeedStale(feed, now) && <StatusPill label="May be out of date" tone="warning" icon="sync" />}
     </Row>
   );
 }

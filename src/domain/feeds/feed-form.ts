@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../../services/api/limits';
-import type { PickedDocument } from '../../services/device/interaction';
+import type { ConfirmOptions, PickedDocument } from '../../services/device/interaction';
 import { createRequiredTextSchema, createTextSchema } from '../forms/field-schemas';
 
 const MISSING_URL_MESSAGE = 'Paste the calendar’s link.';
@@ -40,3 +40,11 @@ export type FeedLinkValues = z.infer<typeof feedLinkSchema>;
 export type FeedOptionValues = z.infer<typeof feedOptionsSchema>;
 export type NewFeedValues = z.infer<typeof newFeedSchema>;
 export type FeedEditValues = z.infer<typeof feedEditSchema>;
+
+export function buildFileUpdateDialog(feedName: string, fileName: string): ConfirmOptions {
+  return {
+    title: `Update ${feedName} from this file?`,
+    message: `Upcoming events that aren’t in ${fileName} will be marked cancelled.`,
+    confirmLabel: 'Update',
+  };
+}

@@ -37,11 +37,16 @@ function normalizeFileName(fileName: string): string {
   return fileName.toLowerCase().replace(/ ?\(\d{1,2}\)(?=\.\w+$)/, '');
 }
 
-/** Returns the feeds that have failed for 24 hours or more, and that the user may edit. */
+/** True once the feed has failed for 24 hours. */
+export function isFeedStale({ failingSince }: ScheduleFeed, now: Date): boolean {
+  return failingSince !== null && differenceInHours(now, failingSince) >= FAILURE_ALERT_HOURS;
+}
+
+/** Returns the stale feeds that the user may edit. */
 export function listFailingFeeds(rows: RowView, userId: string, now: Date): ScheduleFeed[] {
   return rows
     .listRows('scheduleFeeds')
-    .filter((feed) => feed.failingSince && differenceInHours(now, feed.failingSince) >= FAILURE_ALERT_HOURS)
+    .filter((feed) => isFeedStale(feed, now))
     .filter((feed) => canEditEventOrFeed(rows, feed, userId));
 }
 

@@ -1,4 +1,5 @@
 import { showToast } from '../../components/shared/toast';
+import { buildFileUpdateDialog } from '../../domain/feeds/feed-form';
 import { uploadFeed } from '../../services/api/feeds';
 import type { ScheduleFeed } from '../../services/api/types';
 import { useCalendarFilePicker } from './use-calendar-file-picker';
@@ -26,10 +27,7 @@ export function useFeedReupload({ id, circleId, name, fileName, kidIds, color }:
     const file = await pickCalendarFile();
     if (!file) return;
     if (file.name === fileName) return uploadFile(file.formDataValue);
-    const message = `Upcoming events that aren’t in ${file.name} will be marked cancelled.`;
-    return confirm({ title: `Update ${name} from this file?`, message, confirmLabel: 'Update' }, () =>
-      uploadFile(file.formDataValue),
-    );
+    return confirm(buildFileUpdateDialog(name, file.name), () => uploadFile(file.formDataValue));
   }
 
   return { uploadAgain, isUploading: isRunning };

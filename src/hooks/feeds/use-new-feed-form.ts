@@ -4,7 +4,7 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { showToast } from '../../components/shared/toast';
 import { getDefaultKidIds, listCircleKids } from '../../domain/circles/people';
-import { newFeedSchema, type NewFeedValues } from '../../domain/feeds/feed-form';
+import { buildFileUpdateDialog, newFeedSchema, type NewFeedValues } from '../../domain/feeds/feed-form';
 import { listCircleFeeds, listFeedsOfFile } from '../../domain/feeds/feeds';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { createFeed, uploadFeed } from '../../services/api/feeds';
@@ -13,6 +13,7 @@ import { getUnusedColor } from '../../theme';
 import { useCurrentUser } from '../data/use-current-user';
 import { useOnlineAction } from '../data/use-online-action';
 import { useRows } from '../data/use-rows';
+import { useConfirm } from '../device/use-confirm';
 import { useDevice } from '../device/use-device';
 import { useUnsavedChangesGuard } from '../use-unsaved-changes-guard';
 import { useCalendarFilePicker } from './use-calendar-file-picker';
@@ -34,6 +35,7 @@ export function useNewFeedForm(circleId: string): NewFeedForm {
   const rows = useRows();
   const user = useCurrentUser();
   const { idGenerator } = useDevice();
+  const confirm = useConfirm();
   const pickCalendarFile = useCalendarFilePicker();
   const linkAction = useOnlineAction(createFeed);
   const uploadAction = useOnlineAction(uploadFeed);
@@ -83,6 +85,13 @@ export function useNewFeedForm(circleId: string): NewFeedForm {
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  /** Another team's file can have the same name, and would cancel this one's events. */
+  function confirmAndAddFeed(values: NewFeedValues): Promise<void> {
+    const updatedFeed = rows.getRow('scheduleFeeds', values.id);
+    if (source !== 'file' || !file || !updatedFeed) return addFeed(values);
+    return confirm(buildFileUpdateDialog(updatedFeed.name, file.name), () => addFeed(values));
+  }
+
   return {
     form,
     source,
@@ -90,6 +99,6 @@ export function useNewFeedForm(circleId: string): NewFeedForm {
     newFeedId: newFeed.id,
     pickFile,
     selectUploadTarget,
-    submitForm: form.handleSubmit(addFeed),
+    submitForm: form.handleSubmit(confirmAndAddFeed),
   };
 }
