@@ -59,7 +59,6 @@ export function RootStack({ stage }: { stage: AppStage }): ReactElement {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
           <Stack.Screen name="HomeLocation" component={HomeLocationScreen} />
-          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           <Stack.Screen name="KidEditor" component={KidEditorScreen} />
@@ -86,9 +85,12 @@ export function RootStack({ stage }: { stage: AppStage }): ReactElement {
           <Stack.Screen name="SeasonImport" component={SeasonImportScreen} />
         </>
       )}
-      {/* The navigationKey closes this screen when the first circle changes the stage. */}
+      {/* The navigationKey closes these screens when the first circle changes the stage. */}
       {(stage === 'needsCircle' || stage === 'ready') && (
-        <Stack.Screen name="CircleSetup" component={CircleSetupScreen} navigationKey={stage} />
+        <Stack.Group navigationKey={stage}>
+          <Stack.Screen name="CircleSetup" component={CircleSetupScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </Stack.Group>
       )}
     </Stack.Navigator>
   );

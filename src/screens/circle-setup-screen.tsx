@@ -4,11 +4,11 @@ import { CircleSetupForms } from '../components/onboarding/circle-setup-forms';
 import { MultipleCirclesGuide } from '../components/onboarding/multiple-circles-guide';
 import { OnboardingLayout } from '../components/onboarding/onboarding-layout';
 import { SwitchAccountButton } from '../components/onboarding/switch-account-button';
-import { HeroTitle, RejectionList, StackScreen } from '../components/shared';
+import { Button, HeroTitle, RejectionList, StackScreen } from '../components/shared';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppStage } from '../navigation/use-app-stage';
 
-export function CircleSetupScreen({ route }: ScreenProps<'CircleSetup'>): ReactElement {
+export function CircleSetupScreen({ route, navigation }: ScreenProps<'CircleSetup'>): ReactElement {
   const isFirstCircle = useAppStage() === 'needsCircle';
   const linkedInviteCode = route.params?.inviteCode;
   // The key resets the forms when an invite link arrives while the screen is open.
@@ -27,6 +27,11 @@ export function CircleSetupScreen({ route }: ScreenProps<'CircleSetup'>): ReactE
       <RejectionList />
       {forms}
       <SwitchAccountButton />
+      <Button
+        label="Delete account"
+        variant="dangerText"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </OnboardingLayout>
   );
 }

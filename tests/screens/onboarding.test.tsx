@@ -86,3 +86,12 @@ describe('first circle', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('No circle has that code.');
   });
 });
+
+test('a user without a circle can delete their account', async () => {
+  const { user, transport } = await renderApp({ rows: { circles: [], members: [] } });
+  await user.press(getButton('Delete account'));
+
+  await user.press(getButton('Delete my account'));
+
+  expect(transport.listRequests('DELETE /me')).toHaveLength(1);
+});
