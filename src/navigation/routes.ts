@@ -29,8 +29,17 @@ export type RootStackParamList = {
   NotificationSettings: undefined;
   /** `newKidId` is the id that an added kid gets, so that the caller can find them. */
   KidEditor: { kidId?: string; circleId?: string; newKidId?: string; rejectionId?: string };
-  /** `date` is the `YYYY-MM-DD` day of a new event. `isSettingTime` proposes a time for an untimed one. */
-  EventEditor: { eventId?: string; date?: string; isSettingTime?: boolean; rejectionId?: string };
+  /**
+   * `date` is the `YYYY-MM-DD` day of a new event. `isSettingTime` proposes a time for an untimed one, and
+   * `isExtending` a later end for its series.
+   */
+  EventEditor: {
+    eventId?: string;
+    date?: string;
+    isSettingTime?: boolean;
+    isExtending?: boolean;
+    rejectionId?: string;
+  };
   EventDetail: { eventId: string };
   /** Opens on the week of `date` (`YYYY-MM-DD`). */
   Conflicts: { date: string };

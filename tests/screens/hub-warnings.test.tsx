@@ -1,24 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSeries } from '../support/builders';
+import { buildEndingSeriesRows } from '../support/ending-series-rows';
 import { getButton, renderApp } from '../support/render-app';
 import { buildEventWithDrives, buildScheduleRows } from '../support/schedule-rows';
 
-const ENDING_SERIES_ROWS = {
-  ...buildScheduleRows(buildEventWithDrives('School', '22 08:00', '22 15:00', { seriesId: 'series-1' })),
-  series: [buildSeries({ startDate: '2026-11-02', rule: { weekdays: [5], until: '2027-01-22' } })],
-};
-
-test('Extend opens the editor of a series that ends soon', async () => {
-  const { user } = await renderApp({ rows: ENDING_SERIES_ROWS });
+test('Extend proposes 12 more weeks for a series that ends soon', async () => {
+  const { user } = await renderApp({ rows: buildEndingSeriesRows() });
 
   await user.press(getButton('Extend School'));
 
-  expect(getButton('Until date, Fri, Jan 22')).toBeOnTheScreen();
+  expect(getButton('Until date, Fri, Apr 16')).toBeOnTheScreen();
 });
 
 test('Let it end removes the warning', async () => {
-  const { user } = await renderApp({ rows: ENDING_SERIES_ROWS });
+  const { user } = await renderApp({ rows: buildEndingSeriesRows() });
 
   await user.press(getButton('Let it end: School'));
 

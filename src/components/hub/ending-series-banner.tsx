@@ -25,7 +25,7 @@ export function EndingSeriesBanner({ lastEvent }: { lastEvent: Event }): ReactEl
           label="Extend"
           aria-label={`Extend ${title}`}
           variant="outline"
-          onPress={() => navigation.navigate('EventEditor', { eventId: id })}
+          onPress={() => navigation.navigate('EventEditor', { eventId: id, isExtending: true })}
         />
         <Button
           label="Let it end"

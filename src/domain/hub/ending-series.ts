@@ -8,18 +8,22 @@ const WARNING_DAY_COUNT = 14;
 /** A shorter series is a camp or a course, whose end the user has in mind. */
 const MIN_SERIES_DAY_COUNT = 28;
 
-function isEndingSoon({ startDate, rule }: Series, now: Date): boolean {
-  const untilDate = parseISO(rule.until);
-  const remainingDayCount = differenceInCalendarDays(untilDate, now);
-  const isLong = differenceInCalendarDays(untilDate, parseISO(startDate)) >= MIN_SERIES_DAY_COUNT;
-  return isLong && remainingDayCount >= 0 && remainingDayCount <= WARNING_DAY_COUNT;
+function isEndingSoon({ rule }: Series, now: Date): boolean {
+  const remainingDayCount = differenceInCalendarDays(parseISO(rule.until), now);
+  return remainingDayCount >= 0 && remainingDayCount <= WARNING_DAY_COUNT;
 }
 
-function findLastEvent(rows: RowView, series: Series): Event | undefined {
-  return rows
+/** Measures the series by its events, because an edit to all future events moves its `startDate`. */
+function findLastEventOfLongSeries(rows: RowView, series: Series): Event | undefined {
+  const events = rows
     .listRowsBy('events', 'seriesId', series.id)
-    .sort((first, second) => Date.parse(first.start) - Date.parse(second.start))
-    .at(-1);
+    .sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
+  const [firstEvent] = events;
+  const lastEvent = events.at(-1);
+  if (!firstEvent || !lastEvent) return undefined;
+  return differenceInCalendarDays(lastEvent.start, firstEvent.start) >= MIN_SERIES_DAY_COUNT
+    ? lastEvent
+    : undefined;
 }
 
 function hasSuccessor(rows: RowView, { circleId, title, end }: Event): boolean {
@@ -33,6 +37,6 @@ export function listEndingSeriesEvents(rows: RowView, userId: string, now: Date)
   return rows
     .listRows('series')
     .filter((series) => isEndingSoon(series, now))
-    .flatMap((series) => findLastEvent(rows, series) ?? [])
+    .flatMap((series) => findLastEventOfLongSeries(rows, series) ?? [])
     .filter((event) => isGuardianOfAny(rows, event.kidIds, userId) && !hasSuccessor(rows, event));
 }

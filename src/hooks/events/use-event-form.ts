@@ -13,6 +13,7 @@ import {
   type EventFormValues,
 } from '../../domain/events/event-form';
 import { toEventFields, toUpdateInput } from '../../domain/events/event-inputs';
+import { buildDefaultRule } from '../../domain/events/recurrence';
 import { hasFields } from '../../domain/forms/changed-fields';
 import type { RootStackParamList } from '../../navigation/routes';
 import type { ApplyTo, Event, UpdateEventInput } from '../../services/api/types';
@@ -64,15 +65,23 @@ function applyRejectedInput(values: EventFormValues, { mutation }: Rejection): E
   return toEventFormValues(circleId, { ...toEventFields(values), ...mutation.params.input }, values.start);
 }
 
+function applyProposal(values: EventFormValues, params: RootStackParamList['EventEditor']): EventFormValues {
+  if (params.isSettingTime) return { ...values, hasTime: true };
+  if (!params.isExtending || !values.recurrenceRule) return values;
+  const { until } = buildDefaultRule(values.start);
+  return { ...values, recurrenceRule: { ...values.recurrenceRule, until } };
+}
+
 export function useEventForm(params: RootStackParamList['EventEditor']): EventForm {
   const event = useRows().getRow('events', params.eventId);
   const rejection = useRejection(params.rejectionId);
   const savedValues = useSavedValues(event, params.date);
   const savedRule = savedValues.recurrenceRule ?? undefined;
-  const initialValues = params.isSettingTime ? { ...savedValues, hasTime: true } : savedValues;
   const form = useForm({
     resolver: zodResolver(createEventFormSchema({ event, savedRule })),
-    defaultValues: rejection ? applyRejectedInput(savedValues, rejection) : initialValues,
+    defaultValues: rejection
+      ? applyRejectedInput(savedValues, rejection)
+      : applyProposal(savedValues, params),
   });
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
   const saveEvent = useSaveEvent(event, savedValues);
