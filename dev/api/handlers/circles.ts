@@ -1,10 +1,11 @@
-import { findMember, listMembers } from '../../../src/domain/circles/people';
+import { findMember, listCircleKids, listMembers } from '../../../src/domain/circles/people';
 import type { Circle } from '../../../src/services/api/types';
 import { createError } from '../errors';
 import type { HandlerContext, Handlers } from '../operations';
 import { generateInvite, generateStandInUrl } from '../random-text';
 import { applyReducer, reuseReducer } from '../reducers';
 import { deleteKid, deleteMember, removeRotationDriver } from '../rules/cascades';
+import { addGuardians, addNewGuardiansToCopies, listGuardianIdsOfCopies } from '../rules/guardians';
 import { getCallerName, sendNotification } from '../rules/notifications';
 import { requireRow } from '../scopes';
 
@@ -22,6 +23,9 @@ function addMember(context: HandlerContext, circle: Circle): void {
     displayName,
     phone,
   });
+  for (const kid of listCircleKids(rows, circle.id)) {
+    if (listGuardianIdsOfCopies(context, kid).includes(userId)) addGuardians(context, kid, [userId]);
+  }
 
   const recipientIds = listMembers(rows, circle.id).map((member) => member.userId);
   sendNotification(context, recipientIds, {
@@ -36,8 +40,6 @@ function addMember(context: HandlerContext, circle: Circle): void {
 
 export const circleHandlers = {
   renameCircle: reuseReducer('renameCircle'),
-  createKid: reuseReducer('createKid'),
-  updateKid: reuseReducer('updateKid'),
   updateStandInDriver: reuseReducer('updateStandInDriver'),
   dismissStandInNotice: reuseReducer('dismissStandInNotice'),
 
@@ -61,6 +63,21 @@ export const circleHandlers = {
     const member = findMember(context.rows, circleId, userId);
     if (!member) throw createError('not_found', `userId=${userId}`);
     deleteMember(context, member);
+  },
+
+  createKid(context, params) {
+    const source = context.rows.getRow('kids', params.input.sourceKidId);
+    const oldGuardianIds = source ? listGuardianIdsOfCopies(context, source) : [];
+    applyReducer(context, 'createKid', params);
+    const kid = requireRow(context.rows, 'kids', params.input.id);
+    addGuardians(context, kid, oldGuardianIds);
+    addNewGuardiansToCopies(context, kid, oldGuardianIds);
+  },
+
+  updateKid(context, params) {
+    const oldGuardianIds = requireRow(context.rows, 'kids', params.kidId).guardianUserIds;
+    applyReducer(context, 'updateKid', params);
+    addNewGuardiansToCopies(context, requireRow(context.rows, 'kids', params.kidId), oldGuardianIds);
   },
 
   deleteKid: (context, { kidId }) => deleteKid(context, kidId),

@@ -97,6 +97,7 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 		writes.ForEachFormerMember(coverage.WithdrawRequestsOfMember),
 		writes.ForEachFormerMember(drives.ReopenFutureDrives),
 		writes.ForEachFormerMember(kids.RemoveGuardian),
+		kids.AddJoinedGuardians,
 		writes.ForEachFormerMember(rotations.RemoveFormerMember),
 		rotations.RemoveDeletedStandIns,
 		rotations.AssignNewDrives,

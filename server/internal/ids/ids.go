@@ -29,6 +29,11 @@ func Merge(list []uuid.UUID, added ...uuid.UUID) []uuid.UUID {
 	return merged
 }
 
+// Intersect returns a new, non-nil list of the elements of list that are also in other.
+func Intersect(list, other []uuid.UUID) []uuid.UUID {
+	return Subtract(list, Subtract(list, other...)...)
+}
+
 // IsEqual reports whether optionalID is set and equals id.
 func IsEqual(optionalID *uuid.UUID, id uuid.UUID) bool {
 	return optionalID != nil && *optionalID == id

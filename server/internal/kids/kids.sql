@@ -27,3 +27,17 @@ delete from schedule_feeds where circle_id = @circle_id and kid_ids = array[@kid
 -- name: RemoveKidFromFeeds :exec
 update schedule_feeds set kid_ids = array_remove(kid_ids, @kid_id::uuid)
 where circle_id = @circle_id and @kid_id::uuid = any(kid_ids);
+
+-- name: ListCopiesOfKid :many
+-- The result includes the kid's own row.
+select copies.* from kids copies join kids on kids.profile_id = copies.profile_id where kids.id = $1 order by copies.circle_id;
+
+-- name: AddGuardianToCopies :exec
+update kids set guardian_user_ids = array_append(guardian_user_ids, @user_id::uuid)
+where profile_id = @profile_id and @user_id::uuid <> all(guardian_user_ids)
+    and exists (select from members where members.circle_id = kids.circle_id and members.user_id = @user_id::uuid);
+
+-- name: AddGuardianToCopiesInCircle :exec
+update kids set guardian_user_ids = array_append(kids.guardian_user_ids, @user_id::uuid)
+where kids.circle_id = @circle_id and @user_id::uuid <> all(kids.guardian_user_ids)
+    and exists (select from kids copies where copies.profile_id = kids.profile_id and @user_id::uuid = any(copies.guardian_user_ids));

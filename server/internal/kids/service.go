@@ -3,7 +3,6 @@ package kids
 
 import (
 	"context"
-	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -28,8 +27,12 @@ type Service struct{ Writes *writes.Runner }
 // CreateKid adds a kid whose guardians include the caller.
 func (s *Service) CreateKid(ctx context.Context, circleID uuid.UUID, input api.CreateKidInput) error {
 	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
-		_, err := tx.LockCircle(ctx, circleID)
-		if err != nil {
+		if input.SourceKidID != nil {
+			if err := lockCirclesOfCopies(ctx, tx, *input.SourceKidID, circleID); err != nil {
+				return err
+			}
+		}
+		if _, err := tx.LockCircle(ctx, circleID); err != nil {
 			return err
 		}
 		kid := store.InsertKidParams{
@@ -41,35 +44,20 @@ func (s *Service) CreateKid(ctx context.Context, circleID uuid.UUID, input api.C
 			return err
 		}
 		if input.SourceKidID != nil {
-			if kid.ProfileID, err = getProfileIDForCopy(ctx, tx, *input.SourceKidID, circleID); err != nil {
-				return err
-			}
+			return insertCopy(ctx, tx, kid, *input.SourceKidID)
 		}
 		return tx.InsertKid(ctx, kid)
 	})
 }
 
-func getProfileIDForCopy(ctx context.Context, tx *writes.Tx, sourceKidID, circleID uuid.UUID) (uuid.UUID, error) {
-	source, err := tx.GetKid(ctx, sourceKidID)
-	if err != nil {
-		return uuid.Nil, err
-	}
-	if !slices.Contains(source.GuardianUserIDs, tx.ActorID) {
-		return uuid.Nil, apperror.ErrNotFound
-	}
-	circleKids, err := tx.ListKidsOfCircle(ctx, circleID)
-	if err != nil {
-		return uuid.Nil, err
-	}
-	if slices.ContainsFunc(circleKids, func(kid store.Kid) bool { return kid.ProfileID == source.ProfileID }) {
-		return uuid.Nil, fmt.Errorf("sourceKidId=%s: %w", sourceKidID, errAlreadyInCircle)
-	}
-	return source.ProfileID, nil
-}
-
-// UpdateKid is for the kid's guardians.
+// UpdateKid is for the kid's guardians. An added guardian reaches the kid's copies; a removal does not.
 func (s *Service) UpdateKid(ctx context.Context, kidID uuid.UUID, input api.UpdateKidInput) error {
 	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
+		if input.GuardianUserIDs != nil {
+			if err := lockCirclesOfCopies(ctx, tx, kidID); err != nil {
+				return err
+			}
+		}
 		kid, err := lockKidAsGuardian(ctx, tx, kidID)
 		if err != nil {
 			return err
@@ -80,14 +68,17 @@ func (s *Service) UpdateKid(ctx context.Context, kidID uuid.UUID, input api.Upda
 		}
 		patch.Apply(&kid.Color, input.Color)
 		patch.Apply(&kid.DriverNotes, input.DriverNotes)
+		addedGuardianIDs := ids.Subtract(input.GuardianUserIDs, kid.GuardianUserIDs...)
 		if input.GuardianUserIDs != nil {
-			tx.Changes.ReminderUserIDs = ids.Subtract(input.GuardianUserIDs, kid.GuardianUserIDs...)
 			kid.GuardianUserIDs = input.GuardianUserIDs
 		}
 		if err := access.CheckMembers(ctx, tx, kid.CircleID, kid.GuardianUserIDs...); err != nil {
 			return err
 		}
-		return saveKid(ctx, tx, kid)
+		if err := saveKid(ctx, tx, kid); err != nil {
+			return err
+		}
+		return addGuardiansToCopies(ctx, tx, kid.ProfileID, addedGuardianIDs)
 	})
 }
 

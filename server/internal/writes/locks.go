@@ -66,6 +66,26 @@ func (tx *Tx) LockCircleOf(ctx context.Context, table Table, rowID uuid.UUID) (s
 	return tx.LockCircle(ctx, circleID)
 }
 
+// LockCircles locks the circles that listCircleIDs returns, with no access check. It must be the write's
+// first lock. The write restarts if the list changed in the meantime.
+func (tx *Tx) LockCircles(ctx context.Context, listCircleIDs func() ([]uuid.UUID, error)) error {
+	circleIDs, err := listCircleIDs()
+	if err != nil {
+		return err
+	}
+	compareIDs := func(first, second uuid.UUID) int { return slices.Compare(first[:], second[:]) }
+	for _, circleID := range slices.SortedFunc(slices.Values(circleIDs), compareIDs) {
+		if _, err := tx.IncrementScopeRevision(ctx, circleID); err != nil {
+			return fmt.Errorf("lock circle %s: %w", circleID, err)
+		}
+	}
+	currentCircleIDs, err := listCircleIDs()
+	if err == nil && !slices.Equal(circleIDs, currentCircleIDs) {
+		return errCircleListChanged
+	}
+	return err
+}
+
 // LockActorAndCircles locks the actor and all of the actor's circles, and returns the circle ids.
 // The write restarts if the actor joined or left a circle in the meantime.
 func (tx *Tx) LockActorAndCircles(ctx context.Context) ([]uuid.UUID, error) {
