@@ -193,3 +193,13 @@ test('a conflict between look-ahead events stays off the Hub', () => {
 
   expect(buildSummary(buildScheduleRows(...eventsWithDrives)).conflicts).toEqual([]);
 });
+
+test('an unconfirmed drive is an action for a guardian of only the kid’s other copy', () => {
+  const rows = buildScheduleRows(
+    buildSoccer({ to: { ...SAM_DRIVE, isConfirmed: false } }),
+    buildSoccer(IN_SWIM_CLUB),
+  );
+  const kids = rows.kids.map((kid) => (kid.id === 'maya' ? { ...kid, guardianUserIds: ['user-2'] } : kid));
+
+  expect(listActions({ ...rows, kids })).toEqual(['unsettledDrive: Soccer to']);
+});

@@ -82,9 +82,15 @@ function compareBySettlement(first: Trip, second: Trip): number {
   return TRIP_STATUSES.indexOf(getTripStatus(first)) - TRIP_STATUSES.indexOf(getTripStatus(second));
 }
 
+function mergeGuardians(kid: Kid, trips: Trip[]): Kid {
+  const copies = trips.flatMap((trip) => trip.kids).filter(({ profileId }) => profileId === kid.profileId);
+  return { ...kid, guardianUserIds: [...new Set(copies.flatMap((copy) => copy.guardianUserIds))] };
+}
+
 /**
  * Takes the trips of every copy of one event, and keeps each kid only in their most settled trip of
- * a direction. A trip that is left with no kid and no driver is dropped.
+ * a direction, with the guardians of all their copies. A trip that is left with no kid and no driver
+ * is dropped.
  */
 export function mergeTrips(trips: Trip[]): Trip[] {
   const rankedTrips = [...trips].sort(compareBySettlement);
@@ -92,8 +98,13 @@ export function mergeTrips(trips: Trip[]): Trip[] {
     rankedTrips.find(
       (trip) => trip.direction === direction && trip.kids.some((kid) => kid.profileId === profileId),
     );
+  const spansCircles = new Set(trips.map((trip) => trip.event.circleId)).size > 1;
+  const listKeptKids = (trip: Trip): Kid[] =>
+    trip.kids
+      .filter((kid) => findBestTrip(kid, trip.direction) === trip)
+      .map((kid) => (spansCircles ? mergeGuardians(kid, trips) : kid));
   return trips
-    .map((trip) => ({ ...trip, kids: trip.kids.filter((kid) => findBestTrip(kid, trip.direction) === trip) }))
+    .map((trip) => ({ ...trip, kids: listKeptKids(trip) }))
     .filter((trip) => trip.kids.length > 0 || hasDriver(trip))
     .sort(compareByDueAt);
 }
