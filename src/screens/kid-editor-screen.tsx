@@ -19,7 +19,7 @@ export function KidEditorScreen({ route }: ScreenProps<'KidEditor'>): ReactEleme
     >
       <RejectionReason rejectionId={route.params.rejectionId} />
       <KidPreview control={control} />
-      <KidFields control={control} isNewKid={!kid} />
+      <KidFields control={control} kid={kid} />
     </StackScreen>
   );
 }

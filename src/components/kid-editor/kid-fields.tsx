@@ -1,27 +1,34 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
+import { describeCopyUpdates } from '../../domain/circles/kid-copies';
 import type { KidFormValues } from '../../domain/circles/kid-form';
 import { listMembers } from '../../domain/circles/people';
 import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useRows } from '../../hooks/data/use-rows';
+import type { Kid } from '../../services/api/types';
 import { ChipMultiSelect, CircleSelect, ColorField, FormTextField } from '../shared';
 import { DuplicateKidBanner } from './duplicate-kid-banner';
 
 interface KidFieldsProps {
   control: Control<KidFormValues>;
-  isNewKid: boolean;
+  /** Undefined for a new kid. */
+  kid: Kid | undefined;
 }
 
-export function KidFields({ control, isNewKid }: KidFieldsProps): ReactElement {
+export function KidFields({ control, kid }: KidFieldsProps): ReactElement {
+  const rows = useRows();
   const user = useCurrentUser();
+  const isNewKid = !kid;
+  const nameHint = kid ? describeCopyUpdates(rows, kid, 'name', user.id) : '';
+  const notesHint = kid ? describeCopyUpdates(rows, kid, 'driverNotes', user.id) : '';
   const { field: circleField } = useController({ control, name: 'circleId' });
   const { field: colorField } = useController({ control, name: 'color' });
   const { field: guardiansField, fieldState: guardiansState } = useController({
     control,
     name: 'guardianUserIds',
   });
-  const guardianOptions = listMembers(useRows(), circleField.value)
+  const guardianOptions = listMembers(rows, circleField.value)
     // Whoever adds a kid is always a guardian, so a new kid's form offers only the others.
     .filter(({ userId }) => !isNewKid || userId !== user.id)
     .map(({ userId, displayName }) => ({ value: userId, label: userId === user.id ? 'You' : displayName }));
@@ -39,6 +46,7 @@ export function KidFields({ control, isNewKid }: KidFieldsProps): ReactElement {
         label="Name"
         icon="happy-outline"
         placeholder="First name"
+        hint={nameHint || undefined}
         autoCapitalize="words"
         autoCorrect={false}
       />
@@ -50,7 +58,7 @@ export function KidFields({ control, isNewKid }: KidFieldsProps): ReactElement {
         name="driverNotes"
         label="Notes for drivers"
         placeholder="Pick-up address, booster seat, allergies"
-        hint="Optional. Your circle can read this."
+        hint={`Optional. Your circle can read this. ${notesHint}`.trim()}
         multiline
       />
       {guardianOptions.length > 0 && (

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
-import { findKidByName, listCopyableKids } from '../../domain/circles/kid-copies';
+import { findKidByName, listCopyableKids, listCopyUpdates } from '../../domain/circles/kid-copies';
 import { kidFormSchema, type KidFormValues } from '../../domain/circles/kid-form';
 import { listCircleKids, listCircles } from '../../domain/circles/people';
 import { hasFields, pickChangedFields } from '../../domain/forms/changed-fields';
@@ -74,10 +74,15 @@ export function useKidForm(params: RootStackParamList['KidEditor']): KidForm {
     mutate('createKid', { circleId, input: { id: newKidId, sourceKidId, ...fields } });
   }
 
+  function updateKid(savedKid: Kid, input: UpdateKidInput): void {
+    const updates = [{ kidId: savedKid.id, input }, ...listCopyUpdates(rows, savedKid, input, user.id)];
+    for (const update of updates) mutate('updateKid', update);
+  }
+
   const saveKid = useOnce(({ circleId, ...fields }: KidFormValues) => {
     const input = pickChangedFields<UpdateKidInput>(savedValues, fields);
     if (!kid) createKid({ circleId, ...fields });
-    else if (hasFields(input)) mutate('updateKid', { kidId: kid.id, input });
+    else if (hasFields(input)) updateKid(kid, input);
     closeEditor();
   });
 
