@@ -3,8 +3,9 @@ import type { FeedResult, ScheduleFeed } from '../../../src/services/api/types';
 import type { HandlerContext, Handlers } from '../operations';
 import { applyReducer } from '../reducers';
 import { deleteFeed } from '../rules/cascades';
-import { setEventKids } from '../rules/drive-slots';
+import { changeEventKids } from '../rules/drive-slots';
 import { importSampleSeason, SAMPLE_GAMES } from '../rules/sample-season';
+import { requireRow } from '../scopes';
 
 type FeedFields = Pick<ScheduleFeed, 'id' | 'circleId' | 'kidIds' | 'color' | 'host' | 'fileName'>;
 
@@ -48,11 +49,12 @@ export const feedHandlers = {
   },
 
   updateFeed(context, { feedId, input: { url, ...input } }) {
+    const oldKidIds = requireRow(context.rows, 'scheduleFeeds', feedId).kidIds;
     applyReducer(context, 'updateFeed', { feedId, input });
     if (url) context.rows.updateRow('scheduleFeeds', feedId, { host: parseHost(url) });
     if (!input.kidIds) return;
     for (const event of context.rows.listRowsBy('events', 'feedId', feedId)) {
-      setEventKids(context, event, input.kidIds);
+      if (new Date(event.end) > context.now) changeEventKids(context, event, oldKidIds, input.kidIds);
     }
   },
 

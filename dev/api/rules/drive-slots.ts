@@ -67,3 +67,15 @@ export function setEventKids(context: HandlerContext, event: Event, kidIds: stri
     }
   }
 }
+
+/** Applies the difference between `oldKidIds` and `newKidIds` to the event's own kids. */
+export function changeEventKids(
+  context: HandlerContext,
+  event: Event,
+  oldKidIds: string[],
+  newKidIds: string[],
+): void {
+  const keptKidIds = event.kidIds.filter((kidId) => newKidIds.includes(kidId) || !oldKidIds.includes(kidId));
+  const addedKidIds = newKidIds.filter((kidId) => !oldKidIds.includes(kidId));
+  setEventKids(context, event, [...new Set([...keptKidIds, ...addedKidIds])]);
+}

@@ -3,12 +3,17 @@ import { addDays, differenceInCalendarDays, getISODay, isSameDay, startOfDay } f
 
 import type { Instant } from '../../../src/domain/dates';
 import { listRuleDates } from '../../../src/domain/events/recurrence';
-import { getNextRule, listDroppedEvents, listFutureEvents } from '../../../src/domain/events/series';
+import {
+  getNextRule,
+  isEditedAlone,
+  listDroppedEvents,
+  listFutureEvents,
+} from '../../../src/domain/events/series';
 import type { Event, RecurrenceRule, UpdateEventInput } from '../../../src/services/api/types';
 import type { HandlerContext } from '../operations';
 import { applyReducer } from '../reducers';
 import { requireRow } from '../scopes';
-import { setEventKids } from './drive-slots';
+import { changeEventKids, setEventKids } from './drive-slots';
 
 /** Returns the times of `event`, moved to the day of `date`. */
 function moveToDate(event: Event, date: Instant): Pick<Event, 'start' | 'end'> {
@@ -50,23 +55,24 @@ export function editEvent(context: HandlerContext, event: Event, input: UpdateEv
   applyReducer(context, 'updateEvent', { eventId: event.id, input });
 }
 
-/** Edits `event` and the later events of its series, except those that were edited alone. */
+/** Edits `event` and the later events of its series. Those that were edited alone get only a change of kids. */
 export function editFutureEvents(context: HandlerContext, event: Event, input: UpdateEventInput): void {
   const { rows } = context;
   const nextRule = getNextRule(rows, event, input);
   const droppedEvents = listDroppedEvents(rows, event, input);
-  const laterEvents = listFutureEvents(rows, event).filter(
-    ({ id, editedFields }) => id !== event.id && editedFields.length === 0,
-  );
+  const laterEvents = listFutureEvents(rows, event).filter(({ id }) => id !== event.id);
+  const { kidIds, ...details } = input;
 
   editEvent(context, event, input);
   const editedEvent = requireRow(rows, 'events', event.id);
   const shiftDays = differenceInCalendarDays(editedEvent.start, event.start);
   for (const laterEvent of laterEvents) {
+    if (kidIds) changeEventKids(context, laterEvent, event.kidIds, kidIds);
+    if (isEditedAlone(laterEvent)) continue;
     const keepsDate = nextRule?.weekdays.includes(getISODay(laterEvent.start)) ?? true;
     const date = addDays(laterEvent.start, keepsDate ? 0 : shiftDays);
     const times = input.start || input.end ? moveToDate(editedEvent, date) : {};
-    editEvent(context, laterEvent, { ...input, ...times });
+    editEvent(context, laterEvent, { ...details, ...times });
   }
 
   if (nextRule && event.seriesId) {

@@ -15,3 +15,6 @@ select (
     exists (select from series where series.id = sqlc.narg(series_id)::uuid and series.circle_id = @circle_id)
     or exists (select from schedule_feeds as feeds where feeds.id = sqlc.narg(feed_id)::uuid and feeds.circle_id = @circle_id)
 )::boolean;
+
+-- name: ListKidIDsOfGuardian :many
+select id from kids where circle_id = @circle_id and @user_id::uuid = any(guardian_user_ids) order by name, id;

@@ -6,7 +6,7 @@ import (
 	"thirdrow/server/internal/store"
 )
 
-// The values of Event.EditedFields. An edited field survives a feed refresh, and any edited field
+// The values of Event.EditedFields. An edited field survives a feed refresh, and any but FieldKidIDs
 // keeps a series' occurrence out of "all future" edits.
 const (
 	FieldTitle         = "title"

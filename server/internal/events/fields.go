@@ -32,6 +32,9 @@ func convertToUpdateInput(input api.CreateEventInput) api.UpdateEventInput {
 // buildEditedEvent returns event with input applied and validated.
 func buildEditedEvent(ctx context.Context, tx *writes.Tx, event store.Event, input api.UpdateEventInput) (store.Event, error) {
 	applyDetails(&event, input)
+	if input.KidIDs != nil {
+		event.KidIDs = input.KidIDs
+	}
 	if err := applyTimes(&event, input); err != nil {
 		return event, err
 	}
@@ -49,9 +52,6 @@ func applyDetails(event *store.Event, input api.UpdateEventInput) {
 	patch.Apply(&event.Cancelled, input.Cancelled)
 	patch.ApplyNullableText(&event.Sport, input.Sport)
 	patch.ApplyNullable(&event.TravelDurationMinutes, input.TravelDurationMinutes)
-	if input.KidIDs != nil {
-		event.KidIDs = input.KidIDs
-	}
 }
 
 func applyTimes(event *store.Event, input api.UpdateEventInput) error {

@@ -5,8 +5,11 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
+
 	"thirdrow/server/api"
 	"thirdrow/server/internal/carpool"
+	"thirdrow/server/internal/ids"
 	"thirdrow/server/internal/schedule"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/timezone"
@@ -21,12 +24,17 @@ type seriesEdit struct {
 	// oldDate and newDate are its occurrence date before and after the edit.
 	oldDate time.Time
 	newDate time.Time
+	// addedKidIDs and removedKidIDs are the change of its kids.
+	addedKidIDs   []uuid.UUID
+	removedKidIDs []uuid.UUID
 }
 
 // updateFutureEvents keeps the ids, drivers and riders of the occurrences that remain, and leaves
-// those edited or deleted one by one as they are.
+// those edited or deleted one by one as they are. A change of kids reaches the edited ones too.
 func updateFutureEvents(ctx context.Context, tx *writes.Tx, oldEvent, newEvent store.Event, input api.UpdateEventInput) error {
 	edit := seriesEdit{input: input, template: newEvent, oldDate: *oldEvent.OccurrenceDate, newDate: *oldEvent.OccurrenceDate}
+	edit.addedKidIDs = ids.Subtract(newEvent.KidIDs, oldEvent.KidIDs...)
+	edit.removedKidIDs = ids.Subtract(oldEvent.KidIDs, newEvent.KidIDs...)
 	if carpool.HasNewDate(oldEvent, newEvent) {
 		edit.newDate = carpool.GetLocalDate(newEvent)
 	}
@@ -105,6 +113,7 @@ func (edit seriesEdit) applyToOccurrence(event *store.Event, series store.Series
 		*event = edit.template
 	}
 	event.OccurrenceDate = &date
+	event.KidIDs = ids.Merge(ids.Subtract(event.KidIDs, edit.removedKidIDs...), edit.addedKidIDs...)
 	if isTemplate || isEditedAlone(*event) {
 		return
 	}
@@ -121,7 +130,7 @@ func (edit seriesEdit) applyToOccurrence(event *store.Event, series store.Series
 // buildAddedOccurrences copies each new date from the regular occurrence before it. The template can
 // hold values for one day only, or values that an earlier edit replaced from a later date on.
 func (edit seriesEdit) buildAddedOccurrences(series store.Series, events []store.Event, dates []time.Time) []store.Event {
-	regularEvents := slices.DeleteFunc(slices.Clone(events), isEditedAlone)
+	regularEvents := slices.DeleteFunc(slices.Clone(events), func(event store.Event) bool { return len(event.EditedFields) > 0 })
 	if len(regularEvents) == 0 {
 		return buildOccurrences(edit.template, series, dates)
 	}
@@ -141,6 +150,7 @@ func (edit seriesEdit) buildAddedOccurrences(series store.Series, events []store
 	return addedEvents
 }
 
+// isEditedAlone ignores a change of kids: one family's absence must not keep the others on an old time or venue.
 func isEditedAlone(event store.Event) bool {
-	return len(event.EditedFields) > 0
+	return slices.ContainsFunc(event.EditedFields, func(field string) bool { return field != carpool.FieldKidIDs })
 }

@@ -3,6 +3,7 @@ package events
 
 import (
 	"context"
+	"reflect"
 
 	"github.com/google/uuid"
 
@@ -41,7 +42,15 @@ func (s *Service) CreateEvent(ctx context.Context, circleID uuid.UUID, input api
 // UpdateEvent changes the event and, with api.ApplyToFuture, the later events of its series.
 func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, applyTo api.ApplyTo, input api.UpdateEventInput) error {
 	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
-		oldEvent, err := lockEventForEditing(ctx, tx, eventID)
+		actor, oldEvent, err := lockEvent(ctx, tx, eventID)
+		if err != nil {
+			return err
+		}
+		if hasOnlyKidIDs(input) {
+			input.KidIDs, err = access.AuthorizeKidChange(ctx, tx, actor, oldEvent.CreatedByUserID, oldEvent.KidIDs, input.KidIDs)
+		} else {
+			err = access.CheckCanEdit(ctx, tx, actor, oldEvent.CreatedByUserID, oldEvent.KidIDs)
+		}
 		if err != nil {
 			return err
 		}
@@ -68,8 +77,11 @@ func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, applyTo ap
 // DeleteEvent deletes the event and, with api.ApplyToFuture, the later events of its series.
 func (s *Service) DeleteEvent(ctx context.Context, eventID uuid.UUID, applyTo api.ApplyTo) error {
 	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
-		event, err := lockEventForEditing(ctx, tx, eventID)
+		actor, event, err := lockEvent(ctx, tx, eventID)
 		if err != nil {
+			return err
+		}
+		if err := access.CheckCanEdit(ctx, tx, actor, event.CreatedByUserID, event.KidIDs); err != nil {
 			return err
 		}
 		if event.SeriesID != nil {
@@ -79,16 +91,17 @@ func (s *Service) DeleteEvent(ctx context.Context, eventID uuid.UUID, applyTo ap
 	})
 }
 
-func lockEventForEditing(ctx context.Context, tx *writes.Tx, eventID uuid.UUID) (store.Event, error) {
+func hasOnlyKidIDs(input api.UpdateEventInput) bool {
+	return input.KidIDs != nil && reflect.DeepEqual(input, api.UpdateEventInput{KidIDs: input.KidIDs})
+}
+
+func lockEvent(ctx context.Context, tx *writes.Tx, eventID uuid.UUID) (store.Member, store.Event, error) {
 	actor, err := tx.LockCircleOf(ctx, writes.Events, eventID)
 	if err != nil {
-		return store.Event{}, err
+		return store.Member{}, store.Event{}, err
 	}
 	event, err := tx.GetEvent(ctx, eventID)
-	if err != nil {
-		return store.Event{}, err
-	}
-	return event, access.CheckCanEdit(ctx, tx, actor, event.CreatedByUserID, event.KidIDs)
+	return actor, event, err
 }
 
 func saveEvent(ctx context.Context, tx *writes.Tx, event store.Event) error {

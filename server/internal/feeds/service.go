@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"net/url"
+	"reflect"
 	"slices"
 	"time"
 
@@ -78,7 +79,15 @@ func insertLink(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, link *ur
 // UpdateFeed changes the name, color, kids or link. A change of kids also applies to the future events.
 func (s *Service) UpdateFeed(ctx context.Context, feedID uuid.UUID, input api.UpdateFeedInput) error {
 	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
-		feed, err := lockFeedForEditing(ctx, tx, feedID)
+		actor, feed, err := lockFeed(ctx, tx, feedID)
+		if err != nil {
+			return err
+		}
+		if hasOnlyKidIDs(input) {
+			input.KidIDs, err = access.AuthorizeKidChange(ctx, tx, actor, feed.CreatedByUserID, feed.KidIDs, input.KidIDs)
+		} else {
+			err = access.CheckCanEdit(ctx, tx, actor, feed.CreatedByUserID, feed.KidIDs)
+		}
 		if err != nil {
 			return err
 		}
@@ -88,6 +97,10 @@ func (s *Service) UpdateFeed(ctx context.Context, feedID uuid.UUID, input api.Up
 		}
 		return s.replaceURL(ctx, tx, feed, *input.URL)
 	})
+}
+
+func hasOnlyKidIDs(input api.UpdateFeedInput) bool {
+	return input.KidIDs != nil && reflect.DeepEqual(input, api.UpdateFeedInput{KidIDs: input.KidIDs})
 }
 
 // replaceURL enqueues a fetch of the new link, which is matched to the feed's events like any refresh.
@@ -115,7 +128,11 @@ func (s *Service) replaceURL(ctx context.Context, tx *writes.Tx, feed store.Sche
 // DeleteFeed deletes the feed. Events that are kept become ordinary events, with their drives.
 func (s *Service) DeleteFeed(ctx context.Context, feedID uuid.UUID, shouldKeepEvents bool) error {
 	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
-		if _, err := lockFeedForEditing(ctx, tx, feedID); err != nil {
+		actor, feed, err := lockFeed(ctx, tx, feedID)
+		if err != nil {
+			return err
+		}
+		if err := access.CheckCanEdit(ctx, tx, actor, feed.CreatedByUserID, feed.KidIDs); err != nil {
 			return err
 		}
 		if !shouldKeepEvents {
@@ -134,10 +151,7 @@ func (s *Service) DeleteFeed(ctx context.Context, feedID uuid.UUID, shouldKeepEv
 // RefreshFeed enqueues a fetch. It changes nothing that the schedule would not, so any member may ask.
 func (s *Service) RefreshFeed(ctx context.Context, feedID uuid.UUID) error {
 	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
-		if _, err := tx.LockCircleOf(ctx, writes.ScheduleFeeds, feedID); err != nil {
-			return err
-		}
-		feed, err := tx.GetFeed(ctx, feedID)
+		_, feed, err := lockFeed(ctx, tx, feedID)
 		if err != nil {
 			return err
 		}
@@ -148,16 +162,13 @@ func (s *Service) RefreshFeed(ctx context.Context, feedID uuid.UUID) error {
 	})
 }
 
-func lockFeedForEditing(ctx context.Context, tx *writes.Tx, feedID uuid.UUID) (store.ScheduleFeed, error) {
+func lockFeed(ctx context.Context, tx *writes.Tx, feedID uuid.UUID) (store.Member, store.ScheduleFeed, error) {
 	actor, err := tx.LockCircleOf(ctx, writes.ScheduleFeeds, feedID)
 	if err != nil {
-		return store.ScheduleFeed{}, err
+		return store.Member{}, store.ScheduleFeed{}, err
 	}
 	feed, err := tx.GetFeed(ctx, feedID)
-	if err != nil {
-		return store.ScheduleFeed{}, err
-	}
-	return feed, access.CheckCanEdit(ctx, tx, actor, feed.CreatedByUserID, feed.KidIDs)
+	return actor, feed, err
 }
 
 func insertFeed(ctx context.Context, tx *writes.Tx, params store.InsertFeedParams) (store.ScheduleFeed, error) {

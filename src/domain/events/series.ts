@@ -26,6 +26,11 @@ export function listFutureEvents(rows: RowView, event: Event): Event[] {
     .filter((other) => Date.parse(other.start) >= Date.parse(event.start));
 }
 
+/** Such an event is skipped by "all future" edits. A change of its kids does not count. */
+export function isEditedAlone(event: Event): boolean {
+  return event.editedFields.some((field) => field !== 'kidIds');
+}
+
 /** Replaces the weekday of `oldDate` with that of `newDate`, and extends the rule to fit its last event. */
 function moveWeekday(rule: RecurrenceRule, oldDate: Date, newDate: Date): RecurrenceRule {
   const untilDate = parseISO(rule.until);
@@ -73,7 +78,7 @@ export function listDroppedEvents(rows: RowView, event: Event, input: UpdateEven
   return candidates
     .filter((other) => !reserveDate(getDateInEventZone(other)))
     .filter((other) => !reserveDate(addDays(getDateInEventZone(other), shiftDays)))
-    .filter((other) => other.editedFields.length === 0);
+    .filter((other) => !isEditedAlone(other));
 }
 
 /** The server refuses to move a series to a date from which its rule is over or too long. */
@@ -92,14 +97,15 @@ export function describeFutureEdit(rows: RowView, event: Event, input: UpdateEve
   const isWeekdayMoved = input.recurrenceRule === undefined && getISODay(oldDate) !== getISODay(newDate);
   const droppedCount = listDroppedEvents(rows, event, input).length;
   const hasEventsEditedAlone = listFutureEvents(rows, event).some(
-    (other) => other.id !== event.id && other.editedFields.length > 0,
+    (other) => other.id !== event.id && isEditedAlone(other),
   );
+  const changesOnlyKids = Object.keys(input).every((field) => field === 'kidIds');
   const sentences = [
     isWeekdayMoved && `${format(oldDate, 'EEEE')}s move to ${format(newDate, 'EEEE')}s.`,
     droppedCount > 0
       ? `Deletes ${formatCount(droppedCount, 'event and its drives', 'events and their drives')}.`
       : 'Drivers and riders stay.',
-    hasEventsEditedAlone && 'Events you changed one by one stay as they are.',
+    hasEventsEditedAlone && !changesOnlyKids && 'Events you changed one by one stay as they are.',
   ];
   return sentences.filter(Boolean).join(' ');
 }
