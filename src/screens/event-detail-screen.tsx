@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ExportButton } from '../components/calendar-export/export-button';
 import { ConflictBanner } from '../components/conflicts/conflict-banner';
+import { AttendanceActions } from '../components/event-detail/attendance-actions';
 import { EventDrives } from '../components/event-detail/event-drives';
 import { EventFacts } from '../components/event-detail/event-facts';
 import { EventHeading } from '../components/event-detail/event-heading';
@@ -38,6 +39,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
       <RejectionList itemId={event.id} />
       <ConflictBanner conflicts={conflicts} />
       <EventFacts event={event} forecast={forecast} />
+      <AttendanceActions event={event} />
       {isTimedEvent(event) && !event.cancelled ? (
         <EventDrives event={event} />
       ) : (

@@ -7,6 +7,7 @@ import { CancelledEventsSection } from '../components/hub/cancelled-events-secti
 import { CoParentBanner } from '../components/hub/co-parent-banner';
 import { CommitmentsSection } from '../components/hub/commitments-section';
 import { EndingSeriesBanner } from '../components/hub/ending-series-banner';
+import { FeedPromptBanner } from '../components/hub/feed-prompt-banner';
 import { HubEmptyState } from '../components/hub/hub-empty-state';
 import { LostMutationsBanner } from '../components/hub/lost-mutations-banner';
 import { TodaySettledBanner } from '../components/hub/today-settled-banner';
@@ -24,6 +25,9 @@ export function HubScreen(): ReactElement {
       <RejectionList />
       <NotificationPermissionBanner />
       <CoParentBanner now={hub.now} />
+      {hub.feedPrompts.map(({ kid, feeds }) => (
+        <FeedPromptBanner key={kid.id} kid={kid} feeds={feeds} />
+      ))}
       <ConflictBanner conflicts={hub.conflicts} now={hub.now} />
       {hub.isEmpty && <HubEmptyState now={hub.now} />}
       {hub.isTodaySettled && <TodaySettledBanner unsettledTripCount={hub.unsettledTripCount} />}

@@ -19,6 +19,8 @@ export interface DeviceState {
   hasLostMutations: boolean;
   /** The last events of the series whose end the user has accepted on the Hub. */
   acceptedLastEventIds: string[];
+  /** The `getFeedPromptKey` of each kid and feed for which the user answered "No" on the Hub. */
+  dismissedFeedPromptKeys: string[];
   venueLookups: VenueLookup[];
 }
 
@@ -27,6 +29,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   reportedLocale: null,
   hasLostMutations: false,
   acceptedLastEventIds: [],
+  dismissedFeedPromptKeys: [],
   venueLookups: [],
 };
 

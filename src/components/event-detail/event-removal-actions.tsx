@@ -5,6 +5,7 @@ import { describeDeletion } from '../../domain/events/event-deletion';
 import { listFutureEvents } from '../../domain/events/series';
 import { useConfirm } from '../../hooks/device/use-confirm';
 import { useDisclosure } from '../../hooks/use-disclosure';
+import { useCurrentUser } from '../../hooks/data/use-current-user';
 import { useMutate } from '../../hooks/data/use-mutate';
 import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
@@ -15,6 +16,7 @@ import { ActionMenuSheet, Button, ButtonRow } from '../shared';
 export function EventRemovalActions({ event }: { event: Event }): ReactElement {
   const navigation = useAppNavigation();
   const rows = useRows();
+  const user = useCurrentUser();
   const mutate = useMutate();
   const confirm = useConfirm();
   const seriesSheet = useDisclosure();
@@ -34,7 +36,7 @@ export function EventRemovalActions({ event }: { event: Event }): ReactElement {
     const events = applyTo === 'future' ? listFutureEvents(rows, event) : [event];
     const dialog = {
       title: events.length > 1 ? `Delete ${events.length} events?` : `Delete ${event.title}?`,
-      message: describeDeletion(rows, events),
+      message: describeDeletion(rows, events, user.id),
       confirmLabel: 'Delete',
     };
     void confirm(dialog, () => {

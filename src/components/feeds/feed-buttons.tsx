@@ -1,11 +1,31 @@
 import type { ReactElement } from 'react';
 
+import { useAddKidToFeed } from '../../hooks/feeds/use-add-kid-to-feed';
 import { useFeedReupload } from '../../hooks/feeds/use-feed-reupload';
 import { useMutate } from '../../hooks/data/use-mutate';
 import { useSyncStatus } from '../../hooks/data/use-sync-status';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import type { ScheduleFeed } from '../../services/api/types';
+import type { Kid, ScheduleFeed } from '../../services/api/types';
 import { Button } from '../shared';
+
+interface AddKidToFeedButtonProps {
+  feed: ScheduleFeed;
+  kid: Kid;
+  variant: 'primary' | 'tonal';
+}
+
+export function AddKidToFeedButton({ feed, kid, variant }: AddKidToFeedButtonProps): ReactElement {
+  const addKidToFeed = useAddKidToFeed();
+  return (
+    <Button
+      label={`Add ${kid.name}`}
+      aria-label={`Add ${kid.name} to ${feed.name}`}
+      icon="person-add-outline"
+      variant={variant}
+      onPress={() => addKidToFeed(feed, kid)}
+    />
+  );
+}
 
 export function RefreshFeedButton({ feed }: { feed: ScheduleFeed }): ReactElement {
   const mutate = useMutate();

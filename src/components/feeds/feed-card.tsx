@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { listAddableKids } from '../../domain/events/attendance';
 import { formatFeedSource, isUploadedFeed } from '../../domain/feeds/feeds';
 import { listKidsByIds } from '../../domain/circles/people';
 import { canEditEventOrFeed } from '../../domain/permissions';
@@ -10,14 +11,15 @@ import type { ScheduleFeed } from '../../services/api/types';
 import { RotationLink } from '../rotations/rotation-link';
 import { Button, ButtonRow, Card, Divider, KidAvatarStack, ListRow, RejectionList, Row } from '../shared';
 import { DeleteFeedButton } from './delete-feed-button';
-import { RefreshFeedButton, ReplaceLinkButton, UploadAgainButton } from './feed-buttons';
+import { AddKidToFeedButton, RefreshFeedButton, ReplaceLinkButton, UploadAgainButton } from './feed-buttons';
 import { FeedTile } from './feed-marker';
 import { FeedStatus } from './feed-status';
 
 export function FeedCard({ feed }: { feed: ScheduleFeed }): ReactElement {
   const navigation = useAppNavigation();
   const rows = useRows();
-  const canEdit = canEditEventOrFeed(rows, feed, useCurrentUser().id);
+  const user = useCurrentUser();
+  const canEdit = canEditEventOrFeed(rows, feed, user.id);
   return (
     <Card>
       <ListRow
@@ -42,6 +44,9 @@ export function FeedCard({ feed }: { feed: ScheduleFeed }): ReactElement {
             onPress={() => navigation.navigate('SeasonImport', { circleId: feed.circleId, feedId: feed.id })}
           />
         )}
+        {listAddableKids(rows, feed, user.id).map((kid) => (
+          <AddKidToFeedButton key={kid.id} feed={feed} kid={kid} variant="tonal" />
+        ))}
       </ButtonRow>
       {feed.lastSyncAt !== null && <RotationLink circleId={feed.circleId} source={{ feedId: feed.id }} />}
       {canEdit && (

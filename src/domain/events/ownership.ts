@@ -10,7 +10,7 @@ export function listAttendingKidIds(rows: RowView, event: Event): string[] {
   return [...new Set([...event.kidIds, ...riderKidIds])];
 }
 
-function isDrivingForEvent(rows: RowView, event: Event, userId: string): boolean {
+export function isDrivingForEvent(rows: RowView, event: Event, userId: string): boolean {
   return listEventDriveSlots(rows, event).some((slot) => slot.driverUserId === userId);
 }
 

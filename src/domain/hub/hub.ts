@@ -13,10 +13,9 @@ import type { SlotSummary } from '../signups/signups';
 import type { HubAction } from './action-types';
 import { listEndingSeriesEvents } from './ending-series';
 import { listHubActions } from './hub-actions';
+import { searchUpcomingEvents } from './upcoming-events';
 
 const MAX_COMMITMENT_COUNT = 5;
-/** A search widens through these ranges until it has enough results. The last covers the longest series. */
-const SEARCH_DAY_COUNTS = [14, 90, 732];
 
 export type Commitment = { id: string; dueAt: Date } & (
   { kind: 'drive'; drive: Drive } | { kind: 'duty'; duty: SlotSummary }
@@ -34,23 +33,6 @@ export interface HubSummary {
   weekTrips: Trip[];
   /** How many of `weekTrips` the user is responsible for and are not settled. */
   unsettledTripCount: number;
-}
-
-/** Returns the first `count` results of `selectItems` over the events that end after `from`. */
-function searchUpcomingEvents<Item>(
-  rows: RowView,
-  from: Date,
-  count: number,
-  selectItems: (events: Event[]) => Item[],
-): Item[] {
-  let items: Item[] = [];
-  for (const dayCount of SEARCH_DAY_COUNTS) {
-    items = selectItems(
-      rows.listEventsInRange(from, addDays(from, dayCount)).filter((event) => !event.cancelled),
-    );
-    if (items.length >= count) break;
-  }
-  return items.slice(0, count);
 }
 
 function listNextDrives(rows: RowView, userId: string, now: Date): Drive[] {
