@@ -27,9 +27,10 @@ import (
 )
 
 type modules struct {
-	publicURL string
-	adapters  Adapters
-	queries   *store.Queries
+	publicURL  string
+	storeLinks circles.StoreLinks
+	adapters   Adapters
+	queries    *store.Queries
 
 	accounts      *accounts.Service
 	auth          *auth.Service
@@ -65,9 +66,10 @@ func newModules(settings config.Config, adapters Adapters) (*modules, error) {
 	}
 
 	m := &modules{
-		publicURL: settings.PublicURL,
-		adapters:  adapters,
-		queries:   queries,
+		publicURL:  settings.PublicURL,
+		storeLinks: circles.StoreLinks{AppStoreURL: settings.AppStoreURL, PlayStoreURL: settings.PlayStoreURL},
+		adapters:   adapters,
+		queries:    queries,
 
 		accounts: &accounts.Service{Writes: runner},
 		auth: &auth.Service{

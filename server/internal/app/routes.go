@@ -67,7 +67,7 @@ type apiHandlers struct {
 
 func (m *modules) registerRoutes(router *gin.Engine) error {
 	pageGroup := pages.NewGroup(router)
-	circles.RegisterInvitationPage(pageGroup)
+	circles.RegisterInvitationPage(pageGroup, m.storeLinks)
 	portal.Handler{Service: m.portal, PublicURL: m.publicURL}.RegisterRoutes(pageGroup)
 	standinpage.Handler{Service: m.standInPage, PublicURL: m.publicURL}.RegisterRoutes(pageGroup)
 

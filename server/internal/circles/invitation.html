@@ -9,4 +9,10 @@
 <p class="caption">No app yet? Install Thirdrow, sign in, and join with this code.</p>
 </div>
 <p class="invite-code settled" translate="no">{{slice .InviteCode 0 4}} {{slice .InviteCode 4}}</p>
+{{- with .AppStoreURL}}
+<a class="button secondary" href="{{.}}">Get it on the App Store</a>
+{{- end}}
+{{- with .PlayStoreURL}}
+<a class="button secondary" href="{{.}}">Get it on Google Play</a>
+{{- end}}
 </section>

@@ -2,6 +2,7 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"net/netip"
 	"net/url"
@@ -25,6 +26,8 @@ type Config struct {
 	FeedAllowedNetworks Networks `env:"FEED_ALLOWED_NETWORKS"`
 	ForecastURL         string   `env:"FORECAST_URL"`
 	PushRelayURL        string   `env:"PUSH_RELAY_URL"`
+	AppStoreURL         string   `env:"APP_STORE_URL"`
+	PlayStoreURL        string   `env:"PLAY_STORE_URL"`
 }
 
 // Networks is a list of CIDR prefixes, separated by commas or spaces.
@@ -51,10 +54,26 @@ func Parse(environment []string) (Config, error) {
 	if len(config.JWTSecret) < minJWTSecretBytes {
 		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes, expected at least %d", len(config.JWTSecret), minJWTSecretBytes)
 	}
-	publicURL, err := url.Parse(config.PublicURL)
-	if err != nil || publicURL.Host == "" || (publicURL.Scheme != "http" && publicURL.Scheme != "https") {
-		return Config{}, fmt.Errorf("PUBLIC_URL=%q is not an http or https URL", config.PublicURL)
+	err = errors.Join(
+		checkWebURL("PUBLIC_URL", config.PublicURL),
+		checkWebURL("APP_STORE_URL", config.AppStoreURL),
+		checkWebURL("PLAY_STORE_URL", config.PlayStoreURL),
+	)
+	if err != nil {
+		return Config{}, err
 	}
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
 	return config, nil
+}
+
+// checkWebURL accepts an empty value, which is an unset variable.
+func checkWebURL(name, value string) error {
+	if value == "" {
+		return nil
+	}
+	parsedURL, err := url.Parse(value)
+	if err != nil || parsedURL.Host == "" || (parsedURL.Scheme != "http" && parsedURL.Scheme != "https") {
+		return fmt.Errorf("%s=%q is not an http or https URL", name, value)
+	}
+	return nil
 }

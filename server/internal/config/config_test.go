@@ -22,7 +22,10 @@ func parseEnvironment(overrides ...string) (config.Config, error) {
 
 func TestInvalidSettingIsNamed(t *testing.T) {
 	t.Parallel()
-	for _, setting := range []string{"JWT_SECRET=", "JWT_SECRET=short", "SMTP_URL=", "DATABASE_URL=", "PUBLIC_URL=rides.example.com"} {
+	for _, setting := range []string{
+		"JWT_SECRET=", "JWT_SECRET=short", "SMTP_URL=", "DATABASE_URL=", "PUBLIC_URL=rides.example.com",
+		"APP_STORE_URL=store.example/ios", "PLAY_STORE_URL=store.example/android",
+	} {
 		name, _, _ := strings.Cut(setting, "=")
 		_, err := parseEnvironment(setting)
 		require.ErrorContains(t, err, name)
