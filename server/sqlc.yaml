@@ -30,6 +30,7 @@ sql:
           not_riding_kid_ids: NotRidingKidIDs
           notification_ids: NotificationIDs
           rider_kid_ids: RiderKidIDs
+          shared_with_user_ids: SharedWithUserIDs
           target_user_ids: TargetUserIDs
           user_ids: UserIDs
           urls: URLs

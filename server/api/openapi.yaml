@@ -281,7 +281,7 @@ paths:
     delete:
       operationId: dismissStandInNotice
       tags: [standInDrivers]
-      summary: Marks the caller's notice as handled.
+      summary: Marks a notice that is the caller's, or is shared with the caller, as handled.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
@@ -416,6 +416,9 @@ paths:
       summary: Makes the caller the confirmed driver. 409 already_covered if someone else holds the drive.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: false
+        content: { application/json: { schema: { $ref: '#/components/schemas/ExpectedDriveInput' } } }
       responses:
         '204': { description: Done. }
         default: { $ref: '#/components/responses/Failure' }
@@ -477,6 +480,9 @@ paths:
       summary: The first acceptor becomes the driver. Others get 409 already_covered.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: false
+        content: { application/json: { schema: { $ref: '#/components/schemas/ExpectedDriveInput' } } }
       responses:
         '204': { description: Done. }
         default: { $ref: '#/components/responses/Failure' }
@@ -1283,6 +1289,9 @@ components:
         userId: { type: string, format: uuid, description: 'The member who should send the text.' }
         text: { type: string, description: 'Excludes the link, which can change.' }
         createdAt: { type: string, format: date-time }
+        sharedWithUserIds: { type: array, items: { type: string, format: uuid }, description: 'The other members who made its changes, and can send the text too.' }
+        dueAt: { type: string, format: date-time, nullable: true, description: 'The earliest time, old or new, of its drives. Absent or null if unknown.' }
+        expiresAt: { type: string, format: date-time, nullable: true, description: 'When its last drive is over. Absent or null if unknown.' }
 
     DateRange:
       type: object
@@ -1706,6 +1715,24 @@ components:
         userId: { type: string, format: uuid }
         standInDriverId: { type: string, format: uuid, description: 'With neither this nor userId, the drive reopens.' }
         expectedDriverId: { type: string, format: uuid, nullable: true, description: 'The member or stand-in whom the caller saw as the driver.' }
+        expectedArriveAt: { $ref: '#/components/schemas/ExpectedArriveAt' }
+        expectedLocationText: { $ref: '#/components/schemas/ExpectedLocationText' }
+
+    ExpectedArriveAt:
+      type: string
+      format: date-time
+      description: The time at the venue that the user saw. If the drive is now on another date, or 30 minutes or more from it, the request does not confirm the drive.
+
+    ExpectedLocationText:
+      type: string
+      maxLength: 500
+      description: The venue that the user saw. If the event is now elsewhere, the request does not confirm the drive.
+
+    ExpectedDriveInput:
+      type: object
+      properties:
+        expectedArriveAt: { $ref: '#/components/schemas/ExpectedArriveAt' }
+        expectedLocationText: { $ref: '#/components/schemas/ExpectedLocationText' }
 
     AnswerAssignmentInput:
       type: object
@@ -1713,6 +1740,8 @@ components:
       properties:
         isAccepted: { type: boolean }
         expectedDriverId: { type: string, format: uuid }
+        expectedArriveAt: { $ref: '#/components/schemas/ExpectedArriveAt' }
+        expectedLocationText: { $ref: '#/components/schemas/ExpectedLocationText' }
 
     CreateCoverageRequestInput:
       type: object
@@ -1954,4 +1983,7 @@ components:
       required: [driveSlotId, isAccepted]
       properties:
         driveSlotId: { type: array, items: { type: string, format: uuid }, minItems: 1, description: 'Repeat the field to confirm several drives. A refusal names one.' }
+        expectedArriveAt: { type: array, items: { $ref: '#/components/schemas/ExpectedArriveAt' }, description: 'One for each driveSlotId.' }
+        expectedLocationText: { type: array, items: { $ref: '#/components/schemas/ExpectedLocationText' }, description: 'One for each driveSlotId.' }
+        driveHash: { type: array, items: { type: string, maxLength: 16 }, description: 'One for each driveSlotId, from the page. A confirmation with an outdated hash leaves the drive in its notice.' }
         isAccepted: { type: boolean }

@@ -89,3 +89,16 @@ func unconfirmMovedDrives(oldEvent store.Event, plan *Plan, actorID uuid.UUID) {
 		}
 	}
 }
+
+// unconfirmRestoredDrives asks every driver but the actor to agree again, because one who heard of the
+// cancellation can have made other plans.
+func unconfirmRestoredDrives(oldEvent store.Event, plan *Plan, actorID uuid.UUID) {
+	if !oldEvent.Cancelled || plan.Event.Cancelled {
+		return
+	}
+	for _, slot := range plan.ListSlots(Directions...) {
+		if !ids.IsEqual(slot.DriverUserID, actorID) {
+			slot.IsConfirmed = false
+		}
+	}
+}

@@ -20,6 +20,7 @@ func ReconcilePlan(change Change, usersByID map[uuid.UUID]*store.User, actorID u
 	if change.Old != nil {
 		oldKidIDs = change.Old.Event.KidIDs
 		unconfirmMovedDrives(change.Old.Event, plan, actorID)
+		unconfirmRestoredDrives(change.Old.Event, plan, actorID)
 	}
 	for _, direction := range Directions {
 		plan.reconcileCars(direction, oldKidIDs)

@@ -21,7 +21,7 @@ var (
 )
 
 // AcceptCoverageRequest makes the first acceptor the driver. The winner's retry succeeds.
-func (s *Service) AcceptCoverageRequest(ctx context.Context, requestID uuid.UUID) error {
+func (s *Service) AcceptCoverageRequest(ctx context.Context, requestID uuid.UUID, expected carpool.ExpectedDrive) error {
 	return s.editRequest(ctx, requestID, func(tx *writes.Tx, request store.CoverageRequest) error {
 		switch {
 		case ids.IsEqual(request.AcceptedBy, tx.ActorID):
@@ -34,8 +34,8 @@ func (s *Service) AcceptCoverageRequest(ctx context.Context, requestID uuid.UUID
 			return errNotAsked
 		}
 		// Saving a new driver ends the request.
-		return schedule.UpdateSlot(ctx, tx, request.DriveSlotID, func(_ *carpool.Plan, slot *store.DriveSlot) error {
-			carpool.AssignDriver(slot, carpool.Driver{UserID: &tx.ActorID}, tx.ActorID)
+		return schedule.UpdateSlot(ctx, tx, request.DriveSlotID, func(plan *carpool.Plan, slot *store.DriveSlot) error {
+			drives.AssignToActor(tx, plan.Event, slot, expected)
 			return nil
 		})
 	})
@@ -47,8 +47,19 @@ func (s *Service) DeclineCoverageRequest(ctx context.Context, requestID uuid.UUI
 		if !slices.Contains(request.TargetUserIDs, tx.ActorID) {
 			return errNotAsked
 		}
-		return tx.SetCoverageRequestRecipients(ctx, store.SetCoverageRequestRecipientsParams{
-			ID: request.ID, TargetUserIDs: request.TargetUserIDs, DeclinedUserIDs: ids.Merge(request.DeclinedUserIDs, tx.ActorID),
-		})
+		return setRecipients(ctx, tx, request, request.TargetUserIDs, ids.Merge(request.DeclinedUserIDs, tx.ActorID))
+	})
+}
+
+// setRecipients also tells the listeners when a pending request stops awaiting anyone's answer.
+func setRecipients(ctx context.Context, tx *writes.Tx, request store.CoverageRequest, targetUserIDs, declinedUserIDs []uuid.UUID) error {
+	wasAwaitingAnswer := len(ids.Subtract(request.TargetUserIDs, request.DeclinedUserIDs...)) > 0
+	isAwaitingAnswer := len(ids.Subtract(targetUserIDs, declinedUserIDs...)) > 0
+	if request.State == store.CoverageStatePending && wasAwaitingAnswer && !isAwaitingAnswer {
+		request.TargetUserIDs, request.DeclinedUserIDs = targetUserIDs, declinedUserIDs
+		tx.Changes.DeclinedCoverageRequests = append(tx.Changes.DeclinedCoverageRequests, request)
+	}
+	return tx.SetCoverageRequestRecipients(ctx, store.SetCoverageRequestRecipientsParams{
+		ID: request.ID, TargetUserIDs: targetUserIDs, DeclinedUserIDs: declinedUserIDs,
 	})
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"thirdrow/server/api"
+	"thirdrow/server/internal/drives"
 )
 
 // Handler implements the contract's coverage operations.
@@ -18,7 +19,7 @@ func (h Handler) CreateCoverageRequest(
 func (h Handler) AcceptCoverageRequest(
 	ctx context.Context, request api.AcceptCoverageRequestRequestObject,
 ) (api.AcceptCoverageRequestResponseObject, error) {
-	return api.AcceptCoverageRequest204Response{}, h.Service.AcceptCoverageRequest(ctx, request.ID)
+	return api.AcceptCoverageRequest204Response{}, h.Service.AcceptCoverageRequest(ctx, request.ID, drives.DecodeExpectedDrive(request.Body))
 }
 
 func (h Handler) DeclineCoverageRequest(

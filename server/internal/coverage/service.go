@@ -135,11 +135,8 @@ func WithdrawRequestsOfMember(ctx context.Context, tx *writes.Tx, member writes.
 		if request.FromUserID == member.UserID {
 			err = withdrawRequestAndUnconfirmDrive(ctx, tx, request)
 		} else if slices.Contains(request.TargetUserIDs, member.UserID) {
-			err = tx.SetCoverageRequestRecipients(ctx, store.SetCoverageRequestRecipientsParams{
-				ID:              request.ID,
-				TargetUserIDs:   ids.Subtract(request.TargetUserIDs, member.UserID),
-				DeclinedUserIDs: ids.Subtract(request.DeclinedUserIDs, member.UserID),
-			})
+			targetUserIDs := ids.Subtract(request.TargetUserIDs, member.UserID)
+			err = setRecipients(ctx, tx, request, targetUserIDs, ids.Subtract(request.DeclinedUserIDs, member.UserID))
 		}
 		if err != nil {
 			return err

@@ -16,7 +16,8 @@ select id, circle_id, name, phone, (@public_url::text || '/drives/' || link_toke
 from stand_in_drivers where id = any(@ids::uuid[]);
 
 -- name: ListStandInNoticeRows :many
-select id, circle_id, stand_in_driver_id, user_id, text, created_at from stand_in_notices where id = any(@ids::uuid[]);
+select id, circle_id, stand_in_driver_id, user_id, text, created_at, shared_with_user_ids, due_at, expires_at
+from stand_in_notices where id = any(@ids::uuid[]);
 
 -- name: ListSeriesRows :many
 select id, circle_id, rule, to_char(start_date, 'YYYY-MM-DD') as start_date, start_time, duration_min, time_zone

@@ -27,8 +27,8 @@ var (
 	errCannotAnswer  = apperror.NewForbidden("Only the driver can answer for this drive.")
 )
 
-// TakeDriveSlot makes the caller the confirmed driver, unless someone else holds the drive.
-func (s *Service) TakeDriveSlot(ctx context.Context, slotID uuid.UUID) error {
+// TakeDriveSlot makes the caller the driver, unless someone else holds the drive.
+func (s *Service) TakeDriveSlot(ctx context.Context, slotID uuid.UUID, expected carpool.ExpectedDrive) error {
 	return s.editSlot(ctx, slotID, func(edit planEdit, slot *store.DriveSlot) error {
 		if edit.plan.Event.Cancelled {
 			return ErrEventCancelled
@@ -36,7 +36,7 @@ func (s *Service) TakeDriveSlot(ctx context.Context, slotID uuid.UUID) error {
 		if slot.State != store.DriveStateOpen && !ids.IsEqual(slot.DriverUserID, edit.actor.UserID) {
 			return ErrAlreadyCovered
 		}
-		carpool.AssignDriver(slot, carpool.Driver{UserID: &edit.actor.UserID}, edit.actor.UserID)
+		AssignToActor(edit.tx, edit.plan.Event, slot, expected)
 		return nil
 	})
 }
@@ -45,6 +45,7 @@ func (s *Service) TakeDriveSlot(ctx context.Context, slotID uuid.UUID) error {
 func (s *Service) AssignDriver(ctx context.Context, slotID uuid.UUID, input api.AssignDriverInput) error {
 	driver := carpool.Driver{UserID: input.UserID, StandInDriverID: input.StandInDriverID}
 	expectedDriverID, _ := input.ExpectedDriverID.Get() // Null is uuid.Nil, which is no driver.
+	expected := carpool.ExpectedDrive{ArriveAt: input.ExpectedArriveAt, LocationText: input.ExpectedLocationText}
 
 	return s.editSlot(ctx, slotID, func(edit planEdit, slot *store.DriveSlot) error {
 		if carpool.GetDriverID(slot) == driver.GetID() {
@@ -63,13 +64,19 @@ func (s *Service) AssignDriver(ctx context.Context, slotID uuid.UUID, input api.
 		if edit.plan.Event.Cancelled {
 			return ErrEventCancelled
 		}
-		carpool.AssignDriver(slot, driver, edit.actor.UserID)
+		if ids.IsEqual(driver.UserID, edit.actor.UserID) {
+			AssignToActor(edit.tx, edit.plan.Event, slot, expected)
+		} else {
+			carpool.AssignDriver(slot, driver, edit.actor.UserID)
+		}
 		return access.CheckDriver(ctx, edit.tx, slot.CircleID, driver)
 	})
 }
 
 // AnswerAssignment records "I'll drive" or "I can't", from the driver or from whoever assigned a stand-in.
 func (s *Service) AnswerAssignment(ctx context.Context, slotID uuid.UUID, input api.AnswerAssignmentInput) error {
+	expected := carpool.ExpectedDrive{ArriveAt: input.ExpectedArriveAt, LocationText: input.ExpectedLocationText}
+
 	return s.editSlot(ctx, slotID, func(edit planEdit, slot *store.DriveSlot) error {
 		if err := checkExpectedDriver(slot, input.ExpectedDriverID); err != nil {
 			return err
@@ -79,8 +86,10 @@ func (s *Service) AnswerAssignment(ctx context.Context, slotID uuid.UUID, input 
 		}
 		if !input.IsAccepted {
 			edit.tx.Changes.DeclinedSlotID = slotID
+			carpool.RecordAnswer(slot, false)
+		} else if !slot.IsConfirmed {
+			recordAgreement(edit.tx, edit.plan.Event, slot, expected)
 		}
-		carpool.RecordAnswer(slot, input.IsAccepted)
 		return nil
 	})
 }

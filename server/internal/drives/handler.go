@@ -11,7 +11,7 @@ import (
 type Handler struct{ Service *Service }
 
 func (h Handler) TakeDriveSlot(ctx context.Context, request api.TakeDriveSlotRequestObject) (api.TakeDriveSlotResponseObject, error) {
-	return api.TakeDriveSlot204Response{}, h.Service.TakeDriveSlot(ctx, request.ID)
+	return api.TakeDriveSlot204Response{}, h.Service.TakeDriveSlot(ctx, request.ID, DecodeExpectedDrive(request.Body))
 }
 
 func (h Handler) AssignDriver(ctx context.Context, request api.AssignDriverRequestObject) (api.AssignDriverResponseObject, error) {

@@ -2,13 +2,14 @@ package httpserver
 
 import (
 	"net/url"
+	"strconv"
 
 	"github.com/getkin/kin-openapi/openapi3"
 
 	"thirdrow/server/api"
 )
 
-// ValidateForm checks a multipart form against a schema of the contract whose properties are strings
+// ValidateForm checks a form against a schema of the contract whose properties are strings, booleans
 // and arrays of strings. Its errors read like those of a JSON body.
 func ValidateForm(schemaName string, values url.Values) error {
 	spec, err := api.LoadSpec()
@@ -28,6 +29,8 @@ func ValidateForm(schemaName string, values url.Values) error {
 		body[name] = elements[0]
 		if property.Value.Type.Is(openapi3.TypeArray) {
 			body[name] = elements
+		} else if value, err := strconv.ParseBool(values.Get(name)); err == nil && property.Value.Type.Is(openapi3.TypeBoolean) {
+			body[name] = value
 		}
 	}
 	if err := schema.VisitJSON(body, formatOptions...); err != nil {

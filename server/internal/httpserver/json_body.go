@@ -20,11 +20,14 @@ var (
 	errNULCharacter = apperror.NewInvalidInput("That text holds a character that can’t be saved. Please retype it.")
 )
 
-// readJSONBody returns the request's body with every string trimmed.
-func readJSONBody(c *gin.Context) ([]byte, error) {
+// readJSONBody returns the request's body with every string trimmed, or nil if an optional body is absent.
+func readJSONBody(c *gin.Context, isRequired bool) ([]byte, error) {
 	body, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, maxJSONBodyBytes))
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
 		return nil, fmt.Errorf("body exceeds %d bytes: %w", maxJSONBodyBytes, errBodyTooLarge)
+	}
+	if err == nil && len(body) == 0 && !isRequired {
+		return nil, nil
 	}
 	var value any
 	if err := errors.Join(err, json.Unmarshal(body, &value)); err != nil {

@@ -50,7 +50,7 @@ func validateRequest(routes routeIndex) gin.HandlerFunc {
 		var body []byte
 		if hasJSONBody(route.Operation) {
 			var err error
-			if body, err = readJSONBody(c); err != nil {
+			if body, err = readJSONBody(c, route.Operation.RequestBody.Value.Required); err != nil {
 				abortWithError(c, err)
 				return
 			}

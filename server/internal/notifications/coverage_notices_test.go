@@ -1,6 +1,7 @@
 package notifications_test
 
 import (
+	"fmt"
 	"testing"
 
 	"github.com/google/uuid"
@@ -36,4 +37,58 @@ func TestAcceptedCoverageGivesRequesterAndGuardianOneMessageEach(t *testing.T) {
 		require.Equal(t, store.NotificationKindCoverageAccepted, notice.Kind)
 		require.Equal(t, "Olga is covering Soccer practice drop-off", notice.Title)
 	}
+}
+
+func declineCoverage(client *testserver.Client, requestID uuid.UUID) {
+	client.Post(fmt.Sprintf("/coverage/%s/decline", requestID), nil).RequireSuccess()
+}
+
+// startWithOneDecline has Sam ask for cover on his drop-off. Dana has declined, and Olga has not answered.
+func startWithOneDecline(t *testing.T) (testserver.Circle, uuid.UUID) {
+	t.Helper()
+	f := startWithReminder(t)
+	requestID := f.Member.RequestCoverage(f.ToSlotID, nil)
+	declineCoverage(f.Guardian, requestID)
+	return f, requestID
+}
+
+func TestDeclineIsSilentWhileSomeoneCanStillAnswer(t *testing.T) {
+	t.Parallel()
+	f, _ := startWithOneDecline(t)
+
+	require.Empty(t, listNotices(f.Member))
+}
+
+func TestLastDeclineTellsTheRequesterOnce(t *testing.T) {
+	t.Parallel()
+	f, requestID := startWithOneDecline(t)
+
+	declineCoverage(f.Organizer, requestID)
+	declineCoverage(f.Organizer, requestID)
+
+	notice := requireOne(t, listNotices(f.Member))
+	require.Equal(t, "Nobody you asked can cover Soccer practice drop-off", notice.Title)
+	require.Contains(t, notice.Body, "It’s still your drive.")
+}
+
+func TestLastDeclineOfAWithdrawnRequestIsSilent(t *testing.T) {
+	t.Parallel()
+	f, requestID := startWithOneDecline(t)
+	f.Member.Post(fmt.Sprintf("/coverage/%s/withdraw", requestID), nil).RequireSuccess()
+
+	declineCoverage(f.Organizer, requestID)
+
+	require.Empty(t, f.Member.ListNotifications("coverage_requested"))
+}
+
+func TestRequesterHearsWhenTheLastOneAskedLeaves(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+	f.Guardian.RequestCoverage(f.FromSlotID, JSON{"targetUserIds": []uuid.UUID{f.Member.UserID}})
+
+	f.Member.RemoveMember(f.CircleID, f.Member).RequireSuccess()
+
+	notice := requireOne(t, listNotices(f.Guardian)[1:]) // The first is about Sam taking the drop-off.
+	require.Equal(t, "Soccer practice drop-off needs a driver", notice.Title)
+	require.Contains(t, notice.Body, "Nobody you asked can cover Soccer practice pick-up.")
 }

@@ -11,7 +11,6 @@ import (
 
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/notifications/compose"
-	"thirdrow/server/internal/schedule"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/writes"
 )
@@ -32,6 +31,16 @@ func EnqueueNotices(ctx context.Context, tx *writes.Tx) error {
 			return err
 		}
 	}
+	for _, request := range tx.Changes.DeclinedCoverageRequests {
+		if err := box.addDeclinedCoverageRequest(ctx, tx, request); err != nil {
+			return err
+		}
+	}
+	if agreement := tx.Changes.OutdatedAgreement; agreement != nil {
+		if err := box.addOutdatedAgreement(ctx, tx, *agreement); err != nil {
+			return err
+		}
+	}
 	for _, member := range tx.Changes.JoinedMembers {
 		if err := box.addJoin(ctx, tx, member); err != nil {
 			return err
@@ -42,12 +51,15 @@ func EnqueueNotices(ctx context.Context, tx *writes.Tx) error {
 
 func (box *outbox) addScheduleChanges(ctx context.Context, tx *writes.Tx) error {
 	write, plans := describeWrite(tx)
-	if len(plans) == 0 && len(write.Duties) == 0 {
+	if len(plans) == 0 && len(write.Duties) == 0 && len(write.GuestDuties) == 0 {
 		return nil
 	}
 	otherUserIDs := []uuid.UUID{tx.ActorID}
 	for _, duty := range write.Duties {
 		otherUserIDs = append(otherUserIDs, duty.UserID)
+	}
+	for _, duty := range write.GuestDuties {
+		otherUserIDs = append(otherUserIDs, duty.TeamOwnerID)
 	}
 	for _, request := range write.CoverageRequests {
 		otherUserIDs = append(otherUserIDs, request.FromUserID)
@@ -68,13 +80,16 @@ func (box *outbox) addScheduleChanges(ctx context.Context, tx *writes.Tx) error 
 	}
 	maps.DeleteFunc(recipients, func(userID uuid.UUID, _ compose.Recipient) bool { return formerMemberIDs[userID] })
 	for userID, recipient := range recipients {
-		box.setNotice(tx, recipient.User, recipient.ComposeNotice(write))
+		box.addNotice(tx, recipient.User, recipient.ComposeNotice(write))
 		if slices.ContainsFunc(plans, recipient.HasDriveIn) {
 			box.getUpdate(userID).ShouldReconcile = true
 		}
 		if canAffectAlerts(recipient, plans, tx.Now) {
 			box.getUpdate(userID).ShouldScan = true
 		}
+	}
+	if actor, hasActor := recipients[tx.ActorID]; hasActor {
+		box.addWarning(tx, actor.User, actor.ComposeNotice(compose.Write{Now: tx.Now, GuestDuties: write.GuestDuties}))
 	}
 	return nil
 }
@@ -84,6 +99,7 @@ func describeWrite(tx *writes.Tx) (compose.Write, []*carpool.Plan) {
 	write := compose.Write{
 		ActorID: tx.ActorID, NewFeedCreatorID: tx.Changes.NewFeedCreatorID, Now: tx.Now, Duties: tx.Changes.Duties,
 		CoverageRequests: tx.Changes.CoverageRequests, ClaimantIDsByEventID: tx.Changes.ClaimantIDsByEventID,
+		GuestDuties: tx.Changes.GuestDuties, UntoldStandInIDsByUserID: tx.Changes.UntoldStandInIDsByUserID,
 	}
 	for _, member := range tx.Changes.FormerMembers {
 		write.FormerMemberIDs = append(write.FormerMemberIDs, member.UserID)
@@ -106,29 +122,6 @@ func canAffectAlerts(recipient compose.Recipient, plans []*carpool.Plan, now tim
 	})
 }
 
-// addCoverageRequest loads the plan itself, because a request for an open drive changes no plan.
-func (box *outbox) addCoverageRequest(ctx context.Context, tx *writes.Tx, request store.CoverageRequest) error {
-	if request.State != store.CoverageStatePending {
-		return nil
-	}
-	event, err := tx.GetEventOfDriveSlot(ctx, request.DriveSlotID)
-	if err != nil {
-		return fmt.Errorf("get event of drive slot %s: %w", request.DriveSlotID, err)
-	}
-	plans, err := schedule.LoadPlans(ctx, tx.Queries, []store.Event{event})
-	if err != nil {
-		return err
-	}
-	recipients, err := loadRecipients(ctx, tx, plans, append([]uuid.UUID{request.FromUserID}, request.TargetUserIDs...)...)
-	if err != nil {
-		return err
-	}
-	for _, userID := range request.TargetUserIDs {
-		box.setNotice(tx, recipients[userID].User, recipients[userID].ComposeCoverageRequest(request, plans[0]))
-	}
-	return nil
-}
-
 func (box *outbox) addJoin(ctx context.Context, tx *writes.Tx, newMember store.Member) error {
 	circle, err := tx.GetCircle(ctx, newMember.CircleID)
 	if err != nil {
@@ -143,7 +136,7 @@ func (box *outbox) addJoin(ctx context.Context, tx *writes.Tx, newMember store.M
 		return err
 	}
 	for _, recipient := range recipients {
-		box.setNotice(tx, recipient.User, recipient.ComposeJoinNotice(newMember, circle))
+		box.addNotice(tx, recipient.User, recipient.ComposeJoinNotice(newMember, circle))
 	}
 	return nil
 }

@@ -29,12 +29,25 @@ func (box *outbox) getUpdate(userID uuid.UUID) *userUpdate {
 	return box.updatesByUserID[userID]
 }
 
-// setNotice ignores a notice that is nil, expired, of a disabled kind, or about the user's own action.
-func (box *outbox) setNotice(tx *writes.Tx, user store.User, notice *compose.Message) {
-	if notice != nil && notice.ExpiresAt.After(tx.Now) && user.NotifyPrefs.IsEnabled(notice.Kind) && user.ID != tx.ActorID {
-		box.noticesByUserID[user.ID] = notice
-		box.getUpdate(user.ID).HasNotice = true
+// addNotice ignores a notice about the user's own action.
+func (box *outbox) addNotice(tx *writes.Tx, user store.User, notice *compose.Message) {
+	if user.ID != tx.ActorID {
+		box.addWarning(tx, user, notice)
 	}
+}
+
+// addWarning is addNotice for a consequence of the write that even its actor may not know. It ignores a notice
+// that is nil, expired or of a disabled kind, and appends a user's second notice to the first.
+func (box *outbox) addWarning(tx *writes.Tx, user store.User, notice *compose.Message) {
+	if notice == nil || !notice.ExpiresAt.After(tx.Now) || !user.NotifyPrefs.IsEnabled(notice.Kind) {
+		return
+	}
+	if firstNotice := box.noticesByUserID[user.ID]; firstNotice != nil {
+		firstNotice.AppendMessage(notice)
+		return
+	}
+	box.noticesByUserID[user.ID] = notice
+	box.getUpdate(user.ID).HasNotice = true
 }
 
 func (box *outbox) enqueueJob(ctx context.Context, tx *writes.Tx) error {

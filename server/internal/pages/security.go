@@ -9,8 +9,8 @@ import (
 	"thirdrow/server/internal/linktoken"
 )
 
-// maxFormBytes fits the ids of two years of daily drives.
-const maxFormBytes = 128 << 10
+// maxFormBytes fits the fields of two years of daily drives.
+const maxFormBytes = 512 << 10
 
 var securityHeaders = map[string]string{
 	"Cache-Control": "no-store",

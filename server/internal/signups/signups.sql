@@ -62,6 +62,15 @@ select * from claims where slot_id = any(@slot_ids::uuid[]);
 select claims.* from claims join members on members.circle_id = claims.circle_id and members.user_id = claims.claimant_user_id
 where claims.slot_id = any(@slot_ids::uuid[]);
 
+-- name: ListGuestsOfSignupSlots :many
+select claims.slot_id, teams.owner_user_id, array_agg(distinct claims.guest_name)::text[] as guest_names
+from claims
+join signup_slots on signup_slots.id = claims.slot_id
+join signup_sheets on signup_sheets.id = signup_slots.sheet_id
+join teams on teams.id = signup_sheets.team_id
+where claims.slot_id = any(@slot_ids::uuid[]) and claims.guest_name is not null
+group by claims.slot_id, teams.owner_user_id;
+
 -- name: ListClaimantIDsOfSheet :many
 select distinct claimant_user_id::uuid from claims join signup_slots on signup_slots.id = slot_id
 where sheet_id = $1 and claimant_user_id is not null;

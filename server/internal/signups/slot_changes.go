@@ -34,12 +34,8 @@ func (changes slotChanges) writeRows(ctx context.Context, tx *writes.Tx, circleI
 	if len(changes) == 0 {
 		return nil
 	}
-	claims, err := tx.ListMemberClaimsOfSignupSlots(ctx, slices.Collect(maps.Keys(changes)))
-	if err != nil {
+	if err := changes.recordDuties(ctx, tx); err != nil {
 		return err
-	}
-	for _, claim := range claims {
-		recordDuty(tx, claim.ClaimantUserID, changes[claim.SlotID].oldSlot, changes[claim.SlotID].newSlot)
 	}
 
 	var updates []store.UpdateSignupSlotParams
@@ -60,7 +56,26 @@ func (changes slotChanges) writeRows(ctx context.Context, tx *writes.Tx, circleI
 		return err
 	}
 	// A past slot that was rescheduled can hold claims of people who have left the circle since.
-	_, err = tx.DeleteFutureClaimsOfFormerMembers(ctx, store.DeleteFutureClaimsOfFormerMembersParams{CircleID: circleID, Now: tx.Now})
+	_, err := tx.DeleteFutureClaimsOfFormerMembers(ctx, store.DeleteFutureClaimsOfFormerMembersParams{CircleID: circleID, Now: tx.Now})
+	return err
+}
+
+// recordDuties tells the listeners of the members and guests who have claimed the changed slots.
+func (changes slotChanges) recordDuties(ctx context.Context, tx *writes.Tx) error {
+	slotIDs := slices.Collect(maps.Keys(changes))
+	claims, err := tx.ListMemberClaimsOfSignupSlots(ctx, slotIDs)
+	if err != nil {
+		return err
+	}
+	for _, claim := range claims {
+		recordDuty(tx, claim.ClaimantUserID, changes[claim.SlotID].oldSlot, changes[claim.SlotID].newSlot)
+	}
+	guestRows, err := tx.ListGuestsOfSignupSlots(ctx, slotIDs)
+	for _, row := range guestRows {
+		tx.Changes.GuestDuties = append(tx.Changes.GuestDuties, writes.GuestDutyChange{
+			TeamOwnerID: row.OwnerUserID, GuestNames: row.GuestNames, Old: changes[row.SlotID].oldSlot, New: changes[row.SlotID].newSlot,
+		})
+	}
 	return err
 }
 

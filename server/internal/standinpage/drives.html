@@ -17,6 +17,13 @@
 </div>
 {{- end -}}
 
+{{- define "fields" -}}
+<input type="hidden" name="driveSlotId" value="{{.Slot.ID}}">
+<input type="hidden" name="expectedArriveAt" value="{{.DueAt.UTC.Format "2006-01-02T15:04:05Z07:00"}}">
+<input type="hidden" name="expectedLocationText" value="{{.Venue}}">
+<input type="hidden" name="driveHash" value="{{.CalculateHash}}">
+{{- end -}}
+
 {{- if .Drives -}}
 <div class="row">
 <h2 class="heading">Your drives</h2>
@@ -30,10 +37,10 @@
 </section>
 {{- end}}
 
-{{- if gt (len .UnconfirmedIDs) 1}}
+{{- if gt (len .UnconfirmedDrives) 1}}
 <form class="stack" method="post" action="{{.Path}}/answer">
-{{- range .UnconfirmedIDs}}<input type="hidden" name="driveSlotId" value="{{.}}">{{end}}
-<button class="large" name="isAccepted" value="true">Confirm {{len .UnconfirmedIDs}} drives</button>
+{{- range .UnconfirmedDrives}}{{template "fields" .}}{{end}}
+<button class="large" name="isAccepted" value="true">Confirm {{len .UnconfirmedDrives}} drives</button>
 </form>
 {{- end}}
 
@@ -50,7 +57,7 @@
 {{- if not .IsCancelled}}{{template "people" .}}{{end}}
 {{- if .CanAnswer}}
 <form class="answers" method="post" action="{{$.Path}}/answer">
-<input type="hidden" name="driveSlotId" value="{{.Slot.ID}}">
+{{template "fields" .}}
 {{if not .Slot.IsConfirmed}}<button name="isAccepted" value="true">I’ll drive</button>{{end}}
 <details>
 <summary class="button secondary"><span class="when-closed">I can’t</span><span class="when-open">Never mind</span></summary>

@@ -16,13 +16,20 @@ type ChangeSet struct {
 	Plans []carpool.Change
 	// CoverageRequests holds the requests that were created or ended, in their new state.
 	CoverageRequests []store.CoverageRequest
-	JoinedMembers    []store.Member
+	// DeclinedCoverageRequests holds the pending requests that lost the last member who could still answer.
+	DeclinedCoverageRequests []store.CoverageRequest
+	JoinedMembers            []store.Member
 	// FormerMembers omits the last member of a circle, whose exit deletes the circle.
 	FormerMembers   []FormerMember
 	DeletedStandIns []store.StandInDriver
 	// DeclinedSlotID is the drive whose driver answered "I can't", and so knows that it is open.
 	DeclinedSlotID uuid.UUID
-	Duties         []DutyChange
+	// OutdatedAgreement is set if the actor agreed to a drive that had moved since they saw it.
+	OutdatedAgreement *OutdatedAgreement
+	// UntoldStandInIDsByUserID names the stand-ins whom each member must tell of this write.
+	UntoldStandInIDsByUserID map[uuid.UUID][]uuid.UUID
+	Duties                   []DutyChange
+	GuestDuties              []GuestDutyChange
 	// ReminderUserIDs names users whose reminders are affected by something other than Plans.
 	ReminderUserIDs []uuid.UUID
 	// RenameCircleID is the circle in which a kid or stand-in got a new name, or uuid.Nil.
@@ -49,6 +56,19 @@ type FormerMember struct {
 type DutyChange struct {
 	UserID   uuid.UUID
 	Old, New *store.SignupSlot
+}
+
+// GuestDutyChange is a signup slot that guests have claimed, before and after a write. New is nil for a deleted slot.
+type GuestDutyChange struct {
+	TeamOwnerID uuid.UUID
+	GuestNames  []string
+	Old, New    *store.SignupSlot
+}
+
+// OutdatedAgreement is a drive that stays Unconfirmed, and what the actor saw of it.
+type OutdatedAgreement struct {
+	SlotID   uuid.UUID
+	Expected carpool.ExpectedDrive
 }
 
 // RecordPlan adds a change. A second change of one event is merged into the first.

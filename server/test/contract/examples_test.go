@@ -73,20 +73,22 @@ func (f fixture) listEventExamples() []request {
 
 func (f fixture) listDriveExamples() []request {
 	ownSlot := JSON{"id": f.ownSlotID}
+	expectedDrive := JSON{"expectedArriveAt": "2027-03-09T17:00:00-06:00", "expectedLocationText": "Field 2"}
+	expectedDriver := testserver.MergeJSON(expectedDrive, JSON{"expectedDriverId": f.owner.UserID})
 	return []request{
 		{"createDriveSlot", JSON{"id": f.eventID}, JSON{"id": f.chooseNewID(f.ownSlotID), "direction": "to", "seats": 3}},
 		{"setRideNeeded", JSON{"id": f.eventID, "direction": "to"}, JSON{"isRideNeeded": false}},
 		{"setRide", JSON{"id": f.eventID, "direction": "to", "kidId": f.kidID}, JSON{"driveSlotId": f.openSlotID, "isNotRiding": false}},
 		{"updateDriveSlot", ownSlot, JSON{"seats": 6}},
 		{"deleteDriveSlot", ownSlot, nil},
-		{"takeDriveSlot", JSON{"id": f.openSlotID}, nil},
-		{"assignDriver", ownSlot, JSON{"userId": f.member.UserID, "expectedDriverId": f.owner.UserID}},
+		{"takeDriveSlot", JSON{"id": f.openSlotID}, expectedDrive},
+		{"assignDriver", ownSlot, testserver.MergeJSON(expectedDriver, JSON{"userId": f.member.UserID})},
 		{"assignDriver", ownSlot, JSON{"standInDriverId": f.standInID, "expectedDriverId": f.owner.UserID}},
-		{"answerAssignment", ownSlot, JSON{"isAccepted": false, "expectedDriverId": f.owner.UserID}},
+		{"answerAssignment", ownSlot, testserver.MergeJSON(expectedDriver, JSON{"isAccepted": false})},
 		{"createCoverageRequest", JSON{"id": f.openSlotID}, JSON{
 			"id": f.chooseNewID(f.coverageID), "note": "Stuck at work", "targetUserIds": []any{f.member.UserID},
 		}},
-		{"acceptCoverageRequest", JSON{"id": f.coverageID}, nil},
+		{"acceptCoverageRequest", JSON{"id": f.coverageID}, expectedDrive},
 		{"declineCoverageRequest", JSON{"id": f.coverageID}, nil},
 		{"withdrawCoverageRequest", JSON{"id": f.ownCoverageID}, nil},
 	}
@@ -179,7 +181,10 @@ func (f fixture) listPageExamples() []request {
 		{"getStandInPage", drives, nil},
 		{"getStandInCalendar", drives, nil},
 		{"answerAsStandIn", drives, JSON{"driveSlotId": []any{f.standInSlotID}, "isAccepted": true}},
-		{"answerAsStandIn", drives, JSON{"driveSlotId": []any{f.standInSlotID}, "isAccepted": false}},
+		{"answerAsStandIn", drives, JSON{
+			"driveSlotId": []any{f.standInSlotID}, "isAccepted": false, "driveHash": []any{"0123456789abcdef"},
+			"expectedArriveAt": []any{"2027-03-09T23:00:00Z"}, "expectedLocationText": []any{"Field 2"},
+		}},
 		{"reopenStandInAnswer", drives, nil},
 	}
 }

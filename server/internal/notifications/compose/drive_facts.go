@@ -103,7 +103,7 @@ func (r Recipient) describeDriverChange(write Write, kind store.NotificationKind
 	switch {
 	case r.isDriverOf(drive.newSlot):
 		f.topic, f.title = topicAssigned, "Can you drive "+rideName+"?"
-	case kind == store.NotificationKindCoverageAccepted:
+	case kind == store.NotificationKindCoverageAccepted && drive.newSlot.IsConfirmed:
 		f.topic, f.title = topicDriver, r.getDriverName(drive.newSlot)+" is covering "+rideName
 	case r.isDriverOf(drive.oldSlot):
 		f.topic, f.title = topicUnassigned, "You’re no longer driving "+rideName
@@ -130,6 +130,8 @@ func (r Recipient) formatNewDriver(slot *store.DriveSlot) string {
 		return "You’ve been asked to drive"
 	case slot.IsConfirmed:
 		return r.getDriverName(slot) + " is driving"
+	case ids.IsEqual(slot.AssignedByUserID, carpool.GetDriverID(slot)):
+		return r.getDriverName(slot) + " has yet to confirm driving"
 	default:
 		return r.getDriverName(slot) + " has been asked to drive"
 	}

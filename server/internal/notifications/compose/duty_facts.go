@@ -18,24 +18,62 @@ func (r Recipient) addDutyFacts(facts []fact, changes []writes.DutyChange) []fac
 		if change.UserID != r.User.ID || text == "" {
 			continue
 		}
-		oldSlot, slot := cmp.Or(change.Old, change.New), cmp.Or(change.New, change.Old)
-		outdatesReminder := change.Old != nil && !oldSlot.Cancelled
-		if index := slices.IndexFunc(facts, func(f fact) bool { return ids.IsEqual(oldSlot.EventID, f.subject.id) }); index >= 0 {
-			facts[index].text += " " + text
-			facts[index].outdatesReminder = facts[index].outdatesReminder || outdatesReminder
-			continue
+		var index int
+		facts, index = r.addSlotFact(facts, change.Old, change.New, fact{topic: topicDuty, title: title, text: text})
+		if change.Old != nil && !change.Old.Cancelled {
+			facts[index].outdatesReminder = true
 		}
-		sheet := subject{id: slot.SheetID, title: slot.Label, target: store.NotificationTargetSheet}
-		if change.New == nil {
-			sheet.target = store.NotificationTargetHub // The sheet can have been deleted too.
-		}
-		facts = append(facts, fact{
-			kind: store.NotificationKindScheduleChanged, topic: topicDuty, subject: sheet, title: title, text: text,
-			expiresAt:        ResolveLocalHour(r.User, getLatest(oldSlot.Date, slot.Date).AddDate(0, 0, 1), 0),
-			outdatesReminder: outdatesReminder,
-		})
 	}
 	return facts
+}
+
+// addGuestDutyFacts tells a team's owner of the changes to slots that guests have claimed, because no message reaches a guest.
+func (r Recipient) addGuestDutyFacts(facts []fact, changes []writes.GuestDutyChange) []fact {
+	for _, change := range changes {
+		outcome := formatSlotOutcome(change.Old, change.New)
+		if change.TeamOwnerID != r.User.ID || outcome == "" {
+			continue
+		}
+		var index int
+		facts, index = r.addSlotFact(facts, change.Old, change.New, fact{
+			topic: topicGuestDuty, title: "A guest’s signup has changed",
+			text: fmt.Sprintf("%s, claimed by %s, %s.", formatSignupSlot(change.Old), joinWords(change.GuestNames), outcome),
+		})
+		facts[index].guestNames = append(facts[index].guestNames, change.GuestNames...)
+	}
+	return facts
+}
+
+// addSlotFact completes and appends f, or adds its text to the fact of the slot's game. It also returns the index of that fact.
+func (r Recipient) addSlotFact(facts []fact, oldSlot, newSlot *store.SignupSlot, f fact) ([]fact, int) {
+	firstSlot, lastSlot := cmp.Or(oldSlot, newSlot), cmp.Or(newSlot, oldSlot)
+	if index := slices.IndexFunc(facts, func(other fact) bool { return ids.IsEqual(firstSlot.EventID, other.subject.id) }); index >= 0 {
+		facts[index].text += " " + f.text
+		return facts, index
+	}
+	f.kind = store.NotificationKindScheduleChanged
+	f.subject = subject{id: lastSlot.SheetID, title: lastSlot.Label, target: store.NotificationTargetSheet}
+	if newSlot == nil {
+		f.subject.target = store.NotificationTargetHub // The sheet can have been deleted too.
+	}
+	f.expiresAt = ResolveLocalHour(r.User, getLatest(firstSlot.Date, lastSlot.Date).AddDate(0, 0, 1), 0)
+	return append(facts, f), len(facts)
+}
+
+// formatSlotOutcome returns "" for a change that asks nothing new of the slot's guests.
+func formatSlotOutcome(oldSlot, slot *store.SignupSlot) string {
+	switch {
+	case oldSlot.Cancelled && (slot == nil || slot.Cancelled):
+		return ""
+	case slot == nil || slot.Cancelled:
+		return "is no longer needed"
+	case formatSignupSlot(oldSlot) != formatSignupSlot(slot):
+		return "is now " + formatSignupSlot(slot)
+	case oldSlot.Cancelled:
+		return "is needed again"
+	default:
+		return ""
+	}
 }
 
 // formatDutyChange returns empty strings for a change that asks nothing new of the claimant.

@@ -28,6 +28,12 @@ type Message struct {
 	RideKeys []string
 }
 
+// AppendMessage adds the title and body of other to the body.
+func (message *Message) AppendMessage(other *Message) {
+	message.Body += "\n" + other.Title + ". " + other.Body
+	message.ExpiresAt = getLatest(message.ExpiresAt, other.ExpiresAt)
+}
+
 // joinWords returns "A", "A and B" or "A, B and C".
 func joinWords(words []string) string {
 	if len(words) < 2 {

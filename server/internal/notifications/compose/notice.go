@@ -24,11 +24,13 @@ type Write struct {
 	NewFeedCreatorID uuid.UUID
 	Now              time.Time
 	// Plans omits the events that are over.
-	Plans                []carpool.Change
-	CoverageRequests     []store.CoverageRequest
-	ClaimantIDsByEventID map[uuid.UUID][]uuid.UUID
-	Duties               []writes.DutyChange
-	FormerMemberIDs      []uuid.UUID
+	Plans                    []carpool.Change
+	CoverageRequests         []store.CoverageRequest
+	ClaimantIDsByEventID     map[uuid.UUID][]uuid.UUID
+	Duties                   []writes.DutyChange
+	GuestDuties              []writes.GuestDutyChange
+	UntoldStandInIDsByUserID map[uuid.UUID][]uuid.UUID
+	FormerMemberIDs          []uuid.UUID
 }
 
 // topic classifies a fact. A notice lists facts of equal priority in this order, so that a
@@ -45,6 +47,7 @@ const (
 	topicDriver
 	topicRiders
 	topicDuty
+	topicGuestDuty
 	topicAdded
 )
 
@@ -59,6 +62,7 @@ var summaryFormats = map[topic]string{
 	topicDriver:     "%d drives changed hands",
 	topicRiders:     "%d drives have different riders",
 	topicDuty:       "%d of your signups changed",
+	topicGuestDuty:  "%d guest signups changed",
 	topicAdded:      "%d events added",
 }
 
@@ -84,6 +88,8 @@ type fact struct {
 	// shortText, if set, replaces text under title, which text would repeat.
 	shortText string
 	expiresAt time.Time
+	// guestNames lists the guests whom the change affects.
+	guestNames []string
 
 	namesActor        bool
 	outdatesReminder  bool
@@ -126,6 +132,7 @@ func (r Recipient) listFacts(write Write) []fact {
 		facts = append(facts, r.listDriveFacts(write, change)...)
 	}
 	facts = r.addDutyFacts(facts, write.Duties)
+	facts = r.addGuestDutyFacts(facts, write.GuestDuties)
 	facts = slices.DeleteFunc(facts, func(f fact) bool {
 		return !r.User.NotifyPrefs.IsEnabled(f.kind) || !f.expiresAt.After(write.Now)
 	})
@@ -165,6 +172,7 @@ func (r Recipient) formatClosing(write Write, facts []fact) string {
 	if write.ActorID != uuid.Nil && !facts[0].namesActor {
 		sentences = append(sentences, r.getName(write.ActorID)+" made this change.")
 	}
+	sentences = append(sentences, r.formatUntoldStandIns(write), formatUntoldGuests(facts))
 	if slices.ContainsFunc(facts, func(f fact) bool { return f.outdatesReminder }) {
 		sentences = append(sentences, "Please ignore any earlier reminder.")
 	}
