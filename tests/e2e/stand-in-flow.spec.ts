@@ -2,10 +2,19 @@ import type { Page } from '@playwright/test';
 import { addHours } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 
-import { setRideNeeded } from '../../src/services/api/drives';
+import { assignDriver, setRideNeeded } from '../../src/services/api/drives';
 import { updateEvent } from '../../src/services/api/events';
 import { createStandInDriver } from '../../src/services/api/stand-in-drivers';
-import { arrangeCircle, arrangeEvent, arrangeKid, evaluateFakes, expect, resumeApp, test } from './support';
+import {
+  arrangeCircle,
+  arrangeEvent,
+  arrangeKid,
+  evaluateFakes,
+  expect,
+  resumeApp,
+  test,
+  type TestUser,
+} from './support';
 
 function getLastText(page: Page) {
   return evaluateFakes(page, (fakes) => fakes.smsComposer.drafts.at(-1)?.body ?? '');
@@ -58,4 +67,58 @@ test('a stand-in is texted a drive and its change, and their “I can’t” rea
 
     await expect(page.getByRole('button', { name: /^Take it/ })).toBeVisible();
   });
+});
+
+/** In `guardian`'s only circle, Grandma Jo has tomorrow's pick-up. */
+async function arrangeStandInPickUp(guardian: TestUser) {
+  const circle = (await guardian.listRows('circles'))[0]!;
+  const { event, fromSlot } = await arrangeEvent(guardian, await arrangeKid(guardian, circle));
+  const input = { id: randomUUID(), name: 'Grandma Jo', phone: '312-555-0142' };
+  await createStandInDriver(guardian.send, { circleId: circle.id, input });
+  await assignDriver(guardian.send, {
+    driveSlotId: fromSlot.id,
+    input: { standInDriverId: input.id, expectedDriverId: null },
+  });
+  return { event, linkUrl: (await guardian.listRows('standInDrivers'))[0]!.linkUrl };
+}
+
+async function confirmAsStandIn(standInPage: Page, linkUrl: string) {
+  await standInPage.goto(linkUrl);
+  await standInPage.getByRole('button', { name: 'I’ll drive' }).click();
+  await expect(standInPage.getByRole('status')).toContainText('You’re confirmed.');
+}
+
+test('a restored event corrects the text of its cancellation', async ({ createUser, openApp, openPage }) => {
+  const dana = await createUser('Dana');
+  await arrangeCircle(dana);
+  const { event, linkUrl } = await arrangeStandInPickUp(dana);
+  await confirmAsStandIn(await openPage(), linkUrl);
+  await updateEvent(dana.send, { eventId: event.id, input: { cancelled: true } });
+  const page = await openApp(dana);
+  await page.getByRole('button', { name: 'Send the text to Grandma Jo' }).click();
+  await expect.poll(() => getLastText(page)).toContain('Cancelled: Soccer practice pick-up');
+
+  await updateEvent(dana.send, { eventId: event.id, input: { cancelled: false } });
+  await resumeApp(page);
+
+  await expect(page.getByText('Still on: Soccer practice pick-up')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^They’ll drive/ })).toBeVisible();
+});
+
+test('the editor has the card until the stand-in confirms the new time', async ({
+  createUser,
+  openApp,
+  openPage,
+}) => {
+  const [dana, sam] = [await createUser('Dana'), await createUser('Sam')];
+  await arrangeCircle(sam, [dana]);
+  const { event, linkUrl } = await arrangeStandInPickUp(dana);
+  await updateEvent(sam.send, { eventId: event.id, input: { end: addHours(event.end, 1).toISOString() } });
+  const page = await openApp(sam);
+  await expect(page.getByText('Tell Grandma Jo')).toBeVisible();
+
+  await confirmAsStandIn(await openPage(), linkUrl);
+  await resumeApp(page);
+
+  await expect(page.getByText('Tell Grandma Jo')).toBeHidden();
 });

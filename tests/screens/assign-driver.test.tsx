@@ -42,7 +42,13 @@ test('removing a driver names the driver that the user saw', async () => {
 
   await user.press(await screen.findByText('Remove driver'));
 
-  expect(transport.listBodies(ASSIGN_ROUTE)).toEqual([{ expectedDriverId: 'user-2' }]);
+  expect(transport.listBodies(ASSIGN_ROUTE)).toEqual([
+    {
+      expectedDriverId: 'user-2',
+      expectedArriveAt: '2027-01-12T23:00:00.000Z',
+      expectedLocationText: 'Juniper Park',
+    },
+  ]);
 });
 
 test.each([
@@ -63,6 +69,16 @@ test.each([
   await user.press(getButton(label));
 
   expect(transport.listRequests('POST /drive-slots/drive-slot-1/answer')).toMatchObject([{ body }]);
+});
+
+test('an answer names the time and venue that the user saw', async () => {
+  const { user, transport } = await renderDrive({ driveSlots: [buildStandInSlot('user-1')] });
+
+  await user.press(getButton('They’ll drive'));
+
+  expect(transport.listBodies('POST /drive-slots/drive-slot-1/answer')).toMatchObject([
+    { expectedArriveAt: '2027-01-12T23:00:00.000Z', expectedLocationText: 'Juniper Park' },
+  ]);
 });
 
 test('offers no driver change to a member without permission', async () => {

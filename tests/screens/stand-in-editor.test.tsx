@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCarpoolRows } from '../support/carpool-rows';
+import { buildCarpoolRows, buildStandInSlot } from '../support/carpool-rows';
 import { getButton, renderApp } from '../support/render-app';
 
 function renderEditor(params) {
@@ -42,6 +42,32 @@ test('removes a stand-in', async () => {
   await user.press(getButton('Remove Grandma Jo'));
 
   expect(transport.listRequests('DELETE /stand-in-drivers/stand-in-1')).toHaveLength(1);
+});
+
+/** The stand-in drives Sam's kid today at 23:00 UTC. */
+function renderEditorWithDrive(assignedByUserId: string, now?: string) {
+  const driveSlots = [{ ...buildStandInSlot(assignedByUserId), riderKidIds: ['kid-2'] }];
+  const params = { standInDriverId: 'stand-in-1' };
+  return renderApp({ rows: buildCarpoolRows({ driveSlots }), route: { name: 'StandInEditor', params }, now });
+}
+
+test('explains, in place of Remove, that the stand-in drives for another family', async () => {
+  await renderEditorWithDrive('user-2');
+
+  expect(screen.queryByRole('button', { name: 'Remove Grandma Jo' })).not.toBeOnTheScreen();
+  expect(screen.getByText(/has upcoming drives for another family/)).toBeOnTheScreen();
+});
+
+test('offers Remove to whoever assigned the drive', async () => {
+  await renderEditorWithDrive('user-1');
+
+  expect(getButton('Remove Grandma Jo')).toBeOnTheScreen();
+});
+
+test('offers Remove once the other family’s drive is past', async () => {
+  await renderEditorWithDrive('user-2', '2027-01-12T23:01:00Z');
+
+  expect(getButton('Remove Grandma Jo')).toBeOnTheScreen();
 });
 
 test('does not offer the old link while a new one is pending', async () => {

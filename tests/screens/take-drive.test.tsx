@@ -39,6 +39,19 @@ test.each([
   });
 });
 
+test.each([
+  ['Take it', 'POST /drive-slots/Soccer to/take', []],
+  ['I’ll drive', 'POST /coverage/coverage-request-1/accept', [REQUEST]],
+])('“%s” sends the time and venue that the user saw', async (label, route, coverageRequests) => {
+  const { user, transport } = await renderApp({ rows: { ...buildScheduleRows(SOCCER), coverageRequests } });
+
+  await user.press(getButton(`${label}: Soccer drop-off`));
+
+  expect(transport.listBodies(route)).toEqual([
+    { expectedArriveAt: '2027-01-12T23:00:00.000Z', expectedLocationText: 'Juniper Park' },
+  ]);
+});
+
 test('declining that question takes nothing', async () => {
   const { user, adapters, transport } = await renderApp({ rows: buildBusyRows('Elm Courts') });
   adapters.dialogs.confirmAnswer = false;

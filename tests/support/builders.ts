@@ -68,6 +68,9 @@ export const buildStandInNotice = createBuilder<Api.StandInNotice>({
   userId: 'user-1',
   text: 'Soccer practice moved to 5:30 PM.',
   createdAt: CREATED_AT,
+  sharedWithUserIds: [],
+  dueAt: '2027-01-12T23:00:00Z',
+  expiresAt: '2027-01-13T00:30:00Z',
 });
 
 export const buildSeries = createBuilder<Api.Series>({

@@ -25,6 +25,18 @@ test('Take it shows me as the confirmed driver of an open drive', () => {
   });
 });
 
+test.each([
+  [{ expectedArriveAt: '2027-01-12T22:31:00Z' }, true],
+  [{ expectedArriveAt: '2027-01-12T22:30:00Z' }, false],
+  [{ expectedLocationText: 'Oak Park' }, false],
+])('Take it with %j gives me the drive with isConfirmed=%s', (input, isConfirmed) => {
+  const rows = buildRowView({ events: [buildEvent()], driveSlots: [buildDriveSlot()] });
+
+  applyMutation(rows, 'takeDriveSlot', { driveSlotId, input });
+
+  expect(rows.getRow('driveSlots', driveSlotId)).toMatchObject({ driverUserId: 'user-1', isConfirmed });
+});
+
 test.each([{ driverUserId: 'user-2' }, { standInDriverId: 'stand-in-1' }])(
   'Take it does not change a drive that %j holds',
   (driver) => {

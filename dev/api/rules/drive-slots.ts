@@ -1,4 +1,5 @@
 import { DIRECTIONS, listDirectionSlots } from '../../../src/domain/drives/drives';
+import { buildExpectedDrive, hasDriveMoved } from '../../../src/domain/drives/expected-drive';
 import { DEFAULT_SEATS } from '../../../src/domain/drives/riders';
 import { isTimedEvent } from '../../../src/domain/events/events';
 import { isEqualJson } from '../../../src/domain/json';
@@ -48,6 +49,16 @@ export function updateDepartures({ rows }: HandlerContext): void {
     const event = requireRow(rows, 'events', slot.eventId);
     const departure = calculateDeparture(event, slot.direction, rows.getRow('users', slot.driverUserId));
     if (!isEqualJson(slot, { ...slot, ...departure })) rows.updateRow('driveSlots', slot.id, departure);
+  }
+}
+
+/** Every driver but the caller must agree again to a drive that moved or was restored. */
+export function unconfirmChangedDrives({ rows, userId }: HandlerContext, oldEvent: Event): void {
+  const event = requireRow(rows, 'events', oldEvent.id);
+  const isRestored = oldEvent.cancelled && !event.cancelled;
+  for (const { id, direction, driverUserId } of rows.listRowsBy('driveSlots', 'eventId', event.id)) {
+    const hasChanged = isRestored || hasDriveMoved(event, direction, buildExpectedDrive(oldEvent, direction));
+    if (hasChanged && driverUserId !== userId) rows.updateRow('driveSlots', id, { isConfirmed: false });
   }
 }
 

@@ -13,7 +13,7 @@ import type { Event, RecurrenceRule, UpdateEventInput } from '../../../src/servi
 import type { HandlerContext } from '../operations';
 import { applyReducer } from '../reducers';
 import { requireRow } from '../scopes';
-import { changeEventKids, setEventKids } from './drive-slots';
+import { changeEventKids, setEventKids, unconfirmChangedDrives } from './drive-slots';
 
 /** Returns the times of `event`, moved to the day of `date`. */
 function moveToDate(event: Event, date: Instant): Pick<Event, 'start' | 'end'> {
@@ -53,6 +53,7 @@ export function startSeries(context: HandlerContext, eventId: string, rule: Recu
 export function editEvent(context: HandlerContext, event: Event, input: UpdateEventInput): void {
   if (input.kidIds) setEventKids(context, event, input.kidIds);
   applyReducer(context, 'updateEvent', { eventId: event.id, input });
+  unconfirmChangedDrives(context, event);
 }
 
 /** Edits `event` and the later events of its series. Those that were edited alone get only a change of kids. */

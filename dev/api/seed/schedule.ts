@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { addHours, subHours } from 'date-fns';
 
 import { formatShortDate, formatTime } from '../../../src/domain/dates';
 import { listDirectionSlots } from '../../../src/domain/drives/drives';
@@ -88,6 +88,9 @@ function seedPiano({ circleId, kidIds, standInDriverId, dana }: SeededCircle): v
     userId: dana.userId,
     text: `Hi Grandma Jo, Leo’s piano lesson on ${formatShortDate(piano.start)} now starts at ${time}.`,
     createdAt: dana.now.toISOString(),
+    sharedWithUserIds: [],
+    dueAt: piano.start,
+    expiresAt: addHours(piano.start, 1).toISOString(),
   });
 }
 

@@ -1,4 +1,4 @@
-import { addDays, addHours, startOfDay } from 'date-fns';
+import { addDays, addHours, max, startOfDay } from 'date-fns';
 
 import type { Event } from '../../services/api/types';
 import { listStandInDrivers } from '../circles/people';
@@ -100,12 +100,17 @@ export function listRotationActions({ rows, userId, now }: ActionContext): HubAc
   });
 }
 
-export function listStandInNoticeActions({ rows, userId }: ActionContext): HubAction[] {
-  return rows.listRowsBy('standInNotices', 'userId', userId).flatMap((notice): HubAction[] => {
-    const standIn = rows.getRow('standInDrivers', notice.standInDriverId);
-    const dueAt = new Date(notice.createdAt);
-    return standIn ? [{ kind: 'standInNotice', id: notice.id, dueAt, isMine: true, notice, standIn }] : [];
-  });
+/** The notices that the user can send, until their last drive is over. None comes before an overdue ride. */
+export function listStandInNoticeActions({ rows, userId, now }: ActionContext): HubAction[] {
+  return rows
+    .listRows('standInNotices')
+    .filter((notice) => notice.userId === userId || notice.sharedWithUserIds?.includes(userId))
+    .filter(({ expiresAt }) => !expiresAt || new Date(expiresAt) > now)
+    .flatMap((notice): HubAction[] => {
+      const standIn = rows.getRow('standInDrivers', notice.standInDriverId);
+      const dueAt = max([notice.dueAt ?? now, now]);
+      return standIn ? [{ kind: 'standInNotice', id: notice.id, dueAt, isMine: true, notice, standIn }] : [];
+    });
 }
 
 function buildTripAction(trip: Trip, isMine: boolean): HubAction {

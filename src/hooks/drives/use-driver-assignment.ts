@@ -1,6 +1,7 @@
 import { buildStandInDraft } from '../../domain/drives/drive-messages';
 import { formatDriveTitle } from '../../domain/drives/drive-text';
 import { getDriverId, type Drive } from '../../domain/drives/drives';
+import { buildExpectedDrive } from '../../domain/drives/expected-drive';
 import type { AssignDriverInput } from '../../services/api/types';
 import { useAppServices } from '../data/use-app-services';
 import { useComposeText } from '../device/use-compose-text';
@@ -17,7 +18,7 @@ interface DriverAssignment {
   declineAssignment: () => void;
 }
 
-/** Each write names the driver shown in `drive`, so that it cannot replace a newer one. */
+/** Each write names the driver, time and venue shown in `drive`, so that it cannot act on newer ones. */
 export function useDriverAssignment(drive: Drive): DriverAssignment {
   const { adapters, mutate, getRows } = useAppServices();
   const confirm = useConfirm();
@@ -25,16 +26,17 @@ export function useDriverAssignment(drive: Drive): DriverAssignment {
   const locale = useLocale();
   const driveSlotId = drive.slot.id;
   const expectedDriverId = getDriverId(drive.slot);
+  const expectedDrive = buildExpectedDrive(drive.event, drive.slot.direction);
   const reopenMessage = `${formatDriveTitle(drive)} will need a driver.`;
 
   function assignDriver(driver: Omit<AssignDriverInput, 'expectedDriverId'>): void {
-    mutate('assignDriver', { driveSlotId, input: { ...driver, expectedDriverId } });
+    mutate('assignDriver', { driveSlotId, input: { ...driver, ...expectedDrive, expectedDriverId } });
     adapters.haptics.playFeedback('selection');
   }
 
   function answerAssignment(isAccepted: boolean): void {
     if (!expectedDriverId) return;
-    mutate('answerAssignment', { driveSlotId, input: { isAccepted, expectedDriverId } });
+    mutate('answerAssignment', { driveSlotId, input: { isAccepted, ...expectedDrive, expectedDriverId } });
     adapters.haptics.playFeedback(isAccepted ? 'success' : 'selection');
   }
 

@@ -2,6 +2,7 @@ import { showToast } from '../../components/shared';
 import { findOverlappingDrive } from '../../domain/drives/driver-options';
 import { formatDriveSchedule, formatDriveTitle } from '../../domain/drives/drive-text';
 import type { Drive } from '../../domain/drives/drives';
+import { buildExpectedDrive } from '../../domain/drives/expected-drive';
 import { useAppServices } from '../data/use-app-services';
 import { useCurrentUser } from '../data/use-current-user';
 import { useConfirm } from '../device/use-confirm';
@@ -18,6 +19,7 @@ export function useTakeDrive(drive: Drive): DriveTaking {
   const userId = useCurrentUser().id;
   const confirm = useConfirm();
   const locale = useLocale();
+  const input = buildExpectedDrive(drive.event, drive.slot.direction);
 
   function takeDrive(queueMutation: () => void): void {
     const now = new Date();
@@ -40,8 +42,8 @@ export function useTakeDrive(drive: Drive): DriveTaking {
   }
 
   return {
-    takeOpenDrive: () => takeDrive(() => mutate('takeDriveSlot', { driveSlotId: drive.slot.id })),
+    takeOpenDrive: () => takeDrive(() => mutate('takeDriveSlot', { driveSlotId: drive.slot.id, input })),
     acceptCoverageRequest: (coverageRequestId) =>
-      takeDrive(() => mutate('acceptCoverageRequest', { coverageRequestId })),
+      takeDrive(() => mutate('acceptCoverageRequest', { coverageRequestId, input })),
   };
 }

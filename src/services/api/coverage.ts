@@ -12,9 +12,9 @@ export function createCoverageRequest(
 /** The first acceptor becomes the driver. Others get 409 already_covered. */
 export function acceptCoverageRequest(
   send: SendRequest,
-  { coverageRequestId }: { coverageRequestId: string },
+  { coverageRequestId, input }: { coverageRequestId: string; input?: Api.ExpectedDriveInput },
 ): Promise<void> {
-  return send({ method: 'POST', url: `/coverage/${coverageRequestId}/accept` });
+  return send({ method: 'POST', url: `/coverage/${coverageRequestId}/accept`, data: input });
 }
 
 /** Records that the caller cannot drive. */

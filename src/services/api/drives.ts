@@ -47,9 +47,12 @@ export function deleteDriveSlot(send: SendRequest, { driveSlotId }: { driveSlotI
   return send({ method: 'DELETE', url: `/drive-slots/${driveSlotId}` });
 }
 
-/** Makes the caller the confirmed driver. 409 already_covered if someone else holds the drive. */
-export function takeDriveSlot(send: SendRequest, { driveSlotId }: { driveSlotId: string }): Promise<void> {
-  return send({ method: 'POST', url: `/drive-slots/${driveSlotId}/take` });
+/** Makes the caller the driver. 409 already_covered if someone else holds the drive. */
+export function takeDriveSlot(
+  send: SendRequest,
+  { driveSlotId, input }: { driveSlotId: string; input?: Api.ExpectedDriveInput },
+): Promise<void> {
+  return send({ method: 'POST', url: `/drive-slots/${driveSlotId}/take`, data: input });
 }
 
 /** Sets, replaces or removes the driver. 409 already_covered unless the current driver is expectedDriverId. */

@@ -54,6 +54,7 @@ export type UpdateDriveSlotInput = Schemas['UpdateDriveSlotInput'];
 export type SetRideNeededInput = Schemas['SetRideNeededInput'];
 export type SetRideInput = Schemas['SetRideInput'];
 export type AssignDriverInput = Schemas['AssignDriverInput'];
+export type ExpectedDriveInput = Schemas['ExpectedDriveInput'];
 export type AnswerAssignmentInput = Schemas['AnswerAssignmentInput'];
 export type CreateCoverageRequestInput = Schemas['CreateCoverageRequestInput'];
 export type PreviewRotationInput = Schemas['PreviewRotationInput'];

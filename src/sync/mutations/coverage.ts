@@ -45,11 +45,11 @@ export const coverageMutations = {
 
   acceptCoverageRequest: defineMutation({
     send: api.acceptCoverageRequest,
-    reduce(draft, { coverageRequestId }, { userId }) {
+    reduce(draft, { coverageRequestId, input }, { userId }) {
       const request = draft.getRow('coverageRequests', coverageRequestId);
       if (request?.state !== 'pending') return;
       draft.updateRow('coverageRequests', request.id, { state: 'covered', acceptedBy: userId });
-      assignToSelf(draft, request.driveSlotId, userId);
+      assignToSelf(draft, request.driveSlotId, userId, input);
     },
     getItemIds: getRequestItemIds,
     describe: ({ coverageRequestId }, rows) => `Cover ${describeRequestedDrive(rows, coverageRequestId)}`,

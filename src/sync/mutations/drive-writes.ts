@@ -1,6 +1,7 @@
 import { findPendingRequest } from '../../domain/drives/coverage';
 import { getDriverId } from '../../domain/drives/drives';
-import type { DriveSlot } from '../../services/api/types';
+import { hasDriveMoved } from '../../domain/drives/expected-drive';
+import type { DriveSlot, ExpectedDriveInput } from '../../services/api/types';
 import type { RowDraft } from '../rows/row-overlay';
 
 type Assignment = Pick<DriveSlot, 'driverUserId' | 'standInDriverId' | 'assignedByUserId' | 'isConfirmed'>;
@@ -16,13 +17,27 @@ export function setAssignment(draft: RowDraft, driveSlotId: string, assignment: 
     draft.updateRow('coverageRequests', request.id, { state: 'covered' });
 }
 
-export function assignToSelf(draft: RowDraft, driveSlotId: string, userId: string): void {
+/** Changes nothing if the drive has moved since the user saw it as `expected`. */
+export function confirmDrive(draft: RowDraft, driveSlotId: string, expected?: ExpectedDriveInput): void {
+  const slot = draft.getRow('driveSlots', driveSlotId);
+  const event = draft.getRow('events', slot?.eventId);
+  const hasMoved = slot && event && hasDriveMoved(event, slot.direction, expected);
+  if (!hasMoved) draft.updateRow('driveSlots', driveSlotId, { isConfirmed: true });
+}
+
+export function assignToSelf(
+  draft: RowDraft,
+  driveSlotId: string,
+  userId: string,
+  expected?: ExpectedDriveInput,
+): void {
   setAssignment(draft, driveSlotId, {
     driverUserId: userId,
     standInDriverId: null,
     assignedByUserId: userId,
-    isConfirmed: true,
+    isConfirmed: false,
   });
+  confirmDrive(draft, driveSlotId, expected);
 }
 
 export function reopenDrive(draft: RowDraft, driveSlotId: string): void {

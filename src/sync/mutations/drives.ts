@@ -3,19 +3,18 @@ import { DEFAULT_SEATS } from '../../domain/drives/riders';
 import * as api from '../../services/api/drives';
 import { defineMutation } from './definition';
 import { describeDirection, describeDrive } from './descriptions';
-import { assignToSelf, deleteDrive, reopenDrive, setAssignment } from './drive-writes';
+import { assignToSelf, confirmDrive, deleteDrive, reopenDrive, setAssignment } from './drive-writes';
 import { getNextPosition } from './position';
 
 // A reducer shows no change that the server is going to refuse because the driver has changed.
 export const driveMutations = {
   takeDriveSlot: defineMutation({
     send: api.takeDriveSlot,
-    reduce(draft, { driveSlotId }, { userId }) {
+    reduce(draft, { driveSlotId, input }, { userId }) {
       const slot = draft.getRow('driveSlots', driveSlotId);
       if (!slot) return;
-      if (getDriverId(slot) === null) assignToSelf(draft, driveSlotId, userId);
-      else if (slot.driverUserId === userId)
-        draft.updateRow('driveSlots', driveSlotId, { isConfirmed: true });
+      if (getDriverId(slot) === null) assignToSelf(draft, driveSlotId, userId, input);
+      else if (slot.driverUserId === userId) confirmDrive(draft, driveSlotId, input);
     },
     getItemIds: ({ driveSlotId }) => [driveSlotId],
     describe: ({ driveSlotId }, rows) => `Take ${describeDrive(rows, driveSlotId)}`,
@@ -26,12 +25,14 @@ export const driveMutations = {
     reduce(draft, { driveSlotId, input }, { userId }) {
       const slot = draft.getRow('driveSlots', driveSlotId);
       if (!slot || getDriverId(slot) !== input.expectedDriverId) return;
-      if (input.userId || input.standInDriverId) {
+      if (input.userId === userId) {
+        assignToSelf(draft, driveSlotId, userId, input);
+      } else if (input.userId || input.standInDriverId) {
         setAssignment(draft, driveSlotId, {
           driverUserId: input.userId ?? null,
           standInDriverId: input.standInDriverId ?? null,
           assignedByUserId: userId,
-          isConfirmed: input.userId === userId,
+          isConfirmed: false,
         });
       } else {
         reopenDrive(draft, driveSlotId);
@@ -46,7 +47,7 @@ export const driveMutations = {
     reduce(draft, { driveSlotId, input }) {
       const slot = draft.getRow('driveSlots', driveSlotId);
       if (!slot || getDriverId(slot) !== input.expectedDriverId) return;
-      if (input.isAccepted) draft.updateRow('driveSlots', driveSlotId, { isConfirmed: true });
+      if (input.isAccepted) confirmDrive(draft, driveSlotId, input);
       else reopenDrive(draft, driveSlotId);
     },
     getItemIds: ({ driveSlotId }) => [driveSlotId],

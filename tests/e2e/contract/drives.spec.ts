@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format, subHours } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 
 import { updateAccount } from '../../../src/services/api/accounts';
@@ -79,6 +79,25 @@ describeContract((test) => {
     const result = acceptCoverageRequest(priya.send, { coverageRequestId });
 
     await expect(result).rejects.toMatchObject(ALREADY_COVERED);
+  });
+
+  test('taking a drive that has since moved leaves it unconfirmed', async ({ dana, sam, maya }) => {
+    const { event, toSlot } = await arrangeEvent(dana, maya);
+    const input = { expectedArriveAt: subHours(event.start, 1).toISOString() };
+
+    await takeDriveSlot(sam.send, { driveSlotId: toSlot.id, input });
+
+    expect(await getDriveSlot(dana, toSlot.id)).toMatchObject({ driverUserId: sam.id, isConfirmed: false });
+  });
+
+  test('restoring an event unconfirms another member’s drive', async ({ dana, sam, maya }) => {
+    const { event, toSlot } = await arrangeEvent(dana, maya);
+    await takeDriveSlot(sam.send, { driveSlotId: toSlot.id });
+    await updateEvent(dana.send, { eventId: event.id, input: { cancelled: true } });
+
+    await updateEvent(dana.send, { eventId: event.id, input: { cancelled: false } });
+
+    expect(await getDriveSlot(dana, toSlot.id)).toMatchObject({ driverUserId: sam.id, isConfirmed: false });
   });
 
   test('a drive reopens when its driver leaves the circle', async ({ dana, sam, maya }) => {
