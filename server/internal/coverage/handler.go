@@ -19,7 +19,8 @@ func (h Handler) CreateCoverageRequest(
 func (h Handler) AcceptCoverageRequest(
 	ctx context.Context, request api.AcceptCoverageRequestRequestObject,
 ) (api.AcceptCoverageRequestResponseObject, error) {
-	return api.AcceptCoverageRequest204Response{}, h.Service.AcceptCoverageRequest(ctx, request.ID, drives.DecodeExpectedDrive(request.Body))
+	expected := drives.DecodeExpectedDrive(request.Body)
+	return api.AcceptCoverageRequest204Response{}, h.Service.AcceptCoverageRequest(ctx, request.ID, expected)
 }
 
 func (h Handler) DeclineCoverageRequest(
