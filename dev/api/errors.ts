@@ -4,10 +4,6 @@ import { ApiError } from '../../src/services/api/api-error';
 const ERRORS = {
   invalid_code: [400, 'That code is wrong or has expired. Check it, or ask for a new one.'],
   unauthorized: [401, 'Please sign in again.'],
-  forbidden: [
-    403,
-    'Only the driver, whoever assigned them, a rider’s parent or the organizer can change the driver.',
-  ],
   not_found: [404, 'We couldn’t find that. It may have been deleted.'],
   unknown_invite_code: [404, 'That invite code doesn’t match a circle. Check it, or ask for a new one.'],
   forecast_unavailable: [404, 'Forecast unavailable'],
