@@ -58,7 +58,7 @@ test.each([
 
 test('describes a move to another weekday', () => {
   expect(describeFutureEdit(rows, editedEvent, { start: '2027-01-20T20:00:00Z' })).toBe(
-    'Tuesdays move to Wednesdays. Drivers and riders stay. Events you changed one by one stay as they are.',
+    'Tuesdays move to Wednesdays. Drivers and riders stay. Events changed one by one stay as they are: Feb 2.',
   );
 });
 

@@ -106,6 +106,20 @@ test('a file for another kid is added as new, although its name matches a feed',
   expect(screen.getByRole('radio', { name: 'Add as new' })).toBeChecked();
 });
 
+test('Add a schedule does not replace a feed of the same file name unless the user confirms', async () => {
+  const { user, adapters, transport } = await renderFeed(UPLOADED_FEED);
+  adapters.documentPicker.document = buildDocument('school.ics');
+  adapters.dialogs.confirmAnswer = false;
+  await user.press(getButton('Add a schedule'));
+  await user.press(screen.getByRole('radio', { name: 'Upload a file' }));
+  await user.press(getButton('Choose a file'));
+
+  await user.press(getButton('Import schedule'));
+
+  expect(adapters.dialogs.confirmations).toMatchObject([{ confirmLabel: 'Update' }]);
+  expect(transport.listRequests(UPLOAD_ROUTE)).toEqual([]);
+});
+
 test('does not upload a file with another name unless the user confirms', async () => {
   const { user, adapters, transport } = await renderFeed(UPLOADED_FEED);
   adapters.documentPicker.document = buildDocument('swim.ics');

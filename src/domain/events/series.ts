@@ -1,6 +1,7 @@
 import {
   addDays,
   addWeeks,
+  compareAsc,
   differenceInCalendarDays,
   differenceInWeeks,
   format,
@@ -17,6 +18,8 @@ import type { RowView } from '../row-view';
 import { formatCount } from '../text';
 import { getMaxUntilDate, listRuleDates } from './recurrence';
 import { getDateInEventZone } from './time-zones';
+
+const MAX_LISTED_DATE_COUNT = 3;
 
 /** Returns `event` and the later events of its series. */
 export function listFutureEvents(rows: RowView, event: Event): Event[] {
@@ -90,13 +93,24 @@ export function canApplyToFuture(rows: RowView, event: Event, input: UpdateEvent
   return newDate <= untilDate && untilDate <= getMaxUntilDate(newDate);
 }
 
+/** "Mar 9, Mar 16, Apr 6 and 2 more". */
+function formatEventDates(events: Event[]): string {
+  const dates = events.map((event) => new Date(event.start)).sort(compareAsc);
+  const listedText = dates
+    .slice(0, MAX_LISTED_DATE_COUNT)
+    .map((date) => format(date, 'MMM d'))
+    .join(', ');
+  const omittedCount = dates.length - MAX_LISTED_DATE_COUNT;
+  return omittedCount > 0 ? `${listedText} and ${omittedCount} more` : listedText;
+}
+
 /** Tells the user what applying `input` to all future events does. */
 export function describeFutureEdit(rows: RowView, event: Event, input: UpdateEventInput): string {
   const oldDate = getDateInEventZone(event);
   const newDate = getDateInEventZone(event, input.start);
   const isWeekdayMoved = input.recurrenceRule === undefined && getISODay(oldDate) !== getISODay(newDate);
   const droppedCount = listDroppedEvents(rows, event, input).length;
-  const hasEventsEditedAlone = listFutureEvents(rows, event).some(
+  const eventsEditedAlone = listFutureEvents(rows, event).filter(
     (other) => other.id !== event.id && isEditedAlone(other),
   );
   const changesOnlyKids = Object.keys(input).every((field) => field === 'kidIds');
@@ -105,7 +119,9 @@ export function describeFutureEdit(rows: RowView, event: Event, input: UpdateEve
     droppedCount > 0
       ? `Deletes ${formatCount(droppedCount, 'event and its drives', 'events and their drives')}.`
       : 'Drivers and riders stay.',
-    hasEventsEditedAlone && !changesOnlyKids && 'Events you changed one by one stay as they are.',
+    eventsEditedAlone.length > 0 &&
+      !changesOnlyKids &&
+      `Events changed one by one stay as they are: ${formatEventDates(eventsEditedAlone)}.`,
   ];
   return sentences.filter(Boolean).join(' ');
 }
