@@ -202,7 +202,7 @@ paths:
     patch:
       operationId: updateKid
       tags: [kids]
-      summary: Guardians only.
+      summary: Guardians only. An added guardian also guards the kid's copies in that guardian's circles.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
