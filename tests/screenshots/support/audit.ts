@@ -63,7 +63,7 @@ function findSplitWord(maxLength: number): string | undefined {
   const range = document.createRange();
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     if (node.parentElement!.closest('[aria-hidden=true]')) continue;
-    for (const { 0: word, index } of node.textContent!.matchAll(/\p{L}+/gu)) {
+    for (const { 0: word, index } of node.textContent!.matchAll(/[\p{L}\d@.]+/gu)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
