@@ -310,7 +310,7 @@ paths:
     patch:
       operationId: updateEvent
       tags: [events]
-      summary: Changes the given fields.
+      summary: Changes the given fields. A change that only adds or removes the caller's own kids needs no edit permission.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
         - { name: applyTo, in: query, description: Absent means this., schema: { $ref: '#/components/schemas/ApplyTo' } }
@@ -571,7 +571,7 @@ paths:
     post:
       operationId: confirmRotationDrives
       tags: [rotations]
-      summary: Confirms all future drives of the caller, or of a stand-in whom the caller assigned.
+      summary: Confirms the unexpired drives of the caller, or of a stand-in whom the caller assigned.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -674,7 +674,7 @@ paths:
     patch:
       operationId: updateFeed
       tags: [feeds]
-      summary: Changes the name, kids, color or link. A job imports a new link.
+      summary: Changes the name, kids, color or link. A job imports a new link. A change that only adds or removes the caller's own kids needs no edit permission.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -1668,6 +1668,7 @@ components:
         title: { $ref: '#/components/schemas/Title' }
         type: { $ref: '#/components/schemas/EventType' }
         kidIds: { type: array, items: { type: string, format: uuid }, maxItems: 100, uniqueItems: true }
+        expectedKidIds: { type: array, items: { type: string, format: uuid }, maxItems: 100, uniqueItems: true, description: 'The kids that the user saw. Only the difference from this list to kidIds is applied. Absent means the stored list.' }
         start: { type: string, format: date-time }
         end: { type: string, format: date-time }
         timeZone: { $ref: '#/components/schemas/TimeZone' }
@@ -1779,6 +1780,15 @@ components:
       type: object
       properties:
         standInDriverId: { type: string, format: uuid }
+        expectedDrives: { type: array, items: { $ref: '#/components/schemas/ExpectedRotationDrive' }, maxItems: 4000, description: 'The drives that the user saw. No other drive is confirmed. Absent means all.' }
+
+    ExpectedRotationDrive:
+      type: object
+      required: [driveSlotId]
+      properties:
+        driveSlotId: { type: string, format: uuid }
+        expectedArriveAt: { $ref: '#/components/schemas/ExpectedArriveAt' }
+        expectedLocationText: { $ref: '#/components/schemas/ExpectedLocationText' }
 
     RotationPlan:
       type: object
@@ -1853,6 +1863,7 @@ components:
         url: { $ref: '#/components/schemas/FeedUrl' }
         name: { $ref: '#/components/schemas/Title' }
         kidIds: { type: array, items: { type: string, format: uuid }, minItems: 1, maxItems: 100, uniqueItems: true }
+        expectedKidIds: { type: array, items: { type: string, format: uuid }, maxItems: 100, uniqueItems: true, description: 'The kids that the user saw. Only the difference from this list to kidIds is applied. Absent means the stored list.' }
         color: { $ref: '#/components/schemas/Color' }
 
     FeedResult:

@@ -12,7 +12,12 @@ import (
 	"thirdrow/server/internal/writes"
 )
 
-var errAmbiguousDriver = apperror.NewInvalidInput("Choose one driver.")
+const maxKidsPerEventOrFeed = 100
+
+var (
+	errAmbiguousDriver = apperror.NewInvalidInput("Choose one driver.")
+	errTooManyKids     = apperror.NewLimitExceeded("That’s full: it already has 100 kids.")
+)
 
 // CheckMembers returns apperror.ErrNotFound unless userIDs are distinct members of the circle.
 func CheckMembers(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, userIDs ...uuid.UUID) error {
@@ -23,8 +28,12 @@ func CheckMembers(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, userID
 	return checkAllFound("userIds", userIDs, rowCount)
 }
 
-// CheckKids returns apperror.ErrNotFound unless kidIDs are distinct kids of the circle.
+// CheckKids returns apperror.ErrNotFound unless kidIDs are distinct kids of the circle. It also refuses
+// more kids than an event or a feed can have.
 func CheckKids(ctx context.Context, tx *writes.Tx, circleID uuid.UUID, kidIDs ...uuid.UUID) error {
+	if len(kidIDs) > maxKidsPerEventOrFeed {
+		return fmt.Errorf("kidCount=%d: %w", len(kidIDs), errTooManyKids)
+	}
 	rowCount, err := tx.CountKidsAmong(ctx, store.CountKidsAmongParams{CircleID: circleID, IDs: kidIDs})
 	if err != nil {
 		return err

@@ -21,14 +21,14 @@ func AssignToActor(tx *writes.Tx, event store.Event, slot *store.DriveSlot, expe
 	hadConfirmed := slot.IsConfirmed && ids.IsEqual(slot.DriverUserID, tx.ActorID)
 	carpool.AssignDriver(slot, carpool.Driver{UserID: &tx.ActorID}, tx.ActorID)
 	if !hadConfirmed {
-		recordAgreement(tx, event, slot, expected)
+		RecordAgreement(tx, event, slot, expected)
 	}
 }
 
-// recordAgreement keeps a queued write from confirming a time or venue that the actor never saw.
-func recordAgreement(tx *writes.Tx, event store.Event, slot *store.DriveSlot, expected carpool.ExpectedDrive) {
+// RecordAgreement keeps a queued write from confirming a time or venue that the actor never saw.
+func RecordAgreement(tx *writes.Tx, event store.Event, slot *store.DriveSlot, expected carpool.ExpectedDrive) {
 	slot.IsConfirmed = !expected.IsOutdated(slot.Direction, event)
 	if !slot.IsConfirmed && !event.Cancelled {
-		tx.Changes.OutdatedAgreement = &writes.OutdatedAgreement{SlotID: slot.ID, Expected: expected}
+		tx.Changes.OutdatedAgreements = append(tx.Changes.OutdatedAgreements, writes.OutdatedAgreement{SlotID: slot.ID, Expected: expected})
 	}
 }

@@ -88,7 +88,7 @@ func (s *Service) AnswerAssignment(ctx context.Context, slotID uuid.UUID, input 
 			edit.tx.Changes.DeclinedSlotID = slotID
 			carpool.RecordAnswer(slot, false)
 		} else if !slot.IsConfirmed {
-			recordAgreement(edit.tx, edit.plan.Event, slot, expected)
+			RecordAgreement(edit.tx, edit.plan.Event, slot, expected)
 		}
 		return nil
 	})

@@ -50,7 +50,7 @@ func TestStaleListOfAMemberRemovesNoKidFromFutureEvents(t *testing.T) {
 	t.Parallel()
 	f := startWithTwoFamilies(t)
 
-	f.sam.Patch(f.getEventPath(2)+"?applyTo=future", JSON{"kidIds": []any{f.leoID}}).RequireSuccess()
+	f.sam.Patch(f.getEventPath(2)+"?applyTo=future", JSON{"kidIds": []any{f.leoID}, "expectedKidIds": []any{}}).RequireSuccess()
 
 	require.Equal(t, [][]string{{"Maya"}, {"Maya"}, {"Maya", "Leo"}, {"Maya", "Leo"}}, f.listKidNames())
 }
@@ -103,7 +103,7 @@ func TestMemberCannotAddOwnKidToAFullEvent(t *testing.T) {
 	}
 	f.Patch(f.getEventPath(0), JSON{"kidIds": kidIDs}).RequireSuccess()
 
-	response := f.sam.Patch(f.getEventPath(0), JSON{"kidIds": []any{f.leoID}})
+	response := f.sam.Patch(f.getEventPath(0), JSON{"kidIds": []any{f.leoID}, "expectedKidIds": []any{}})
 
 	response.RequireError(http.StatusConflict, "limit_exceeded")
 }
@@ -113,7 +113,7 @@ func TestStaleListThatRemovesOwnKidRemovesNoOtherKid(t *testing.T) {
 	f := startWithTwoFamilies(t)
 	f.sam.Patch(f.getEventPath(0), JSON{"kidIds": []any{f.mayaID, f.leoID}}).RequireSuccess()
 
-	f.sam.Patch(f.getEventPath(0), JSON{"kidIds": []any{}}).RequireSuccess()
+	f.sam.Patch(f.getEventPath(0), JSON{"kidIds": []any{}, "expectedKidIds": []any{f.leoID}}).RequireSuccess()
 
 	require.Equal(t, []string{"Maya"}, f.listKidNames()[0])
 }
@@ -126,4 +126,35 @@ func TestGuardianOfAKidOnTheEventRemovesAnotherKid(t *testing.T) {
 	f.sam.Patch(f.getEventPath(0), JSON{"kidIds": []any{f.leoID}}).RequireSuccess()
 
 	require.Equal(t, []string{"Leo"}, f.listKidNames()[0])
+}
+
+func TestStaleEditOfTheCreatorKeepsAKidWhoWasJustAdded(t *testing.T) {
+	t.Parallel()
+	f := startWithTwoFamilies(t)
+	zoeID := f.CreateKid(f.circleID, "Zoe")
+	f.sam.Patch(f.getEventPath(0), JSON{"kidIds": []any{f.mayaID, f.leoID}}).RequireSuccess()
+
+	f.Patch(f.getEventPath(0), JSON{"title": "Scrimmage", "kidIds": []any{zoeID}, "expectedKidIds": []any{f.mayaID}}).RequireSuccess()
+
+	require.Equal(t, []string{"Leo", "Zoe"}, f.listKidNames()[0])
+}
+
+func TestKidAddedToFutureEventsReachesThemIfTheFirstHasJustGotTheKid(t *testing.T) {
+	t.Parallel()
+	f := startWithTwoFamilies(t)
+	fields := JSON{"kidIds": []any{f.mayaID, f.leoID}, "expectedKidIds": []any{f.mayaID}}
+	f.Patch(f.getEventPath(2), fields).RequireSuccess()
+
+	f.sam.Patch(f.getEventPath(2)+"?applyTo=future", fields).RequireSuccess()
+
+	require.Equal(t, []string{"Maya", "Leo"}, f.listKidNames()[3])
+}
+
+func TestMemberCannotRemoveAnotherKidWhileAddingOwnKid(t *testing.T) {
+	t.Parallel()
+	f := startWithTwoFamilies(t)
+
+	response := f.sam.Patch(f.getEventPath(0), JSON{"kidIds": []any{f.leoID}, "expectedKidIds": []any{f.mayaID}})
+
+	response.RequireError(http.StatusForbidden, "forbidden")
 }

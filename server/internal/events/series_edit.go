@@ -5,11 +5,8 @@ import (
 	"slices"
 	"time"
 
-	"github.com/google/uuid"
-
 	"thirdrow/server/api"
 	"thirdrow/server/internal/carpool"
-	"thirdrow/server/internal/ids"
 	"thirdrow/server/internal/schedule"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/timezone"
@@ -24,17 +21,18 @@ type seriesEdit struct {
 	// oldDate and newDate are its occurrence date before and after the edit.
 	oldDate time.Time
 	newDate time.Time
-	// addedKidIDs and removedKidIDs are the change of its kids.
-	addedKidIDs   []uuid.UUID
-	removedKidIDs []uuid.UUID
+	// kidChange is what the user did to the kids, which that occurrence can have had already.
+	kidChange carpool.KidChange
 }
 
 // updateFutureEvents keeps the ids, drivers and riders of the occurrences that remain, and leaves
 // those edited or deleted one by one as they are. A change of kids reaches the edited ones too.
-func updateFutureEvents(ctx context.Context, tx *writes.Tx, oldEvent, newEvent store.Event, input api.UpdateEventInput) error {
-	edit := seriesEdit{input: input, template: newEvent, oldDate: *oldEvent.OccurrenceDate, newDate: *oldEvent.OccurrenceDate}
-	edit.addedKidIDs = ids.Subtract(newEvent.KidIDs, oldEvent.KidIDs...)
-	edit.removedKidIDs = ids.Subtract(oldEvent.KidIDs, newEvent.KidIDs...)
+func updateFutureEvents(
+	ctx context.Context, tx *writes.Tx, oldEvent, newEvent store.Event, input api.UpdateEventInput, kidChange carpool.KidChange,
+) error {
+	edit := seriesEdit{
+		input: input, template: newEvent, oldDate: *oldEvent.OccurrenceDate, newDate: *oldEvent.OccurrenceDate, kidChange: kidChange,
+	}
 	if carpool.HasNewDate(oldEvent, newEvent) {
 		edit.newDate = carpool.GetLocalDate(newEvent)
 	}
@@ -113,7 +111,7 @@ func (edit seriesEdit) applyToOccurrence(event *store.Event, series store.Series
 		*event = edit.template
 	}
 	event.OccurrenceDate = &date
-	event.KidIDs = ids.Merge(ids.Subtract(event.KidIDs, edit.removedKidIDs...), edit.addedKidIDs...)
+	event.KidIDs = edit.kidChange.ApplyTo(event.KidIDs)
 	if isTemplate || isEditedAlone(*event) {
 		return
 	}

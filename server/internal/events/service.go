@@ -46,20 +46,22 @@ func (s *Service) UpdateEvent(ctx context.Context, eventID uuid.UUID, applyTo ap
 		if err != nil {
 			return err
 		}
+		kidChange := carpool.NewKidChange(oldEvent.KidIDs, input.ExpectedKidIDs, input.KidIDs)
 		if hasOnlyKidIDs(input) {
-			input.KidIDs, err = access.AuthorizeKidChange(ctx, tx, actor, oldEvent.CreatedByUserID, oldEvent.KidIDs, input.KidIDs)
+			err = access.CheckCanChangeKids(ctx, tx, actor, oldEvent.CreatedByUserID, oldEvent.KidIDs, kidChange)
 		} else {
 			err = access.CheckCanEdit(ctx, tx, actor, oldEvent.CreatedByUserID, oldEvent.KidIDs)
 		}
 		if err != nil {
 			return err
 		}
+		input.KidIDs = kidChange.ApplyTo(oldEvent.KidIDs)
 		newEvent, err := buildEditedEvent(ctx, tx, oldEvent, input)
 		if err != nil {
 			return err
 		}
 		if applyTo == api.ApplyToFuture && oldEvent.SeriesID != nil {
-			return updateFutureEvents(ctx, tx, oldEvent, newEvent, input)
+			return updateFutureEvents(ctx, tx, oldEvent, newEvent, input, kidChange)
 		}
 		if rule, err := input.RecurrenceRule.Get(); err == nil {
 			return repeatEvent(ctx, tx, newEvent, rule)
@@ -92,7 +94,7 @@ func (s *Service) DeleteEvent(ctx context.Context, eventID uuid.UUID, applyTo ap
 }
 
 func hasOnlyKidIDs(input api.UpdateEventInput) bool {
-	return input.KidIDs != nil && reflect.DeepEqual(input, api.UpdateEventInput{KidIDs: input.KidIDs})
+	return input.KidIDs != nil && reflect.DeepEqual(input, api.UpdateEventInput{KidIDs: input.KidIDs, ExpectedKidIDs: input.ExpectedKidIDs})
 }
 
 func lockEvent(ctx context.Context, tx *writes.Tx, eventID uuid.UUID) (store.Member, store.Event, error) {

@@ -14,6 +14,10 @@ func (f *fixture) patchKidIDs(client *testserver.Client, kidIDs ...uuid.UUID) te
 	return client.Patch(f.getFeedPath(), JSON{"kidIds": kidIDs})
 }
 
+func (f *fixture) changeKidIDs(client *testserver.Client, expectedKidIDs []uuid.UUID, kidIDs ...uuid.UUID) testserver.Response {
+	return client.Patch(f.getFeedPath(), JSON{"kidIds": kidIDs, "expectedKidIds": expectedKidIDs})
+}
+
 func TestAnyMemberAddsOwnKidToTheFeedsDrives(t *testing.T) {
 	t.Parallel()
 	f := startWithFeed(t, firstGame)
@@ -30,7 +34,7 @@ func TestStaleListOfAMemberRemovesNoKid(t *testing.T) {
 	leoID, zoeID := f.Member.CreateKid(f.CircleID, "Leo"), f.Organizer.CreateKid(f.CircleID, "Zoe")
 	f.patchKidIDs(f.Organizer, f.KidID, zoeID).RequireSuccess()
 
-	f.patchKidIDs(f.Member, f.KidID, leoID).RequireSuccess()
+	f.changeKidIDs(f.Member, []uuid.UUID{f.KidID}, f.KidID, leoID).RequireSuccess()
 
 	require.Equal(t, []uuid.UUID{f.KidID, zoeID, leoID}, f.getFeed().KidIDs)
 }
@@ -40,7 +44,7 @@ func TestStaleListOfAMemberAddsOnlyTheirOwnKid(t *testing.T) {
 	f := startWithFeed(t)
 	leoID, zoeID := f.Member.CreateKid(f.CircleID, "Leo"), f.Organizer.CreateKid(f.CircleID, "Zoe")
 
-	f.patchKidIDs(f.Member, f.KidID, zoeID, leoID).RequireSuccess()
+	f.changeKidIDs(f.Member, []uuid.UUID{f.KidID, zoeID}, f.KidID, zoeID, leoID).RequireSuccess()
 
 	require.Equal(t, []uuid.UUID{f.KidID, leoID}, f.getFeed().KidIDs)
 }
@@ -76,9 +80,31 @@ func TestStaleListWithASecondOwnKidRemovesNoKid(t *testing.T) {
 	t.Parallel()
 	f := startWithFeed(t)
 	leoID, avaID := f.Member.CreateKid(f.CircleID, "Leo"), f.Member.CreateKid(f.CircleID, "Ava")
-	f.patchKidIDs(f.Member, leoID).RequireSuccess()
+	f.patchKidIDs(f.Member, f.KidID, leoID).RequireSuccess()
 
-	f.patchKidIDs(f.Member, leoID, avaID).RequireSuccess()
+	f.changeKidIDs(f.Member, []uuid.UUID{leoID}, leoID, avaID).RequireSuccess()
 
 	require.Equal(t, []uuid.UUID{f.KidID, leoID, avaID}, f.getFeed().KidIDs)
+}
+
+func TestStaleListOfTheOrganizerKeepsAKidWhoWasJustAdded(t *testing.T) {
+	t.Parallel()
+	f := startWithFeed(t, firstGame)
+	leoID, zoeID := f.Member.CreateKid(f.CircleID, "Leo"), f.Organizer.CreateKid(f.CircleID, "Zoe")
+	f.patchKidIDs(f.Member, f.KidID, leoID).RequireSuccess()
+
+	f.changeKidIDs(f.Organizer, []uuid.UUID{f.KidID}, f.KidID, zoeID).RequireSuccess()
+
+	require.Equal(t, []uuid.UUID{f.KidID, leoID, zoeID}, f.getFirstDrive().RiderKidIDs)
+}
+
+func TestStaleListCannotRemoveTheLastKidOfAFeed(t *testing.T) {
+	t.Parallel()
+	f := startWithFeed(t)
+	zoeID := f.Organizer.CreateKid(f.CircleID, "Zoe")
+
+	response := f.changeKidIDs(f.Organizer, []uuid.UUID{f.KidID, zoeID}, zoeID)
+
+	require.Equal(t, http.StatusBadRequest, response.Status)
+	require.Equal(t, []uuid.UUID{f.KidID}, f.getFeed().KidIDs)
 }

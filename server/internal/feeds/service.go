@@ -29,6 +29,7 @@ const maxFeedsPerCircle = 50
 var (
 	errTooManyFeeds = apperror.NewLimitExceeded("This circle has reached 50 schedule feeds. Delete an old one first.")
 	errFeedIsUpload = apperror.New(apperror.Conflict, "feed_is_upload", "This schedule came from a file. Upload the new file to update it.")
+	errLastKid      = apperror.NewInvalidInput("That would leave this feed with no kid. Delete the feed instead.")
 	errDuplicateURL = apperror.New(apperror.Conflict, "duplicate_feed_url", "Another feed in this circle already uses that link.")
 )
 
@@ -83,13 +84,18 @@ func (s *Service) UpdateFeed(ctx context.Context, feedID uuid.UUID, input api.Up
 		if err != nil {
 			return err
 		}
+		kidChange := carpool.NewKidChange(feed.KidIDs, input.ExpectedKidIDs, input.KidIDs)
 		if hasOnlyKidIDs(input) {
-			input.KidIDs, err = access.AuthorizeKidChange(ctx, tx, actor, feed.CreatedByUserID, feed.KidIDs, input.KidIDs)
+			err = access.CheckCanChangeKids(ctx, tx, actor, feed.CreatedByUserID, feed.KidIDs, kidChange)
 		} else {
 			err = access.CheckCanEdit(ctx, tx, actor, feed.CreatedByUserID, feed.KidIDs)
 		}
 		if err != nil {
 			return err
+		}
+		input.KidIDs = kidChange.ApplyTo(feed.KidIDs)
+		if len(input.KidIDs) == 0 {
+			return fmt.Errorf("update feed %s: removedKidIDs=%v: %w", feedID, kidChange.RemovedIDs, errLastKid)
 		}
 		feed, err = editFeed(ctx, tx, feed, input)
 		if err != nil || input.URL == nil {
@@ -100,7 +106,7 @@ func (s *Service) UpdateFeed(ctx context.Context, feedID uuid.UUID, input api.Up
 }
 
 func hasOnlyKidIDs(input api.UpdateFeedInput) bool {
-	return input.KidIDs != nil && reflect.DeepEqual(input, api.UpdateFeedInput{KidIDs: input.KidIDs})
+	return input.KidIDs != nil && reflect.DeepEqual(input, api.UpdateFeedInput{KidIDs: input.KidIDs, ExpectedKidIDs: input.ExpectedKidIDs})
 }
 
 // replaceURL enqueues a fetch of the new link, which is matched to the feed's events like any refresh.
@@ -207,9 +213,9 @@ func changeKidsOfFutureEvents(ctx context.Context, tx *writes.Tx, feed store.Sch
 	if err != nil {
 		return err
 	}
-	addedIDs, removedIDs := ids.Subtract(newKidIDs, feed.KidIDs...), ids.Subtract(feed.KidIDs, newKidIDs...)
+	kidChange := carpool.NewKidChange(feed.KidIDs, nil, newKidIDs)
 	return schedule.UpdatePlans(ctx, tx, events, func(plan *carpool.Plan) error {
-		plan.Event.KidIDs = ids.Merge(ids.Subtract(plan.Event.KidIDs, removedIDs...), addedIDs...)
+		plan.Event.KidIDs = kidChange.ApplyTo(plan.Event.KidIDs)
 		return nil
 	})
 }

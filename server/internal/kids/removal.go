@@ -53,5 +53,6 @@ func deleteKid(ctx context.Context, tx *writes.Tx, kid store.Kid) error {
 	if err := tx.RemoveKidFromFeeds(ctx, store.RemoveKidFromFeedsParams{CircleID: kid.CircleID, KidID: kid.ID}); err != nil {
 		return err
 	}
+	tx.Changes.DeletedKids = append(tx.Changes.DeletedKids, kid)
 	return tx.DeleteKid(ctx, kid.ID)
 }

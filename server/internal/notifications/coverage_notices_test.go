@@ -89,6 +89,6 @@ func TestRequesterHearsWhenTheLastOneAskedLeaves(t *testing.T) {
 	f.Member.RemoveMember(f.CircleID, f.Member).RequireSuccess()
 
 	notice := requireOne(t, listNotices(f.Guardian)[1:]) // The first is about Sam taking the drop-off.
-	require.Equal(t, "Soccer practice drop-off needs a driver", notice.Title)
+	require.Equal(t, "Soccer practice drop-off needs a driver: Tue, Mar 9 at 5:00 PM", notice.Title)
 	require.Contains(t, notice.Body, "Nobody you asked can cover Soccer practice pick-up.")
 }

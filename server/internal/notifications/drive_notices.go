@@ -38,13 +38,14 @@ func (box *outbox) addDeclinedCoverageRequest(ctx context.Context, tx *writes.Tx
 	return nil
 }
 
-func (box *outbox) addOutdatedAgreement(ctx context.Context, tx *writes.Tx, agreement writes.OutdatedAgreement) error {
-	plan, recipients, err := loadPlanAndRecipients(ctx, tx, agreement.SlotID, tx.ActorID)
+// addOutdatedAgreements describes the first drive and counts the rest.
+func (box *outbox) addOutdatedAgreements(ctx context.Context, tx *writes.Tx, agreements []writes.OutdatedAgreement) error {
+	plan, recipients, err := loadPlanAndRecipients(ctx, tx, agreements[0].SlotID, tx.ActorID)
 	if err != nil {
 		return err
 	}
 	actor := recipients[tx.ActorID]
-	box.addWarning(tx, actor.User, actor.ComposeOutdatedAgreementNotice(agreement, plan, tx.Now))
+	box.addWarning(tx, actor.User, actor.ComposeOutdatedAgreementNotice(agreements[0], plan, len(agreements)-1, tx.Now))
 	return nil
 }
 

@@ -38,7 +38,9 @@ func TestGuardianHearsOfDriverChangesWithin48Hours(t *testing.T) {
 	f.Member.TakeSlot(f.ToSlotID).RequireSuccess()
 	releaseSlot(f.Member, f.ToSlotID)
 
-	expectedTitles := []string{"Sam is driving Soccer practice drop-off", "Soccer practice drop-off needs a driver"}
+	expectedTitles := []string{
+		"Sam is driving Soccer practice drop-off", "Soccer practice drop-off needs a driver: Tue, Mar 9 at 5:00 PM",
+	}
 	require.Equal(t, expectedTitles, listTitles(listNotices(f.Guardian)))
 }
 
@@ -78,7 +80,7 @@ func TestGuardianHearsOfAPickUpReleasedJustAfterTheEventEnded(t *testing.T) {
 
 	releaseSlot(f.Member, f.FromSlotID)
 
-	require.Contains(t, listTitles(listNotices(f.Guardian)), "Soccer practice pick-up needs a driver")
+	require.Contains(t, listTitles(listNotices(f.Guardian)), "Soccer practice pick-up needs a driver: Tue, Mar 9 at 6:30 PM")
 }
 
 func TestDriverHearsOfAChangeOfRiders(t *testing.T) {

@@ -2,7 +2,6 @@ package notifications
 
 import (
 	"context"
-	"fmt"
 	"maps"
 	"slices"
 	"time"
@@ -11,7 +10,6 @@ import (
 
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/notifications/compose"
-	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/writes"
 )
 
@@ -22,6 +20,10 @@ func EnqueueNotices(ctx context.Context, tx *writes.Tx) error {
 	for _, userID := range tx.Changes.ReminderUserIDs {
 		update := box.getUpdate(userID)
 		update.ShouldReconcile, update.ShouldScan = true, true
+	}
+	// A person's first notice gives their message its title.
+	if err := writes.ForEachFormerMember(box.addRemoval)(ctx, tx); err != nil {
+		return err
 	}
 	if err := box.addScheduleChanges(ctx, tx); err != nil {
 		return err
@@ -36,8 +38,8 @@ func EnqueueNotices(ctx context.Context, tx *writes.Tx) error {
 			return err
 		}
 	}
-	if agreement := tx.Changes.OutdatedAgreement; agreement != nil {
-		if err := box.addOutdatedAgreement(ctx, tx, *agreement); err != nil {
+	if agreements := tx.Changes.OutdatedAgreements; len(agreements) > 0 {
+		if err := box.addOutdatedAgreements(ctx, tx, agreements); err != nil {
 			return err
 		}
 	}
@@ -45,6 +47,9 @@ func EnqueueNotices(ctx context.Context, tx *writes.Tx) error {
 		if err := box.addJoin(ctx, tx, member); err != nil {
 			return err
 		}
+	}
+	if err := writes.ForEachFormerMember(box.addNewOrganizer)(ctx, tx); err != nil {
+		return err
 	}
 	return box.enqueueJob(ctx, tx)
 }
@@ -88,13 +93,10 @@ func (box *outbox) addScheduleChanges(ctx context.Context, tx *writes.Tx) error 
 			box.getUpdate(userID).ShouldScan = true
 		}
 	}
-	if actor, hasActor := recipients[tx.ActorID]; hasActor {
-		box.addWarning(tx, actor.User, actor.ComposeNotice(compose.Write{Now: tx.Now, GuestDuties: write.GuestDuties}))
-	}
 	return nil
 }
 
-// describeWrite returns the changes to events that are not over, and the old and new plans of those.
+// describeWrite returns the changes to plans that have not expired, and the old and new versions of those.
 func describeWrite(tx *writes.Tx) (compose.Write, []*carpool.Plan) {
 	write := compose.Write{
 		ActorID: tx.ActorID, NewFeedCreatorID: tx.Changes.NewFeedCreatorID, Now: tx.Now, Duties: tx.Changes.Duties,
@@ -108,7 +110,7 @@ func describeWrite(tx *writes.Tx) (compose.Write, []*carpool.Plan) {
 	var plans []*carpool.Plan
 	for _, change := range tx.Changes.Plans {
 		versions := slices.DeleteFunc([]*carpool.Plan{change.Old, change.New}, func(plan *carpool.Plan) bool { return plan == nil })
-		if slices.ContainsFunc(versions, func(plan *carpool.Plan) bool { return !compose.IsOver(plan.Event, tx.Now) }) {
+		if slices.ContainsFunc(versions, func(plan *carpool.Plan) bool { return plan.GetExpiry().After(tx.Now) }) {
 			write.Plans = append(write.Plans, change)
 			plans = append(plans, versions...)
 		}
@@ -120,23 +122,4 @@ func canAffectAlerts(recipient compose.Recipient, plans []*carpool.Plan, now tim
 	return slices.ContainsFunc(plans, func(plan *carpool.Plan) bool {
 		return plan.Event.StartAt.Before(now.Add(compose.AlertHorizon)) && recipient.HasKidIn(plan)
 	})
-}
-
-func (box *outbox) addJoin(ctx context.Context, tx *writes.Tx, newMember store.Member) error {
-	circle, err := tx.GetCircle(ctx, newMember.CircleID)
-	if err != nil {
-		return fmt.Errorf("get circle %s: %w", newMember.CircleID, err)
-	}
-	userIDs, err := tx.ListUserIDsOfCircle(ctx, circle.ID)
-	if err != nil {
-		return fmt.Errorf("list members of circle %s: %w", circle.ID, err)
-	}
-	recipients, err := loadRecipients(ctx, tx, nil, userIDs...)
-	if err != nil {
-		return err
-	}
-	for _, recipient := range recipients {
-		box.addNotice(tx, recipient.User, recipient.ComposeJoinNotice(newMember, circle))
-	}
-	return nil
 }

@@ -112,3 +112,12 @@ func TestDriverKeepsTheReminderWhileCoverageIsPending(t *testing.T) {
 
 	require.Contains(t, getDriveReminder(t, f.Member).Body, "Nobody has covered this drive yet, so it’s still yours.")
 }
+
+func TestReminderOfACarThatLostItsRidersSaysSo(t *testing.T) {
+	t.Parallel()
+	f := startWithReminder(t)
+
+	unseatKid(f, f.Guardian)
+
+	require.Contains(t, getDriveReminder(t, f.Member).Body, "Nobody is riding in this car")
+}

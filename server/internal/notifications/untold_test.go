@@ -73,14 +73,25 @@ func TestTeamOwnerHearsThatAGuestHasNotBeenTold(t *testing.T) {
 	}
 }
 
-func TestTeamOwnerWhoMovesASlotHearsOfItsGuests(t *testing.T) {
+func TestTeamOwnerWhoMovesAGuestsSlotIsNotNotified(t *testing.T) {
+	t.Parallel()
+	f := testserver.StartWithSheet(t)
+	f.StartJobs()
+	f.Guardian.ClaimSlot(f.SlotID, JSON{"guestName": "Marcus Lee"}).RequireSuccess()
+
+	f.SaveSlots(testserver.BuildSignupSlot(JSON{"id": f.SlotID, "date": "2027-03-14"})).RequireSuccess()
+
+	require.Empty(t, listNotices(f.Guardian))
+}
+
+func TestTeamOwnerHearsOfTheGuestsOfASheetThatTheOrganizerDeletes(t *testing.T) {
 	t.Parallel()
 	f := testserver.StartWithSheet(t)
 	f.StartJobs()
 	f.Guardian.ClaimSlot(f.SlotID, JSON{"guestName": "Marcus Lee"}).RequireSuccess()
 	f.Guardian.ClaimSlot(f.SlotID, JSON{"guestName": "Robin"}).RequireSuccess()
 
-	f.SaveSlots(testserver.BuildSignupSlot(JSON{"id": f.SlotID, "date": "2027-03-14"})).RequireSuccess()
+	f.Organizer.Delete("/sheets/" + f.SheetID.String()).RequireSuccess()
 
 	require.Contains(t, requireOne(t, listNotices(f.Guardian)).Body, "Marcus Lee (guest) and Robin (guest) haven’t been told.")
 }

@@ -9,10 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"thirdrow/server/api"
-	"thirdrow/server/internal/access"
 	"thirdrow/server/internal/apperror"
-	"thirdrow/server/internal/carpool"
-	"thirdrow/server/internal/ids"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/writes"
 )
@@ -89,30 +86,6 @@ func (s *Service) RebalanceRotation(ctx context.Context, rotationID uuid.UUID, i
 			}
 		}
 		return applyPlan(ctx, tx, rotation, selectOpenAndOwnDrives(rotation, from), tx.ActorID)
-	})
-}
-
-// ConfirmDrives confirms the future drives that the rotation gave to the caller or, with
-// input.StandInDriverID, those of that stand-in for which the caller is responsible.
-func (s *Service) ConfirmDrives(ctx context.Context, rotationID uuid.UUID, input api.ConfirmRotationDrivesInput) error {
-	return s.Writes.Run(ctx, func(tx *writes.Tx) error {
-		_, rotation, err := lockRotation(ctx, tx, rotationID)
-		if err != nil {
-			return err
-		}
-		driver := carpool.Driver{UserID: &tx.ActorID}
-		if input.StandInDriverID != nil {
-			driver = carpool.Driver{StandInDriverID: input.StandInDriverID}
-		}
-		if err := access.CheckDriver(ctx, tx, rotation.CircleID, driver); err != nil {
-			return err
-		}
-		return updateFutureSlots(ctx, tx, rotation, func(slot *store.DriveSlot) {
-			canAnswer := ids.IsEqual(carpool.GetResponsibleUserID(slot), tx.ActorID)
-			if canAnswer && ids.IsEqual(slot.RotationID, rotationID) && carpool.GetDriverID(slot) == driver.GetID() {
-				carpool.RecordAnswer(slot, true)
-			}
-		})
 	})
 }
 

@@ -51,11 +51,16 @@
 <h3 class="heading"><bdi>{{.Title}}</bdi></h3>
 </div>
 <ul class="route">
+{{- $isOverdue := not (or .IsUpcoming .IsCancelled)}}
+{{- if $isOverdue}}
+<li class="icon-clock"><div>Leave now{{if .Slot.IsConfirmed}}, if you haven’t yet{{end}}</div></li>
+{{- else}}
 <li class="icon-clock"><div>Leave by <span>{{.LeaveByText}}</span></div></li>
-<li class="icon-pin"><div><b>{{.Kind}} at <span>{{.DueText}}</span></b>{{with .Venue}}<p class="caption"><bdi>{{.}}</bdi></p>{{end}}</div></li>
+{{- end}}
+<li class="icon-pin"><div><b>{{.Kind}} {{if $isOverdue}}was due {{end}}at <span>{{.DueText}}</span></b>{{with .Venue}}<p class="caption"><bdi>{{.}}</bdi></p>{{end}}</div></li>
 </ul>
 {{- if not .IsCancelled}}{{template "people" .}}{{end}}
-{{- if .CanAnswer}}
+{{- if not .IsCancelled}}
 <form class="answers" method="post" action="{{$.Path}}/answer">
 {{template "fields" .}}
 {{if not .Slot.IsConfirmed}}<button name="isAccepted" value="true">I’ll drive</button>{{end}}

@@ -21,11 +21,12 @@ type ChangeSet struct {
 	JoinedMembers            []store.Member
 	// FormerMembers omits the last member of a circle, whose exit deletes the circle.
 	FormerMembers   []FormerMember
+	DeletedKids     []store.Kid
 	DeletedStandIns []store.StandInDriver
 	// DeclinedSlotID is the drive whose driver answered "I can't", and so knows that it is open.
 	DeclinedSlotID uuid.UUID
-	// OutdatedAgreement is set if the actor agreed to a drive that had moved since they saw it.
-	OutdatedAgreement *OutdatedAgreement
+	// OutdatedAgreements holds the drives that the actor agreed to, and that had moved since they saw them.
+	OutdatedAgreements []OutdatedAgreement
 	// UntoldStandInIDsByUserID names the stand-ins whom each member must tell of this write.
 	UntoldStandInIDsByUserID map[uuid.UUID][]uuid.UUID
 	Duties                   []DutyChange

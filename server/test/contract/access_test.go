@@ -17,10 +17,13 @@ const notFoundBody = `{"code": "not_found", "message": "We couldn’t find that.
 
 // lenientIDFields ignore an unknown id, because a queued write or a double tap can outlive its row.
 var lenientIDFields = []string{
+	"confirmRotationDrives.body.expectedDrives[].driveSlotId",
 	"createPackingList.body.eventId",
 	"markNotificationsRead.body.ids[]",
 	"releaseAsGuest.body.claimId",
 	"replaceReminderAcknowledgments.body.reminders[].id",
+	"updateEvent.body.expectedKidIds[]",
+	"updateFeed.body.expectedKidIds[]",
 	"updatePackingList.body.itemIds[]",
 	"updateSheet.body.deletedSlotIds[]",
 	"updateSheet.body.slotPatches[].id",

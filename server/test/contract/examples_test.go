@@ -67,6 +67,7 @@ func (f fixture) listEventExamples() []request {
 	return []request{
 		{"createEvent", JSON{"id": f.circleID}, testserver.MergeJSON(event, JSON{"id": f.chooseNewID(f.eventID)})},
 		{"updateEvent", JSON{"id": f.eventID, "applyTo": "future"}, testserver.MergeJSON(event, JSON{"cancelled": false})},
+		{"updateEvent", JSON{"id": f.eventID}, JSON{"kidIds": []any{f.kidID}, "expectedKidIds": []any{f.kidID}}},
 		{"deleteEvent", JSON{"id": f.eventID, "applyTo": "future"}, nil},
 	}
 }
@@ -106,6 +107,9 @@ func (f fixture) listRotationExamples() []request {
 		{"rebalanceRotation", rotation, JSON{"drivers": members, "from": "2027-03-09T00:00:00Z"}},
 		{"rebalanceRotation", rotation, JSON{"drivers": standIns}},
 		{"confirmRotationDrives", rotation, JSON{"standInDriverId": f.standInID}},
+		{"confirmRotationDrives", rotation, JSON{"expectedDrives": []any{
+			JSON{"driveSlotId": f.ownSlotID, "expectedArriveAt": "2027-03-09T17:00:00-06:00", "expectedLocationText": "Field 2"},
+		}}},
 		{"deleteRotation", rotation, nil},
 	}
 }
@@ -119,6 +123,7 @@ func (f fixture) listFeedExamples() []request {
 		},
 		{"uploadFeed", circle, JSON{"id": f.chooseNewID(f.uploadedFeedID), "file": calendar, "kidIds": kidIDs, "color": "#112233"}},
 		{"updateFeed", JSON{"id": f.uploadedFeedID}, JSON{"name": "Otters", "kidIds": kidIDs, "color": "#112233"}},
+		{"updateFeed", JSON{"id": f.uploadedFeedID}, JSON{"kidIds": kidIDs, "expectedKidIds": kidIDs}},
 		{"updateFeed", JSON{"id": f.linkedFeedID}, JSON{"url": f.feedURL + "/moved"}},
 		{"deleteFeed", JSON{"id": f.uploadedFeedID, "keepEvents": false}, nil},
 		{"refreshFeed", JSON{"id": f.linkedFeedID}, nil},

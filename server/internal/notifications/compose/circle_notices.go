@@ -11,8 +11,6 @@ import (
 	"thirdrow/server/internal/writes"
 )
 
-const joinNoticeLifetime = 7 * 24 * time.Hour
-
 // ComposeCoverageRequest asks the recipient to take a drive of plan.
 func (r Recipient) ComposeCoverageRequest(request store.CoverageRequest, plan *carpool.Plan) *Message {
 	ride := newRide(plan.Event, plan.FindSlot(request.DriveSlotID))
@@ -20,15 +18,19 @@ func (r Recipient) ComposeCoverageRequest(request store.CoverageRequest, plan *c
 	if request.Note != "" {
 		note = "“" + request.Note + "”"
 	}
+	question := "Can you drive?"
+	if ride.isOverdue(request.CreatedAt) {
+		question = "It " + r.formatDueTime(ride) + ". Can you leave now?"
+	}
 	return &Message{
 		Kind:       store.NotificationKindCoverageRequested,
 		RefID:      request.ID,
 		Title:      fmt.Sprintf("%s needs cover for %s", r.getName(request.FromUserID), formatRideName(ride)),
-		Body:       wording.JoinNonEmpty("\n", r.formatRide(ride), note, "Can you drive? Answer in Thirdrow."),
+		Body:       wording.JoinNonEmpty("\n", r.formatRide(ride), note, question+" Answer in Thirdrow."),
 		TargetType: store.NotificationTargetEvent,
 		TargetID:   &plan.Event.ID,
 		SendAt:     request.CreatedAt,
-		ExpiresAt:  ride.getDeadline().Add(lateDriveGracePeriod),
+		ExpiresAt:  ride.getExpiry(),
 	}
 }
 
@@ -49,15 +51,17 @@ func (r Recipient) ComposeDeclinedCoverageNotice(request store.CoverageRequest, 
 		TargetType: store.NotificationTargetEvent,
 		TargetID:   &plan.Event.ID,
 		SendAt:     now,
-		ExpiresAt:  ride.getDeadline().Add(lateDriveGracePeriod),
+		ExpiresAt:  ride.getExpiry(),
 	}
 }
 
 // ComposeOutdatedAgreementNotice tells the recipient how a drive differs from the one that they agreed to.
-func (r Recipient) ComposeOutdatedAgreementNotice(agreement writes.OutdatedAgreement, plan *carpool.Plan, now time.Time) *Message {
+func (r Recipient) ComposeOutdatedAgreementNotice(
+	agreement writes.OutdatedAgreement, plan *carpool.Plan, otherDriveCount int, now time.Time,
+) *Message {
 	ride, expected := newRide(plan.Event, plan.FindSlot(agreement.SlotID)), agreement.Expected
-	sentences := []string{r.formatOwnDrive(ride)}
-	lastDueAt := ride.getDeadline()
+	sentences := []string{r.formatRide(ride), r.formatDepartureSentence(ride, now)}
+	lastDueAt, overduePeriod := ride.getDeadline(), ride.getExpiry().Sub(ride.getDeadline())
 	if expected.HasOutdatedTime(ride.direction, plan.Event) {
 		sentences = append(sentences, fmt.Sprintf("It was %s.", r.formatDateTime(*expected.ArriveAt, plan.Event, false)))
 		lastDueAt = getLatest(lastDueAt, *expected.ArriveAt)
@@ -65,29 +69,19 @@ func (r Recipient) ComposeOutdatedAgreementNotice(agreement writes.OutdatedAgree
 	if expected.HasOutdatedVenue(plan.Event) {
 		sentences = append(sentences, "The location has changed.")
 	}
+	closing := "The drive is Unconfirmed. Confirm it again in Thirdrow."
+	if otherDriveCount > 0 {
+		closing = formatCount(otherDriveCount, "other drive", "other drives") +
+			" moved too. They are Unconfirmed. Confirm them again in Thirdrow."
+	}
 	return &Message{
 		Kind:       store.NotificationKindScheduleChanged,
 		RefID:      plan.Event.ID,
 		Title:      formatRideName(ride) + " moved before your answer arrived",
-		Body:       strings.Join(sentences, " ") + "\nThe drive is Unconfirmed. Confirm it again in Thirdrow.",
+		Body:       strings.Join(sentences, " ") + "\n" + closing,
 		TargetType: store.NotificationTargetEvent,
 		TargetID:   &plan.Event.ID,
 		SendAt:     now,
-		ExpiresAt:  lastDueAt.Add(lateDriveGracePeriod),
-	}
-}
-
-// ComposeJoinNotice tells the recipient of a new member.
-func (r Recipient) ComposeJoinNotice(member store.Member, circle store.Circle) *Message {
-	name := r.getName(member.UserID)
-	return &Message{
-		Kind:       store.NotificationKindMemberJoined,
-		RefID:      member.ID,
-		Title:      name + " joined " + circle.Name,
-		Body:       name + " used the invite code, and can now see the circle’s kids and schedule and take drives.",
-		TargetType: store.NotificationTargetCircle,
-		TargetID:   &circle.ID,
-		SendAt:     member.JoinedAt,
-		ExpiresAt:  member.JoinedAt.Add(joinNoticeLifetime),
+		ExpiresAt:  lastDueAt.Add(overduePeriod),
 	}
 }

@@ -13,14 +13,6 @@ import (
 	"thirdrow/server/internal/store"
 )
 
-// lateDriveGracePeriod is how long after a drive's time its notices still go out, because a kid can be waiting.
-const lateDriveGracePeriod = 30 * time.Minute
-
-// IsOver reports whether a change to the event can no longer give any message.
-func IsOver(event store.Event, now time.Time) bool {
-	return !event.EndAt.Add(lateDriveGracePeriod).After(now)
-}
-
 // driveChange is one car before and after a write. A car that did not exist, or no longer does, is
 // an open slot with no riders.
 type driveChange struct {
@@ -28,6 +20,13 @@ type driveChange struct {
 	// ride is the car's latest state.
 	ride      Ride
 	isRemoved bool
+}
+
+// getExpiry counts the old driver's travel too, which decided whether the app still offered the change.
+func (drive driveChange) getExpiry() time.Time {
+	slot := *drive.ride.slot
+	slot.TravelMinutes = max(drive.oldSlot.TravelMinutes, drive.newSlot.TravelMinutes)
+	return carpool.GetDriveExpiry(&slot, drive.ride.event)
 }
 
 func listDriveChanges(change carpool.Change) []driveChange {
@@ -60,7 +59,7 @@ func (r Recipient) listDriveFacts(write Write, change carpool.Change) []fact {
 				facts = append(facts, r.describeDriverChange(write, kind, drive))
 			}
 		} else if kind, isConcerned := r.classifyRiderChange(write, drive); isConcerned {
-			facts = append(facts, r.describeRiderChange(kind, drive))
+			facts = append(facts, r.describeRiderChange(write, kind, drive))
 		}
 	}
 	return facts
@@ -95,28 +94,34 @@ func isImminent(ride Ride, now time.Time) bool {
 func (r Recipient) describeDriverChange(write Write, kind store.NotificationKind, drive driveChange) fact {
 	ride, rideName := drive.ride, formatRideName(drive.ride)
 	f := fact{
-		kind: kind, subject: newEventSubject(ride.event), expiresAt: ride.getDeadline().Add(lateDriveGracePeriod),
+		kind: kind, subject: newEventSubject(ride.event), dueAt: ride.getDeadline(), expiresAt: drive.getExpiry(),
 		namesActor:        ids.IsEqual(drive.newSlot.DriverUserID, write.ActorID),
 		outdatesReminder:  r.isResponsibleFor(drive.oldSlot),
 		needsConfirmation: r.isResponsibleFor(drive.newSlot) && !drive.newSlot.IsConfirmed,
+	}
+	isOpen := drive.newSlot.State == store.DriveStateOpen
+	if isOpen && len(drive.newSlot.RiderKidIDs) > 0 && !slices.Contains(write.FormerMemberIDs, r.User.ID) {
+		f.needsDriverAtText = r.formatVenueTime(ride.direction, ride.event)
 	}
 	switch {
 	case r.isDriverOf(drive.newSlot):
 		f.topic, f.title = topicAssigned, "Can you drive "+rideName+"?"
 	case kind == store.NotificationKindCoverageAccepted && drive.newSlot.IsConfirmed:
 		f.topic, f.title = topicDriver, r.getDriverName(drive.newSlot)+" is covering "+rideName
+	case f.needsDriver() && r.isDriverOf(drive.oldSlot):
+		f.topic, f.title = topicReopened, "You’re no longer driving "+rideName+", which needs a driver: "+f.needsDriverAtText
+	case f.needsDriver():
+		f.topic, f.title = topicReopened, rideName+" needs a driver: "+f.needsDriverAtText
 	case r.isDriverOf(drive.oldSlot):
 		f.topic, f.title = topicUnassigned, "You’re no longer driving "+rideName
-	case drive.isRemoved:
+	case isOpen:
 		f.topic, f.title = topicDriver, r.getDriverName(drive.oldSlot)+" is no longer driving "+rideName
-	case drive.newSlot.State == store.DriveStateOpen:
-		f.topic, f.title = topicReopened, rideName+" needs a driver"
 	default:
 		f.topic, f.title = topicDriver, r.formatNewDriver(drive.newSlot)+" "+rideName
 	}
 	f.text = r.formatRide(ride) + " " + r.formatHandover(drive)
 	if r.isResponsibleFor(drive.newSlot) {
-		f.text += " " + r.formatLeaveBy(ride) + "."
+		f.text += " " + r.formatDepartureSentence(ride, write.Now)
 	} else if drive.oldSlot.State == store.DriveStateOpen {
 		f.shortText = r.formatRide(ride)
 	}
@@ -167,7 +172,7 @@ func (r Recipient) classifyRiderChange(write Write, drive driveChange) (kind sto
 	return store.NotificationKindDriverChanged, hasDriver && r.isGuardianOfAny(movedKidIDs) && isImminent(drive.ride, write.Now)
 }
 
-func (r Recipient) describeRiderChange(kind store.NotificationKind, drive driveChange) fact {
+func (r Recipient) describeRiderChange(write Write, kind store.NotificationKind, drive driveChange) fact {
 	ride := drive.ride
 	ride.kidIDs = nil
 	car := r.getDriverName(drive.newSlot) + "’s car"
@@ -176,9 +181,14 @@ func (r Recipient) describeRiderChange(kind store.NotificationKind, drive driveC
 	}
 	riders := cmp.Or(r.formatKidNames(drive.newSlot.RiderKidIDs), "no riders")
 	oldRiders := cmp.Or(r.formatKidNames(drive.oldSlot.RiderKidIDs), "no riders")
-	return fact{
-		kind: kind, topic: topicRiders, subject: newEventSubject(ride.event), expiresAt: ride.getDeadline(),
+	f := fact{
+		kind: kind, topic: topicRiders, subject: newEventSubject(ride.event), dueAt: ride.getDeadline(), expiresAt: drive.getExpiry(),
 		title: "Riders changed for " + formatRideName(ride),
 		text:  fmt.Sprintf("%s %s now has %s. Before, it had %s.", r.formatRide(ride), car, riders, oldRiders),
 	}
+	hasNewRider := len(ids.Subtract(drive.newSlot.RiderKidIDs, drive.oldSlot.RiderKidIDs...)) > 0
+	if hasNewRider && r.isResponsibleFor(drive.newSlot) && ride.isOverdue(write.Now) {
+		f.text += " " + r.formatDepartureSentence(ride, write.Now)
+	}
+	return f
 }

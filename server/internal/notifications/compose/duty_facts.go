@@ -57,6 +57,7 @@ func (r Recipient) addSlotFact(facts []fact, oldSlot, newSlot *store.SignupSlot,
 		f.subject.target = store.NotificationTargetHub // The sheet can have been deleted too.
 	}
 	f.expiresAt = ResolveLocalHour(r.User, getLatest(firstSlot.Date, lastSlot.Date).AddDate(0, 0, 1), 0)
+	f.dueAt = f.expiresAt
 	return append(facts, f), len(facts)
 }
 

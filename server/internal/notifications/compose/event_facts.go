@@ -5,6 +5,9 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"time"
+
+	"github.com/google/uuid"
 
 	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/ids"
@@ -26,9 +29,11 @@ func (r Recipient) listEventFacts(write Write, change carpool.Change) []fact {
 		return nil
 	}
 
-	f := fact{
-		kind: store.NotificationKindScheduleChanged, subject: newEventSubject(event),
-		expiresAt: getLatest(oldPlan.Event.EndAt, event.EndAt),
+	endAt := getLatest(oldPlan.Event.EndAt, event.EndAt)
+	f := fact{kind: store.NotificationKindScheduleChanged, subject: newEventSubject(event), dueAt: endAt, expiresAt: endAt}
+	// After the end, a member's edit can concern a kid who is waiting. A feed's edit, such as a score in the title, does not.
+	if write.ActorID != uuid.Nil {
+		f.expiresAt = getLatest(oldPlan.GetExpiry(), newPlan.GetExpiry())
 	}
 	switch {
 	case !isActive(change.Old) && !isActive(change.New), change.Old == nil && r.User.ID == write.NewFeedCreatorID:
@@ -43,10 +48,10 @@ func (r Recipient) listEventFacts(write Write, change carpool.Change) []fact {
 		f.topic, f.title, f.outdatesReminder = topicCancelled, oldPlan.Event.Title+" is cancelled", hadDrive
 		f.text = fmt.Sprintf("%s on %s is cancelled.", oldPlan.Event.Title, r.formatStart(oldPlan.Event))
 	case oldPlan.Event.Cancelled:
-		f.topic, f.title, f.text = topicRestored, event.Title+" is back on", r.formatRestoration(newPlan)
+		f.topic, f.title, f.text = topicRestored, event.Title+" is back on", r.formatRestoration(newPlan, write.Now)
 		f.needsConfirmation = r.hasUnconfirmedDriveIn(newPlan)
 	default:
-		f.topic, f.title, f.text = topicChanged, event.Title+" has changed", r.formatEdit(change)
+		f.topic, f.title, f.text = topicChanged, event.Title+" has changed", r.formatEdit(change, write.Now)
 		f.outdatesReminder = hadDrive && hasMoved(change)
 		f.needsConfirmation = r.hasUnconfirmedDriveIn(newPlan)
 	}
@@ -71,20 +76,25 @@ func (r Recipient) hasUnconfirmedDriveIn(plan *carpool.Plan) bool {
 	return slices.ContainsFunc(plan.Slots, func(slot store.DriveSlot) bool { return r.isResponsibleFor(&slot) && !slot.IsConfirmed })
 }
 
-func (r Recipient) formatRestoration(plan *carpool.Plan) string {
+func (r Recipient) formatRestoration(plan *carpool.Plan, now time.Time) string {
 	sentences := []string{r.formatEvent(plan.Event), "It’s no longer cancelled."}
 	for _, drive := range r.listOwnDrives([]*carpool.Plan{plan}) {
-		sentences = append(sentences, fmt.Sprintf("%s for the %s.", r.formatLeaveBy(drive), wording.FormatDirection(drive.direction)))
+		directionText := wording.FormatDirection(drive.direction)
+		if drive.isOverdue(now) {
+			sentences = append(sentences, fmt.Sprintf("The %s %s.", directionText, r.formatLeaveNow(drive)))
+		} else if !drive.isExpired(now) {
+			sentences = append(sentences, fmt.Sprintf("%s for the %s.", r.formatLeaveBy(drive), directionText))
+		}
 	}
 	return strings.Join(sentences, " ")
 }
 
 // formatEdit gives the old and the new value of what changed, or "" if none of it affects the recipient.
-func (r Recipient) formatEdit(change carpool.Change) string {
+func (r Recipient) formatEdit(change carpool.Change, now time.Time) string {
 	oldEvent, event := change.Old.Event, change.New.Event
 	details := slices.Concat(
 		r.listFieldEdits(oldEvent, event), r.listKidEdits(oldEvent, event), r.listNoRideMarks(oldEvent, event),
-		r.listLostSeats(change), r.listDepartureEdits(change),
+		r.listLostSeats(change), r.listDepartureEdits(change, now),
 	)
 	oldStart, start := r.formatStart(oldEvent), r.formatStart(event)
 	switch {
@@ -176,18 +186,26 @@ func (r Recipient) listLostSeats(change carpool.Change) []string {
 	return sentences
 }
 
-func (r Recipient) listDepartureEdits(change carpool.Change) []string {
+func (r Recipient) listDepartureEdits(change carpool.Change, now time.Time) []string {
 	var sentences []string
-	for _, slot := range change.New.ListSlots(carpool.Directions...) {
+	for _, slot := range change.New.ListUnexpiredSlots(now) {
 		oldSlot := change.Old.FindSlot(slot.ID)
 		hasSameDriver := oldSlot != nil && carpool.GetDriverID(oldSlot) == carpool.GetDriverID(slot)
 		if hasSameDriver && r.isResponsibleFor(slot) && !oldSlot.DepartAt.Equal(slot.DepartAt) {
-			sentence := r.formatLeaveBy(newRide(change.New.Event, slot)) + " for the " + wording.FormatDirection(slot.Direction)
-			if oldDeparture := r.formatDeparture(oldSlot, change.Old.Event); oldDeparture != r.formatDeparture(slot, change.New.Event) {
-				sentence += ", not " + oldDeparture
-			}
-			sentences = append(sentences, sentence+".")
+			sentences = append(sentences, r.formatDepartureEdit(newRide(change.Old.Event, oldSlot), newRide(change.New.Event, slot), now))
 		}
 	}
 	return sentences
+}
+
+func (r Recipient) formatDepartureEdit(oldDrive, drive Ride, now time.Time) string {
+	directionText := wording.FormatDirection(drive.direction)
+	if drive.isOverdue(now) {
+		return fmt.Sprintf("The %s %s.", directionText, r.formatLeaveNow(drive))
+	}
+	sentence := r.formatLeaveBy(drive) + " for the " + directionText
+	if oldDeparture := r.formatDeparture(oldDrive.slot, oldDrive.event); oldDeparture != r.formatDeparture(drive.slot, drive.event) {
+		sentence += ", not " + oldDeparture
+	}
+	return sentence + "."
 }

@@ -2,7 +2,6 @@ package compose
 
 import (
 	"cmp"
-	"fmt"
 	"slices"
 	"time"
 
@@ -23,7 +22,7 @@ type Write struct {
 	// NewFeedCreatorID is not told of added events, because adding their feed was that member's own action.
 	NewFeedCreatorID uuid.UUID
 	Now              time.Time
-	// Plans omits the events that are over.
+	// Plans omits the plans that have expired.
 	Plans                    []carpool.Change
 	CoverageRequests         []store.CoverageRequest
 	ClaimantIDsByEventID     map[uuid.UUID][]uuid.UUID
@@ -41,30 +40,15 @@ const (
 	topicCancelled topic = iota
 	topicChanged
 	topicRestored
+	topicReopened
 	topicAssigned
 	topicUnassigned
-	topicReopened
 	topicDriver
 	topicRiders
 	topicDuty
 	topicGuestDuty
 	topicAdded
 )
-
-// summaryFormats holds the title for several facts of one topic.
-var summaryFormats = map[topic]string{
-	topicCancelled:  "%d events are off the schedule",
-	topicChanged:    "%d events changed",
-	topicRestored:   "%d events are back on",
-	topicAssigned:   "%d new drives for you",
-	topicUnassigned: "%d drives are no longer yours",
-	topicReopened:   "%d drives need a driver",
-	topicDriver:     "%d drives changed hands",
-	topicRiders:     "%d drives have different riders",
-	topicDuty:       "%d of your signups changed",
-	topicGuestDuty:  "%d guest signups changed",
-	topicAdded:      "%d events added",
-}
 
 // subject is the event or sheet that a fact is about, and the screen that shows it.
 type subject struct {
@@ -87,13 +71,20 @@ type fact struct {
 	text  string
 	// shortText, if set, replaces text under title, which text would repeat.
 	shortText string
-	expiresAt time.Time
+	// dueAt orders the facts, and expiresAt ends their delivery.
+	dueAt, expiresAt time.Time
+	// needsDriverAtText is the day and time of a drive that has riders and lost its driver, or else "".
+	needsDriverAtText string
 	// guestNames lists the guests whom the change affects.
 	guestNames []string
 
 	namesActor        bool
 	outdatesReminder  bool
 	needsConfirmation bool
+}
+
+func (f fact) needsDriver() bool {
+	return f.needsDriverAtText != ""
 }
 
 // ComposeNotice returns the recipient's one message about the write's plans and duties, or nil.
@@ -140,7 +131,7 @@ func (r Recipient) listFacts(write Write) []fact {
 		return cmp.Or(
 			cmp.Compare(a.getPriority(write.Now), b.getPriority(write.Now)),
 			cmp.Compare(a.topic, b.topic),
-			a.expiresAt.Compare(b.expiresAt),
+			a.dueAt.Compare(b.dueAt),
 		)
 	})
 	return facts
@@ -148,22 +139,10 @@ func (r Recipient) listFacts(write Write) []fact {
 
 // getPriority sorts a change within alertWindow first, so that it is not cut off behind distant ones.
 func (f fact) getPriority(now time.Time) int {
-	if f.topic != topicAdded && f.expiresAt.Sub(now) <= alertWindow {
+	if f.topic != topicAdded && f.dueAt.Sub(now) <= alertWindow {
 		return 0
 	}
 	return 1
-}
-
-func formatSummaryTitle(facts []fact) string {
-	format := summaryFormats[facts[0].topic]
-	if slices.ContainsFunc(facts, func(f fact) bool { return f.topic != facts[0].topic }) {
-		format = "%d changes to your schedule"
-	}
-	title := fmt.Sprintf(format, len(facts))
-	if slices.ContainsFunc(facts, func(f fact) bool { return f.subject.title != facts[0].subject.title }) {
-		return title
-	}
-	return facts[0].subject.title + ": " + title
 }
 
 // formatClosing says who made the change, and what the recipient should do about it.

@@ -54,16 +54,24 @@ func (r Recipient) listOwnDrives(plans []*carpool.Plan) []Ride {
 
 func (r Recipient) composeDriveReminder(drive Ride) Message {
 	slot, event := drive.slot, drive.event
+	lines := []string{formatEmptyCar(slot), r.formatRide(drive), formatTravelGuess(slot), r.formatDriveStatus(slot)}
 	return Message{
 		Kind:       store.NotificationKindDriveReminder,
 		RefID:      slot.ID,
 		Title:      r.formatLeaveBy(drive) + " for " + event.Title,
-		Body:       wording.JoinNonEmpty("\n", r.formatRide(drive), formatTravelGuess(slot), r.formatDriveStatus(slot)),
+		Body:       wording.JoinNonEmpty("\n", lines...),
 		TargetType: store.NotificationTargetEvent,
 		TargetID:   &event.ID,
 		SendAt:     slot.DepartAt.Add(-driveReminderLead),
 		ExpiresAt:  slot.DepartAt,
 	}
+}
+
+func formatEmptyCar(slot *store.DriveSlot) string {
+	if len(slot.RiderKidIDs) > 0 {
+		return ""
+	}
+	return "Nobody is riding in this car, so check whether it’s still needed."
 }
 
 func formatTravelGuess(slot *store.DriveSlot) string {

@@ -63,12 +63,28 @@ func (ride Ride) getStatus() rideStatus {
 	}
 }
 
-// getDeadline returns the instant after which nobody can drive the ride.
+// getDeadline returns when the ride is due at the venue, or the end of an event that has no time.
 func (ride Ride) getDeadline() time.Time {
 	if !carpool.IsTimed(ride.event) {
 		return ride.event.EndAt
 	}
 	return carpool.GetVenueTime(ride.direction, ride.event)
+}
+
+// getExpiry returns until when a message about the ride goes out.
+func (ride Ride) getExpiry() time.Time {
+	if ride.slot == nil {
+		return ride.getDeadline()
+	}
+	return carpool.GetDriveExpiry(ride.slot, ride.event)
+}
+
+func (ride Ride) isOverdue(now time.Time) bool {
+	return !ride.getDeadline().After(now) && !ride.isExpired(now)
+}
+
+func (ride Ride) isExpired(now time.Time) bool {
+	return !ride.getExpiry().After(now)
 }
 
 func sortRides(rides []Ride) {

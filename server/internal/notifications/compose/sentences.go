@@ -2,7 +2,9 @@ package compose
 
 import (
 	"fmt"
+	"time"
 
+	"thirdrow/server/internal/carpool"
 	"thirdrow/server/internal/store"
 	"thirdrow/server/internal/wording"
 )
@@ -42,6 +44,31 @@ func (r Recipient) formatLeaveBy(drive Ride) string {
 		return "Leave by " + departure
 	}
 	return r.getDriverName(drive.slot) + " should leave by " + departure
+}
+
+// formatDueTime returns "was due at 6:30 PM".
+func (r Recipient) formatDueTime(drive Ride) string {
+	return "was due at " + r.formatTime(drive.getDeadline(), drive.event, carpool.IsVenueTimeGuess(drive.direction, drive.event))
+}
+
+// formatLeaveNow returns "was due at 6:30 PM, so leave now", or "was due at 6:30 PM, so Grandma should leave now".
+func (r Recipient) formatLeaveNow(drive Ride) string {
+	if r.isDriverOf(drive.slot) {
+		return r.formatDueTime(drive) + ", so leave now"
+	}
+	return r.formatDueTime(drive) + ", so " + r.getDriverName(drive.slot) + " should leave now"
+}
+
+// formatDepartureSentence says when to leave, and gives no departure time once the drive was due.
+func (r Recipient) formatDepartureSentence(drive Ride, now time.Time) string {
+	switch {
+	case drive.isExpired(now):
+		return "That time has passed."
+	case drive.isOverdue(now):
+		return "It " + r.formatLeaveNow(drive) + "."
+	default:
+		return r.formatLeaveBy(drive) + "."
+	}
 }
 
 // formatUnsettledRide is formatRide with what is still missing.
