@@ -8,6 +8,7 @@ import { buildRowView } from '../support/build-row-view';
 import { buildDriveSlot, buildEvent, buildKid, buildStandInDriver, buildUser } from '../support/builders';
 import { buildCarpoolRows } from '../support/carpool-rows';
 
+const NOW = new Date('2027-01-11T15:00:00Z');
 const LOCALE = { uses24HourClock: false, regionCode: 'US' };
 const FULL_CAR = { driveSlots: [buildDriveSlot({ riderKidIds: ['kid-1', 'kid-2', 'kid-3'] })] };
 
@@ -57,7 +58,7 @@ test('does not name the driver as skipped', () => {
 test('the stand-in text has the time, venue, riders, parents’ phones and link', () => {
   const { rows, drive } = buildFixture(FULL_CAR);
 
-  expect(buildStandInDraft(rows, drive, buildStandInDriver(), LOCALE).body.split('\n')).toEqual([
+  expect(buildStandInDraft(rows, drive, buildStandInDriver(), LOCALE, NOW).body.split('\n')).toEqual([
     'Hi Grandma Jo, can you drive the Soccer practice drop-off?',
     'When: Tue, Jan 12, be there by 5:00 PM',
     'Where: Juniper Park',
@@ -73,13 +74,24 @@ test('the stand-in text labels an estimated end as a guess', () => {
     driveSlots: [buildDriveSlot({ direction: 'from' })],
   });
 
-  expect(buildStandInDraft(rows, drive, buildStandInDriver(), LOCALE).body).toContain('6:30 PM (a guess)');
+  expect(buildStandInDraft(rows, drive, buildStandInDriver(), LOCALE, NOW).body).toContain(
+    '6:30 PM (a guess)',
+  );
 });
 
 test('the stand-in text has no link line before the stand-in has synced', () => {
   const { rows, drive } = buildFixture();
 
-  const { body } = buildStandInDraft(rows, drive, buildStandInDriver({ linkUrl: '' }), LOCALE);
+  const { body } = buildStandInDraft(rows, drive, buildStandInDriver({ linkUrl: '' }), LOCALE, NOW);
 
   expect(body.split('\n').at(-1)).toBe('Parents: Dana (312) 555-0101');
+});
+
+test('the stand-in text for an overdue drive says to leave now', () => {
+  const { rows, drive } = buildFixture();
+  const now = new Date('2027-01-12T23:05:00Z');
+
+  const { body } = buildStandInDraft(rows, drive, buildStandInDriver(), LOCALE, now);
+
+  expect(body).toContain('When: It was due Tue, Jan 12 at 5:00 PM, so please leave now');
 });

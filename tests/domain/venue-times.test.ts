@@ -20,7 +20,7 @@ test('a screen adds the venue’s time to the device’s', () => {
 });
 
 test('a stand-in’s text has the venue’s date and time', () => {
-  const { body } = buildStandInDraft(rows, drive, buildStandInDriver(), LOCALE);
+  const { body } = buildStandInDraft(rows, drive, buildStandInDriver(), LOCALE, NOW);
 
   expect(body).toContain('When: Wed, Jan 13, be there by 8:00 AM venue time');
 });

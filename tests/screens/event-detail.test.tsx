@@ -42,6 +42,16 @@ test('shows the driver and how many seats are taken', async () => {
   expect(screen.getByText('1 of 4 seats')).toBeOnTheScreen();
 });
 
+test('does not ask for a driver for an open car with no riders', async () => {
+  await renderEventDetail({
+    events: [buildEvent({ kidIds: [] })],
+    driveSlots: [buildDriveSlot({ riderKidIds: [] })],
+  });
+
+  expect(screen.getByText('No driver')).toBeOnTheScreen();
+  expect(screen.queryByText('Needs driver')).not.toBeOnTheScreen();
+});
+
 test('offers no drive for a cancelled event', async () => {
   await renderEventDetail({ events: [buildEvent({ cancelled: true })] });
 

@@ -19,7 +19,7 @@ function buildSecondCar(overrides = {}) {
 }
 
 test.each([
-  ['Needs driver · 4 free seats', { driveSlotId: 'drive-slot-2' }],
+  ['No driver · 4 free seats', { driveSlotId: 'drive-slot-2' }],
   ['Needs a ride', { driveSlotId: null }],
   ['Not riding', { driveSlotId: null, isNotRiding: true }],
 ])('moves a kid to "%s"', async (optionText, expectedBody) => {

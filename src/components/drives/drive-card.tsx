@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { findCurrentRequest } from '../../domain/drives/coverage';
 import { listGuessNotes } from '../../domain/drives/drive-text';
-import type { Drive } from '../../domain/drives/drives';
+import { isUnusedCar, type Drive } from '../../domain/drives/drives';
 import { useIsItemPending } from '../../hooks/data/use-pending-mutations';
 import { useRows } from '../../hooks/data/use-rows';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
@@ -19,7 +19,7 @@ export function DriveCard({ drive }: { drive: Drive }): ReactElement {
   const driveSlotId = drive.slot.id;
   const request = findCurrentRequest(useRows(), drive.slot);
   const isPending = useIsItemPending(driveSlotId);
-  const isSettled = drive.status === 'confirmed' && !isPending;
+  const isSettled = (drive.status === 'confirmed' || isUnusedCar(drive)) && !isPending;
   return (
     <Card variant={isSettled ? undefined : 'warning'}>
       <DriveRoute drive={drive} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatDriveStatus, formatRiderNames } from '../../domain/drives/drive-text';
-import type { Drive } from '../../domain/drives/drives';
+import { isUnusedCar, type Drive } from '../../domain/drives/drives';
 import { formatSeatUsage } from '../../domain/drives/riders';
 import { Avatar, Column, IconTile, ItemPendingPill, KidsLine, ListRow, Text } from '../shared';
 import { DriveMenu } from './drive-menu';
@@ -15,13 +15,19 @@ function formatDriverTitle(drive: Drive): string {
 export function DriverRow({ drive }: { drive: Drive }): ReactElement {
   const { slot, riders, driverName, status } = drive;
   const isDriverUnsettled = status === 'unconfirmed' || status === 'covering';
+  const needsDriver = status === 'open' && !isUnusedCar(drive);
+  const openTile = needsDriver ? (
+    <IconTile icon="alert-circle" tone="warning" />
+  ) : (
+    <IconTile icon="car-outline" tone="neutral" />
+  );
   return (
     <Column gap="sm">
       <ListRow
-        leading={driverName ? <Avatar name={driverName} /> : <IconTile icon="alert-circle" tone="warning" />}
+        leading={driverName ? <Avatar name={driverName} /> : openTile}
         title={formatDriverTitle(drive)}
         subtitle={formatSeatUsage(drive)}
-        titleColor={status === 'open' ? 'warning' : 'textPrimary'}
+        titleColor={needsDriver ? 'warning' : 'textPrimary'}
         trailing={<ItemPendingPill itemId={slot.id} />}
         action={<DriveMenu drive={drive} />}
       >

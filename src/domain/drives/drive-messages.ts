@@ -48,15 +48,20 @@ export function buildStandInDraft(
   drive: Drive,
   standIn: StandInDriver,
   locale: Pick<LocaleSettings, 'uses24HourClock' | 'regionCode'>,
+  now: Date,
 ): SmsDraft {
   const contacts = listRiderGuardians(rows, drive).map(
     ({ displayName, phone }) =>
       `${displayName} ${phone ? formatPhone(phone, locale.regionCode) : '(no phone number)'}`,
   );
   const dateText = formatShortDate(getDateInEventZone(drive.event, drive.arriveAt));
+  const timeText = formatVenueArrivalTime(drive, locale);
+  const isOverdue = drive.arriveAt <= now && now <= drive.expiresAt;
   const lines = [
     `Hi ${standIn.name}, can you drive the ${formatDriveTitle(drive)}?`,
-    `When: ${dateText}, be there by ${formatVenueArrivalTime(drive, locale)}`,
+    isOverdue
+      ? `When: It was due ${dateText} at ${timeText}, so please leave now`
+      : `When: ${dateText}, be there by ${timeText}`,
     drive.event.locationText && `Where: ${drive.event.locationText}`,
     drive.riders.length > 0 && `Riders: ${formatRiderNames(drive)}`,
     contacts.length > 0 && `Parents: ${contacts.join(', ')}`,

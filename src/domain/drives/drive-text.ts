@@ -2,7 +2,7 @@ import type { Direction, Event } from '../../services/api/types';
 import { formatDayWithTime, formatTime, type ClockFormat } from '../dates';
 import { getWallClockTime, getZoneDifferenceMinutes } from '../events/time-zones';
 import { formatKidNames, getFirstName } from '../names';
-import { getArriveAt, type Drive } from './drives';
+import { getArriveAt, isUnusedCar, type Drive } from './drives';
 
 export const DIRECTION_LABELS: Record<Direction, string> = { to: 'Drop-off', from: 'Pick-up' };
 
@@ -25,8 +25,10 @@ export function formatDrivePeople(drive: Drive): string {
   return `${formatRiderNames(drive)}, driven by ${drive.isMine ? 'you' : drive.driverName}`;
 }
 
-/** A pill's label: "Needs driver", "Unconfirmed", "Needs cover", "You drive" or "Sam drives". */
-export function formatDriveStatus({ status, isMine, driverName = '', slot }: Drive): string {
+/** A pill's label: "No driver", "Needs driver", "Unconfirmed", "Needs cover", "You drive" or "Sam drives". */
+export function formatDriveStatus(drive: Drive): string {
+  const { status, isMine, driverName = '', slot } = drive;
+  if (isUnusedCar(drive)) return 'No driver';
   if (status === 'open') return 'Needs driver';
   if (status === 'unconfirmed') return 'Unconfirmed';
   if (status === 'covering') return 'Needs cover';

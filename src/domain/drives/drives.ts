@@ -8,7 +8,7 @@ import type { RowView } from '../row-view';
 
 export const DIRECTIONS: readonly Direction[] = ['to', 'from'];
 
-/** A kid can still arrive late, and waits at the venue until someone comes. */
+/** A kid can still arrive late, and waits at the venue until someone comes. The server has the same values. */
 const OVERDUE_MINUTES: Record<Direction, number> = { to: 30, from: 120 };
 
 /** Only `confirmed` is settled. `covering` has a driver who asked for a replacement. */
@@ -34,6 +34,11 @@ export interface Drive {
 export function getDriveStatus(slot: DriveSlot): DriveStatus {
   if (slot.state !== 'assigned') return slot.state;
   return slot.isConfirmed ? 'confirmed' : 'unconfirmed';
+}
+
+/** An open car with no riders needs no driver. */
+export function isUnusedCar({ slot }: Drive): boolean {
+  return slot.state === 'open' && slot.riderKidIds.length === 0;
 }
 
 /** Returns the member's user id or the stand-in's id, and null while the drive is open. */

@@ -44,7 +44,7 @@ export function useDriverAssignment(drive: Drive): DriverAssignment {
     // A new stand-in's link can arrive while the dialog is open, so this reads the latest rows.
     const rows = getRows();
     const standIn = rows.getRow('standInDrivers', standInDriverId);
-    if (standIn) void composeText(buildStandInDraft(rows, drive, standIn, locale));
+    if (standIn) void composeText(buildStandInDraft(rows, drive, standIn, locale, new Date()));
   }
 
   return {
