@@ -42,3 +42,21 @@ test('selects a kid who is added from the editor', async () => {
 
   expect(screen.getByRole('checkbox', { name: 'Omar' })).toBeChecked();
 });
+
+test('an edit of the kids names those whom the editor opened with', async () => {
+  const { user, transport, publishRows } = await renderApp({
+    rows: { kids: [buildKid(), buildKid({ id: 'kid-2', name: 'Zoe' })], events: [buildEvent()] },
+    route: { name: 'EventEditor', params: { eventId: 'event-1' } },
+  });
+  await user.press(screen.getByRole('checkbox', { name: 'Zoe' }));
+
+  await publishRows({
+    kids: [buildKid({ id: 'kid-3', name: 'Leo' })],
+    events: [buildEvent({ kidIds: ['kid-1', 'kid-3'] })],
+  });
+  await user.press(screen.getByRole('button', { name: /^Save/ }));
+
+  expect(transport.listBodies('PATCH /events/event-1')).toEqual([
+    { kidIds: ['kid-1', 'kid-2'], expectedKidIds: ['kid-1'] },
+  ]);
+});

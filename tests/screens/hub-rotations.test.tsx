@@ -26,12 +26,19 @@ test('a rotation’s drives are one action', async () => {
   expect(screen.getByRole('heading', { name: '1 thing needs you' })).toBeOnTheScreen();
 });
 
-test('one tap confirms the user’s drives', async () => {
+test('one tap confirms the user’s drives, at the times that they saw', async () => {
   const { user, transport } = await renderRotationHub({ driverUserId: 'user-1' });
 
   await user.press(getButton('Confirm 2 drives'));
 
-  expect(transport.listBodies(CONFIRM_ROUTE)).toEqual([{}]);
+  expect(transport.listBodies(CONFIRM_ROUTE)).toMatchObject([
+    {
+      expectedDrives: [
+        { driveSlotId: 'to', expectedArriveAt: '2027-01-12T23:00:00.000Z' },
+        { driveSlotId: 'from', expectedArriveAt: '2027-01-13T00:30:00.000Z' },
+      ],
+    },
+  ]);
 });
 
 test('whoever assigned a stand-in confirms for them', async () => {

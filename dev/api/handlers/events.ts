@@ -18,7 +18,8 @@ export const eventHandlers = {
 
     editEvent(context, event, input);
     if (event.seriesId) {
-      const editedFields = [...new Set([...event.editedFields, ...Object.keys(input)])];
+      const { expectedKidIds, ...fields } = input;
+      const editedFields = [...new Set([...event.editedFields, ...Object.keys(fields)])];
       context.rows.updateRow('events', eventId, { editedFields });
     } else if (input.recurrenceRule) {
       startSeries(context, eventId, input.recurrenceRule);

@@ -53,8 +53,9 @@ export const feedHandlers = {
     applyReducer(context, 'updateFeed', { feedId, input });
     if (url) context.rows.updateRow('scheduleFeeds', feedId, { host: parseHost(url) });
     if (!input.kidIds) return;
+    const { kidIds } = requireRow(context.rows, 'scheduleFeeds', feedId);
     for (const event of context.rows.listRowsBy('events', 'feedId', feedId)) {
-      if (new Date(event.end) > context.now) changeEventKids(context, event, oldKidIds, input.kidIds);
+      if (new Date(event.end) > context.now) changeEventKids(context, event, oldKidIds, kidIds);
     }
   },
 

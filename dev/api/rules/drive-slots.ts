@@ -3,6 +3,7 @@ import { buildExpectedDrive, hasDriveMoved } from '../../../src/domain/drives/ex
 import { DEFAULT_SEATS } from '../../../src/domain/drives/riders';
 import { isTimedEvent } from '../../../src/domain/events/events';
 import { isEqualJson } from '../../../src/domain/json';
+import { applyKidChange } from '../../../src/domain/events/kid-change';
 import type { Direction, Event } from '../../../src/services/api/types';
 import type { HandlerContext } from '../operations';
 import { applyReducer } from '../reducers';
@@ -86,7 +87,5 @@ export function changeEventKids(
   oldKidIds: string[],
   newKidIds: string[],
 ): void {
-  const keptKidIds = event.kidIds.filter((kidId) => newKidIds.includes(kidId) || !oldKidIds.includes(kidId));
-  const addedKidIds = newKidIds.filter((kidId) => !oldKidIds.includes(kidId));
-  setEventKids(context, event, [...new Set([...keptKidIds, ...addedKidIds])]);
+  setEventKids(context, event, applyKidChange(event.kidIds, oldKidIds, newKidIds));
 }

@@ -13,7 +13,7 @@ import type { Event, RecurrenceRule, UpdateEventInput } from '../../../src/servi
 import type { HandlerContext } from '../operations';
 import { applyReducer } from '../reducers';
 import { requireRow } from '../scopes';
-import { changeEventKids, setEventKids, unconfirmChangedDrives } from './drive-slots';
+import { changeEventKids, unconfirmChangedDrives } from './drive-slots';
 
 /** Returns the times of `event`, moved to the day of `date`. */
 function moveToDate(event: Event, date: Instant): Pick<Event, 'start' | 'end'> {
@@ -51,7 +51,7 @@ export function startSeries(context: HandlerContext, eventId: string, rule: Recu
 }
 
 export function editEvent(context: HandlerContext, event: Event, input: UpdateEventInput): void {
-  if (input.kidIds) setEventKids(context, event, input.kidIds);
+  if (input.kidIds) changeEventKids(context, event, input.expectedKidIds ?? event.kidIds, input.kidIds);
   applyReducer(context, 'updateEvent', { eventId: event.id, input });
   unconfirmChangedDrives(context, event);
 }
@@ -62,13 +62,13 @@ export function editFutureEvents(context: HandlerContext, event: Event, input: U
   const nextRule = getNextRule(rows, event, input);
   const droppedEvents = listDroppedEvents(rows, event, input);
   const laterEvents = listFutureEvents(rows, event).filter(({ id }) => id !== event.id);
-  const { kidIds, ...details } = input;
+  const { kidIds, expectedKidIds = event.kidIds, ...details } = input;
 
   editEvent(context, event, input);
   const editedEvent = requireRow(rows, 'events', event.id);
   const shiftDays = differenceInCalendarDays(editedEvent.start, event.start);
   for (const laterEvent of laterEvents) {
-    if (kidIds) changeEventKids(context, laterEvent, event.kidIds, kidIds);
+    if (kidIds) changeEventKids(context, laterEvent, expectedKidIds, kidIds);
     if (isEditedAlone(laterEvent)) continue;
     const keepsDate = nextRule?.weekdays.includes(getISODay(laterEvent.start)) ?? true;
     const date = addDays(laterEvent.start, keepsDate ? 0 : shiftDays);

@@ -13,6 +13,7 @@ import {
   type EventFormValues,
 } from '../../domain/events/event-form';
 import { toEventFields, toUpdateInput } from '../../domain/events/event-inputs';
+import { resolveKidIds } from '../../domain/events/kid-change';
 import { buildDefaultRule } from '../../domain/events/recurrence';
 import { hasFields } from '../../domain/forms/changed-fields';
 import type { RootStackParamList } from '../../navigation/routes';
@@ -62,7 +63,8 @@ function useSavedValues(event: Event | undefined, date: string | undefined): Eve
 function applyRejectedInput(values: EventFormValues, { mutation }: Rejection): EventFormValues {
   if (mutation.name !== 'createEvent' && mutation.name !== 'updateEvent') return values;
   const circleId = mutation.name === 'createEvent' ? mutation.params.circleId : values.circleId;
-  return toEventFormValues(circleId, { ...toEventFields(values), ...mutation.params.input }, values.start);
+  const input = resolveKidIds<UpdateEventInput>(mutation.params.input, values.kidIds);
+  return toEventFormValues(circleId, { ...toEventFields(values), ...input }, values.start);
 }
 
 function applyProposal(values: EventFormValues, params: RootStackParamList['EventEditor']): EventFormValues {

@@ -1,6 +1,7 @@
 import { showToast } from '../../components/shared';
 import type { EventFormValues } from '../../domain/events/event-form';
 import { toNewEventFields, toUpdateInput } from '../../domain/events/event-inputs';
+import { addExpectedKidIds } from '../../domain/events/kid-change';
 import { listDroppedEvents } from '../../domain/events/series';
 import { hasFields } from '../../domain/forms/changed-fields';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
@@ -45,7 +46,7 @@ export function useSaveEvent(
 
   function updateEvent(savedEvent: Event, { values, applyTo }: EventSubmission): void {
     const eventId = savedEvent.id;
-    const input = toUpdateInput(savedValues, values);
+    const input = addExpectedKidIds(toUpdateInput(savedValues, values), savedValues.kidIds);
     const isDropped = listDroppedEvents(rows, savedEvent, input).some(({ id }) => id === eventId);
     if (hasFields(input)) mutate('updateEvent', { eventId, applyTo, input });
     if (input.locationText && needsGeocoding(values)) venueGeocoder.enqueueLookup(eventId, applyTo);

@@ -6,7 +6,8 @@ import { useMutate } from '../data/use-mutate';
 export function useAddKidToFeed(): (feed: ScheduleFeed, kid: Kid) => void {
   const mutate = useMutate();
   return (feed, kid) => {
-    mutate('updateFeed', { feedId: feed.id, input: { kidIds: [...feed.kidIds, kid.id] } });
+    const input = { kidIds: [...feed.kidIds, kid.id], expectedKidIds: feed.kidIds };
+    mutate('updateFeed', { feedId: feed.id, input });
     showToast(`${kid.name} added`);
   };
 }

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { addExpectedKidIds } from '../../domain/events/kid-change';
 import { feedEditSchema, type FeedEditValues } from '../../domain/feeds/feed-form';
 import { hasFields, pickChangedFields } from '../../domain/forms/changed-fields';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
@@ -23,7 +24,7 @@ export function useFeedEditForm({ id, name, kidIds, color }: ScheduleFeed): Feed
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
 
   const saveFeed = useOnce((values: FeedEditValues) => {
-    const input = pickChangedFields(savedValues, values);
+    const input = addExpectedKidIds(pickChangedFields(savedValues, values), savedValues.kidIds);
     if (hasFields(input)) mutate('updateFeed', { feedId: id, input });
     allowLeaving();
     navigation.goBack();

@@ -2,6 +2,7 @@ import { addMilliseconds, differenceInMilliseconds, differenceInMinutes, format 
 
 import { formatIsoDate } from '../../domain/dates';
 import { getArriveAt } from '../../domain/drives/drives';
+import { resolveKidIds } from '../../domain/events/kid-change';
 import { listFutureEvents } from '../../domain/events/series';
 import {
   getDateInEventZone,
@@ -101,7 +102,7 @@ export const eventMutations = {
     reduce(draft, { eventId, input }) {
       const event = draft.getRow('events', eventId);
       if (!event) return;
-      const updatedEvent = mergeEventInput(event, input);
+      const updatedEvent = mergeEventInput(event, resolveKidIds(input, event.kidIds));
       draft.updateRow('events', eventId, updatedEvent);
       shiftDepartures(draft, event, updatedEvent);
       if (input.recurrenceRule) applyRecurrenceRule(draft, eventId, input.recurrenceRule);

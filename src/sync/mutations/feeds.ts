@@ -1,3 +1,4 @@
+import { resolveKidIds } from '../../domain/events/kid-change';
 import type { RowView } from '../../domain/row-view';
 import * as api from '../../services/api/feeds';
 import { defineMutation } from './definition';
@@ -9,7 +10,10 @@ function describeFeed(rows: RowView, feedId: string): string {
 export const feedMutations = {
   updateFeed: defineMutation({
     send: api.updateFeed,
-    reduce: (draft, { feedId, input }) => draft.updateRow('scheduleFeeds', feedId, input),
+    reduce(draft, { feedId, input }) {
+      const feed = draft.getRow('scheduleFeeds', feedId);
+      if (feed) draft.updateRow('scheduleFeeds', feedId, resolveKidIds(input, feed.kidIds));
+    },
     getItemIds: ({ feedId }) => [feedId],
     describe: ({ feedId }, rows) => `Edit ${describeFeed(rows, feedId)}`,
   }),

@@ -1,24 +1,37 @@
 import { getDriverId, selectSlotsDepartingAfter } from '../../domain/drives/drives';
+import type { RowView } from '../../domain/row-view';
 import * as api from '../../services/api/rotations';
+import type { ConfirmRotationDrivesInput, DriveSlot } from '../../services/api/types';
 import { defineMutation } from './definition';
+import { confirmDrive } from './drive-writes';
+
+/** Returns the driver's unconfirmed slots, without those that `expectedDrives` omits. */
+function listSlotsToConfirm(
+  rows: RowView,
+  rotationId: string,
+  { standInDriverId, expectedDrives }: ConfirmRotationDrivesInput,
+  userId: string | undefined,
+): DriveSlot[] {
+  return rows
+    .listRowsBy('driveSlots', 'rotationId', rotationId)
+    .filter((slot) => getDriverId(slot) === (standInDriverId ?? userId) && !slot.isConfirmed)
+    .filter((slot) => !expectedDrives || expectedDrives.some(({ driveSlotId }) => driveSlotId === slot.id));
+}
 
 export const rotationMutations = {
   confirmRotationDrives: defineMutation({
     send: api.confirmRotationDrives,
     reduce(draft, { rotationId, input }, { userId, createdAt }) {
-      const driverId = input.standInDriverId ?? userId;
-      const slots = draft.listRowsBy('driveSlots', 'rotationId', rotationId);
+      const slots = listSlotsToConfirm(draft, rotationId, input, userId);
       for (const slot of selectSlotsDepartingAfter(slots, createdAt)) {
-        if (getDriverId(slot) === driverId) draft.updateRow('driveSlots', slot.id, { isConfirmed: true });
+        const expectedDrive = input.expectedDrives?.find(({ driveSlotId }) => driveSlotId === slot.id);
+        confirmDrive(draft, slot.id, expectedDrive);
       }
     },
     getItemIds({ rotationId, input }, rows) {
       // A device holds only its own user's row.
-      const driverId = input.standInDriverId ?? rows.listRows('users')[0]?.id;
-      const unconfirmedSlots = rows
-        .listRowsBy('driveSlots', 'rotationId', rotationId)
-        .filter((slot) => getDriverId(slot) === driverId && !slot.isConfirmed);
-      return [rotationId, ...unconfirmedSlots.map((slot) => slot.id)];
+      const slots = listSlotsToConfirm(rows, rotationId, input, rows.listRows('users')[0]?.id);
+      return [rotationId, ...slots.map((slot) => slot.id)];
     },
     describe: () => 'Confirm the drives of a rotation',
   }),
