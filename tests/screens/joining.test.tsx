@@ -134,7 +134,10 @@ describe('Maya isn’t going', () => {
     await user.press(getButton('Add Maya'));
     await setOnline(true);
 
-    expect(transport.listBodies('PATCH /events/event-1')).toEqual([{ kidIds: ['kid-2'] }, WITH_MAYA]);
+    expect(transport.listBodies('PATCH /events/event-1')).toEqual([
+      { kidIds: ['kid-2'], expectedKidIds: ['kid-2', 'kid-1'] },
+      { kidIds: ['kid-2', 'kid-1'], expectedKidIds: ['kid-2'] },
+    ]);
   });
 
   test('applies to the future events of a series', async () => {

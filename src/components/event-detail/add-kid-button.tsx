@@ -19,7 +19,8 @@ export function AddKidButton({ event, kid }: { event: Event; kid: Kid }): ReactE
   const feed = rows.getRow('scheduleFeeds', event.feedId);
 
   function addKid(applyTo: ApplyTo): void {
-    mutate('updateEvent', { eventId: event.id, applyTo, input: { kidIds: [...event.kidIds, kid.id] } });
+    const input = { kidIds: [...event.kidIds, kid.id], expectedKidIds: event.kidIds };
+    mutate('updateEvent', { eventId: event.id, applyTo, input });
     showToast(`${kid.name} added`);
   }
 

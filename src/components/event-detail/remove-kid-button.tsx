@@ -32,7 +32,7 @@ export function RemoveKidButton({ event, kid }: { event: Event; kid: Kid }): Rea
     };
     void confirm(dialog, () => {
       const kidIds = event.kidIds.filter((kidId) => kidId !== kid.id);
-      mutate('updateEvent', { eventId: event.id, applyTo, input: { kidIds } });
+      mutate('updateEvent', { eventId: event.id, applyTo, input: { kidIds, expectedKidIds: event.kidIds } });
       showToast(label);
     });
   }

@@ -46,7 +46,7 @@ export const KIND_APPEARANCES: Record<NotificationKind, KindAppearance> = {
   },
   member_joined: {
     title: 'New members',
-    description: 'Someone joins your circle',
+    description: 'Someone joins, or you become the organizer',
     icon: 'person-add-outline',
   },
 };
