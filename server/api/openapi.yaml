@@ -357,6 +357,7 @@ paths:
       summary: False deletes the direction's cars. True creates them again.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
+        - { name: applyTo, in: query, description: Absent means this., schema: { $ref: '#/components/schemas/ApplyTo' } }
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/SetRideNeededInput' } } }

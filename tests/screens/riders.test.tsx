@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { buildDriveSlot } from '../support/builders';
+import { buildDriveSlot, buildEvent } from '../support/builders';
 import { buildCarpoolRows, buildTakenSlot } from '../support/carpool-rows';
 import { getButton, renderApp } from '../support/render-app';
 
@@ -84,6 +84,28 @@ test('marks the direction "No ride needed"', async () => {
   await waitFor(() =>
     expect(transport.listBodies('PUT /events/event-1/directions/to')).toEqual([{ isRideNeeded: false }]),
   );
+});
+
+test('copies "No ride needed" to the later events of a series', async () => {
+  const events = [
+    buildEvent({ seriesId: 'series-1', noRideDirections: ['to'] }),
+    buildEvent({
+      id: 'event-2',
+      seriesId: 'series-1',
+      start: '2027-01-19T23:00:00Z',
+      end: '2027-01-20T00:30:00Z',
+    }),
+  ];
+  const { user, transport } = await renderApp({
+    rows: buildCarpoolRows({ events, driveSlots: [] }),
+    route: { name: 'Riders', params: { eventId: 'event-1', direction: 'to' } },
+  });
+
+  await user.press(getButton('No drop-off for 1 later event'));
+
+  expect(transport.listRequests('PUT /events/event-1/directions/to')).toMatchObject([
+    { query: { applyTo: 'future' }, body: { isRideNeeded: false } },
+  ]);
 });
 
 test('does not offer to remove a driver whom the user cannot replace', async () => {

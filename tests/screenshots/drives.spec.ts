@@ -1,4 +1,13 @@
-import { closeSheet, openScreen, pressButton, pressSheetButton, selectOption, test } from './support';
+import { arrangeCircle, arrangeEvent, arrangeKid } from '../e2e/support';
+import {
+  closeSheet,
+  openScreen,
+  pressBack,
+  pressButton,
+  pressSheetButton,
+  selectOption,
+  test,
+} from './support';
 
 test('sheets @extreme', async ({ scenario: { dana, events }, openApp, captureState }) => {
   const page = await openApp(dana, { path: `/events/${events.practice.id}` });
@@ -28,6 +37,26 @@ test('adding a rider', async ({ scenario, openApp, captureState }) => {
   await openScreen(page, 'riders');
   await pressButton(page, 'Add a rider');
   await captureState(page, 'add-rider-sheet', 'Leo');
+});
+
+test('no rider, and no ride needed', async ({ createUser, openApp, captureState }) => {
+  const dana = await createUser('Dana Rivera');
+  const { event } = await arrangeEvent(dana, await arrangeKid(dana, await arrangeCircle(dana)), {
+    start: '2027-03-10T17:00:00-06:00',
+    end: '2027-03-10T18:30:00-06:00',
+    recurrenceRule: { weekdays: [3], until: '2027-05-26' },
+  });
+  const page = await openApp(dana, { path: `/events/${event.id}` });
+  await pressButton(page, 'Edit riders');
+  await pressButton(page, 'Move Maya');
+  await pressSheetButton(page, 'Not riding');
+  await selectOption(page, 'Pick-up');
+  await page.getByRole('switch').click();
+  await captureState(page, 'riders-no-ride', '11 later events');
+
+  await pressButton(page, '11 later events');
+  await pressBack(page);
+  await captureState(page, 'empty-car', 'No riders');
 });
 
 test('unconfirmed stand-in @extreme', async ({ scenario: { dana, events }, openApp, captureState }) => {

@@ -69,22 +69,3 @@ func (s *Service) DeleteDriveSlot(ctx context.Context, slotID uuid.UUID) error {
 		return nil
 	})
 }
-
-// SetRideNeeded marks a direction as "No ride needed", which deletes its cars, or undoes that.
-func (s *Service) SetRideNeeded(ctx context.Context, eventID uuid.UUID, direction store.Direction, isRideNeeded bool) error {
-	return s.editPlan(ctx, eventID, func(edit planEdit) error {
-		event := &edit.plan.Event
-		isSameDirection := func(other store.Direction) bool { return other == direction }
-		event.NoRideDirections = slices.DeleteFunc(slices.Clone(event.NoRideDirections), isSameDirection)
-		if isRideNeeded {
-			return nil
-		}
-		event.NoRideDirections = append(event.NoRideDirections, direction)
-		for _, slot := range edit.plan.ListSlots(direction) {
-			if err := access.CheckCanChangeDriver(ctx, edit.tx, edit.actor, slot); err != nil {
-				return err
-			}
-		}
-		return nil
-	})
-}

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"thirdrow/server/api"
+	"thirdrow/server/internal/patch"
 	"thirdrow/server/internal/store"
 )
 
@@ -37,8 +38,10 @@ func (h Handler) DeleteDriveSlot(ctx context.Context, request api.DeleteDriveSlo
 }
 
 func (h Handler) SetRideNeeded(ctx context.Context, request api.SetRideNeededRequestObject) (api.SetRideNeededResponseObject, error) {
+	applyTo := api.ApplyToThis
+	patch.Apply(&applyTo, request.Params.ApplyTo)
 	return api.SetRideNeeded204Response{}, h.Service.SetRideNeeded(ctx, request.ID, store.Direction(request.Direction),
-		request.Body.IsRideNeeded)
+		applyTo, request.Body.IsRideNeeded)
 }
 
 func (h Handler) SetRide(ctx context.Context, request api.SetRideRequestObject) (api.SetRideResponseObject, error) {

@@ -8,6 +8,7 @@ import { useSeatingActions } from '../../hooks/drives/use-seating-actions';
 import type { Kid } from '../../services/api/types';
 import { Banner, Button, Card, RowGroup, SwitchRow, Text } from '../shared';
 import { CarCard } from './car-card';
+import { LaterEventsButton } from './later-events-button';
 import { RiderRow } from './rider-row';
 
 interface KidGroupProps {
@@ -60,6 +61,7 @@ export function SeatingEditor({ seating }: { seating: Seating }): ReactElement {
           />
         </RowGroup>
       )}
+      <LaterEventsButton seating={seating} />
     </>
   );
 }

@@ -12,9 +12,19 @@ export function createDriveSlot(
 /** False deletes the direction's cars. True creates them again. */
 export function setRideNeeded(
   send: SendRequest,
-  { eventId, direction, input }: { eventId: string; direction: Api.Direction; input: Api.SetRideNeededInput },
+  {
+    eventId,
+    direction,
+    applyTo,
+    input,
+  }: { eventId: string; direction: Api.Direction; applyTo?: Api.ApplyTo; input: Api.SetRideNeededInput },
 ): Promise<void> {
-  return send({ method: 'PUT', url: `/events/${eventId}/directions/${direction}`, data: input });
+  return send({
+    method: 'PUT',
+    url: `/events/${eventId}/directions/${direction}`,
+    params: { applyTo },
+    data: input,
+  });
 }
 
 /** States which car, if any, a kid rides in for one direction. */

@@ -1,5 +1,6 @@
 import { setIncluded } from '../../domain/arrays';
 import { listDirectionSlots } from '../../domain/drives/drives';
+import { listFutureEvents } from '../../domain/events/series';
 import * as api from '../../services/api/drives';
 import type { DriveSlot } from '../../services/api/types';
 import { defineMutation } from './definition';
@@ -40,13 +41,15 @@ export const rideMutations = {
 
   setRideNeeded: defineMutation({
     send: api.setRideNeeded,
-    reduce(draft, { eventId, direction, input }) {
-      const event = draft.getRow('events', eventId);
-      if (!event) return;
-      const noRideDirections = setIncluded(event.noRideDirections, direction, !input.isRideNeeded);
-      draft.updateRow('events', eventId, { noRideDirections });
-      if (input.isRideNeeded) return;
-      for (const slot of listDirectionSlots(draft, eventId, direction)) deleteDrive(draft, slot.id);
+    reduce(draft, { eventId, direction, applyTo, input }) {
+      const firstEvent = draft.getRow('events', eventId);
+      if (!firstEvent) return;
+      for (const event of applyTo === 'future' ? listFutureEvents(draft, firstEvent) : [firstEvent]) {
+        const noRideDirections = setIncluded(event.noRideDirections, direction, !input.isRideNeeded);
+        draft.updateRow('events', event.id, { noRideDirections });
+        if (input.isRideNeeded) continue;
+        for (const slot of listDirectionSlots(draft, event.id, direction)) deleteDrive(draft, slot.id);
+      }
     },
     getItemIds: ({ eventId }) => [eventId],
     describe: ({ eventId, direction, input }, rows) =>
