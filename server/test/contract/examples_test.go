@@ -78,7 +78,7 @@ func (f fixture) listDriveExamples() []request {
 	expectedDriver := testserver.MergeJSON(expectedDrive, JSON{"expectedDriverId": f.owner.UserID})
 	return []request{
 		{"createDriveSlot", JSON{"id": f.eventID}, JSON{"id": f.chooseNewID(f.ownSlotID), "direction": "to", "seats": 3}},
-		{"setRideNeeded", JSON{"id": f.eventID, "direction": "to"}, JSON{"isRideNeeded": false}},
+		{"setRideNeeded", JSON{"id": f.eventID, "direction": "to", "applyTo": "future"}, JSON{"isRideNeeded": false}},
 		{"setRide", JSON{"id": f.eventID, "direction": "to", "kidId": f.kidID}, JSON{"driveSlotId": f.openSlotID, "isNotRiding": false}},
 		{"updateDriveSlot", ownSlot, JSON{"seats": 6}},
 		{"deleteDriveSlot", ownSlot, nil},
