@@ -27,11 +27,7 @@ export function CircleSetupScreen({ route, navigation }: ScreenProps<'CircleSetu
       <RejectionList />
       {forms}
       <SwitchAccountButton />
-      <Button
-        label="Delete account"
-        variant="dangerText"
-        onPress={() => navigation.navigate('DeleteAccount')}
-      />
+      <Button label="Delete account" variant="text" onPress={() => navigation.navigate('DeleteAccount')} />
     </OnboardingLayout>
   );
 }

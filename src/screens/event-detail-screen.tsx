@@ -39,12 +39,12 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
       <RejectionList itemId={event.id} />
       <ConflictBanner conflicts={conflicts} />
       <EventFacts event={event} forecast={forecast} />
-      <AttendanceActions event={event} />
       {isTimedEvent(event) && !event.cancelled ? (
         <EventDrives event={event} />
       ) : (
         <EventStatusBanner event={event} canEdit={canEdit} />
       )}
+      <AttendanceActions event={event} />
       <EventRotationLink event={event} />
       {canEdit && <EventRemovalActions event={event} />}
       {forecast && <ForecastAttribution />}
