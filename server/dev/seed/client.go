@@ -47,7 +47,7 @@ func (s *seeder) signUp(person parent) user {
 
 func (u user) sendRequest(method, path string, body object, result any) {
 	var bodyJSON []byte
-	if u.err == nil {
+	if u.err == nil && body != nil {
 		bodyJSON, u.err = json.Marshal(body)
 	}
 	if u.err != nil {
